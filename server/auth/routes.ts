@@ -1,0 +1,66 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/durations';
+import {
+  createSessionEndpoint,
+  refreshSessionEndpoint,
+  requestCodeEndpoint,
+  signOutEndpoint,
+} from '../../core/protocol/auth';
+import type { ServerContext } from '../context';
+import { getClientNetwork } from '../http/clientNetwork';
+import { registerEndpoint } from '../http/registerEndpoint';
+import { issueCredentials } from './authentication';
+import { enforceRateLimit, type RateLimit } from './rateLimit';
+import { createSession, revokeSession, rotateRefreshToken } from './sessions';
+import { redeemSignInCode, sendSignInCode } from './signInCodes';
+
+const CODES_PER_EMAIL: RateLimit = {
+  name: 'codesPerEmail',
+  maxRequestCount: 5,
+  windowMs: 15 * MINUTE_MS,
+};
+const DAILY_CODES_PER_EMAIL: RateLimit = {
+  name: 'dailyCodesPerEmail',
+  maxRequestCount: 20,
+  windowMs: DAY_MS,
+};
+// The per-network limits leave room for a club of 40 on one Wi-Fi, with retries.
+const CODES_PER_NETWORK: RateLimit = {
+  name: 'codesPerNetwork',
+  maxRequestCount: 150,
+  windowMs: HOUR_MS,
+};
+const ATTEMPTS_PER_NETWORK: RateLimit = {
+  name: 'attemptsPerNetwork',
+  maxRequestCount: 300,
+  windowMs: HOUR_MS,
+};
+
+export function registerAuthRoutes(context: ServerContext): void {
+  const { app, realtime } = context;
+
+  registerEndpoint(app, requestCodeEndpoint, async ({ body, ip }) => {
+    await enforceRateLimit(context, CODES_PER_NETWORK, getClientNetwork(ip));
+    await enforceRateLimit(context, CODES_PER_EMAIL, body.email);
+    await enforceRateLimit(context, DAILY_CODES_PER_EMAIL, body.email);
+    await sendSignInCode(context, body.email);
+    return {};
+  });
+
+  registerEndpoint(app, createSessionEndpoint, async ({ body, ip }) => {
+    await enforceRateLimit(context, ATTEMPTS_PER_NETWORK, getClientNetwork(ip));
+    await redeemSignInCode(context, body.email, body.code);
+    const session = await createSession(context, body.email, body.deviceName);
+    return issueCredentials(app, context, session);
+  });
+
+  registerEndpoint(app, refreshSessionEndpoint, async ({ body }) => {
+    const session = await rotateRefreshToken(context, body.refreshToken);
+    return issueCredentials(app, context, session);
+  });
+
+  registerEndpoint(app, signOutEndpoint, async ({ body }) => {
+    const sessionId = await revokeSession(context, body.refreshToken);
+    if (sessionId) realtime.disconnectSession(sessionId);
+    return {};
+  });
+}

@@ -1,0 +1,127 @@
+import { randomBytes } from 'node:crypto';
+import { and, eq, gt, or } from 'drizzle-orm';
+import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
+import { ServiceError } from '../../core/protocol/errors';
+import { getOnlyRow, type Queryable } from '../db/database';
+import { accounts, sessions } from '../db/schema/accounts';
+import type { BaseDependencies, ServerDependencies } from '../dependencies';
+import { calculateHmac } from './hmac';
+
+export const REFRESH_TOKEN_LIFETIME_MS = 180 * DAY_MS;
+
+export interface Session {
+  sessionId: string;
+  accountId: string;
+  email: string;
+  refreshToken: string;
+}
+
+function hashRefreshToken(tokenSecret: string, refreshToken: string): string {
+  return calculateHmac(tokenSecret, 'refreshToken', refreshToken);
+}
+
+function matchRefreshTokenHash(hash: string) {
+  return or(
+    eq(sessions.refreshTokenHash, hash),
+    eq(sessions.previousRefreshTokenHash, hash),
+  );
+}
+
+/** Returns the id of the account of `email`, creating it if needed. */
+export async function upsertAccount(
+  { database, getNow }: BaseDependencies,
+  email: string,
+): Promise<string> {
+  const account = await database
+    .insert(accounts)
+    .values({ email, createdAt: getNow().toISOString() })
+    .onConflictDoUpdate({ target: accounts.email, set: { email } })
+    .returning({ id: accounts.id })
+    .then(getOnlyRow);
+  return account.id;
+}
+
+export async function createSession(
+  dependencies: ServerDependencies,
+  email: string,
+  deviceName?: string,
+): Promise<Session> {
+  const { database, tokenSecret, getNow } = dependencies;
+  const accountId = await upsertAccount(dependencies, email);
+  const refreshToken = randomBytes(32).toString('base64url');
+  const now = getNow().toISOString();
+  const { sessionId } = await database
+    .insert(sessions)
+    .values({
+      accountId,
+      deviceName,
+      refreshTokenHash: hashRefreshToken(tokenSecret, refreshToken),
+      createdAt: now,
+      lastUsedAt: now,
+    })
+    .returning({ sessionId: sessions.id })
+    .then(getOnlyRow);
+  return { sessionId, accountId, email, refreshToken };
+}
+
+/**
+ * Exchanges `refreshToken` for its successor. The successor is derived from the token,
+ * so a retry after a lost response, or a delayed duplicate, yields the same one.
+ */
+export async function rotateRefreshToken(
+  { database, tokenSecret, getNow }: ServerDependencies,
+  refreshToken: string,
+): Promise<Session> {
+  const now = getNow();
+  const hash = hashRefreshToken(tokenSecret, refreshToken);
+  const successor = calculateHmac(tokenSecret, 'successor', refreshToken);
+  const expiryCutoff = getOffsetTimestamp(now, -REFRESH_TOKEN_LIFETIME_MS);
+  const [session] = await database
+    .update(sessions)
+    .set({
+      refreshTokenHash: hashRefreshToken(tokenSecret, successor),
+      previousRefreshTokenHash: hash,
+      lastUsedAt: now.toISOString(),
+    })
+    .from(accounts)
+    .where(
+      and(
+        matchRefreshTokenHash(hash),
+        gt(sessions.lastUsedAt, expiryCutoff),
+        eq(accounts.id, sessions.accountId),
+      ),
+    )
+    .returning({
+      sessionId: sessions.id,
+      accountId: sessions.accountId,
+      email: accounts.email,
+    });
+  if (!session) {
+    throw new ServiceError(
+      'session_expired',
+      'refreshToken is unknown, revoked or expired',
+    );
+  }
+  return { ...session, refreshToken: successor };
+}
+
+/** Returns the id of the revoked session, or null if `refreshToken` has none. */
+export async function revokeSession(
+  { database, tokenSecret }: ServerDependencies,
+  refreshToken: string,
+): Promise<string | null> {
+  const [session] = await database
+    .delete(sessions)
+    .where(matchRefreshTokenHash(hashRefreshToken(tokenSecret, refreshToken)))
+    .returning({ id: sessions.id });
+  return session?.id ?? null;
+}
+
+export async function assertSessionActive(
+  database: Queryable,
+  sessionId: string,
+): Promise<void> {
+  if ((await database.$count(sessions, eq(sessions.id, sessionId))) === 0) {
+    throw new ServiceError('unauthenticated', 'The session is revoked');
+  }
+}

@@ -1,0 +1,29 @@
+import { sql } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
+import { healthEndpoint } from '../core/protocol/health';
+import { registerAuthentication } from './auth/authentication';
+import { registerAuthRoutes } from './auth/routes';
+import type { ServerContext } from './context';
+import type { ServerDependencies } from './dependencies';
+import { createHttpApp } from './http/createHttpApp';
+import { registerEndpoint } from './http/registerEndpoint';
+import { createRealtime } from './realtime/realtime';
+import { registerSyncRoutes } from './sync/routes';
+
+export async function createServer(
+  dependencies: ServerDependencies,
+): Promise<FastifyInstance> {
+  const app = await createHttpApp(dependencies);
+  await registerAuthentication(app, dependencies);
+  const realtime = createRealtime(app, dependencies);
+  const context: ServerContext = { ...dependencies, app, realtime };
+
+  registerEndpoint(app, healthEndpoint, async () => {
+    await dependencies.database.execute(sql`select 1`);
+    return { status: 'ok' as const };
+  });
+  registerAuthRoutes(context);
+  registerSyncRoutes(context);
+
+  return app;
+}

@@ -1,0 +1,50 @@
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  drizzle,
+  type NodePgDatabase,
+  type NodePgQueryResultHKT,
+} from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { Pool, type PoolConfig } from 'pg';
+import type { Logger } from 'pino';
+
+export type Database = NodePgDatabase & { $client: Pool };
+
+/** The database or a transaction on it. */
+export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createPool(config: PoolConfig, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...config,
+  });
+  // Without listeners, a dropped connection, idle or checked out, ends the process.
+  const logConnectionError = (error: Error) =>
+    logger.warn({ error }, 'PostgreSQL connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  return drizzle({
+    client: createPool({ connectionString: databaseUrl }, logger),
+    casing: 'snake_case',
+  });
+}
+
+/** Like `inArray`, with one query parameter however long `values` is. */
+export function equalsAny(column: Column, values: readonly unknown[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** The row of a statement that always returns exactly one. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected 1 row, received ${rows.length}`);
+  }
+  return row;
+}

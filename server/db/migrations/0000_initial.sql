@@ -1,0 +1,127 @@
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
+	"sync_epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "accounts_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"request_count" integer NOT NULL,
+	"window_ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"device_name" text,
+	"refresh_token_hash" text NOT NULL,
+	"previous_refresh_token_hash" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_refreshTokenHash_unique" UNIQUE("refresh_token_hash"),
+	CONSTRAINT "sessions_previousRefreshTokenHash_unique" UNIQUE("previous_refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bow_setups" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"name" text NOT NULL,
+	"bow_type" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "bow_setups_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"name" text NOT NULL,
+	"bow_type" text NOT NULL,
+	"level" text NOT NULL,
+	"handedness" text NOT NULL,
+	"role" text NOT NULL,
+	"units" text NOT NULL,
+	"premium_until" timestamp (3) with time zone,
+	CONSTRAINT "profiles_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "ends" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"round_id" uuid NOT NULL,
+	"index" integer NOT NULL,
+	"distance_m" double precision,
+	"arrows" jsonb NOT NULL,
+	"deleted_arrow_ids" uuid[] NOT NULL,
+	CONSTRAINT "ends_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "rounds" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"round_type" text NOT NULL,
+	"format_id" text,
+	"name" text,
+	"stages" jsonb NOT NULL,
+	"is_indoor" boolean NOT NULL,
+	"setup_id" uuid,
+	"input" text NOT NULL,
+	"status" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"notes" text NOT NULL,
+	"total" integer NOT NULL,
+	"x_count" integer NOT NULL,
+	"arrow_count" integer NOT NULL,
+	"hit_count" integer NOT NULL,
+	"is_overfull" boolean NOT NULL,
+	"stage_tallies" jsonb NOT NULL,
+	CONSTRAINT "rounds_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "applied_mutations" (
+	"account_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "applied_mutations_account_id_id_pk" PRIMARY KEY("account_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bow_setups" ADD CONSTRAINT "bow_setups_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ends" ADD CONSTRAINT "ends_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rounds" ADD CONSTRAINT "rounds_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "bow_setups_owner_id_version_index" ON "bow_setups" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "ends_owner_id_version_index" ON "ends" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "ends_owner_id_round_id_index" ON "ends" USING btree ("owner_id","round_id");--> statement-breakpoint
+CREATE INDEX "rounds_owner_id_version_index" ON "rounds" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "rounds_owner_id_started_at_index" ON "rounds" USING btree ("owner_id","started_at");

@@ -1,0 +1,75 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import {
+  fastify,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { ERROR_STATUSES, ServiceError } from '../../core/protocol/errors';
+import { version } from '../../package.json';
+import type { ServerDependencies } from '../dependencies';
+import { toErrorBody } from './errorBody';
+
+const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+function sendError(
+  error: unknown,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const body = toErrorBody(error, request.log);
+  reply.status(ERROR_STATUSES[body.code]).send(body);
+}
+
+export async function createHttpApp(
+  dependencies: ServerDependencies,
+): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: dependencies.logger as FastifyBaseLogger,
+    bodyLimit: DEFAULT_MAX_BODY_BYTES,
+    trustProxy: dependencies.trustedProxies,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(request => {
+    throw new ServiceError('not_found', `No such ${request.method} route`);
+  });
+
+  await app.register(helmet);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  await app.register(cors, {
+    origin: dependencies.allowedOrigins,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+  });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      info: { title: 'Nockline API', version },
+      components: {
+        securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+  });
+  app.get(
+    '/openapi.json',
+    { config: { isPublic: true }, schema: { hide: true } },
+    () => app.swagger(),
+  );
+  return app;
+}

@@ -1,0 +1,28 @@
+import { createSmtpMailer } from './auth/mailer';
+import { explainBusyPort, runCommand, waitForShutdownSignal } from './command';
+import { createServer } from './createServer';
+import { openDatabase } from './db/openDatabase';
+import { parseEnvironment, serverEnvironmentSchema } from './environment';
+import { createLogger } from './logger';
+
+runCommand(async () => {
+  const environment = parseEnvironment(serverEnvironmentSchema);
+  const logger = createLogger(environment.LOG_LEVEL);
+  const database = await openDatabase(environment.DATABASE_URL, logger);
+  const server = await createServer({
+    database,
+    logger,
+    mediaDirectory: environment.MEDIA_DIRECTORY,
+    getNow: () => new Date(),
+    mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    tokenSecret: environment.TOKEN_SECRET,
+    allowedOrigins: environment.ALLOWED_ORIGINS,
+    trustedProxies: environment.TRUSTED_PROXIES,
+  });
+
+  const { HOST: host, PORT: port } = environment;
+  await explainBusyPort(server.listen({ host, port }), port, 'PORT');
+  await waitForShutdownSignal();
+  await server.close();
+  await database.$client.end();
+});

@@ -1,0 +1,20 @@
+import { syncChangedEvent, syncEndpoint } from '../../core/protocol/sync';
+import type { ServerContext } from '../context';
+import { registerEndpoint } from '../http/registerEndpoint';
+import { handleSyncRequest } from './handleSyncRequest';
+
+export function registerSyncRoutes({
+  app,
+  database,
+  realtime,
+}: ServerContext): void {
+  registerEndpoint(app, syncEndpoint, async ({ caller, body }) => {
+    const { accountId, sessionId } = caller;
+    const response = await handleSyncRequest(database, accountId, body);
+    if (response.results.some(result => result.code === 'ok')) {
+      const options = { exceptSessionId: sessionId };
+      realtime.emitToAccounts([accountId], syncChangedEvent, {}, options);
+    }
+    return response;
+  });
+}
