@@ -1,0 +1,120 @@
+import { clamp, range, round } from 'es-toolkit';
+import { v4 as createUuid } from 'uuid';
+import { getOffsetTimestamp, MINUTE_MS } from '../../core/durations';
+import {
+  MAX_COORDINATE,
+  type EndFields,
+} from '../../core/protocol/entities/end';
+import type {
+  InputMode,
+  RoundFields,
+} from '../../core/protocol/entities/round';
+import { sampleNormal, type RandomGenerator } from '../../core/random';
+import {
+  getArrowValue,
+  type Point,
+  type RoundFormat,
+} from '../../core/scoring';
+
+const FLYER_SPREAD_FACTOR = 3;
+const OPEN_PRACTICE_END_COUNT = 10;
+const MAX_INDOOR_DISTANCE_M = 25;
+const END_DURATION_MS = 5 * MINUTE_MS;
+
+/** A normal distribution of arrows, in face radii, with optional faults. */
+export interface ArcherModel {
+  sigmaX: number;
+  sigmaY: number;
+  offset?: Point;
+  /** The share of arrows with three times the spread. */
+  flyerRate?: number;
+  lastThirdSpreadFactor?: number;
+}
+
+export interface SimulatedRound {
+  id: string;
+  fields: RoundFields;
+  ends: (EndFields & { id: string })[];
+}
+
+interface RoundOptions {
+  format: RoundFormat;
+  model: ArcherModel;
+  startedAt: Date;
+  input?: InputMode;
+  setupId?: string | null;
+}
+
+function samplePoint(
+  random: RandomGenerator,
+  model: ArcherModel,
+  isLastThird: boolean,
+): Point {
+  const {
+    sigmaX,
+    sigmaY,
+    offset,
+    flyerRate = 0,
+    lastThirdSpreadFactor = 1,
+  } = model;
+  const factor =
+    (random() < flyerRate ? FLYER_SPREAD_FACTOR : 1) *
+    (isLastThird ? lastThirdSpreadFactor : 1);
+  const sampleCoordinate = (mean: number, sigma: number) =>
+    round(
+      clamp(
+        sampleNormal(random, mean, sigma * factor),
+        -MAX_COORDINATE,
+        MAX_COORDINATE,
+      ),
+      4,
+    ) + 0;
+  return {
+    x: sampleCoordinate(offset?.x ?? 0, sigmaX),
+    y: sampleCoordinate(offset?.y ?? 0, sigmaY),
+  };
+}
+
+/** A complete, closed round. */
+export function simulateRound(
+  random: RandomGenerator,
+  { format, model, startedAt, input = 'face', setupId = null }: RoundOptions,
+): SimulatedRound {
+  const roundId = createUuid();
+  const endStages = format.stages.flatMap(stage =>
+    range(stage.endCount ?? OPEN_PRACTICE_END_COUNT).map(() => stage),
+  );
+  const ends = endStages.map((stage, endIndex) => ({
+    id: createUuid(),
+    roundId,
+    index: endIndex,
+    distanceM: stage.distanceM,
+    deletedArrowIds: [],
+    arrows: range(stage.arrowsPerEnd).map(index => {
+      const point = samplePoint(
+        random,
+        model,
+        endIndex >= (endStages.length * 2) / 3,
+      );
+      const position = input === 'face' ? point : { x: null, y: null };
+      return {
+        id: createUuid(),
+        index,
+        ...getArrowValue(point, stage.scoringSystem),
+        ...position,
+      };
+    }),
+  }));
+
+  const fields: RoundFields = {
+    ...format,
+    isIndoor: (format.stages[0].distanceM ?? Infinity) <= MAX_INDOOR_DISTANCE_M,
+    setupId,
+    input,
+    status: 'closed',
+    startedAt: startedAt.toISOString(),
+    closedAt: getOffsetTimestamp(startedAt, ends.length * END_DURATION_MS),
+    notes: '',
+  };
+  return { id: roundId, fields, ends };
+}

@@ -1,0 +1,72 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import { sql } from 'drizzle-orm';
+import { CommandError } from '../../server/command';
+import type { Database } from '../../server/db/database';
+import { openDatabase } from '../../server/db/openDatabase';
+import { createLogger } from '../../server/logger';
+
+export function getDevDatabaseUrl(): string {
+  const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
+  return (
+    process.env.DATABASE_URL ?? `postgres://${user}@localhost/nockline_dev`
+  );
+}
+
+function replaceDatabaseName(databaseUrl: string, name: string): string {
+  if (!URL.canParse(databaseUrl)) {
+    throw new CommandError(
+      'Set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE.',
+    );
+  }
+  return Object.assign(new URL(databaseUrl), { pathname: name }).href;
+}
+
+/** Runs `runStatements` on the maintenance database of the server at `databaseUrl`. */
+async function administerDatabase(
+  databaseUrl: string,
+  runStatements: (database: Database, name: string) => Promise<unknown>,
+): Promise<void> {
+  const database = await openDatabase(
+    replaceDatabaseName(databaseUrl, 'postgres'),
+    createLogger('silent'),
+  );
+  try {
+    await runStatements(
+      database,
+      decodeURIComponent(new URL(databaseUrl).pathname.slice(1)),
+    );
+  } finally {
+    await database.$client.end();
+  }
+}
+
+export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  return administerDatabase(databaseUrl, async (database, name) => {
+    const { rowCount } = await database.execute(
+      sql`select from pg_database where datname = ${name}`,
+    );
+    if (rowCount) return;
+    await database
+      .execute(sql`create database ${sql.identifier(name)}`)
+      .catch((error: Error) => {
+        throw new CommandError(
+          `Cannot create database ${name} (${String(error.cause)}). Set DATABASE_URL to a role that has CREATEDB.`,
+        );
+      });
+  });
+}
+
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  return administerDatabase(databaseUrl, (database, name) =>
+    database.execute(sql`drop database ${sql.identifier(name)} with (force)`),
+  );
+}
+
+/** The address of an unused database on the development server. */
+export function generateTemporaryDatabaseUrl(): string {
+  return replaceDatabaseName(
+    getDevDatabaseUrl(),
+    `nockline_test_${randomBytes(6).toString('hex')}`,
+  );
+}

@@ -1,0 +1,31 @@
+import path from 'node:path';
+import { z } from 'zod';
+import { runCommand, waitForShutdownSignal } from '../server/command';
+import { parseEnvironment, portSchema } from '../server/environment';
+import { seedDemoAccounts } from './demo/seedDemoAccounts';
+import { startBackend } from './server/backend';
+import { getDevDatabaseUrl } from './server/databases';
+import { serveDevelopmentApp } from './server/webServer';
+
+const environmentSchema = z.object({
+  PORT: portSchema.default(3000),
+  WEB_PORT: portSchema.default(5173),
+  MEDIA_DIRECTORY: z.string().default(path.join(__dirname, '../.data/media')),
+});
+
+runCommand(async () => {
+  const { PORT, WEB_PORT, MEDIA_DIRECTORY } =
+    parseEnvironment(environmentSchema);
+  const backend = await startBackend(getDevDatabaseUrl(), MEDIA_DIRECTORY, {
+    port: PORT,
+    hasWorker: true,
+  });
+  await seedDemoAccounts(backend.dependencies);
+  const webServer = await serveDevelopmentApp(backend, WEB_PORT);
+  console.log(
+    `Nockline is running at ${webServer.url} (API at ${backend.apiUrl}).`,
+  );
+
+  await waitForShutdownSignal();
+  await Promise.all([webServer.stop(), backend.stop()]);
+});

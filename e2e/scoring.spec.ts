@@ -1,0 +1,188 @@
+import { expect, test } from './support/fixtures';
+
+const repeatKey = (label, count) => Array(count).fill(label);
+
+async function expectEnd(phone, endNumber, values) {
+  await expect(
+    phone.getButton(new RegExp(`^End ${endNumber}, arrow`)),
+  ).toHaveText(values);
+}
+
+test('acceptance 2: taps at r = 0.03, 0.25 and 1.2 score X, 8 and M', async ({
+  phone,
+}) => {
+  await phone.startRound('Indoor 18 m', 'Target face');
+  await phone.tapFace(0.03, 0);
+  await phone.tapFace(-0.25, 0);
+  await phone.tapFace(0, 1.2);
+
+  await expectEnd(phone, 1, ['X', '8', 'M']);
+  await expect(phone.getByRole('group', 'End total 18')).toBeVisible();
+});
+
+test('acceptance 3: a group at (0.3, 0.1) shows a bias to the right', async ({
+  phone,
+}) => {
+  await phone.startRound();
+  await phone.tapFace(0.3, 0.1);
+  await phone.tapFace(0.35, 0.15);
+  await phone.tapFace(0.25, 0.05);
+
+  await expect(
+    phone.getText(/Spread (0\.9|1\.0)\scm · Bias right/),
+  ).toBeVisible();
+});
+
+test('acceptance 4: a WA 720 with 70 arrows closes only by ending early', async ({
+  phone,
+}) => {
+  await phone.startRound('WA 720', 'Keypad');
+  await phone.pressKeys(repeatKey('9', 70));
+  await expect(phone.getByRole('group', '630, 70 / 72 arrows')).toBeVisible();
+
+  await phone.tapButton('Close round');
+  await expect(phone.getHeading('2 arrows still to shoot')).toBeVisible();
+  await phone.tapDialogButton('Keep scoring');
+  await expect(phone.getText('End 12 of 12')).toBeVisible();
+
+  await phone.tapButton('Close round');
+  await phone.tapDialogButton('End early');
+  await expect(
+    phone.getText('Incomplete: ended early after 70 of 72 arrows'),
+  ).toBeVisible();
+  await phone.tapButton('Done');
+  await phone.openTab('Score');
+  await expect(phone.getButton(/WA 720.*630.*Incomplete/)).toBeVisible();
+});
+
+test('72 nines total 648, and the screen takes no 73rd arrow', async ({
+  phone,
+}) => {
+  await phone.startRound('WA 720', 'Keypad');
+  await phone.pressKeys(repeatKey('9', 73));
+  await expect(phone.getButton('9')).toBeDisabled();
+  await phone.tapButton('Switch to target face');
+  await phone.tapFace(0, 0);
+  await phone.tapButton('Close round');
+
+  await expect(phone.getByRole('group', '648, / 720')).toBeVisible();
+});
+
+test('dragging shows a magnifier clear of the finger and scores where it lifts', async ({
+  phone,
+}) => {
+  await phone.startRound();
+  const { mouse } = phone.page;
+  const start = await phone.locateOnFace(0.6, 0);
+  const end = await phone.locateOnFace(0.15, 0);
+  await mouse.move(start.x, start.y);
+  await mouse.down();
+  await mouse.move(end.x, end.y, { steps: 5 });
+
+  const magnifier = phone.page.getByTestId('magnifier');
+  await expect(magnifier).toHaveText('9');
+  const { x, y, width } = await magnifier.boundingBox();
+  const lensRadius = width / 2;
+  expect(
+    Math.hypot(x + lensRadius - end.x, y + lensRadius - end.y),
+  ).toBeGreaterThan(lensRadius + 30);
+
+  await mouse.up();
+  await expectEnd(phone, 1, ['9']);
+  await expect(magnifier).toBeHidden();
+});
+
+test('a zoomed face scores the same, and a line cutter is raised once', async ({
+  phone,
+}) => {
+  await phone.startRound();
+  await phone.getByRole('checkbox', 'Zoom').click();
+  await phone.tapFace(0.215, 0);
+  await expectEnd(phone, 1, ['8']);
+
+  await phone.tapButton('Line cutter');
+  await expectEnd(phone, 1, ['9']);
+  await expect(phone.getButton('Line cutter')).toBeDisabled();
+  await phone.tapButton('Undo');
+  await expectEnd(phone, 1, ['8']);
+});
+
+test('an earlier end can be edited, and undo reverses each change in turn', async ({
+  phone,
+}) => {
+  await phone.startRound('Keypad');
+  await phone.pressKeys(['X', '9', '8', '7']);
+  await phone.tapButton('End 1, arrow 2: 9');
+  await phone.pressKeys(['M']);
+  await expectEnd(phone, 1, ['X', 'M', '8']);
+  await phone.tapButton('End 1, arrow 2: M');
+  await phone.tapButton('Remove');
+  await expectEnd(phone, 1, ['X', '8']);
+
+  await phone.tapButton('Undo');
+  await expectEnd(phone, 1, ['X', 'M', '8']);
+  await phone.tapButton('Undo');
+  await expectEnd(phone, 1, ['X', '9', '8']);
+  await phone.tapButton('Undo');
+  await expect(phone.getByRole('group', '27, 3 / 60 arrows')).toBeVisible();
+});
+
+test('the keypad offers only the values of the face', async ({ phone }) => {
+  const keys = phone.getButton(/^(X|M|\d+)$/);
+  await phone.startRound('Triple face', 'Keypad');
+  await expect(keys).toHaveText(['X', '10', '9', '8', '7', '6', 'M']);
+
+  await phone.tapButton('Back');
+  await phone.startRound('3D');
+  await expect(keys).toHaveText(['11', '10', '8', '5', 'M']);
+  await expect(phone.getText('Target 1 of 24')).toBeVisible();
+});
+
+test('a restart loses no arrow, and Home offers to continue', async ({
+  phone,
+}) => {
+  phone.expectConsoleError(/ERR_FAILED/);
+  await phone.page.route('**/sync', route => route.abort());
+  await phone.startRound('Keypad');
+  await phone.pressKeys(['10', '9', '9', '8']);
+  await expectEnd(phone, 2, ['8']);
+
+  await phone.page.reload();
+  await expect(
+    phone.getButton('Saved on this phone, not yet to your account'),
+  ).toBeVisible();
+  await phone.tapButton('Continue round');
+  await expect(phone.getByRole('group', '36, 4 / 60 arrows')).toBeVisible();
+});
+
+test('an old scorecard in yards is copied in, repeated and deleted', async ({
+  phone,
+}) => {
+  await phone.tapButton('Score your first round');
+  for (const option of ['Custom', 'Yards', 'Keypad'])
+    await phone.chooseOption(option);
+  await phone.selectFromDropdown('Face', 'Five-zone, 9 to 1');
+  await phone.fillField('Distance', '0');
+  await phone.fillField('Ends', '1');
+  await phone.fillField('Date', '2019-03-31');
+  await phone.tapButton('Start round');
+  await expect(phone.getText('Enter a number from 1 to 200 yd.')).toBeVisible();
+
+  await phone.fillField('Distance', '20,0');
+  await phone.tapButton('Start round');
+  await phone.pressKeys(['9', '7', '5']);
+  await expectEnd(phone, 1, ['9', '7', '5']);
+  await phone.tapButton('Close round');
+  await expect(phone.getText('31 Mar 2019 · 20 yd')).toBeVisible();
+  await phone.tapButton('Done');
+
+  await phone.tapButton('Repeat last round');
+  await expect(phone.getText('End 1 of 1 · 20 yd')).toBeVisible();
+  await phone.tapButton('More actions');
+  await phone.tapDialogButton('Delete round');
+  await phone.tapDialogButton('Delete');
+  await phone.openTab('Score');
+  await expect(phone.getButton(/^Custom 20\syd/)).toHaveText([
+    /31 Mar 2019.*21/,
+  ]);
+});

@@ -1,0 +1,45 @@
+import { captureScreen, test } from './fixtures';
+
+const MAYA = { email: 'maya@demo.nockline.test' };
+
+test('round setup and scoring', async ({ openPhone }) => {
+  const phone = await openPhone(MAYA);
+  await phone.tapButton('New round');
+  await captureScreen(phone, 'round-setup');
+  await phone.chooseOption('Custom');
+  await captureScreen(phone, 'round-setup-custom');
+  await phone.chooseOption('WA 720');
+  await phone.tapButton('Start round');
+  for (let index = 0; index < 18; index += 1) {
+    await phone.tapFace(
+      0.2 + 0.13 * Math.sin(index * 2.1),
+      0.1 + 0.16 * Math.cos(index * 1.3),
+    );
+  }
+  await captureScreen(phone, 'scoring-face');
+  await phone.tapButton('Switch to keypad');
+  await phone.pressKeys(['X', '6', '3', 'M']);
+  await captureScreen(phone, 'scoring-keypad');
+  await phone.tapButton('Close round');
+  await captureScreen(phone, 'scoring-end-early');
+  await phone.tapDialogButton('Keep scoring');
+  await phone.tapButton('Back');
+  await captureScreen(phone, 'home');
+});
+
+test('history and round summary', async ({ openPhone }) => {
+  const phone = await openPhone(MAYA);
+  await phone.openTab('Profile');
+  await captureScreen(phone, 'profile');
+  await phone.openTab('Score');
+  await captureScreen(phone, 'history');
+  await phone
+    .getButton(/^WA 1440/)
+    .first()
+    .click();
+  await captureScreen(phone, 'round-summary');
+  await phone.tapButton('More actions');
+  await captureScreen(phone, 'round-menu');
+  await phone.tapDialogButton('Edit details and notes');
+  await captureScreen(phone, 'round-details');
+});

@@ -1,0 +1,104 @@
+import { clamp } from 'es-toolkit';
+import { useRef, useState, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import {
+  GestureDetector,
+  useLongPressGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
+import {
+  getScoringRadius,
+  type Point,
+  type ScoringSystem,
+} from '../../../core/scoring';
+import type { Size } from '../useLayoutSize';
+import {
+  createFaceViewport,
+  toFacePoint,
+  type ViewPoint,
+} from './faceViewport';
+import { Magnifier } from './Magnifier';
+import { TargetFace } from './TargetFace';
+
+/** The view reaches this multiple of the scoring radius, so that a miss can be plotted. */
+const MISS_MARGIN_FACTOR = 1.26;
+const MAX_ZOOM = 5;
+/** Larger than any screen: the press continues however far the finger moves. */
+const MAX_DRAG_DISTANCE = 10_000;
+
+interface Props extends PropsWithChildren {
+  size: Size;
+  scoringSystem: ScoringSystem;
+  /** 1 shows the whole face. */
+  zoom: number;
+  onZoomChange(zoom: number): void;
+  /** Called when the finger lifts inside the view. Lifting it outside cancels. */
+  onPlot(point: Point): void;
+}
+
+/** A face that takes a tap, a drag with a magnifier, and a pinch. `children` are its layers. */
+export function PlottingFace({
+  size,
+  scoringSystem,
+  zoom,
+  onZoomChange,
+  onPlot,
+  children,
+}: Props) {
+  const [touch, setTouch] = useState<ViewPoint | null>(null);
+  const isMultiTouchRef = useRef(false);
+  const initialZoomRef = useRef(zoom);
+  const viewRadius =
+    (getScoringRadius(scoringSystem) * MISS_MARGIN_FACTOR) / zoom;
+  const viewport = createFaceViewport(size, viewRadius);
+
+  const press = useLongPressGesture({
+    runOnJS: true,
+    minDuration: 0,
+    maxDistance: MAX_DRAG_DISTANCE,
+    shouldCancelWhenOutside: false,
+    onTouchesDown: ({ numberOfTouches, changedTouches: [finger] }) => {
+      isMultiTouchRef.current = numberOfTouches > 1;
+      setTouch(isMultiTouchRef.current ? null : (finger ?? null));
+    },
+    onTouchesMove: ({ changedTouches: [finger] }) => {
+      if (finger && !isMultiTouchRef.current) setTouch(finger);
+    },
+    onTouchesUp: ({ changedTouches: [finger] }) => {
+      if (!finger || isMultiTouchRef.current) return;
+      const { x, y } = finger;
+      if (x >= 0 && x <= size.width && y >= 0 && y <= size.height) {
+        onPlot(toFacePoint(viewport, finger));
+      }
+    },
+    onFinalize: () => setTouch(null),
+  });
+  const pinch = usePinchGesture({
+    runOnJS: true,
+    onActivate: () => {
+      initialZoomRef.current = zoom;
+    },
+    onUpdate: ({ scale }) =>
+      onZoomChange(clamp(initialZoomRef.current * scale, 1, MAX_ZOOM)),
+  });
+
+  return (
+    <GestureDetector gesture={useSimultaneousGestures(press, pinch)}>
+      <View collapsable={false} style={size}>
+        <TargetFace scoringSystem={scoringSystem} viewport={viewport}>
+          {children}
+        </TargetFace>
+        {touch && (
+          <Magnifier
+            scoringSystem={scoringSystem}
+            viewport={viewport}
+            touch={touch}
+          >
+            {children}
+          </Magnifier>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}

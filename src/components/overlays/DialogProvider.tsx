@@ -1,0 +1,114 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { LucideIcon } from 'lucide-react-native';
+import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createRequiredContext } from '../../createRequiredContext';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ListRow } from '../ListRow';
+import { Sheet } from './Sheet';
+
+interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface MenuItem {
+  label: string;
+  icon: LucideIcon;
+  isDestructive?: boolean;
+  onPress(): unknown;
+}
+
+interface Dialogs {
+  /** Resolves to whether the archer confirmed. */
+  requestConfirmation(confirmation: Confirmation): Promise<boolean>;
+  /** Items that are `false` are left out. */
+  showMenu(title: string, items: (MenuItem | false)[]): void;
+}
+
+type Dialog =
+  | { kind: 'menu'; title: string; items: MenuItem[] }
+  | ({
+      kind: 'confirmation';
+      resolve(isConfirmed: boolean): void;
+    } & Confirmation);
+
+const [DialogContext, useDialogs] =
+  createRequiredContext<Dialogs>('DialogContext');
+
+export { useDialogs };
+
+export function DialogProvider({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const [dialog, setDialog] = useState<Dialog | null>(null);
+  const dialogs = useMemo<Dialogs>(
+    () => ({
+      requestConfirmation: confirmation =>
+        new Promise(resolve =>
+          setDialog({ kind: 'confirmation', ...confirmation, resolve }),
+        ),
+      showMenu: (title, items) =>
+        setDialog({
+          kind: 'menu',
+          title,
+          items: items.filter(item => item !== false),
+        }),
+    }),
+    [],
+  );
+
+  function closeDialog(isConfirmed = false) {
+    setDialog(null);
+    if (dialog?.kind === 'confirmation') dialog.resolve(isConfirmed);
+  }
+
+  return (
+    <DialogContext value={dialogs}>
+      <BottomSheetModalProvider>
+        {children}
+        {dialog && (
+          <Sheet title={dialog.title} onClose={closeDialog}>
+            {dialog.kind === 'menu' ? (
+              <View>
+                {dialog.items.map(({ label, icon, isDestructive, onPress }) => (
+                  <ListRow
+                    key={label}
+                    title={label}
+                    icon={icon}
+                    isDestructive={isDestructive}
+                    hasChevron={false}
+                    onPress={() => {
+                      closeDialog();
+                      return onPress();
+                    }}
+                  />
+                ))}
+              </View>
+            ) : (
+              <>
+                <AppText color="mutedText" isCentered>
+                  {dialog.message}
+                </AppText>
+                <Button
+                  variant={dialog.isDestructive ? 'destructive' : 'primary'}
+                  label={dialog.confirmLabel}
+                  onPress={() => closeDialog(true)}
+                />
+                <Button
+                  variant="secondary"
+                  label={dialog.cancelLabel ?? t('common.cancel')}
+                  onPress={closeDialog}
+                />
+              </>
+            )}
+          </Sheet>
+        )}
+      </BottomSheetModalProvider>
+    </DialogContext>
+  );
+}

@@ -1,0 +1,117 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import type { EntityName } from '../../core/protocol/entities/registry';
+import { syncChangedEvent, syncEndpoint } from '../../core/protocol/sync';
+import type { PlatformServices } from '../platform/platformServices';
+import type { AuthSession } from './api/authSession';
+import type { ApiClient } from './api/httpClient';
+import { SocketClient } from './api/socketClient';
+import { openJsonStorage, type JsonStorage } from './storage/jsonStorage';
+import { LocalStore } from './store/localStore';
+import { SyncScheduler } from './sync/syncScheduler';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** Set on queries of the local store: the entities whose changes invalidate the query. */
+    queryMeta: { entities?: readonly EntityName[] };
+  }
+}
+
+/** The services of the signed-in account. Nothing in it outlives the sign-in but its storage. */
+export interface Account {
+  accountId: string;
+  /** For values that stay on this phone, such as drafts. Records go through `store`. */
+  storage: JsonStorage;
+  store: LocalStore;
+  api: ApiClient;
+  socket: SocketClient;
+  syncScheduler: SyncScheduler;
+  queryClient: QueryClient;
+  /** Starts sync and the socket, and returns the function that stops them. */
+  startServices(): () => void;
+}
+
+interface AccountOptions {
+  accountId: string;
+  platform: PlatformServices;
+  authSession: AuthSession;
+  reportError(error: unknown): void;
+}
+
+async function refetchLocalQueries(
+  queryClient: QueryClient,
+  changedEntities: ReadonlySet<EntityName>,
+): Promise<void> {
+  const filters: Parameters<QueryClient['cancelQueries']>[0] = {
+    predicate: query =>
+      query.meta?.entities?.some(entity => changedEntities.has(entity)) ??
+      false,
+  };
+  // Invalidation alone would let a first fetch that predates the change finish.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+export async function openAccount({
+  accountId,
+  platform,
+  authSession,
+  reportError,
+}: AccountOptions): Promise<Account> {
+  const storage = await openJsonStorage(
+    platform.openStorage(`account-${accountId}`),
+  );
+  const store = await LocalStore.openStore(storage);
+  const api = authSession.createAccountApi(accountId);
+  const socket = new SocketClient({
+    ...platform,
+    getAccessToken: () => authSession.state.getState().credentials?.accessToken,
+    refreshTokens: () => authSession.refreshTokens(accountId),
+  });
+  const syncScheduler = new SyncScheduler({
+    ...platform,
+    store,
+    reportError,
+    sendRequest: body => api.callEndpoint(syncEndpoint, { body }),
+  });
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({ onError: reportError }),
+    // Offline, a request fails at once with `offline` instead of pausing.
+    defaultOptions: { queries: { networkMode: 'always', retry: false } },
+  });
+
+  const pullChanges = () => syncScheduler.syncNow().catch(reportError);
+
+  function startServices() {
+    const stopFunctions = [
+      store.subscribeToChanges(entities =>
+        refetchLocalQueries(queryClient, entities),
+      ),
+      socket.subscribeToEvent(syncChangedEvent, pullChanges),
+      // Events are lost while the socket is down, so everything remote is read again.
+      socket.state.subscribe(({ isConnected }) => {
+        if (!isConnected) return;
+        pullChanges();
+        queryClient.invalidateQueries({
+          predicate: query => !query.meta?.entities,
+        });
+      }),
+      syncScheduler.startScheduling(),
+      socket.openConnection(),
+      () => queryClient.clear(),
+    ];
+    return () => {
+      for (const stopService of stopFunctions) stopService();
+    };
+  }
+
+  return {
+    accountId,
+    storage,
+    store,
+    api,
+    socket,
+    syncScheduler,
+    queryClient,
+    startServices,
+  };
+}

@@ -1,0 +1,148 @@
+import { createStore } from 'zustand/vanilla';
+import {
+  createSessionEndpoint,
+  credentialsSchema,
+  refreshSessionEndpoint,
+  requestCodeEndpoint,
+  signOutEndpoint,
+  type Credentials,
+} from '../../../core/protocol/auth';
+import {
+  getErrorCode,
+  ServiceError,
+  type ErrorCode,
+} from '../../../core/protocol/errors';
+import type { PlatformServices } from '../../platform/platformServices';
+import {
+  createApiClient,
+  type ApiClient,
+  type RequestSender,
+} from './httpClient';
+
+export interface AuthState {
+  credentials: Credentials | null;
+  /** Set when the server ended the session, so that the sign-in screen can say why. */
+  termination: { code: ErrorCode; email: string } | null;
+}
+
+type SessionPlatform = Pick<PlatformServices, 'tokenStore' | 'deviceName'>;
+
+/** Holds the tokens. Ending a session never touches the account's records on the phone. */
+export class AuthSession {
+  readonly state = createStore<AuthState>(() => ({
+    credentials: null,
+    termination: null,
+  }));
+  private readonly platform: SessionPlatform;
+  private readonly sendRequest: RequestSender;
+  private readonly publicApi: ApiClient;
+  private pendingRefresh: Promise<void> | null = null;
+
+  constructor(platform: SessionPlatform, sendRequest: RequestSender) {
+    this.platform = platform;
+    this.sendRequest = sendRequest;
+    this.publicApi = createApiClient(sendRequest);
+  }
+
+  async loadCredentials(): Promise<void> {
+    const tokens = await this.platform.tokenStore.readTokens();
+    if (tokens === null) return;
+    this.state.setState({
+      credentials: credentialsSchema.parse(JSON.parse(tokens)),
+    });
+  }
+
+  async requestCode(email: string): Promise<void> {
+    await this.publicApi.callEndpoint(requestCodeEndpoint, { body: { email } });
+  }
+
+  async signIn(email: string, code: string): Promise<void> {
+    const body = { email, code, deviceName: this.platform.deviceName };
+    await this.storeCredentials(
+      await this.publicApi.callEndpoint(createSessionEndpoint, { body }),
+    );
+  }
+
+  async signOut(): Promise<void> {
+    const { credentials } = this.state.getState();
+    if (!credentials) return;
+    await this.clearCredentials(null);
+    // Signing out works offline; a session that is not revoked expires unused.
+    const body = { refreshToken: credentials.refreshToken };
+    await Promise.allSettled([
+      this.publicApi.callEndpoint(signOutEndpoint, { body }),
+    ]);
+  }
+
+  /** Throws unless `accountId` is signed in, so one account's request never carries another's token. */
+  getCredentials(accountId: string): Credentials {
+    const { credentials } = this.state.getState();
+    if (credentials?.accountId !== accountId) {
+      throw new ServiceError(
+        'session_expired',
+        `Account ${accountId} is signed out`,
+      );
+    }
+    return credentials;
+  }
+
+  /** Concurrent calls share one request. */
+  refreshTokens(accountId: string): Promise<void> {
+    this.pendingRefresh ??= this.rotateTokens(accountId).finally(() => {
+      this.pendingRefresh = null;
+    });
+    return this.pendingRefresh;
+  }
+
+  /** A client that authenticates as `accountId` and refreshes an expired access token. */
+  createAccountApi(accountId: string): ApiClient {
+    const sendWithToken: RequestSender = async config => {
+      const { accessToken } = this.getCredentials(accountId);
+      const headers = {
+        ...config.headers,
+        Authorization: `Bearer ${accessToken}`,
+      };
+      return this.sendRequest({ ...config, headers });
+    };
+    return createApiClient(async config => {
+      try {
+        return await sendWithToken(config);
+      } catch (error) {
+        if (getErrorCode(error) !== 'unauthenticated') throw error;
+        await this.refreshTokens(accountId);
+        return sendWithToken(config);
+      }
+    });
+  }
+
+  private async rotateTokens(accountId: string): Promise<void> {
+    const credentials = this.getCredentials(accountId);
+    const isStillSignedIn = () =>
+      this.state.getState().credentials === credentials;
+    try {
+      const rotated = await this.publicApi.callEndpoint(
+        refreshSessionEndpoint,
+        {
+          body: { refreshToken: credentials.refreshToken },
+        },
+      );
+      if (isStillSignedIn()) await this.storeCredentials(rotated);
+    } catch (error) {
+      const code = getErrorCode(error);
+      if (code === 'session_expired' && isStillSignedIn()) {
+        await this.clearCredentials({ code, email: credentials.email });
+      }
+      throw error;
+    }
+  }
+
+  private async storeCredentials(credentials: Credentials): Promise<void> {
+    await this.platform.tokenStore.writeTokens(JSON.stringify(credentials));
+    this.state.setState({ credentials, termination: null });
+  }
+
+  private async clearCredentials(termination: AuthState['termination']) {
+    await this.platform.tokenStore.clearTokens();
+    this.state.setState({ credentials: null, termination });
+  }
+}

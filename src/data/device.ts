@@ -1,0 +1,51 @@
+import { createStore } from 'zustand/vanilla';
+import type {
+  PlatformServices,
+  ReadonlyStore,
+} from '../platform/platformServices';
+import { AuthSession } from './api/authSession';
+import { createRequestSender } from './api/httpClient';
+import { openJsonStorage } from './storage/jsonStorage';
+
+export const THEME_PREFERENCES = ['dark', 'light', 'system'] as const;
+
+/** Settings of this phone. They are not synced and apply to every account on it. */
+export interface DeviceSettings {
+  theme: (typeof THEME_PREFERENCES)[number];
+  isHapticsEnabled: boolean;
+}
+
+export const DEFAULT_SETTINGS: DeviceSettings = {
+  theme: 'dark',
+  isHapticsEnabled: true,
+};
+
+/** The services that exist whether or not anyone is signed in. */
+export interface Device {
+  authSession: AuthSession;
+  settings: ReadonlyStore<DeviceSettings>;
+  updateSettings(changes: Partial<DeviceSettings>): Promise<void>;
+}
+
+export async function openDevice(platform: PlatformServices): Promise<Device> {
+  const authSession = new AuthSession(platform, createRequestSender(platform));
+  const [storage] = await Promise.all([
+    openJsonStorage(platform.openStorage('device')),
+    authSession.loadCredentials(),
+  ]);
+  const storedSettings =
+    await storage.readValue<Partial<DeviceSettings>>('settings');
+  const settings = createStore(() => ({
+    ...DEFAULT_SETTINGS,
+    ...storedSettings,
+  }));
+
+  return {
+    authSession,
+    settings,
+    updateSettings(changes) {
+      settings.setState(changes);
+      return storage.writeValue('settings', settings.getState());
+    },
+  };
+}

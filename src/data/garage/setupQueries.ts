@@ -1,0 +1,11 @@
+import type { BowSetup } from '../../../core/protocol/entities/garage';
+import type { LocalQuery } from '../useLocalQuery';
+
+export const setupListQuery: LocalQuery<BowSetup[]> = {
+  key: ['setups'],
+  entities: ['bowSetup'],
+  async readData(records) {
+    const setups = await records.listRecords('bowSetup');
+    return setups.sort((a, b) => a.name.localeCompare(b.name));
+  },
+};

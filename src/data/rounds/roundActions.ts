@@ -1,0 +1,56 @@
+import { pick } from 'es-toolkit';
+import type { Round, RoundFields } from '../../../core/protocol/entities/round';
+import type { LocalStore } from '../store/localStore';
+
+const SETTING_NAMES = [
+  'roundType',
+  'formatId',
+  'name',
+  'stages',
+  'isIndoor',
+  'setupId',
+  'input',
+] as const;
+
+/** What Round setup decides, and what "Repeat last round" copies. */
+export type RoundSettings = Pick<RoundFields, (typeof SETTING_NAMES)[number]>;
+
+/** Returns the id of the new round. */
+export function startRound(
+  store: LocalStore,
+  settings: RoundSettings,
+  startedAt: Date,
+): Promise<string> {
+  return store.createRecord('round', {
+    ...pick(settings, SETTING_NAMES),
+    status: 'inProgress',
+    startedAt: startedAt.toISOString(),
+    closedAt: null,
+    notes: '',
+  });
+}
+
+export function closeRound(
+  store: LocalStore,
+  round: Round,
+  now: Date,
+): Promise<void> {
+  return store.updateRecord('round', round, {
+    status: 'closed',
+    closedAt: now.toISOString(),
+  });
+}
+
+export function reopenRound(store: LocalStore, round: Round): Promise<void> {
+  return store.updateRecord('round', round, {
+    status: 'inProgress',
+    closedAt: null,
+  });
+}
+
+/** The server rejects the delete if it holds arrows that `round` does not count. */
+export function deleteRound(store: LocalStore, round: Round): Promise<void> {
+  return store.deleteRecord('round', round, {
+    expectedArrowCount: round.arrowCount,
+  });
+}

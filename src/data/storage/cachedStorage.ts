@@ -1,0 +1,39 @@
+import QuickLRU from 'quick-lru';
+import type { JsonStorage } from './jsonStorage';
+
+const MAX_CACHED_KEY_COUNT = 400;
+
+export interface ValueReader {
+  readValue<Value>(key: string): Promise<Value | null>;
+}
+
+/** Keeps recently used values parsed. Callers must not mutate what they read. */
+export class CachedStorage implements ValueReader {
+  private readonly storage: JsonStorage;
+  private readonly cache = new QuickLRU<string, Promise<unknown>>({
+    maxSize: MAX_CACHED_KEY_COUNT,
+  });
+
+  constructor(storage: JsonStorage) {
+    this.storage = storage;
+  }
+
+  readValue<Value>(key: string): Promise<Value | null> {
+    let value = this.cache.get(key);
+    if (!value) {
+      value = this.storage.readValue(key);
+      value.catch(() => this.cache.delete(key));
+      this.cache.set(key, value);
+    }
+    return value as Promise<Value | null>;
+  }
+
+  /** Writes all of `values` or none. */
+  async writeValues(values: Record<string, unknown>): Promise<void> {
+    await this.storage.writeValues(values);
+    for (const [key, value] of Object.entries(values)) {
+      // Only cached keys are updated, so that a long pull evicts nothing.
+      if (this.cache.has(key)) this.cache.set(key, Promise.resolve(value));
+    }
+  }
+}

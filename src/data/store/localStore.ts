@@ -1,0 +1,263 @@
+import { isEqual, Mutex, pickBy } from 'es-toolkit';
+import { v4 as createUuid } from 'uuid';
+import { createStore } from 'zustand/vanilla';
+import {
+  isCompletePatch,
+  parsePatch,
+} from '../../../core/protocol/entities/applyPatch';
+import type {
+  Fields,
+  RecordIdentity,
+} from '../../../core/protocol/entities/defineEntity';
+import type {
+  ClientFieldsOf,
+  EntityName,
+  RecordOf,
+} from '../../../core/protocol/entities/registry';
+import {
+  getRecordKey,
+  type Mutation,
+  type SyncResponse,
+} from '../../../core/protocol/sync';
+import { CachedStorage } from '../storage/cachedStorage';
+import type { JsonStorage } from '../storage/jsonStorage';
+import { WriteBatch } from '../storage/writeBatch';
+import { stageChanges } from './confirmedRecords';
+import { stageHomeSummary } from './homeSummary';
+import { Outbox, type OutboxEntry } from './outbox';
+import { RecordView, type RecordReader } from './recordView';
+import {
+  applyResults,
+  isPermanentlyRejected,
+  isRejectedDelete,
+} from './rejections';
+
+export type MutationDraft = Omit<Mutation, 'id'>;
+
+export interface LocalStoreState {
+  /** Null until the first page has been pulled. */
+  cursor: string | null;
+  /** The number of mutations that the server has not confirmed. */
+  pendingCount: number;
+  rejectedEntries: OutboxEntry[];
+}
+
+type ChangeListener = (entities: ReadonlySet<EntityName>) => void;
+
+/** One account's records on this phone. Every write is durable before it is visible. */
+export class LocalStore {
+  readonly state = createStore<LocalStoreState>(() => ({
+    cursor: null,
+    pendingCount: 0,
+    rejectedEntries: [],
+  }));
+  private readonly storage: JsonStorage;
+  private readonly cachedStorage: CachedStorage;
+  private readonly outbox: Outbox;
+  private readonly writeMutex = new Mutex();
+  private readonly changeListeners = new Set<ChangeListener>();
+  private view: RecordView;
+
+  private constructor(storage: JsonStorage) {
+    this.storage = storage;
+    this.cachedStorage = new CachedStorage(storage);
+    this.outbox = new Outbox(storage);
+    this.view = new RecordView(this.cachedStorage);
+  }
+
+  static async openStore(storage: JsonStorage): Promise<LocalStore> {
+    const store = new LocalStore(storage);
+    const [cursor] = await Promise.all([
+      storage.readValue<string>('cursor'),
+      store.outbox.loadEntries(),
+    ]);
+    await store.rebuildView(cursor);
+    return store;
+  }
+
+  get records(): RecordReader {
+    return this.view;
+  }
+
+  /** The records as the server last sent them, without pending mutations. */
+  get confirmedRecords(): RecordReader {
+    return new RecordView(this.storage);
+  }
+
+  get outboxEntries(): readonly OutboxEntry[] {
+    return this.outbox.entries;
+  }
+
+  subscribeToChanges(listener: ChangeListener): () => void {
+    this.changeListeners.add(listener);
+    return () => this.changeListeners.delete(listener);
+  }
+
+  /** Returns the record's id. Given the `id` of a deleted record, it restores that record. */
+  async createRecord<Name extends EntityName>(
+    entity: Name,
+    fields: ClientFieldsOf<Name>,
+    id: string = createUuid(),
+  ): Promise<string> {
+    if (!isCompletePatch(entity, fields)) {
+      throw new Error(`fields is incomplete for a new ${entity}`);
+    }
+    await this.enqueueMutation(async () =>
+      createDraft(entity, { id, version: 0 }, 'upsert', fields),
+    );
+    return id;
+  }
+
+  /** Sends the `fields` that differ from `record`, the copy that the archer was editing. */
+  async updateRecord<Name extends EntityName>(
+    entity: Name,
+    record: RecordOf<Name>,
+    fields: Partial<ClientFieldsOf<Name>>,
+  ): Promise<void> {
+    const changedFields = pickBy(
+      fields as Fields,
+      (value, name) => !isEqual(value, record[name as keyof typeof record]),
+    );
+    if (Object.keys(changedFields).length === 0) return;
+    await this.enqueueMutation(async () =>
+      createDraft(entity, record, 'upsert', changedFields),
+    );
+  }
+
+  deleteRecord(
+    entity: EntityName,
+    record: RecordIdentity,
+    fields: Fields = {},
+  ): Promise<void> {
+    return this.enqueueMutation(async () =>
+      createDraft(entity, record, 'delete', fields),
+    );
+  }
+
+  /**
+   * Calls `buildDraft` while no other write runs, so that it reads current records,
+   * and saves the mutation that it returns.
+   */
+  enqueueMutation(
+    buildDraft: (records: RecordReader) => Promise<MutationDraft | null>,
+  ): Promise<void> {
+    return this.runExclusively(async () => {
+      const draft = await buildDraft(this.view);
+      if (!draft) return;
+      const { entity, operation } = draft;
+      const fields =
+        operation === 'delete'
+          ? draft.fields
+          : parsePatch(entity, draft.fields);
+      const mutation = { ...draft, id: createUuid(), fields };
+
+      if (operation === 'delete') {
+        await this.removeEntries(
+          entry =>
+            isRejectedDelete(entry) &&
+            getRecordKey(entry.mutation) === getRecordKey(mutation),
+        );
+      }
+      await this.outbox.appendMutation(mutation);
+      await this.view.applyMutations([mutation]);
+      this.state.setState({ pendingCount: this.outbox.entries.length });
+      this.notifyListeners([mutation]);
+    });
+  }
+
+  discardMutation(mutationId: string): Promise<void> {
+    return this.runExclusively(() =>
+      this.removeEntries(entry => entry.mutation.id === mutationId),
+    );
+  }
+
+  /** Stores a page, its cursor and the mutation results in one atomic write. */
+  applySyncResponse(response: SyncResponse, nowMs: number): Promise<void> {
+    return this.runExclusively(async () => {
+      const { changes, cursor, results } = response;
+      const previousEntries = this.outbox.entries;
+      const entries = applyResults(previousEntries, response, nowMs);
+      const isUnchanged =
+        cursor === this.state.getState().cursor &&
+        results.length === 0 &&
+        entries.length === previousEntries.length;
+      if (isUnchanged) return;
+
+      const batch = new WriteBatch(this.storage);
+      await stageChanges(batch, changes);
+      await stageHomeSummary(batch, changes);
+      await this.outbox.replaceEntries(entries, values =>
+        this.cachedStorage.writeValues({
+          ...batch.stagedValues,
+          ...values,
+          cursor,
+        }),
+      );
+      await this.rebuildView(cursor);
+      this.notifyListeners([
+        ...changes,
+        ...previousEntries.map(entry => entry.mutation),
+      ]);
+    });
+  }
+
+  /** Makes the next sync pull every record again. */
+  resetCursor(): Promise<void> {
+    return this.runExclusively(async () => {
+      await this.storage.removeValues(['cursor']);
+      this.state.setState({ cursor: null });
+    });
+  }
+
+  private async removeEntries(isRemoved: (entry: OutboxEntry) => boolean) {
+    const removedEntries = this.outbox.entries.filter(isRemoved);
+    if (removedEntries.length === 0) return;
+    await this.outbox.replaceEntries(
+      this.outbox.entries.filter(entry => !isRemoved(entry)),
+      values => this.storage.writeValues(values),
+    );
+    await this.rebuildView(this.state.getState().cursor);
+    this.notifyListeners(removedEntries.map(entry => entry.mutation));
+  }
+
+  private async rebuildView(cursor: string | null): Promise<void> {
+    const { entries } = this.outbox;
+    const view = new RecordView(this.cachedStorage);
+    await view.applyMutations(
+      entries
+        .filter(entry => !isRejectedDelete(entry))
+        .map(entry => entry.mutation),
+    );
+    this.view = view;
+    this.state.setState({
+      cursor,
+      pendingCount: entries.length,
+      rejectedEntries: entries.filter(isPermanentlyRejected),
+    });
+  }
+
+  private notifyListeners(changes: readonly { entity: EntityName }[]): void {
+    const entities = new Set(changes.map(change => change.entity));
+    // A round's tally is derived from its ends.
+    if (entities.has('end')) entities.add('round');
+    for (const listener of this.changeListeners) listener(entities);
+  }
+
+  private async runExclusively(runWrite: () => Promise<void>): Promise<void> {
+    await this.writeMutex.acquire();
+    try {
+      await runWrite();
+    } finally {
+      this.writeMutex.release();
+    }
+  }
+}
+
+export function createDraft(
+  entity: EntityName,
+  { id, version }: RecordIdentity,
+  operation: Mutation['operation'],
+  fields: Fields,
+): MutationDraft {
+  return { entity, recordId: id, operation, baseVersion: version, fields };
+}

@@ -1,0 +1,65 @@
+import { getErrorCode } from '../../../core/protocol/errors';
+import {
+  PROTOCOL_VERSION,
+  type Mutation,
+  type SyncRequest,
+  type SyncResponse,
+} from '../../../core/protocol/sync';
+import type { Clock } from '../../platform/platformServices';
+import type { LocalStore } from '../store/localStore';
+import { selectDueMutations } from './mutationBatch';
+import { recoverRecords } from './recoverRecords';
+
+/** Small enough that storing a page does not delay a tap. */
+const DEFAULT_PAGE_SIZE = 800;
+
+export interface SyncOptions {
+  store: LocalStore;
+  clock: Clock;
+  sendRequest(request: SyncRequest): Promise<SyncResponse>;
+  pageSize?: number;
+  onResponse?(response: SyncResponse): void;
+}
+
+/** Pushes every due mutation and pulls until the store has caught up with the server. */
+export async function syncStore({
+  store,
+  clock,
+  sendRequest,
+  pageSize = DEFAULT_PAGE_SIZE,
+  onResponse,
+}: SyncOptions): Promise<void> {
+  // A mutation that is rejected during this call is not due again before it returns.
+  const startedAtMs = clock.getNow().getTime();
+  const sendMutations = (
+    mutations: Mutation[],
+    cursor: string | null,
+    limit: number,
+  ) =>
+    sendRequest({
+      protocolVersion: PROTOCOL_VERSION,
+      cursor,
+      limit,
+      mutations,
+    });
+
+  let hasMore = true;
+  for (;;) {
+    const mutations = selectDueMutations(store.outboxEntries, startedAtMs);
+    if (!hasMore && mutations.length === 0) return;
+    try {
+      const { cursor } = store.state.getState();
+      const response = await sendMutations(mutations, cursor, pageSize);
+      await store.applySyncResponse(response, startedAtMs);
+      onResponse?.(response);
+      ({ hasMore } = response);
+    } catch (error) {
+      if (getErrorCode(error) !== 'epoch_changed') throw error;
+      await recoverRecords(store.confirmedRecords, batch =>
+        sendMutations(batch, null, 1),
+      );
+      await store.resetCursor();
+      hasMore = true;
+    }
+  }
+}

@@ -1,0 +1,25 @@
+import { useStore } from 'zustand';
+import { useIsOnline } from '../../platform/useIsOnline';
+import { useAccount } from '../contexts';
+
+export function useSyncStatus() {
+  const { store, syncScheduler } = useAccount();
+  const hasPending = useStore(store.state, state => state.pendingCount > 0);
+  const hasRejected = useStore(
+    store.state,
+    state => state.rejectedEntries.length > 0,
+  );
+  const activity = useStore(syncScheduler.activity);
+  const isOnline = useIsOnline();
+  const isDownloading = activity.downloadedRoundCount !== null;
+
+  function getStatus() {
+    if (hasRejected) return 'rejected';
+    if (!hasPending && !isDownloading) return 'saved';
+    if (!isOnline) return 'waitingForConnection';
+    if (activity.errorCode) return 'retrying';
+    return isDownloading ? 'downloading' : 'saving';
+  }
+
+  return { status: getStatus(), ...activity } as const;
+}

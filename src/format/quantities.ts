@@ -1,0 +1,34 @@
+import { round } from 'es-toolkit';
+import type { UnitSystem } from '../../core/protocol/entities/profile';
+import {
+  CENTIMETRES_PER_INCH,
+  convertFromMetres,
+  type DistanceUnit,
+} from '../../core/units';
+import { i18n } from '../i18n';
+
+/** Joins `value` and `unit` with a no-break space. */
+export function formatQuantity(value: number | string, unit: string): string {
+  return i18n.t('common.quantity', { value, unit });
+}
+
+/** "70 m", or "90-70-50-30 m" for several distances. */
+export function formatDistances(
+  distancesM: readonly number[],
+  unit: DistanceUnit,
+): string {
+  const values = distancesM.map(distanceM =>
+    round(convertFromMetres(distanceM, unit), 2),
+  );
+  return formatQuantity(values.join('-'), i18n.t(`common.units.${unit}`));
+}
+
+/** A length on the face, in centimetres or inches. */
+export function formatLength(lengthCm: number, units: UnitSystem): string {
+  return units === 'metric'
+    ? formatQuantity(lengthCm.toFixed(1), i18n.t('common.units.cm'))
+    : formatQuantity(
+        (lengthCm / CENTIMETRES_PER_INCH).toFixed(1),
+        i18n.t('common.units.in'),
+      );
+}

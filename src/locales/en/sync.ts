@@ -1,0 +1,41 @@
+import type { EntityName } from '../../../core/protocol/entities/registry';
+
+export const sync = {
+  title: 'Sync',
+  statuses: {
+    saved: 'Everything is saved to your account',
+    saving: 'Saving to your account',
+    downloading: 'Downloading your history',
+    waitingForConnection: 'Saved on this phone, waiting for a signal',
+    retrying: 'Saved on this phone, not yet to your account',
+    rejected: 'A change could not be saved to your account',
+  },
+  details: {
+    saved: 'Sign in on any phone to find it there.',
+    saving: 'This only takes a moment.',
+    downloading: 'You can keep using the app meanwhile.',
+    waitingForConnection:
+      'Keep shooting. Nockline syncs by itself when you are back online.',
+    retrying: 'Nothing is lost. Nockline keeps trying by itself.',
+    rejected: 'See why below. Your other changes are not affected.',
+  },
+  pendingCount_one: '{{count}} change waiting',
+  pendingCount_other: '{{count, number}} changes waiting',
+  downloadedCount_one: '{{count}} round so far',
+  downloadedCount_other: '{{count, number}} rounds so far',
+  syncNow: 'Sync now',
+  rejectedEdit: 'A change to {{subject}}',
+  rejectedDelete: 'Deleting {{subject}}',
+  subjects: {
+    profile: 'your profile',
+    round: 'a round',
+    end: 'an end',
+    bowSetup: 'a bow setup',
+  } satisfies Record<EntityName, string>,
+  discard: {
+    action: 'Discard this change',
+    title: 'Discard this change?',
+    message: 'This phone goes back to what your account holds.',
+    confirm: 'Discard',
+  },
+};

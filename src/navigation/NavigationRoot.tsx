@@ -1,0 +1,33 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { DialogProvider } from '../components/overlays/DialogProvider';
+import { useTheme } from '../theme';
+import { RouteStack } from './RouteStack';
+
+/** A navigation tree with its own state. Sign-in, onboarding and the tabs each have one. */
+export function NavigationRoot({ routes }: ComponentProps<typeof RouteStack>) {
+  const { name, colors } = useTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: name === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.background,
+      text: colors.text,
+      border: colors.divider,
+      notification: colors.error,
+    },
+  };
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <DialogProvider>
+        <RouteStack routes={routes} />
+      </DialogProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,2 @@
+declare module 'intl-pluralrules';
+declare module 'react-native-get-random-values';

@@ -1,0 +1,42 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { ComponentType } from 'react';
+import type { StoreApi } from 'zustand/vanilla';
+
+export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
+
+/** Holds one secret string in the platform keystore. */
+export interface TokenStore {
+  readTokens(): Promise<string | null>;
+  writeTokens(tokens: string): Promise<void>;
+  clearTokens(): Promise<void>;
+}
+
+export interface Clock {
+  getNow(): Date;
+}
+
+export type HapticCue = 'tap' | 'success' | 'warning';
+
+export interface DatePickerProps {
+  label: string;
+  /** Like the two bounds, a calendar date in the format `yyyy-MM-dd`. */
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  onChange(value: string): void;
+}
+
+/** Everything that the app needs from the device. An entry point hands it to `App`. */
+export interface PlatformServices {
+  apiUrl: string;
+  /** Identifies this phone in the list of signed-in devices. */
+  deviceName: string;
+  tokenStore: TokenStore;
+  openStorage(name: string): AsyncStorage;
+  connectivity: ReadonlyStore<{ isOnline: boolean }>;
+  appState: ReadonlyStore<{ isActive: boolean }>;
+  clock: Clock;
+  triggerHaptic(cue: HapticCue): void;
+  setKeepAwake(isEnabled: boolean): void;
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { FaceThumbnail } from '../../components/face/FaceThumbnail';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { SyncStatusLine } from '../../components/SyncStatusLine';
+import { StartRoundButtons } from '../rounds/StartRoundButtons';
+import { LatestRoundCard } from './LatestRoundCard';
+import { OpenRoundCard } from './OpenRoundCard';
+import { useHome } from './useHome';
+
+/** Older unfinished rounds stay in the history. */
+const MAX_OPEN_ROUND_COUNT = 2;
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const { profile, summaryQuery, openRound } = useHome();
+
+  return (
+    <Screen title={t('home.title')} footer={<StartRoundButtons />}>
+      <SyncStatusLine />
+      <QueryContent query={summaryQuery}>
+        {({ openRounds, recentRounds: [latestRound] }) => (
+          <>
+            {openRounds.length === 0 && !latestRound && (
+              <EmptyState
+                picture={
+                  <FaceThumbnail scoringSystem="10_zone" diameter={132} />
+                }
+                title={t('home.empty.title', { name: profile.name })}
+                message={t('home.empty.message')}
+              />
+            )}
+            {openRounds.slice(0, MAX_OPEN_ROUND_COUNT).map(round => (
+              <OpenRoundCard
+                key={round.id}
+                round={round}
+                onContinue={() => openRound(round)}
+              />
+            ))}
+            {latestRound && (
+              <LatestRoundCard
+                round={latestRound}
+                onPress={() => openRound(latestRound)}
+              />
+            )}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EqualColumns } from '../../components/EqualColumns';
+import { lastRoundQuery } from '../../data/rounds/roundQueries';
+import { useLocalQuery } from '../../data/useLocalQuery';
+import { useAppNavigation } from '../../navigation/hooks';
+import { useRepeatRound } from './useRepeatRound';
+
+export function StartRoundButtons() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const repeatRound = useRepeatRound();
+  const { data: lastRound, isPending } = useLocalQuery(lastRoundQuery);
+  if (isPending) return null;
+
+  return (
+    <EqualColumns>
+      {lastRound && (
+        <Button
+          variant="secondary"
+          label={t('rounds.repeatLastRound')}
+          onPress={() => repeatRound(lastRound)}
+        />
+      )}
+      <Button
+        label={t(lastRound ? 'rounds.newRound' : 'rounds.firstRound')}
+        onPress={() => navigation.navigate('RoundSetup')}
+      />
+    </EqualColumns>
+  );
+}

@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import { createRoundHistoryQuery } from '../../data/rounds/roundQueries';
+import { useLocalQuery } from '../../data/useLocalQuery';
+import { useOpenRound } from './useOpenRound';
+
+const PAGE_SIZE = 30;
+
+export function useHistory() {
+  const [minCount, setMinCount] = useState(PAGE_SIZE);
+  const query = useLocalQuery(createRoundHistoryQuery(minCount), {
+    keepsPreviousData: true,
+  });
+
+  function loadOlderRounds() {
+    if (query.data?.hasMore) setMinCount(query.data.rounds.length + PAGE_SIZE);
+  }
+
+  return { query, loadOlderRounds, openRound: useOpenRound() };
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { calculateGrouping } from '../../../core/scoring';
+import { LayerChips } from '../../components/ChipRow';
+import { ArrowLayer } from '../../components/face/ArrowLayer';
+import { GroupLayer } from '../../components/face/GroupLayer';
+import { PlottingFace } from '../../components/face/PlottingFace';
+import { useErrorToast } from '../../components/overlays/ToastContext';
+import { PicturePanel } from '../../components/PicturePanel';
+import { StatsLine } from '../../components/StatsLine';
+import { useProfile } from '../../data/contexts';
+import { formatGrouping } from '../../format/rounds';
+import { EndCard } from './EndCard';
+import { formatEditingHint } from './scoringText';
+import type { Scoring } from './useScoring';
+
+const CHIP_ZOOM = 2.4;
+
+export function FaceInput(scoring: Scoring) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const showError = useErrorToast();
+  const [layers, setLayers] = useState({
+    thisEnd: true,
+    earlierEnds: true,
+    group: true,
+  });
+  const [zoom, setZoom] = useState(1);
+
+  const { round, scorecard, editor } = scoring;
+  const { viewedRow, selection } = editor;
+  const { stage, arrows } = viewedRow;
+  const earlierArrows = scorecard.rows
+    .filter(
+      row =>
+        row.stageIndex === viewedRow.stageIndex &&
+        row.endNumber < viewedRow.endNumber,
+    )
+    .flatMap(row => row.arrows);
+  const grouping =
+    arrows.length >= stage.arrowsPerEnd ? calculateGrouping(arrows) : null;
+  const editingHint = formatEditingHint(round, selection);
+  const statusText = grouping
+    ? formatGrouping(grouping, stage, units)
+    : t(scorecard.nextRow ? 'scoring.faceHint' : 'scoring.fullHint');
+
+  return (
+    <>
+      <PicturePanel label={t('scoring.face')}>
+        {size => (
+          <PlottingFace
+            size={size}
+            scoringSystem={stage.scoringSystem}
+            zoom={zoom}
+            onZoomChange={setZoom}
+            onPlot={point => editor.enterPoint(point).catch(showError)}
+          >
+            {layers.earlierEnds && (
+              <ArrowLayer arrows={earlierArrows} variant="faded" />
+            )}
+            {layers.group && grouping && <GroupLayer grouping={grouping} />}
+            {layers.thisEnd && <ArrowLayer arrows={arrows} />}
+            {selection && (
+              <ArrowLayer arrows={[selection.arrow]} variant="selected" />
+            )}
+          </PlottingFace>
+        )}
+      </PicturePanel>
+      <LayerChips
+        layers={{ ...layers, zoom: zoom > 1 }}
+        getLayerLabel={layer => t(`rounds.layers.${layer}`)}
+        onChange={({ zoom: isZoomed, ...otherLayers }) => {
+          setLayers(otherLayers);
+          if (isZoomed !== zoom > 1) setZoom(isZoomed ? CHIP_ZOOM : 1);
+        }}
+      />
+      <StatsLine
+        parts={[editingHint ?? statusText]}
+        color={editingHint ? 'warning' : 'mutedText'}
+      />
+      <EndCard {...scoring} />
+    </>
+  );
+}

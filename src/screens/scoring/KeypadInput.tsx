@@ -1,0 +1,55 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type FlatList } from 'react-native';
+import type { ScorecardRow } from '../../../core/scoring';
+import { Keypad } from '../../components/Keypad';
+import { ScorecardList } from '../../components/scorecard/ScorecardList';
+import { StatsLine } from '../../components/StatsLine';
+import { RADIUS } from '../../theme';
+import { formatEditingHint, formatEndPosition } from './scoringText';
+import type { Scoring } from './useScoring';
+
+export function KeypadInput({ round, scorecard, editor }: Scoring) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlatList<ScorecardRow>>(null);
+  const { rows, nextRow } = scorecard;
+  const { selection, inputRow } = editor;
+  const editingHint = formatEditingHint(round, selection);
+  const statusText = nextRow
+    ? formatEndPosition(round, nextRow)
+    : t('scoring.fullHint');
+
+  return (
+    <>
+      <ScorecardList
+        ref={listRef}
+        round={round}
+        rows={rows}
+        selectedArrowId={selection?.arrow.id}
+        style={styles.scorecard}
+        onSelectArrow={editor.toggleSelection}
+        onContentSizeChange={(_width, height) => {
+          if (inputRow === rows.at(-1)) {
+            listRef.current?.scrollToOffset({
+              offset: height,
+              animated: false,
+            });
+          }
+        }}
+      />
+      <StatsLine
+        parts={[editingHint ?? statusText]}
+        color={editingHint ? 'warning' : 'mutedText'}
+      />
+      <Keypad
+        scoringSystem={inputRow.stage.scoringSystem}
+        isDisabled={!nextRow && !selection}
+        onPressValue={editor.enterValue}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scorecard: { borderRadius: RADIUS.default },
+});

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EqualColumns } from '../../components/EqualColumns';
+import type { Scoring } from './useScoring';
+
+export function ScoringActions({
+  round,
+  scorecard,
+  editor,
+  requestClose,
+}: Scoring) {
+  const { t } = useTranslation();
+  const { nextRow } = scorecard;
+  const { selection, viewedRow, raiseLineCutter } = editor;
+  const isFaceInput = round.input === 'face';
+
+  const lineCutterButton = isFaceInput && (
+    <Button
+      variant="secondary"
+      label={t('scoring.lineCutter')}
+      isDisabled={!raiseLineCutter}
+      onPress={() => raiseLineCutter?.()}
+    />
+  );
+
+  if (selection) {
+    return (
+      <EqualColumns>
+        <Button
+          variant="destructive"
+          label={t('scoring.removeArrow')}
+          onPress={editor.removeSelectedArrow}
+        />
+        {lineCutterButton}
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={() => editor.toggleSelection(selection.arrow.id)}
+        />
+      </EqualColumns>
+    );
+  }
+
+  return (
+    <EqualColumns>
+      <Button
+        variant="secondary"
+        label={t('common.undo')}
+        isRepeatable
+        isDisabled={round.arrowCount === 0}
+        onPress={editor.undoChange}
+      />
+      {lineCutterButton}
+      {isFaceInput && nextRow && nextRow !== viewedRow ? (
+        <Button
+          label={t(
+            round.roundType === 'threeD'
+              ? 'scoring.nextTarget'
+              : 'scoring.nextEnd',
+          )}
+          onPress={() => editor.showEnd(nextRow.endNumber)}
+        />
+      ) : (
+        <Button
+          variant={nextRow ? 'secondary' : 'primary'}
+          label={t('scoring.close')}
+          isDisabled={round.arrowCount === 0}
+          onPress={requestClose}
+        />
+      )}
+    </EqualColumns>
+  );
+}

@@ -1,0 +1,72 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Target from 'lucide-react-native/icons/target';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { TotalFigure } from '../../components/TotalFigure';
+import type { RoundWithEnds } from '../../data/rounds/roundQueries';
+import { formatArrowProgress, formatRoundTitle } from '../../format/rounds';
+import { RoundLoader } from '../rounds/RoundLoader';
+import { FaceInput } from './FaceInput';
+import { KeypadInput } from './KeypadInput';
+import { ScoringActions } from './ScoringActions';
+import { formatPace } from './scoringText';
+import { useScoring } from './useScoring';
+
+const INPUT_ICONS = { face: Target, keypad: Grid3x3 };
+
+export function ScoringScreen() {
+  return <RoundLoader component={RoundScoring} />;
+}
+
+function RoundScoring(props: RoundWithEnds) {
+  const { t } = useTranslation();
+  const scoring = useScoring(props);
+  const { round, otherInput, switchInput, openMenu } = scoring;
+
+  return (
+    <Screen
+      title={formatRoundTitle(round)}
+      layout="fixed"
+      headerActions={
+        <>
+          <IconButton
+            icon={INPUT_ICONS[otherInput]}
+            label={t(`scoring.switchInput.${otherInput}`)}
+            onPress={switchInput}
+          />
+          <IconButton
+            icon={Ellipsis}
+            label={t('common.moreActions')}
+            onPress={openMenu}
+          />
+        </>
+      }
+      footer={<ScoringActions {...scoring} />}
+    >
+      <View style={styles.totals}>
+        <TotalFigure value={round.total} suffix={formatArrowProgress(round)} />
+        <AppText variant="stats" color="mutedText">
+          {formatPace(round)}
+        </AppText>
+      </View>
+      {round.input === 'face' ? (
+        <FaceInput {...scoring} />
+      ) : (
+        <KeypadInput {...scoring} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,156 @@
+import { useCallback, useRef, useState } from 'react';
+import type { Arrow } from '../../../core/protocol/entities/end';
+import {
+  getArrowValue,
+  getLineCutterValue,
+  hasPosition,
+  isSameArrowValue,
+  type ArrowValue,
+  type Point,
+  type Scorecard,
+  type ScorecardRow,
+} from '../../../core/scoring';
+import { useAccount } from '../../data/contexts';
+import {
+  addArrow,
+  findArrow,
+  removeArrow,
+  revertArrowChange,
+  updateArrow,
+  type ArrowChange,
+  type Shot,
+} from '../../data/rounds/arrowActions';
+import { useHaptics } from '../../data/useHaptics';
+
+/** Points `history` at the new id of an arrow that an undo has brought back. */
+function replaceArrowId(
+  history: ArrowChange[],
+  oldId: string,
+  newId: string,
+): ArrowChange[] {
+  const replaceId = (arrow: Arrow | null) =>
+    arrow?.id === oldId ? { ...arrow, id: newId } : arrow;
+  return history.map(change => ({
+    ...change,
+    before: replaceId(change.before),
+    after: replaceId(change.after),
+  }));
+}
+
+/** The selection, the end in view and the undo history of a round being scored. */
+export function useArrowEditor(roundId: string, scorecard: Scorecard) {
+  const { store } = useAccount();
+  const triggerHaptic = useHaptics();
+  const historyRef = useRef<ArrowChange[]>([]);
+  const [selectedArrowId, setSelectedArrowId] = useState<string | null>(null);
+  const [focus, setFocus] = useState<{
+    endNumber: number;
+    arrowId?: string;
+  } | null>(null);
+
+  const { rows, nextRow } = scorecard;
+  const selection = findArrow(scorecard, selectedArrowId);
+  // A scorecard always has a row: its first end exists before its first arrow.
+  const currentRow = nextRow ?? (rows.at(-1) as ScorecardRow);
+  const viewedRow =
+    selection?.row ??
+    rows.find(row => row.endNumber === focus?.endNumber) ??
+    currentRow;
+  const inputRow = selection?.row ?? currentRow;
+
+  const focusedArrow =
+    selection?.arrow ??
+    viewedRow.arrows.find(arrow => arrow.id === focus?.arrowId) ??
+    viewedRow.arrows.at(-1);
+  const lineCutterValue =
+    focusedArrow && hasPosition(focusedArrow)
+      ? getLineCutterValue(focusedArrow, viewedRow.stage.scoringSystem)
+      : null;
+
+  function showChange({ row, after }: ArrowChange) {
+    setSelectedArrowId(null);
+    setFocus({ endNumber: row.endNumber, arrowId: after?.id });
+  }
+
+  function recordChange(change: ArrowChange | null) {
+    if (!change) return triggerHaptic('warning');
+    const { row, before } = change;
+    const completesEnd =
+      !before && row.arrows.length + 1 === row.stage.arrowsPerEnd;
+    triggerHaptic(completesEnd ? 'success' : 'tap');
+    historyRef.current.push(change);
+    showChange(change);
+  }
+
+  async function enterShot(shot: Shot) {
+    recordChange(
+      selection
+        ? await updateArrow(store, roundId, selection.arrow.id, shot)
+        : await addArrow(store, roundId, shot),
+    );
+  }
+
+  /** Reverses the last change made on this screen; with none left, removes the last arrow. */
+  async function undoChange() {
+    const change = historyRef.current.pop();
+    const reversal = change
+      ? await revertArrowChange(store, roundId, change)
+      : await removeArrow(store, roundId);
+    if (!reversal) return;
+    if (change?.before && reversal.after) {
+      historyRef.current = replaceArrowId(
+        historyRef.current,
+        change.before.id,
+        reversal.after.id,
+      );
+    }
+    triggerHaptic('tap');
+    showChange(reversal);
+  }
+
+  return {
+    selection,
+    /** The end that the face shows. It stays on a finished end, so that its group can be read. */
+    viewedRow,
+    /** The end that the next entry changes. */
+    inputRow,
+    enterValue: (arrow: ArrowValue) =>
+      enterShot({ ...arrow, x: null, y: null }),
+    enterPoint: (point: Point) =>
+      enterShot({
+        ...getArrowValue(point, inputRow.stage.scoringSystem),
+        ...point,
+      }),
+    /** Null unless the latest or selected arrow can be raised. */
+    raiseLineCutter:
+      focusedArrow &&
+      lineCutterValue &&
+      !isSameArrowValue(focusedArrow, lineCutterValue)
+        ? async () =>
+            recordChange(
+              await updateArrow(
+                store,
+                roundId,
+                focusedArrow.id,
+                lineCutterValue,
+              ),
+            )
+        : null,
+    removeSelectedArrow: async () =>
+      recordChange(
+        selection && (await removeArrow(store, roundId, selection.arrow.id)),
+      ),
+    undoChange,
+    toggleSelection: useCallback(
+      (arrowId: string) =>
+        setSelectedArrowId(current => (current === arrowId ? null : arrowId)),
+      [],
+    ),
+    showEnd(endNumber: number) {
+      setSelectedArrowId(null);
+      setFocus({ endNumber });
+    },
+  };
+}
+
+export type ArrowEditor = ReturnType<typeof useArrowEditor>;

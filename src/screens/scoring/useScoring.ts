@@ -1,0 +1,81 @@
+import Flag from 'lucide-react-native/icons/flag';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { buildScorecard, countMissingArrows } from '../../../core/scoring';
+import { useDialogs } from '../../components/overlays/DialogProvider';
+import { useAccount } from '../../data/contexts';
+import { closeRound } from '../../data/rounds/roundActions';
+import type { RoundWithEnds } from '../../data/rounds/roundQueries';
+import { formatRoundTitle } from '../../format/rounds';
+import { useAppNavigation } from '../../navigation/hooks';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useKeepAwake } from '../../platform/useKeepAwake';
+import { useDeleteRoundItem } from '../rounds/useDeleteRoundItem';
+import { useArrowEditor } from './useArrowEditor';
+
+export function useScoring({ round, ends }: RoundWithEnds) {
+  const { t } = useTranslation();
+  const { store } = useAccount();
+  const { clock } = usePlatform();
+  const { requestConfirmation, showMenu } = useDialogs();
+  const navigation = useAppNavigation();
+  const deleteItem = useDeleteRoundItem(round);
+  const scorecard = useMemo(
+    () => buildScorecard(round.stages, ends),
+    [round.stages, ends],
+  );
+  const editor = useArrowEditor(round.id, scorecard);
+  const otherInput = round.input === 'face' ? 'keypad' : 'face';
+  useKeepAwake();
+
+  // Also follows a close made on another phone.
+  useEffect(() => {
+    if (round.status === 'closed')
+      navigation.replace('RoundSummary', { roundId: round.id });
+  }, [navigation, round.id, round.status]);
+
+  async function requestClose() {
+    const missingCount = countMissingArrows(round);
+    const isConfirmed =
+      missingCount === 0 ||
+      (await requestConfirmation({
+        title: t('scoring.endEarly.title', { count: missingCount }),
+        message: t('scoring.endEarly.message'),
+        confirmLabel: t('scoring.endEarly.confirm'),
+        cancelLabel: t('scoring.endEarly.cancel'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) await closeRound(store, round, clock.getNow());
+  }
+
+  function openMenu() {
+    showMenu(formatRoundTitle(round), [
+      {
+        label: t('rounds.summary.editDetails'),
+        icon: NotebookPen,
+        onPress: () =>
+          navigation.navigate('RoundDetails', { roundId: round.id }),
+      },
+      round.arrowCount > 0 && {
+        label: t('scoring.close'),
+        icon: Flag,
+        onPress: requestClose,
+      },
+      deleteItem,
+    ]);
+  }
+
+  return {
+    round,
+    scorecard,
+    editor,
+    otherInput,
+    switchInput: () =>
+      store.updateRecord('round', round, { input: otherInput }),
+    requestClose,
+    openMenu,
+  } as const;
+}
+
+export type Scoring = ReturnType<typeof useScoring>;

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { StatsLine } from '../../components/StatsLine';
+import { SYNC_STATUS_ICONS } from '../../components/SyncStatusLine';
+import { useSyncDetails } from './useSyncDetails';
+
+export function SyncScreen() {
+  const { t } = useTranslation();
+  const {
+    status,
+    errorCode,
+    pendingCount,
+    rejectedEntries,
+    syncNow,
+    confirmDiscard,
+  } = useSyncDetails();
+
+  return (
+    <Screen
+      title={t('sync.title')}
+      layout="fixed"
+      footer={<Button label={t('sync.syncNow')} onPress={syncNow} />}
+    >
+      <FlatList
+        data={rejectedEntries}
+        keyExtractor={entry => entry.mutation.id}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        ListHeaderComponent={
+          <EmptyState
+            icon={SYNC_STATUS_ICONS[status].icon}
+            title={t(`sync.statuses.${status}`)}
+            message={t(`sync.details.${status}`)}
+          >
+            {pendingCount > 0 && (
+              <StatsLine
+                parts={[t('sync.pendingCount', { count: pendingCount })]}
+              />
+            )}
+            {errorCode && (
+              <Notice tone="warning" message={t(`errors.${errorCode}`)} />
+            )}
+          </EmptyState>
+        }
+        renderItem={({ item: { mutation, rejection } }) => (
+          <Card
+            title={t(
+              mutation.operation === 'delete'
+                ? 'sync.rejectedDelete'
+                : 'sync.rejectedEdit',
+              { subject: t(`sync.subjects.${mutation.entity}`) },
+            )}
+          >
+            {rejection && (
+              <AppText color="mutedText">
+                {t(`errors.${rejection.code}`)}
+              </AppText>
+            )}
+            <Button
+              variant="secondary"
+              label={t('sync.discard.action')}
+              onPress={() => confirmDiscard(mutation.id)}
+            />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}
