@@ -37,6 +37,15 @@ body {
   scrollbar-width: none;
 }
 
+/* react-native-web ignores thumbColor while a switch is on, and adds a second control. */
+#phone div:has(+ input[role='switch']) {
+  background: #fff !important;
+}
+
+#phone input[role='switch'] {
+  display: none;
+}
+
 #panel {
   display: none;
 }

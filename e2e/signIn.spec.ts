@@ -1,4 +1,5 @@
-import { expect, generateEmail, test } from './support/fixtures';
+import { generateEmail } from '../dev/testing/testAccount';
+import { expect, test } from './support/fixtures';
 
 test('acceptance 1: a new account opens on an empty Home', async ({
   openPhone,

@@ -1,4 +1,4 @@
-import { generateEmail } from '../support/fixtures';
+import { generateEmail } from '../../dev/testing/testAccount';
 import { captureScreen, test } from './fixtures';
 
 test('sign-in and onboarding', async ({ phone }) => {

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
-import { createArcher } from '../../dev/demo/seedDemoAccounts';
 import { getTokenStorageKey } from '../../dev/standIns/tokenStorageKey';
+import { createTestAccount } from '../../dev/testing/testAccount';
 import { connectDatabase } from '../../server/db/database';
 import { createLogger } from '../../server/logger';
 import { Phone } from './phone';
@@ -10,19 +9,6 @@ export { expect };
 
 const LOOPBACK_URL =
   /^(blob:|data:|(http|ws):\/\/(127\.0\.0\.1|localhost)[:/])/;
-
-const DEFAULT_PROFILE = {
-  name: 'Robin Fletcher',
-  bowType: 'recurve',
-  level: 'club',
-  handedness: 'right',
-  role: 'archer',
-  units: 'metric',
-};
-
-export function generateEmail() {
-  return `${randomUUID()}@example.test`;
-}
 
 async function createStorageState(email) {
   const origin = process.env.TEST_WEB_URL;
@@ -54,14 +40,7 @@ export const test = base.extend({
 
   /** Creates an account that has finished onboarding. Resolves to `{ email, accountId }`. */
   createAccount: async ({ dependencies }, provideFixture) => {
-    await provideFixture(async (profile = {}) => {
-      const email = generateEmail();
-      const accountId = await createArcher(dependencies, email, {
-        ...DEFAULT_PROFILE,
-        ...profile,
-      });
-      return { email, accountId };
-    });
+    await provideFixture(options => createTestAccount(dependencies, options));
   },
 
   /**

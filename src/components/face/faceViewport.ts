@@ -1,10 +1,20 @@
 import { clamp, round } from 'es-toolkit';
 import { MAX_COORDINATE } from '../../../core/protocol/entities/end';
-import type { Point } from '../../../core/scoring';
+import {
+  getScoringRadius,
+  hasPosition,
+  type OptionalPosition,
+  type Point,
+  type ScoringSystem,
+} from '../../../core/scoring';
 import type { Size } from '../useLayoutSize';
 
 /** A ten-thousandth of a radius is 0.06 mm on the largest face. */
 const COORDINATE_DECIMALS = 4;
+
+const FIT_MARGIN_FACTOR = 1.06;
+/** Zooming in on a group stops at the gold. */
+const MIN_FITTED_RADIUS = 0.2;
 
 /** A position in a view, in points from its top left corner. */
 export interface ViewPoint {
@@ -31,6 +41,28 @@ export function createFaceViewport(
     center,
     scale: Math.min(size.width, size.height) / 2 / viewRadius,
   };
+}
+
+interface FitOptions {
+  scoringSystem: ScoringSystem;
+  arrows: readonly OptionalPosition[];
+  /** Fits only the plotted arrows, not the whole face as well. */
+  isZoomed: boolean;
+}
+
+/** A viewport, centred on the face, that shows every plotted arrow. */
+export function createFittedViewport(
+  size: Size,
+  { scoringSystem, arrows, isZoomed }: FitOptions,
+): FaceViewport {
+  const points = arrows.filter(hasPosition);
+  const viewRadius = points.reduce(
+    (radius, { x, y }) => Math.max(radius, Math.abs(x), Math.abs(y)),
+    isZoomed && points.length > 0
+      ? MIN_FITTED_RADIUS
+      : getScoringRadius(scoringSystem),
+  );
+  return createFaceViewport(size, viewRadius * FIT_MARGIN_FACTOR);
 }
 
 export function toViewPoint(

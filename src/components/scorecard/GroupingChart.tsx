@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   calculateGrouping,
-  getScoringRadius,
   hasPosition,
   type ScorecardRow,
 } from '../../../core/scoring';
@@ -14,15 +13,11 @@ import { SPACING } from '../../theme';
 import { Chip } from '../Chip';
 import { ChipRow, LayerChips } from '../ChipRow';
 import { ArrowLayer } from '../face/ArrowLayer';
-import { createFaceViewport } from '../face/faceViewport';
+import { createFittedViewport } from '../face/faceViewport';
 import { GroupLayer } from '../face/GroupLayer';
 import { TargetFace } from '../face/TargetFace';
 import { PicturePanel } from '../PicturePanel';
 import { StatsLine } from '../StatsLine';
-
-const MARGIN_FACTOR = 1.08;
-/** Zooming in stops at the gold. */
-const MIN_VIEW_RADIUS = 0.2;
 
 interface Props {
   rows: readonly ScorecardRow[];
@@ -55,10 +50,6 @@ export function GroupingChart({ rows }: Props) {
     .filter(row => row.stageIndex === stageIndex)
     .flatMap(row => row.arrows.filter(hasPosition));
   const grouping = calculateGrouping(arrows);
-  const viewRadius = Math.max(
-    layers.zoom ? MIN_VIEW_RADIUS : getScoringRadius(stage.scoringSystem),
-    ...arrows.flatMap(({ x, y }) => [Math.abs(x), Math.abs(y)]),
-  );
 
   return (
     <View style={styles.chart}>
@@ -85,7 +76,11 @@ export function GroupingChart({ rows }: Props) {
         {size => (
           <TargetFace
             scoringSystem={stage.scoringSystem}
-            viewport={createFaceViewport(size, viewRadius * MARGIN_FACTOR)}
+            viewport={createFittedViewport(size, {
+              ...stage,
+              arrows,
+              isZoomed: layers.zoom,
+            })}
           >
             {layers.arrows && <ArrowLayer arrows={arrows} variant="small" />}
             {layers.group && grouping && <GroupLayer grouping={grouping} />}

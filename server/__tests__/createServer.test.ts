@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import { io } from 'socket.io-client';
+import { startTestBackend } from '../../dev/testing/testBackend';
+
+let backend;
+beforeAll(async () => {
+  backend = await startTestBackend();
+});
+afterAll(() => backend.stop());
+
+const connectSocket = token =>
+  io(backend.apiUrl, {
+    transports: ['websocket'],
+    auth: { token },
+    reconnection: false,
+  });
+
+test('the health check and the OpenAPI document are public', async () => {
+  expect(await backend.sendRequest('GET /health')).toEqual({
+    status: 200,
+    body: { status: 'ok' },
+  });
+  const { body } = await backend.sendRequest('GET /openapi.json');
+  expect(body.paths['/sync'].post.security).toEqual([{ accessToken: [] }]);
+});
+
+test.each([
+  ['GET /unknown', 404, 'not_found'],
+  ['GET /%zz', 400, 'invalid_request'],
+  ['POST /sync', 401, 'unauthenticated'],
+  ['POST /auth/code', 400, 'invalid_request'],
+])('%s fails with the one error shape', async (route, status, code) => {
+  expect(await backend.sendRequest(route)).toEqual({
+    status,
+    body: { code, message: expect.any(String) },
+  });
+});
+
+test('a socket needs a valid token', async () => {
+  const [error] = await once(connectSocket('invalid'), 'connect_error');
+  expect(error.message).toBe('unauthenticated');
+});
+
+test('sign-out closes the socket of that session', async () => {
+  const { accessToken, refreshToken } = await backend.createAccount();
+  const socket = connectSocket(accessToken);
+  await once(socket, 'connect');
+
+  const disconnection = once(socket, 'disconnect');
+  await backend.sendRequest('POST /auth/sign-out', { refreshToken });
+  expect((await disconnection)[0]).toBe('io server disconnect');
+});
