@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { healthEndpoint } from '../core/protocol/health';
 import { registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/routes';
+import { registerBillingRoutes } from './billing/routes';
 import type { ServerContext } from './context';
 import type { ServerDependencies } from './dependencies';
 import { createHttpApp } from './http/createHttpApp';
@@ -24,6 +25,7 @@ export async function createServer(
   });
   registerAuthRoutes(context);
   registerSyncRoutes(context);
+  registerBillingRoutes(context);
 
   return app;
 }

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Mailer } from './auth/mailer';
+import type { PurchaseVerifier } from './billing/purchaseVerifier';
 import type { Database } from './db/database';
 
 /** What the API and the worker both need. An entry point builds these and hands them in. */
@@ -13,6 +14,7 @@ export interface BaseDependencies {
 
 export interface ServerDependencies extends BaseDependencies {
   mailer: Mailer;
+  purchaseVerifier: PurchaseVerifier;
   /** Signs access tokens and keys every stored hash. */
   tokenSecret: string;
   /** Browser origins that may call the API. Phones need none. */

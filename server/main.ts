@@ -1,4 +1,5 @@
 import { createSmtpMailer } from './auth/mailer';
+import { refusingPurchaseVerifier } from './billing/purchaseVerifier';
 import { explainBusyPort, runCommand, waitForShutdownSignal } from './command';
 import { createServer } from './createServer';
 import { openDatabase } from './db/openDatabase';
@@ -15,6 +16,7 @@ runCommand(async () => {
     mediaDirectory: environment.MEDIA_DIRECTORY,
     getNow: () => new Date(),
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    purchaseVerifier: refusingPurchaseVerifier,
     tokenSecret: environment.TOKEN_SECRET,
     allowedOrigins: environment.ALLOWED_ORIGINS,
     trustedProxies: environment.TRUSTED_PROXIES,

@@ -9,6 +9,8 @@ export interface Endpoint {
   summary: string;
   /** A route requires an access token unless this is true. */
   isPublic?: boolean;
+  /** If true, the server refuses a caller without premium before it reads the body. */
+  isPremium?: boolean;
   maxBodyBytes?: number;
   params?: z.ZodType;
   query?: z.ZodType;

@@ -20,6 +20,11 @@ export const ERROR_STATUSES = {
   unsupported_protocol: 426,
   missing_record: 409,
   round_has_more_arrows: 409,
+
+  premium_required: 402,
+  purchases_unavailable: 501,
+  invalid_receipt: 400,
+  purchase_in_use: 409,
 } as const;
 
 export type ServerErrorCode = keyof typeof ERROR_STATUSES;

@@ -13,6 +13,7 @@ export interface DemoArcher {
   email: string;
   description: string;
   profile: ClientFieldsOf<'profile'>;
+  isPremium: boolean;
   roundCount: number;
   /** The number of days that the history spans. */
   dayCount: number;
@@ -40,6 +41,7 @@ export const DEMO_ARCHERS: DemoArcher[] = [
       role: 'archer',
       units: 'metric',
     },
+    isPremium: true,
     roundCount: 90,
     dayCount: 300,
     formats: [wa18, wa720_70, wa18, wa720_70, wa18, wa18, wa720_70, wa1440_70],
@@ -58,6 +60,7 @@ export const DEMO_ARCHERS: DemoArcher[] = [
       role: 'archer',
       units: 'imperial',
     },
+    isPremium: true,
     roundCount: 40,
     dayCount: 200,
     formats: [
@@ -78,7 +81,7 @@ export const DEMO_ARCHERS: DemoArcher[] = [
   },
   {
     email: 'ines@demo.nockline.test',
-    description: 'Left-handed barebow beginner whose group is off centre',
+    description: 'Left-handed barebow beginner, off centre, without premium',
     profile: {
       name: 'Inês Carvalho',
       bowType: 'barebow',
@@ -87,6 +90,7 @@ export const DEMO_ARCHERS: DemoArcher[] = [
       role: 'archer',
       units: 'metric',
     },
+    isPremium: false,
     roundCount: 14,
     dayCount: 90,
     formats: [

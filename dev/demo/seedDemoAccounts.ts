@@ -5,6 +5,7 @@ import type { ClientFieldsOf } from '../../core/protocol/entities/registry';
 import { createRandomGenerator } from '../../core/random';
 import type { RoundFormat } from '../../core/scoring';
 import { upsertAccount } from '../../server/auth/sessions';
+import { grantPremium } from '../../server/billing/premium';
 import { accounts } from '../../server/db/schema/accounts';
 import type { BaseDependencies } from '../../server/dependencies';
 import { upsertRecord } from '../../server/sync/recordOperations';
@@ -68,6 +69,8 @@ export async function seedDemoAccounts(
       archer.email,
       archer.profile,
     );
+    if (archer.isPremium)
+      await grantPremium(database, accountId, 365, getNow());
     const setupId = await seedGarage(dependencies, accountId, archer);
     await saveRounds(
       database,

@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useWindowDimensions } from 'react-native';
-import type { PlatformServices } from '../../src/platform/platformServices';
+import type { BrowserServices } from '../standIns/createBrowserServices';
+import { BillingSection } from './BillingSection';
 import { DemoAccountSection } from './DemoAccountSection';
 import { DeviceSection } from './DeviceSection';
 import { InboxSection } from './InboxSection';
@@ -11,7 +12,7 @@ const MIN_WINDOW_WIDTH = 780;
 const queryClient = new QueryClient();
 
 interface Props {
-  services: PlatformServices;
+  services: BrowserServices;
 }
 
 export function DevPanel({ services }: Props) {
@@ -19,6 +20,7 @@ export function DevPanel({ services }: Props) {
   return (
     <QueryClientProvider client={queryClient}>
       <DeviceSection deviceName={services.deviceName} />
+      <BillingSection billing={services.billing} />
       <InboxSection />
       <DemoAccountSection services={services} />
     </QueryClientProvider>

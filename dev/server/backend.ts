@@ -18,6 +18,7 @@ import {
   dropDatabase,
   generateTemporaryDatabaseUrl,
 } from './databases';
+import { fakePurchaseVerifier } from './fakePurchaseVerifier';
 import { startMailInbox, type MailInbox } from './mailInbox';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -59,6 +60,7 @@ export async function startBackend(
     mediaDirectory,
     getNow: () => new Date(),
     mailer: createSmtpMailer(inbox.smtpUrl, 'Nockline <sign-in@nockline.test>'),
+    purchaseVerifier: fakePurchaseVerifier,
     tokenSecret: 'development-only-token-secret',
     allowedOrigins: [LOOPBACK_ORIGIN],
     trustedProxies: [],

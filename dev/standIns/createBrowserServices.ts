@@ -1,9 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createAppState } from '../../src/platform/appState';
 import type { PlatformServices } from '../../src/platform/platformServices';
+import { FakeBilling } from '../FakeBilling';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { playBuzzer } from './buzzer';
 import { connectivity } from './connectivity';
 import { setKeepAwake } from './keepAwake';
+import { browserNotifications } from './notifications';
 import { getTokenStorageKey } from './tokenStorageKey';
 
 const VIBRATION_PATTERNS_MS = {
@@ -12,12 +15,16 @@ const VIBRATION_PATTERNS_MS = {
   warning: [120],
 };
 
+export type BrowserServices = PlatformServices & { billing: FakeBilling };
+
 /** Each `deviceName` has its own tokens and storage, so that two tabs are two phones. */
 export function createBrowserServices(
   apiUrl: string,
   deviceName: string,
-): PlatformServices {
+): BrowserServices {
   const tokenKey = getTokenStorageKey(deviceName);
+  const openStorage = (name: string) =>
+    createAsyncStorage(`${deviceName}/${name}`);
   return {
     apiUrl,
     deviceName,
@@ -26,10 +33,13 @@ export function createBrowserServices(
       writeTokens: async tokens => localStorage.setItem(tokenKey, tokens),
       clearTokens: async () => localStorage.removeItem(tokenKey),
     },
-    openStorage: name => createAsyncStorage(`${deviceName}/${name}`),
+    openStorage,
     connectivity,
     appState: createAppState(),
     clock: { getNow: () => new Date() },
+    billing: new FakeBilling(openStorage('fakeBilling')),
+    notifications: browserNotifications,
+    playBuzzer,
     triggerHaptic: cue => void navigator.vibrate?.(VIBRATION_PATTERNS_MS[cue]),
     setKeepAwake,
     DatePicker: BrowserDatePicker,

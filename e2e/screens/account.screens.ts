@@ -22,3 +22,9 @@ test('sign-in and onboarding', async ({ phone }) => {
   await phone.tapButton(/^Saved on this phone/);
   await captureScreen(phone, 'sync-offline');
 });
+
+test('paywall', async ({ phone }) => {
+  await phone.openTab('Profile');
+  await phone.tapButton(/^Premium/);
+  await captureScreen(phone, 'paywall');
+});

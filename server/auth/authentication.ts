@@ -2,6 +2,7 @@ import jwt from '@fastify/jwt';
 import type { FastifyInstance } from 'fastify';
 import type { Credentials } from '../../core/protocol/auth';
 import { ServiceError } from '../../core/protocol/errors';
+import { assertPremium } from '../billing/premiumStatus';
 import type { ServerDependencies } from '../dependencies';
 import { calculateHmac } from './hmac';
 import { assertSessionActive, type Session } from './sessions';
@@ -15,6 +16,7 @@ export interface Caller {
 declare module 'fastify' {
   interface FastifyContextConfig {
     isPublic?: boolean;
+    isPremium?: boolean;
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */
@@ -67,7 +69,7 @@ export async function authenticateCaller(
   return { accountId, sessionId };
 }
 
-/** Makes every route require an access token, unless its config has `isPublic`. */
+/** Requires an access token on every route but `isPublic` ones, and premium on `isPremium` ones. */
 export async function registerAuthentication(
   app: FastifyInstance,
   dependencies: ServerDependencies,
@@ -77,9 +79,11 @@ export async function registerAuthentication(
   });
   app.decorateRequest('caller');
   app.addHook('onRequest', async request => {
-    if (request.is404 || request.routeOptions.config.isPublic) return;
+    const { isPublic, isPremium } = request.routeOptions.config;
+    if (request.is404 || isPublic) return;
     const { authorization = '' } = request.headers;
     const accessToken = authorization.replace(/^Bearer /i, '');
     request.caller = await authenticateCaller(app, dependencies, accessToken);
+    if (isPremium) await assertPremium(dependencies, request.caller.accountId);
   });
 }

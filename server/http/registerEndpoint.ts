@@ -18,12 +18,12 @@ export function registerEndpoint<E extends Endpoint>(
   endpoint: E,
   handleRequest: (request: HandlerRequest<E>) => Promise<EndpointResponse<E>>,
 ): void {
-  const { params, query, body, isPublic } = endpoint;
+  const { params, query, body, isPublic, isPremium } = endpoint;
   app.route({
     method: endpoint.method,
     url: endpoint.path,
     bodyLimit: endpoint.maxBodyBytes,
-    config: { isPublic },
+    config: { isPublic, isPremium },
     schema: {
       summary: endpoint.summary,
       security: isPublic ? [] : [{ accessToken: [] }],

@@ -1,12 +1,14 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import type { EntityName } from '../../core/protocol/entities/registry';
 import { syncChangedEvent, syncEndpoint } from '../../core/protocol/sync';
+import type { BillingStatus } from '../platform/billing';
 import type { PlatformServices } from '../platform/platformServices';
 import type { AuthSession } from './api/authSession';
 import type { ApiClient } from './api/httpClient';
 import { SocketClient } from './api/socketClient';
 import { openJsonStorage, type JsonStorage } from './storage/jsonStorage';
 import { LocalStore } from './store/localStore';
+import { submitReceipt } from './submitReceipt';
 import { SyncScheduler } from './sync/syncScheduler';
 
 declare module '@tanstack/react-query' {
@@ -76,10 +78,16 @@ export async function openAccount({
   const queryClient = new QueryClient({
     queryCache: new QueryCache({ onError: reportError }),
     // Offline, a request fails at once with `offline` instead of pausing.
-    defaultOptions: { queries: { networkMode: 'always', retry: false } },
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false },
+      mutations: { networkMode: 'always' },
+    },
   });
 
   const pullChanges = () => syncScheduler.syncNow().catch(reportError);
+
+  const submitStatus = (status: BillingStatus) =>
+    submitReceipt({ api, syncScheduler }, status).catch(reportError);
 
   function startServices() {
     const stopFunctions = [
@@ -91,10 +99,12 @@ export async function openAccount({
       socket.state.subscribe(({ isConnected }) => {
         if (!isConnected) return;
         pullChanges();
+        platform.billing.getStatus().then(submitStatus, reportError);
         queryClient.invalidateQueries({
           predicate: query => !query.meta?.entities,
         });
       }),
+      platform.billing.addStatusListener(submitStatus),
       syncScheduler.startScheduling(),
       socket.openConnection(),
       () => queryClient.clear(),

@@ -13,11 +13,13 @@ export const THEME_PREFERENCES = ['dark', 'light', 'system'] as const;
 export interface DeviceSettings {
   theme: (typeof THEME_PREFERENCES)[number];
   isHapticsEnabled: boolean;
+  isSoundEnabled: boolean;
 }
 
 export const DEFAULT_SETTINGS: DeviceSettings = {
   theme: 'dark',
   isHapticsEnabled: true,
+  isSoundEnabled: true,
 };
 
 /** The services that exist whether or not anyone is signed in. */

@@ -1,6 +1,8 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
+import type { Billing } from './billing';
+import type { Notifications } from './notifications';
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
 
@@ -16,6 +18,8 @@ export interface Clock {
 }
 
 export type HapticCue = 'tap' | 'success' | 'warning';
+
+export type BlastCount = 1 | 2 | 3;
 
 export interface DatePickerProps {
   label: string;
@@ -36,6 +40,9 @@ export interface PlatformServices {
   connectivity: ReadonlyStore<{ isOnline: boolean }>;
   appState: ReadonlyStore<{ isActive: boolean }>;
   clock: Clock;
+  billing: Billing;
+  notifications: Notifications;
+  playBuzzer(blastCount: BlastCount): Promise<void>;
   triggerHaptic(cue: HapticCue): void;
   setKeepAwake(isEnabled: boolean): void;
   DatePicker: ComponentType<DatePickerProps>;

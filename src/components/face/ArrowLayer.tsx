@@ -1,6 +1,7 @@
 import { Path } from 'react-native-svg';
 import { hasPosition, type OptionalPosition } from '../../../core/scoring';
 import { OVERLAY_COLORS } from '../../theme';
+import { buildCirclesPath } from '../circlesPath';
 import { toViewPoint } from './faceViewport';
 import { useFaceViewport } from './TargetFace';
 
@@ -26,14 +27,15 @@ interface Props {
   variant?: keyof typeof MARKER_STYLES;
 }
 
-/** Draws all markers as one path, so that the number of native views stays constant. */
 export function ArrowLayer({ arrows, variant = 'regular' }: Props) {
   const viewport = useFaceViewport();
   const { radius, ...paint } = MARKER_STYLES[variant];
-  const arc = `a${radius} ${radius} 0 1 0`;
-  const circles = arrows.filter(hasPosition).map(arrow => {
-    const { x, y } = toViewPoint(viewport, arrow);
-    return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
-  });
-  return circles.length > 0 && <Path d={circles.join('')} {...paint} />;
+  const centers = arrows
+    .filter(hasPosition)
+    .map(arrow => toViewPoint(viewport, arrow));
+  return (
+    centers.length > 0 && (
+      <Path d={buildCirclesPath(centers, radius)} {...paint} />
+    )
+  );
 }

@@ -38,6 +38,7 @@ export const common = {
     numberRange: 'Enter a number from {{min}} to {{max}}.',
     integerRange: 'Enter a whole number from {{min}} to {{max}}.',
   },
+  notificationChannels: { reminders: 'Training reminders', matches: 'Duels' },
   quantity: '{{value}}\u00a0{{unit}}',
   units: { m: 'm', yd: 'yd', cm: 'cm', in: 'in' },
   distanceUnits: { m: 'Metres', yd: 'Yards' },

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '../../../core/protocol/errors';
+import { premiumErrors } from './premium';
 
 export const errors = {
   offline: 'You are offline. Try again when you have a signal.',
@@ -29,4 +30,6 @@ export const errors = {
   missing_record: 'It changes something that is not in your account.',
   round_has_more_arrows:
     'Another phone added arrows to this round, so it was kept. Check it, and delete it again if you still want to.',
+
+  ...premiumErrors,
 } satisfies Record<ErrorCode, string>;

@@ -3,6 +3,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { garage } from './garage';
 import { home } from './home';
+import { premium } from './premium';
 import { profile } from './profile';
 import { rounds } from './rounds';
 import { scoring } from './scoring';
@@ -15,6 +16,7 @@ export const en = {
   errors,
   garage,
   home,
+  premium,
   profile,
   rounds,
   scoring,

@@ -10,6 +10,7 @@ export const profile = {
   },
   theme: 'Theme',
   themes: { dark: 'Dark', light: 'Sunlight', system: 'Match phone' },
+  sound: 'Timer buzzers',
   haptics: 'Haptics',
   signOut: {
     action: 'Sign out',

@@ -5,10 +5,13 @@ import {
 } from '@sayem314/react-native-keep-awake';
 import { Platform } from 'react-native';
 import { createAppState } from '../appState';
+import { unavailableBilling } from '../billing';
 import type { PlatformServices } from '../platformServices';
+import { playBuzzer } from './buzzer';
 import { createConnectivity } from './connectivity';
 import { triggerHaptic } from './haptics';
 import { NativeDatePicker } from './NativeDatePicker';
+import { notifeeNotifications } from './notifications';
 import { keychainTokenStore } from './tokenStore';
 
 function getDeviceName(): string {
@@ -25,6 +28,9 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     connectivity: createConnectivity(apiUrl),
     appState: createAppState(),
     clock: { getNow: () => new Date() },
+    billing: unavailableBilling,
+    notifications: notifeeNotifications,
+    playBuzzer,
     triggerHaptic,
     setKeepAwake: isEnabled =>
       isEnabled ? activateKeepAwake() : deactivateKeepAwake(),

@@ -1,4 +1,5 @@
 import LogOut from 'lucide-react-native/icons/log-out';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -19,6 +20,8 @@ export function ProfileScreen() {
     settings,
     updateSettings,
     openEditor,
+    premiumStatusText,
+    openPaywall,
     confirmSignOut,
   } = useProfileSettings();
 
@@ -37,12 +40,23 @@ export function ProfileScreen() {
         </AppText>
       </Card>
       <SyncStatusLine />
+      <ListRow
+        icon={Sparkles}
+        title={t('premium.title')}
+        subtitle={premiumStatusText ?? t('premium.notSubscribed')}
+        onPress={openPaywall}
+      />
       <ChoiceField
         label={t('profile.theme')}
         options={THEME_PREFERENCES}
         value={settings.theme}
         getOptionLabel={theme => t(`profile.themes.${theme}`)}
         onChange={theme => updateSettings({ theme })}
+      />
+      <SwitchField
+        label={t('profile.sound')}
+        value={settings.isSoundEnabled}
+        onChange={isSoundEnabled => updateSettings({ isSoundEnabled })}
       />
       <SwitchField
         label={t('profile.haptics')}

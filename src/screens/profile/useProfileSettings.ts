@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { useDevice, useProfile } from '../../data/contexts';
 import { useAppNavigation } from '../../navigation/hooks';
+import { usePremiumStatusText } from '../premium/usePremiumStatusText';
 import { useSignOut } from './useSignOut';
 
 export function useProfileSettings() {
@@ -15,6 +16,8 @@ export function useProfileSettings() {
     settings: useStore(device.settings),
     updateSettings: device.updateSettings,
     openEditor: () => navigation.navigate('EditProfile'),
+    premiumStatusText: usePremiumStatusText(),
+    openPaywall: () => navigation.navigate('Paywall'),
     confirmSignOut: useSignOut(),
   };
 }

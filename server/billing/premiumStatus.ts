@@ -1,0 +1,29 @@
+import { eq } from 'drizzle-orm';
+import { isPremiumActive } from '../../core/protocol/billing';
+import { ServiceError } from '../../core/protocol/errors';
+import type { Queryable } from '../db/database';
+import { profiles } from '../db/schema/profiles';
+import type { BaseDependencies } from '../dependencies';
+
+export async function getPremiumUntil(
+  database: Queryable,
+  accountId: string,
+): Promise<string | null> {
+  const [profile] = await database
+    .select({ premiumUntil: profiles.premiumUntil })
+    .from(profiles)
+    .where(eq(profiles.ownerId, accountId));
+  return profile?.premiumUntil ?? null;
+}
+
+export async function assertPremium(
+  { database, getNow }: BaseDependencies,
+  accountId: string,
+): Promise<void> {
+  if (!isPremiumActive(await getPremiumUntil(database, accountId), getNow())) {
+    throw new ServiceError(
+      'premium_required',
+      'premiumUntil is null or in the past',
+    );
+  }
+}

@@ -1,0 +1,105 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Swords from 'lucide-react-native/icons/swords';
+import Video from 'lucide-react-native/icons/video';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { ListRow } from '../../components/ListRow';
+import { Logo } from '../../components/Logo';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { SPACING } from '../../theme';
+import { usePaywall } from './usePaywall';
+import { usePremiumStatusText } from './usePremiumStatusText';
+
+const BENEFITS = [
+  { name: 'form', icon: Video },
+  { name: 'coach', icon: Sparkles },
+  { name: 'plans', icon: CalendarCheck },
+  { name: 'arena', icon: Swords },
+] as const;
+
+export function PaywallScreen() {
+  const { t } = useTranslation();
+  const paywall = usePaywall();
+  const statusText = usePremiumStatusText();
+  const { isPremium, isWaiting, errorMessage } = paywall;
+
+  return (
+    <Screen
+      title={t('premium.title')}
+      footer={
+        <>
+          {errorMessage && <Notice tone="error" message={errorMessage} />}
+          {!isPremium && (
+            <>
+              <ChipRow
+                role="radiogroup"
+                aria-label={t('premium.plan')}
+                isCentered
+              >
+                {paywall.products.map(({ id, period, priceText }) => (
+                  <Chip
+                    key={id}
+                    role="radio"
+                    label={t(`premium.prices.${period}`, { price: priceText })}
+                    isSelected={id === paywall.productId}
+                    onPress={() => paywall.selectProduct(id)}
+                  />
+                ))}
+              </ChipRow>
+              <AppText variant="caption" color="mutedText" isCentered>
+                {t(
+                  isWaiting
+                    ? 'premium.waitingForStore'
+                    : 'premium.renewalTerms',
+                )}
+              </AppText>
+              <Button
+                label={t('premium.subscribe')}
+                isDisabled={isWaiting || paywall.productId === null}
+                onPress={paywall.purchaseProduct}
+              />
+            </>
+          )}
+          <Button
+            variant="text"
+            label={t('premium.restore')}
+            isDisabled={isWaiting}
+            onPress={paywall.restorePurchase}
+          />
+        </>
+      }
+    >
+      <View style={styles.hero}>
+        <Logo size={88} />
+        <AppText variant="heading">{t('premium.headline')}</AppText>
+      </View>
+      {statusText && (
+        <Notice tone={isPremium ? 'success' : 'info'} message={statusText} />
+      )}
+      <View style={styles.benefits}>
+        {BENEFITS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`premium.benefits.${name}.title`)}
+            subtitle={t(`premium.benefits.${name}.detail`)}
+          />
+        ))}
+      </View>
+      <AppText variant="caption" color="mutedText" isCentered>
+        {t('premium.freeFeatures')}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  benefits: { gap: SPACING.xs },
+});
