@@ -1,4 +1,10 @@
-const ESM_PACKAGES = ['content-disposition', 'cookie', 'quick-lru'];
+const ESM_PACKAGES = [
+  'content-disposition',
+  'cookie',
+  'd3-[a-z-]+',
+  'internmap',
+  'quick-lru',
+];
 const REACT_NATIVE_PACKAGES = [
   '[^/]*react-native[^/]*',
   '@react-navigation',

@@ -3,6 +3,7 @@ import App from '../App';
 import './main.css';
 import { DevPanel } from './panel/DevPanel';
 import { createBrowserServices } from './standIns/createBrowserServices';
+import './standIns/lottieRuntime';
 
 const deviceName =
   new URLSearchParams(location.search).get('device') ?? 'Browser';

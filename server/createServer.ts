@@ -4,10 +4,15 @@ import { healthEndpoint } from '../core/protocol/health';
 import { registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/routes';
 import { registerBillingRoutes } from './billing/routes';
+import { registerCoachReportRoutes } from './coachReports/routes';
 import type { ServerContext } from './context';
 import type { ServerDependencies } from './dependencies';
+import { registerFormAnalysisRoutes } from './formAnalysis/routes';
 import { createHttpApp } from './http/createHttpApp';
 import { registerEndpoint } from './http/registerEndpoint';
+import { registerMatchRoutes } from './matches/routes';
+import { registerMentalCoachingRoutes } from './mentalCoaching/routes';
+import { registerPlanRoutes } from './plans/routes';
 import { createRealtime } from './realtime/realtime';
 import { registerSyncRoutes } from './sync/routes';
 
@@ -26,6 +31,11 @@ export async function createServer(
   registerAuthRoutes(context);
   registerSyncRoutes(context);
   registerBillingRoutes(context);
+  registerCoachReportRoutes(context);
+  registerFormAnalysisRoutes(context);
+  registerMatchRoutes(context);
+  registerMentalCoachingRoutes(context);
+  registerPlanRoutes(context);
 
   return app;
 }

@@ -1,3 +1,8 @@
+import { formAnalysisErrorStatuses } from './errorStatuses/formAnalysis';
+import { matchesErrorStatuses } from './errorStatuses/matches';
+import { mentalErrorStatuses } from './errorStatuses/mental';
+import { trainingErrorStatuses } from './errorStatuses/training';
+
 /** The HTTP status of each error code. The app translates a code into the user's words. */
 export const ERROR_STATUSES = {
   invalid_request: 400,
@@ -25,6 +30,11 @@ export const ERROR_STATUSES = {
   purchases_unavailable: 501,
   invalid_receipt: 400,
   purchase_in_use: 409,
+
+  ...formAnalysisErrorStatuses,
+  ...matchesErrorStatuses,
+  ...mentalErrorStatuses,
+  ...trainingErrorStatuses,
 } as const;
 
 export type ServerErrorCode = keyof typeof ERROR_STATUSES;

@@ -13,6 +13,8 @@ import { writeRecords } from '../../server/sync/writeRecords';
 import { DEMO_ARCHERS, type DemoArcher } from './demoArchers';
 import { saveRounds } from './saveRounds';
 import { seedGarage } from './seedGarage';
+import { seedMental } from './seedMental';
+import { seedTraining } from './seedTraining';
 import { simulateRound, type SimulatedRound } from './simulateRound';
 
 /** Creates an account that has finished onboarding, and returns its id. */
@@ -77,5 +79,7 @@ export async function seedDemoAccounts(
       accountId,
       simulateHistory(archer, getNow(), setupId),
     );
+    await seedTraining(dependencies, accountId, archer);
+    await seedMental(dependencies, accountId, archer);
   }
 }

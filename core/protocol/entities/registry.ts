@@ -1,3 +1,4 @@
+import { dashboardEntities } from './dashboard';
 import type {
   EntityDefinition,
   Fields,
@@ -8,8 +9,10 @@ import type {
 } from './defineEntity';
 import { endEntity } from './end';
 import { garageEntities } from './garage';
+import { mentalEntities } from './mental';
 import { profileEntity } from './profile';
 import { roundEntity } from './round';
+import { trainingEntities } from './training';
 
 /** Every synced record type. An entity follows the entities that it refers to. */
 export const ENTITIES = {
@@ -17,6 +20,9 @@ export const ENTITIES = {
   ...garageEntities,
   round: roundEntity,
   end: endEntity,
+  ...dashboardEntities,
+  ...mentalEntities,
+  ...trainingEntities,
 };
 
 export type EntityName = keyof typeof ENTITIES;

@@ -9,3 +9,11 @@ export const setupListQuery: LocalQuery<BowSetup[]> = {
     return setups.sort((a, b) => a.name.localeCompare(b.name));
   },
 };
+
+/** The setup that a new round starts with. */
+export const defaultSetupQuery: LocalQuery<BowSetup | null> = {
+  key: ['defaultSetup'],
+  entities: ['bowSetup'],
+  readData: async records =>
+    (await setupListQuery.readData(records))[0] ?? null,
+};

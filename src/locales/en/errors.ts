@@ -1,5 +1,9 @@
 import type { ErrorCode } from '../../../core/protocol/errors';
+import { formAnalysisErrors } from './formAnalysis';
+import { matchesErrors } from './matches';
+import { mentalErrors } from './mental';
 import { premiumErrors } from './premium';
+import { trainingErrors } from './training';
 
 export const errors = {
   offline: 'You are offline. Try again when you have a signal.',
@@ -32,4 +36,8 @@ export const errors = {
     'Another phone added arrows to this round, so it was kept. Check it, and delete it again if you still want to.',
 
   ...premiumErrors,
+  ...formAnalysisErrors,
+  ...matchesErrors,
+  ...mentalErrors,
+  ...trainingErrors,
 } satisfies Record<ErrorCode, string>;

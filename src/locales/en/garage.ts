@@ -1,3 +1,5 @@
 export const garage = {
   title: 'Garage',
 };
+
+export const garageSyncSubjects = { bowSetup: 'a bow setup' };

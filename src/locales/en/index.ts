@@ -1,25 +1,35 @@
 import { auth } from './auth';
 import { common } from './common';
+import { dashboard } from './dashboard';
 import { errors } from './errors';
+import { formAnalysis } from './formAnalysis';
 import { garage } from './garage';
 import { home } from './home';
+import { matches } from './matches';
+import { mental } from './mental';
 import { premium } from './premium';
 import { profile } from './profile';
 import { rounds } from './rounds';
 import { scoring } from './scoring';
 import { sync } from './sync';
 import { train } from './train';
+import { training } from './training';
 
 export const en = {
   auth,
   common,
+  dashboard,
   errors,
+  formAnalysis,
   garage,
   home,
+  matches,
+  mental,
   premium,
   profile,
   rounds,
   scoring,
   sync,
   train,
+  training,
 };

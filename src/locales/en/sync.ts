@@ -1,4 +1,8 @@
 import type { EntityName } from '../../../core/protocol/entities/registry';
+import { dashboardSyncSubjects } from './dashboard';
+import { garageSyncSubjects } from './garage';
+import { mentalSyncSubjects } from './mental';
+import { trainingSyncSubjects } from './training';
 
 export const sync = {
   title: 'Sync',
@@ -30,7 +34,10 @@ export const sync = {
     profile: 'your profile',
     round: 'a round',
     end: 'an end',
-    bowSetup: 'a bow setup',
+    ...dashboardSyncSubjects,
+    ...garageSyncSubjects,
+    ...mentalSyncSubjects,
+    ...trainingSyncSubjects,
   } satisfies Record<EntityName, string>,
   discard: {
     action: 'Discard this change',

@@ -4,7 +4,10 @@ import { FaceThumbnail } from '../../components/face/FaceThumbnail';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SyncStatusLine } from '../../components/SyncStatusLine';
+import { DashboardCard } from '../dashboard/DashboardCard';
+import { MatchCards } from '../matches/MatchCards';
 import { StartRoundButtons } from '../rounds/StartRoundButtons';
+import { TodaySessionCard } from '../training/TodaySessionCard';
 import { LatestRoundCard } from './LatestRoundCard';
 import { OpenRoundCard } from './OpenRoundCard';
 import { useHome } from './useHome';
@@ -38,12 +41,15 @@ export function HomeScreen() {
                 onContinue={() => openRound(round)}
               />
             ))}
+            <TodaySessionCard />
             {latestRound && (
               <LatestRoundCard
                 round={latestRound}
                 onPress={() => openRound(latestRound)}
               />
             )}
+            {latestRound && <DashboardCard />}
+            <MatchCards />
           </>
         )}
       </QueryContent>

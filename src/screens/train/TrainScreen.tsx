@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
+import { FormAnalysisSection } from '../formAnalysis/FormAnalysisSection';
+import { MentalSection } from '../mental/MentalSection';
+import { TrainingSection } from '../training/TrainingSection';
 
 export function TrainScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('train.title')} />;
+  return (
+    <Screen title={t('train.title')}>
+      <FormAnalysisSection />
+      <TrainingSection />
+      <MentalSection />
+    </Screen>
+  );
 }

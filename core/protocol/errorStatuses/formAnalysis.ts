@@ -1,0 +1,1 @@
+export const formAnalysisErrorStatuses = {} as const;

@@ -1,0 +1,8 @@
+import type { BaseDependencies } from '../../server/dependencies';
+import type { DemoArcher } from './demoArchers';
+
+export const seedMental: (
+  dependencies: BaseDependencies,
+  accountId: string,
+  archer: DemoArcher,
+) => Promise<void> = async () => {};

@@ -1,0 +1,3 @@
+import type { ServerContext } from '../context';
+
+export const registerMatchRoutes: (context: ServerContext) => void = () => {};

@@ -1,0 +1,5 @@
+import type { ServerContext } from '../context';
+
+export const registerMentalCoachingRoutes: (
+  context: ServerContext,
+) => void = () => {};

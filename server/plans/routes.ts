@@ -1,0 +1,3 @@
+import type { ServerContext } from '../context';
+
+export const registerPlanRoutes: (context: ServerContext) => void = () => {};

@@ -1,0 +1,5 @@
+import type { trainingEntities } from '../../../core/protocol/entities/training';
+import type { EntityStorages } from '../entityStorage';
+
+export const trainingStorages: EntityStorages<keyof typeof trainingEntities> =
+  {};

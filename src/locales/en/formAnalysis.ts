@@ -1,0 +1,3 @@
+export const formAnalysis = {};
+
+export const formAnalysisErrors = {};

@@ -1,0 +1,5 @@
+export const mental = {};
+
+export const mentalErrors = {};
+
+export const mentalSyncSubjects = {};

@@ -1,0 +1,5 @@
+export const training = {};
+
+export const trainingErrors = {};
+
+export const trainingSyncSubjects = {};

@@ -1,0 +1,3 @@
+export function DashboardCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FormAnalysisSection() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../../navigation/routeDefinition';
+
+export type FormAnalysisParamList = Record<never, never>;
+
+export const formAnalysisRoutes: RouteDefinitions<FormAnalysisParamList> = {};

@@ -1,0 +1,3 @@
+export function MentalSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TodaySessionCard() {
+  return null;
+}

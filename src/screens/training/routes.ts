@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../../navigation/routeDefinition';
+
+export type TrainingParamList = Record<never, never>;
+
+export const trainingRoutes: RouteDefinitions<TrainingParamList> = {};
