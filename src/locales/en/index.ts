@@ -3,6 +3,7 @@ import { common } from './common';
 import { dashboard } from './dashboard';
 import { errors } from './errors';
 import { formAnalysis } from './formAnalysis';
+import { formNotes } from './formNotes';
 import { garage } from './garage';
 import { home } from './home';
 import { matches } from './matches';
@@ -21,6 +22,7 @@ export const en = {
   dashboard,
   errors,
   formAnalysis,
+  formNotes,
   garage,
   home,
   matches,

@@ -1,0 +1,4 @@
+export * from './clip';
+export * from './geometry';
+export * from './keypoints';
+export * from './result';
