@@ -4,10 +4,13 @@ import type { PlatformServices } from '../../src/platform/platformServices';
 import { FakeBilling } from '../FakeBilling';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { playBuzzer } from './buzzer';
+import { browserCamera } from './camera';
 import { connectivity } from './connectivity';
+import { browserFiles, shareFile } from './files';
 import { setKeepAwake } from './keepAwake';
 import { browserNotifications } from './notifications';
 import { getTokenStorageKey } from './tokenStorageKey';
+import { pickVideo } from './videoPicker';
 
 const VIBRATION_PATTERNS_MS = {
   tap: [15],
@@ -39,6 +42,10 @@ export function createBrowserServices(
     clock: { getNow: () => new Date() },
     billing: new FakeBilling(openStorage('fakeBilling')),
     notifications: browserNotifications,
+    camera: browserCamera,
+    files: browserFiles,
+    pickVideo,
+    shareFile,
     playBuzzer,
     triggerHaptic: cue => void navigator.vibrate?.(VIBRATION_PATTERNS_MS[cue]),
     setKeepAwake,

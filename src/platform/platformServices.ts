@@ -2,6 +2,8 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Billing } from './billing';
+import type { Camera, VideoFile } from './camera';
+import type { Files, SharedFile } from './files';
 import type { Notifications } from './notifications';
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
@@ -42,6 +44,12 @@ export interface PlatformServices {
   clock: Clock;
   billing: Billing;
   notifications: Notifications;
+  camera: Camera;
+  files: Files;
+  /** Resolves to null if the archer cancels. */
+  pickVideo(): Promise<VideoFile | null>;
+  /** Opens the share sheet, from which the file can also be saved. */
+  shareFile(file: SharedFile): Promise<void>;
   playBuzzer(blastCount: BlastCount): Promise<void>;
   triggerHaptic(cue: HapticCue): void;
   setKeepAwake(isEnabled: boolean): void;

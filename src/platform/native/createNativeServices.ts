@@ -8,11 +8,15 @@ import { createAppState } from '../appState';
 import { unavailableBilling } from '../billing';
 import type { PlatformServices } from '../platformServices';
 import { playBuzzer } from './buzzer';
+import { nativeCamera } from './camera';
 import { createConnectivity } from './connectivity';
+import { nativeFiles } from './files';
 import { triggerHaptic } from './haptics';
 import { NativeDatePicker } from './NativeDatePicker';
 import { notifeeNotifications } from './notifications';
+import { shareFile } from './share';
 import { keychainTokenStore } from './tokenStore';
+import { pickVideo } from './videoPicker';
 
 function getDeviceName(): string {
   if (Platform.OS === 'android') return Platform.constants.Model;
@@ -30,6 +34,10 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     clock: { getNow: () => new Date() },
     billing: unavailableBilling,
     notifications: notifeeNotifications,
+    camera: nativeCamera,
+    files: nativeFiles,
+    pickVideo,
+    shareFile,
     playBuzzer,
     triggerHaptic,
     setKeepAwake: isEnabled =>

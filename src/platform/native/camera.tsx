@@ -1,0 +1,72 @@
+import { useImperativeHandle, useRef } from 'react';
+import { Linking, Platform, StyleSheet } from 'react-native';
+import {
+  Camera as CameraView,
+  CommonResolutions,
+  useCameraDevice,
+  useMicrophonePermission,
+  useVideoOutput,
+  VisionCamera,
+  type Recorder,
+} from 'react-native-vision-camera';
+import type { Camera, CameraPreviewProps } from '../camera';
+import { describeFile } from './files';
+
+function CameraPreview({
+  ref,
+  position,
+  onReady,
+  onError,
+}: CameraPreviewProps) {
+  const device = useCameraDevice(position);
+  const recorderRef = useRef<Recorder>(null);
+  const output = useVideoOutput({
+    targetResolution: CommonResolutions.FHD_16_9,
+    enableAudio: useMicrophonePermission().hasPermission,
+    fileType: 'mp4',
+  });
+
+  useImperativeHandle(ref, () => ({
+    async recordVideo(maxDuration) {
+      if (Platform.OS === 'ios')
+        await output.setOutputSettings({ codec: 'h264' });
+      const recorder = await output.createRecorder({ maxDuration });
+      recorderRef.current = recorder;
+      const path = await new Promise<string>((resolve, reject) => {
+        recorder.startRecording(resolve, reject).catch(reject);
+      });
+      return describeFile(path);
+    },
+    async stopRecording() {
+      if (recorderRef.current?.isRecording)
+        await recorderRef.current.stopRecording();
+    },
+  }));
+
+  if (!device) return null;
+  return (
+    <CameraView
+      isActive
+      device={device}
+      outputs={[output]}
+      mirrorMode="off"
+      resizeMode="contain"
+      style={StyleSheet.absoluteFill}
+      onStarted={onReady}
+      onError={onError}
+    />
+  );
+}
+
+export const nativeCamera: Camera = {
+  async requestPermission() {
+    if (VisionCamera.cameraPermissionStatus === 'not-determined')
+      await VisionCamera.requestCameraPermission();
+    if (VisionCamera.cameraPermissionStatus !== 'authorized') return false;
+    if (VisionCamera.microphonePermissionStatus === 'not-determined')
+      await VisionCamera.requestMicrophonePermission();
+    return true;
+  },
+  openSettings: () => Linking.openSettings(),
+  Preview: CameraPreview,
+};
