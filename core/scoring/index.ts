@@ -1,6 +1,7 @@
 export * from './arrowValue';
 export * from './grouping';
 export * from './point';
+export * from './roundCatalogue';
 export * from './roundFormats';
 export * from './roundProgress';
 export * from './roundTally';

@@ -1,5 +1,5 @@
-import type { RoundFields, Stage } from '../protocol/entities/round';
-import type { ScoringSystem } from './scoringSystems';
+import type { RoundFields, RoundType, Stage } from '../protocol/entities/round';
+import { findCatalogueRound } from './roundCatalogue';
 
 export type RoundFormat = Pick<
   RoundFields,
@@ -8,85 +8,32 @@ export type RoundFormat = Pick<
 
 export const DEFAULT_3D_TARGET_COUNT = 24;
 
-function createOutdoorStage(
-  distanceM: number,
-  faceDiameterCm: number,
-  endCount: number,
-): Stage {
-  return {
-    distanceM,
-    distanceUnit: 'm',
-    faceDiameterCm,
-    scoringSystem: '10_zone',
-    arrowsPerEnd: 6,
-    endCount,
-  };
-}
-
-function createIndoor18(
+function createStandardFormat(
+  roundType: RoundType,
   formatId: string,
-  scoringSystem: ScoringSystem,
 ): RoundFormat {
-  const stage: Stage = {
-    distanceM: 18,
-    distanceUnit: 'm',
-    faceDiameterCm: 40,
-    scoringSystem,
-    arrowsPerEnd: 3,
-    endCount: 20,
-  };
-  return { roundType: 'indoor18', formatId, name: null, stages: [stage] };
+  const round = findCatalogueRound(formatId);
+  if (!round) throw new Error(`formatId ${formatId} is not in the catalogue`);
+  return { roundType, formatId, name: null, stages: round.stages };
 }
 
-function createWa720(
-  formatId: string,
-  distanceM: number,
-  faceDiameterCm: number,
-): RoundFormat {
-  return {
-    roundType: 'wa720',
-    formatId,
-    name: null,
-    stages: [createOutdoorStage(distanceM, faceDiameterCm, 12)],
-  };
-}
-
-function createWa1440(
-  formatId: string,
-  distancesM: [number, number, number, number],
-): RoundFormat {
-  return {
-    roundType: 'wa1440',
-    formatId,
-    name: null,
-    stages: [
-      createOutdoorStage(distancesM[0], 122, 6),
-      createOutdoorStage(distancesM[1], 122, 6),
-      createOutdoorStage(distancesM[2], 80, 6),
-      createOutdoorStage(distancesM[3], 80, 6),
-    ],
-  };
-}
-
-const WA_720_AT_70_M = createWa720('wa720_70', 70, 122);
-
-/** The formats that take no parameters. */
+/** The catalogue rounds that have a round type of their own. */
 export const STANDARD_FORMATS = {
-  wa18: createIndoor18('wa18', '10_zone'),
-  wa18_triple: createIndoor18('wa18_triple', '10_zone_5_ring'),
-  wa18_compound: createIndoor18('wa18_compound', '10_zone_compound'),
-  wa18_compound_triple: createIndoor18(
+  wa18: createStandardFormat('indoor18', 'wa18'),
+  wa18_triple: createStandardFormat('indoor18', 'wa18_triple'),
+  wa18_compound: createStandardFormat('indoor18', 'wa18_compound'),
+  wa18_compound_triple: createStandardFormat(
+    'indoor18',
     'wa18_compound_triple',
-    '10_zone_5_ring_compound',
   ),
-  outdoor70: { ...WA_720_AT_70_M, roundType: 'outdoor70' },
-  wa720_70: WA_720_AT_70_M,
-  wa720_60: createWa720('wa720_60', 60, 122),
-  wa720_50_c: createWa720('wa720_50_c', 50, 80),
-  wa720_50_b: createWa720('wa720_50_b', 50, 122),
-  wa1440_90: createWa1440('wa1440_90', [90, 70, 50, 30]),
-  wa1440_70: createWa1440('wa1440_70', [70, 60, 50, 30]),
-  wa1440_60: createWa1440('wa1440_60', [60, 50, 40, 30]),
+  outdoor70: createStandardFormat('outdoor70', 'wa720_70'),
+  wa720_70: createStandardFormat('wa720', 'wa720_70'),
+  wa720_60: createStandardFormat('wa720', 'wa720_60'),
+  wa720_50_c: createStandardFormat('wa720', 'wa720_50_c'),
+  wa720_50_b: createStandardFormat('wa720', 'wa720_50_b'),
+  wa1440_90: createStandardFormat('wa1440', 'wa1440_90'),
+  wa1440_70: createStandardFormat('wa1440', 'wa1440_70'),
+  wa1440_60: createStandardFormat('wa1440', 'wa1440_60'),
 } satisfies Record<string, RoundFormat>;
 
 export function create3dFormat(
@@ -106,4 +53,22 @@ export function create3dFormat(
 
 export function createCustomFormat(stage: Stage): RoundFormat {
   return { roundType: 'custom', formatId: null, name: null, stages: [stage] };
+}
+
+/** Equal for stages whose arrows are comparable: the same distance, face and scoring. */
+export function getTargetKey(stage: Stage): string {
+  return `${stage.distanceM}/${stage.faceDiameterCm}/${stage.scoringSystem}`;
+}
+
+/**
+ * Equal for rounds whose totals are comparable: the same targets and arrow counts,
+ * whatever their names. Goals store this key, so its layout must not change.
+ */
+export function getFormatKey(stages: readonly Stage[]): string {
+  return stages
+    .map(stage => {
+      const arrowCount = stage.endCount && stage.endCount * stage.arrowsPerEnd;
+      return `${getTargetKey(stage)}/${arrowCount}`;
+    })
+    .join();
 }
