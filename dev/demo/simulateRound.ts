@@ -115,6 +115,7 @@ export function simulateRound(
     startedAt: startedAt.toISOString(),
     closedAt: getOffsetTimestamp(startedAt, ends.length * END_DURATION_MS),
     notes: '',
+    sightMoveArrowCounts: [],
   };
   return { id: roundId, fields, ends };
 }

@@ -28,6 +28,7 @@ export const DISTANCE_RANGE_M = { min: 0.5, max: 200 };
 export const FACE_DIAMETER_RANGE_CM = { min: 10, max: 200 };
 export const ARROWS_PER_END_RANGE = { min: 1, max: 12 };
 export const END_COUNT_RANGE = { min: 1, max: MAX_END_COUNT };
+export const MAX_ARROW_COUNT = MAX_END_COUNT * ARROWS_PER_END_RANGE.max;
 
 /** A run of ends at one distance on one face. */
 const stageSchema = z.strictObject({
@@ -71,6 +72,10 @@ export const roundFieldsSchema = z.strictObject({
   startedAt: timestampSchema,
   closedAt: timestampSchema.nullable(),
   notes: createTextSchema(2000),
+  /** For each sight move, the number of arrows that preceded it. */
+  sightMoveArrowCounts: z
+    .array(z.int().min(0).max(MAX_ARROW_COUNT))
+    .max(MAX_ARROW_COUNT),
 });
 
 export type RoundFields = z.infer<typeof roundFieldsSchema>;

@@ -38,6 +38,28 @@ CREATE TABLE "entitlements" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "arrow_logs" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"date" date NOT NULL,
+	"arrow_count" integer NOT NULL,
+	CONSTRAINT "arrow_logs_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "goals" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"format_key" text NOT NULL,
+	"score" integer NOT NULL,
+	CONSTRAINT "goals_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "bow_setups" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -103,6 +125,7 @@ CREATE TABLE "rounds" (
 	"started_at" timestamp (3) with time zone NOT NULL,
 	"closed_at" timestamp (3) with time zone,
 	"notes" text NOT NULL,
+	"sight_move_arrow_counts" integer[] NOT NULL,
 	"total" integer NOT NULL,
 	"x_count" integer NOT NULL,
 	"arrow_count" integer NOT NULL,
@@ -120,6 +143,8 @@ CREATE TABLE "applied_mutations" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "arrow_logs" ADD CONSTRAINT "arrow_logs_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bow_setups" ADD CONSTRAINT "bow_setups_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ends" ADD CONSTRAINT "ends_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -127,6 +152,8 @@ ALTER TABLE "rounds" ADD CONSTRAINT "rounds_owner_id_accounts_id_fk" FOREIGN KEY
 ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "entitlements_account_id_index" ON "entitlements" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "arrow_logs_owner_id_version_index" ON "arrow_logs" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "goals_owner_id_version_index" ON "goals" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "bow_setups_owner_id_version_index" ON "bow_setups" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "ends_owner_id_version_index" ON "ends" USING btree ("owner_id","version");--> statement-breakpoint

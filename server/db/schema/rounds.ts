@@ -34,6 +34,7 @@ export const rounds = pgTable(
     startedAt: isoTimestamp().notNull(),
     closedAt: isoTimestamp(),
     notes: text().notNull(),
+    sightMoveArrowCounts: integer().array().notNull(),
     total: integer().notNull(),
     xCount: integer().notNull(),
     arrowCount: integer().notNull(),

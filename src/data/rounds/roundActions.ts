@@ -27,6 +27,7 @@ export function startRound(
     startedAt: startedAt.toISOString(),
     closedAt: null,
     notes: '',
+    sightMoveArrowCounts: [],
   });
 }
 

@@ -1,3 +1,6 @@
 export const dashboard = {};
 
-export const dashboardSyncSubjects = {};
+export const dashboardSyncSubjects = {
+  goal: 'a goal',
+  arrowLog: 'unscored arrows',
+};
