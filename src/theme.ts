@@ -67,6 +67,13 @@ export const RING_SWATCHES: Record<RingColor | 'miss', Swatch> = {
   miss: { fill: '#555555', foreground: '#FFFFFF' },
 };
 
+/** The lights of the shot timer, the same in both themes. */
+export const SIGNAL_SWATCHES = {
+  red: { fill: '#C81E1E', foreground: '#FFFFFF' },
+  green: { fill: '#1FCB62', foreground: '#111111' },
+  amber: { fill: '#FFB020', foreground: '#111111' },
+} satisfies Record<string, Swatch>;
+
 /** For layers drawn over a face or a video. */
 export const OVERLAY_COLORS = {
   marker: '#FF6600',

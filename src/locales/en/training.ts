@@ -1,4 +1,102 @@
-export const training = {};
+import type { DrillTopic, Skill } from '../../../core/training';
+import { drillTexts } from './drills';
+
+const checkpoints = {
+  stance: 'Stance',
+  anchor: 'Anchor',
+  bowArm: 'Bow arm',
+  release: 'Release',
+  followThrough: 'Follow-through',
+};
+
+export const training = {
+  sectionTitle: 'Practice',
+  minutes: '{{count}}\u00a0min',
+  skills: {
+    warmUp: 'Warm-up',
+    ...checkpoints,
+    aiming: 'Aiming',
+    grouping: 'Grouping',
+    endurance: 'Endurance',
+    recovery: 'Recovery',
+    mental: 'Mental game',
+    competition: 'Competition',
+  } satisfies Record<Skill, string>,
+  topics: {
+    ...checkpoints,
+    offCentre: 'Off-centre group',
+    verticalSpread: 'Up-and-down spread',
+    horizontalSpread: 'Left-and-right spread',
+    flyers: 'Flyers',
+    fatigue: 'Fatigue',
+    slowStart: 'Slow starts',
+    pressure: 'Match pressure',
+    lowVolume: 'Too few arrows',
+    risingVolume: 'A jump in volume',
+    targetPanic: 'Target panic',
+    focus: 'Focus',
+  } satisfies Record<DrillTopic, string>,
+  drillTexts,
+  drills: {
+    title: 'Drill library',
+    summary: '{{count}} drills for every level and bow',
+    search: 'Search drills',
+    searchPlaceholder: 'Anchor, clicker, target panic…',
+    skill: 'Skill',
+    allLevels: 'All levels',
+    allSkills: 'All skills',
+    count_one: '{{count}} drill',
+    count_other: '{{count}} drills',
+    empty: {
+      title: 'No drills match',
+      message: 'Try fewer words, or another level or skill.',
+      action: 'Show all drills',
+    },
+  },
+  drill: {
+    title: 'Drill',
+    equipment: 'You need',
+    steps: 'Steps',
+    success: 'It is working when',
+  },
+  timer: {
+    title: 'Shot timer',
+    summary: 'Competition lights and buzzers',
+    preset: 'Time for 6 / 3 arrows',
+    presets: {
+      standard: '120/60 s',
+      extended: '180/90 s',
+      long: '240/120 s',
+      custom: 'Custom',
+    },
+    shootingTime: 'Shooting time',
+    walkUpTime: 'Walk-up time',
+    secondsUnit: 's',
+    arrowsPerEnd: 'Each end',
+    lineOrder: 'Lines',
+    lineOrders: {
+      single: 'One line',
+      abFirst: 'AB then CD',
+      cdFirst: 'CD then AB',
+    },
+    lines: { ab: 'AB', cd: 'CD' },
+    lights: { red: 'Walk up', green: 'Shoot', amber: 'Warning' },
+    phases: {
+      walkUp: 'To the line',
+      shooting: 'Shoot',
+      warning: 'Time is short',
+      finished: 'Stop and collect',
+      paused: 'Paused',
+    },
+    endNumber: 'End {{endNumber}}',
+    start: 'Start',
+    pause: 'Pause',
+    resume: 'Resume',
+    finishEarly: 'Finish early',
+    nextEnd: 'Next end',
+    close: 'Close',
+  },
+};
 
 export const trainingErrors = {};
 

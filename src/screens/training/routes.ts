@@ -1,5 +1,17 @@
+import type { DrillId } from '../../../core/training';
 import type { RouteDefinitions } from '../../navigation/routeDefinition';
+import { DrillScreen } from './drills/DrillScreen';
+import { DrillsScreen } from './drills/DrillsScreen';
+import { ShotTimerScreen } from './timer/ShotTimerScreen';
 
-export type TrainingParamList = Record<never, never>;
+export type TrainingParamList = {
+  Drills: undefined;
+  Drill: { drillId: DrillId };
+  ShotTimer: { arrowsPerEnd?: number } | undefined;
+};
 
-export const trainingRoutes: RouteDefinitions<TrainingParamList> = {};
+export const trainingRoutes: RouteDefinitions<TrainingParamList> = {
+  Drills: { component: DrillsScreen },
+  Drill: { component: DrillScreen },
+  ShotTimer: { component: ShotTimerScreen, isFullScreen: true },
+};

@@ -1,0 +1,75 @@
+import { keyBy, sortBy } from 'es-toolkit';
+import {
+  BOW_TYPES,
+  LEVELS,
+  type BowType,
+  type Level,
+} from '../../protocol/entities/profile';
+import type { DrillTopic } from '../topics';
+import {
+  DRILL_DEFINITIONS,
+  SKILLS,
+  type DrillDefinition,
+  type DrillId,
+  type Skill,
+} from './drillDefinitions';
+
+/** A drill's text is in the locale files, under its id. */
+export interface Drill {
+  id: DrillId;
+  level: Level;
+  skill: Skill;
+  durationMin: number;
+  arrowCount: number;
+  topics: readonly DrillTopic[];
+  bowTypes: readonly BowType[];
+}
+
+export interface ArcherCategory {
+  level: Level;
+  bowType: BowType;
+}
+
+export const DRILLS: readonly Drill[] = SKILLS.flatMap(skill =>
+  Object.entries<DrillDefinition>(DRILL_DEFINITIONS[skill]).map(
+    ([id, [level, durationMin, arrowCount, topics, bowTypes = BOW_TYPES]]) => ({
+      id: id as DrillId,
+      level,
+      skill,
+      durationMin,
+      arrowCount,
+      topics,
+      bowTypes,
+    }),
+  ),
+);
+
+export const DRILL_IDS = DRILLS.map(drill => drill.id);
+
+const DRILLS_BY_ID = keyBy(DRILLS, drill => drill.id);
+
+export function getDrill(drillId: DrillId): Drill {
+  return DRILLS_BY_ID[drillId];
+}
+
+/** The number of levels by which `drill` is above `level`; negative if it is below. */
+export function getLevelOffset(drill: Drill, level: Level): number {
+  return LEVELS.indexOf(drill.level) - LEVELS.indexOf(level);
+}
+
+/** The drills for `topic` that suit `bowType`: those at `level` first, then easier ones. */
+export function listDrillsForTopic(
+  topic: DrillTopic,
+  { level, bowType }: ArcherCategory,
+): Drill[] {
+  const drills = DRILLS.filter(
+    drill =>
+      drill.topics.includes(topic) &&
+      drill.bowTypes.includes(bowType) &&
+      getLevelOffset(drill, level) <= 0,
+  );
+  return sortBy(drills, [
+    drill => -getLevelOffset(drill, level),
+    drill => drill.topics.indexOf(topic),
+  ]);
+}

@@ -1,0 +1,26 @@
+export const FORM_PRIORITIES = [
+  'stance',
+  'anchor',
+  'bowArm',
+  'release',
+  'followThrough',
+] as const;
+
+/** What a deep-dive can name. The values are stored in reports and plans. */
+export const PRIORITIES = [
+  'offCentre',
+  'verticalSpread',
+  'horizontalSpread',
+  'flyers',
+  'fatigue',
+  'slowStart',
+  'pressure',
+  'lowVolume',
+  'risingVolume',
+  ...FORM_PRIORITIES,
+] as const;
+
+export type Priority = (typeof PRIORITIES)[number];
+
+/** A problem that drills address. */
+export type DrillTopic = Priority | 'targetPanic' | 'focus';

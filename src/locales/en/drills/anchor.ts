@@ -1,0 +1,117 @@
+export const anchor = {
+  mirrorAnchor: {
+    title: 'Mirror anchor',
+    purpose: 'See your anchor while you learn how it feels.',
+    equipment: 'A mirror and a stretch band.',
+    steps: [
+      'Set your head and look into the mirror as if it were the target.',
+      'Draw the band to your face without moving your head.',
+      'Check where your hand touches.',
+      'Do ten with your eyes open, then ten where you open them only at anchor.',
+    ],
+    success: 'Your hand is in the same place every time you open your eyes.',
+    safety: 'Use a band, never a bow, in front of a mirror.',
+  },
+  touchPoints: {
+    title: 'Two touch points',
+    purpose: 'Give your anchor two checks, so that arrows leave at one height.',
+    equipment: 'A target at 10 m.',
+    steps: [
+      'Choose one place where your hand meets bone, such as your jaw.',
+      'Choose a second contact, such as the string on your nose.',
+      'At full draw, name both silently before you aim.',
+      'Shoot five ends of three. Let down if either is missing.',
+    ],
+    success:
+      'You feel both contacts on every arrow, and high and low arrows get rarer.',
+  },
+  cheekbone: {
+    title: 'Corner of the mouth',
+    purpose: 'Build a repeatable barebow anchor close under your eye.',
+    equipment: 'A tab and a target at 10 m.',
+    steps: [
+      'Hook three fingers under the arrow.',
+      'Draw until your index fingertip meets the corner of your mouth.',
+      'Settle the base of that finger under your cheekbone.',
+      'Count one, then shoot. Do four ends of three with your face relaxed.',
+    ],
+    success: 'The arrow sits under your aiming eye on every draw.',
+  },
+  eyesClosedAnchor: {
+    title: 'Anchor by feel',
+    purpose: 'Stop your eyes from pulling your head out of position.',
+    equipment: 'A large boss at 3 m.',
+    steps: [
+      'Raise the bow toward the middle of the boss and start your draw.',
+      'Close your eyes and settle into your anchor.',
+      'Open them and check your string or peep without moving.',
+      'Shoot if it lines up, and let down if not. Continue for 18 arrows.',
+    ],
+    success: 'Five draws in six need no correction.',
+    safety: 'Stand close enough that you cannot miss, with a partner watching.',
+  },
+  stringBlur: {
+    title: 'String picture',
+    purpose: 'Use the blur of the string as a rear sight for left and right.',
+    equipment: 'A target at 18 m.',
+    steps: [
+      'At anchor, notice where the blurred string crosses your riser.',
+      'Shoot three with it a little left and three a little right, and see what changes.',
+      'Choose an edge that is easy to see.',
+      'Shoot twelve arrows, checking that edge before you aim.',
+    ],
+    success:
+      'You can recall the string picture of every arrow, and the group narrows.',
+  },
+  peepCentring: {
+    title: 'Circles in circles',
+    purpose: 'Centre the scope in the peep without bending your neck.',
+    equipment: 'A target at 18 m.',
+    steps: [
+      'Draw and anchor before you look through the peep.',
+      'Check for an even ring of light around the scope housing.',
+      'Only then check the bubble and move to the gold.',
+      'Shoot three ends of six. If you always have to nod, have the peep moved.',
+    ],
+    success: 'The ring is even as soon as you reach anchor.',
+  },
+  stillHead: {
+    title: 'Still head',
+    purpose: 'Find out whether the string comes to you, or you go to it.',
+    equipment: 'A phone on a tripod, and a target at your usual distance.',
+    steps: [
+      'Film six shots with your head and shoulders in frame.',
+      'Compare your nose with a fixed point behind it, at set-up and at anchor.',
+      'Shoot six more, setting your head before you raise the bow.',
+      'Film a last six and compare.',
+    ],
+    success: 'Your head moves less than a finger’s width during the draw.',
+    safety: 'Keep the tripod and any helper behind the shooting line.',
+  },
+  clicker: {
+    title: 'Click and keep going',
+    purpose: 'Make the clicker a check of your draw, not a command to let go.',
+    equipment: 'A clicker and a boss at 5 m.',
+    steps: [
+      'Expand through the clicker, keep moving for two seconds, and let down.',
+      'On the next draw, shoot normally.',
+      'Have a partner call “shoot” or “hold” before each draw.',
+      'Continue until you have shot 18 arrows.',
+    ],
+    success: 'You hear the click on a hold without flinching or creeping.',
+    safety: 'Reset the arrow under the clicker after every let-down.',
+  },
+  drawMarks: {
+    title: 'Draw-length marks',
+    purpose: 'Reach the same draw length when fresh and when tired.',
+    equipment: 'A paint pen, a partner and a target at 18 m.',
+    steps: [
+      'Have your partner note where the shaft crosses the button at full draw.',
+      'Let down, and mark that spot on six arrows.',
+      'Shoot three ends while they say long, short or level after each shot.',
+      'Compare their calls with your high and low arrows.',
+    ],
+    success: 'The mark is within 2 mm of the button on 15 of 18 shots.',
+    safety: 'Mark arrows off the bow. Your partner stays behind the line.',
+  },
+};

@@ -1,0 +1,29 @@
+import type { DrillId } from '../../../../core/training';
+import type { DrillText } from './drillText';
+import { aiming } from './aiming';
+import { anchor } from './anchor';
+import { bowArm } from './bowArm';
+import { competition } from './competition';
+import { endurance } from './endurance';
+import { followThrough } from './followThrough';
+import { grouping } from './grouping';
+import { mental } from './mental';
+import { recovery } from './recovery';
+import { release } from './release';
+import { stance } from './stance';
+import { warmUp } from './warmUp';
+
+export const drillTexts: Record<DrillId, DrillText> = {
+  ...warmUp,
+  ...stance,
+  ...anchor,
+  ...bowArm,
+  ...release,
+  ...followThrough,
+  ...aiming,
+  ...grouping,
+  ...endurance,
+  ...recovery,
+  ...mental,
+  ...competition,
+};

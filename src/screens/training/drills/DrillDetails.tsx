@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Drill } from '../../../../core/training';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Notice } from '../../../components/Notice';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { StatsLine } from '../../../components/StatsLine';
+import { joinParts } from '../../../format/text';
+import { SPACING } from '../../../theme';
+import { SKILL_ICONS } from './DrillRow';
+import { formatWorkload, getDrillText } from './drillText';
+
+interface Props {
+  drill: Drill;
+}
+
+export function DrillDetails({ drill }: Props) {
+  const { t } = useTranslation();
+  const { title, purpose, equipment, steps, success, safety } = getDrillText(
+    drill.id,
+  );
+
+  return (
+    <>
+      <Card>
+        <View style={styles.titleRow}>
+          <Icon icon={SKILL_ICONS[drill.skill]} color="accent" size={28} />
+          <AppText role="heading" variant="title" style={styles.text}>
+            {title}
+          </AppText>
+        </View>
+        <AppText>{purpose}</AppText>
+      </Card>
+      <StatsLine
+        parts={[
+          t(`training.skills.${drill.skill}`),
+          t(`common.levels.${drill.level}`),
+          formatWorkload(drill),
+        ]}
+      />
+      {safety !== undefined && <Notice tone="warning" message={safety} />}
+      <SectionHeader title={t('training.drill.equipment')} />
+      <Card>
+        <AppText>{equipment}</AppText>
+        <AppText variant="caption" color="mutedText">
+          {joinParts(
+            ...drill.bowTypes.map(bowType => t(`common.bowTypes.${bowType}`)),
+          )}
+        </AppText>
+      </Card>
+      <SectionHeader title={t('training.drill.steps')} />
+      <Card>
+        {steps.map((step, index) => (
+          <View key={step} style={styles.step}>
+            <AppText variant="number" color="accent">
+              {index + 1}
+            </AppText>
+            <AppText style={styles.text}>{step}</AppText>
+          </View>
+        ))}
+      </Card>
+      <SectionHeader title={t('training.drill.success')} />
+      <Notice tone="success" message={success} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  step: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,23 @@
+import type { Drill, DrillId } from '../../../../core/training';
+import { joinParts } from '../../../format/text';
+import { i18n } from '../../../i18n';
+import type { DrillText } from '../../../locales/en/drills/drillText';
+
+export function getDrillText(drillId: DrillId): DrillText {
+  return i18n.t(`training.drillTexts.${drillId}`, { returnObjects: true });
+}
+
+export function formatDrillTitle(drillId: DrillId): string {
+  return getDrillText(drillId).title;
+}
+
+/** "15 min · 24 arrows" */
+export function formatWorkload({
+  durationMin,
+  arrowCount,
+}: Pick<Drill, 'durationMin' | 'arrowCount'>): string {
+  return joinParts(
+    i18n.t('training.minutes', { count: durationMin }),
+    arrowCount > 0 && i18n.t('rounds.arrowCount', { count: arrowCount }),
+  );
+}

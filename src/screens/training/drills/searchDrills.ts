@@ -1,0 +1,56 @@
+import { once } from 'es-toolkit';
+import MiniSearch from 'minisearch';
+import { BOW_TYPES } from '../../../../core/protocol/entities/profile';
+import { DRILLS, getDrill, type Drill } from '../../../../core/training';
+import { i18n } from '../../../i18n';
+import { getDrillText } from './drillText';
+
+/** Two swapped letters are two edits. */
+const EDIT_DISTANCES = [0, 1, 2];
+const MIN_FUZZY_TERM_LENGTH = 4;
+
+function createSearchDocument({ id, skill, level, topics, bowTypes }: Drill) {
+  const { title, purpose, equipment, steps } = getDrillText(id);
+  const specificBowTypes = bowTypes.length < BOW_TYPES.length ? bowTypes : [];
+  const tags = [
+    i18n.t(`training.skills.${skill}`),
+    i18n.t(`common.levels.${level}`),
+    ...topics.map(topic => i18n.t(`training.topics.${topic}`)),
+    ...specificBowTypes.map(bowType => i18n.t(`common.bowTypes.${bowType}`)),
+  ];
+  return {
+    id,
+    title,
+    purpose,
+    tags: tags.join(' '),
+    details: [equipment, ...steps].join(' '),
+  };
+}
+
+const getSearchIndex = once(() => {
+  const index = new MiniSearch({
+    fields: ['title', 'tags', 'purpose', 'details'],
+    searchOptions: {
+      boost: { title: 6, tags: 4, purpose: 2 },
+      combineWith: 'AND',
+      prefix: true,
+    },
+  });
+  index.addAll(DRILLS.map(createSearchDocument));
+  return index;
+});
+
+/**
+ * The drills that match every word of `query`, best first, at the smallest edit distance
+ * that matches any. A blank `query` matches every drill.
+ */
+export function searchDrills(query: string): readonly Drill[] {
+  if (query.trim() === '') return DRILLS;
+  for (const editDistance of EDIT_DISTANCES) {
+    const results = getSearchIndex().search(query, {
+      fuzzy: term => term.length >= MIN_FUZZY_TERM_LENGTH && editDistance,
+    });
+    if (results.length > 0) return results.map(({ id }) => getDrill(id));
+  }
+  return [];
+}

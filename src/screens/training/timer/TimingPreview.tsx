@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AMBER_SECONDS, type EndTiming } from '../../../../core/training';
+import { AppText } from '../../../components/AppText';
+import { EqualColumns } from '../../../components/EqualColumns';
+import { formatQuantity } from '../../../format/quantities';
+import { RADIUS, SIGNAL_SWATCHES, SPACING } from '../../../theme';
+
+interface Props {
+  /** Null while a custom time is invalid. */
+  timing: EndTiming | null;
+}
+
+/** The three lights, each with the clock's reading when it comes on. */
+export function TimingPreview({ timing }: Props) {
+  const { t } = useTranslation();
+  const lights = [
+    ['red', timing?.walkUpSeconds],
+    ['green', timing?.shootingSeconds],
+    ['amber', timing && Math.min(AMBER_SECONDS, timing.shootingSeconds)],
+  ] as const;
+
+  return (
+    <EqualColumns>
+      {lights.map(([light, seconds]) => {
+        const { fill, foreground: color } = SIGNAL_SWATCHES[light];
+        return (
+          <View key={light} style={[styles.light, { backgroundColor: fill }]}>
+            <AppText variant="figure" isCentered style={{ color }}>
+              {formatQuantity(seconds ?? '–', t('training.timer.secondsUnit'))}
+            </AppText>
+            <AppText variant="chip" isCentered style={{ color }}>
+              {t(`training.timer.lights.${light}`)}
+            </AppText>
+          </View>
+        );
+      })}
+    </EqualColumns>
+  );
+}
+
+const styles = StyleSheet.create({
+  light: {
+    flexGrow: 1,
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xl,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.default,
+  },
+});

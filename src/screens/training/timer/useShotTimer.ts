@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { emptySchema } from '../../../../core/protocol/primitives';
+import { useForm } from '../../../components/form/useForm';
+import { useRouteParams } from '../../../navigation/hooks';
+import { useKeepAwake } from '../../../platform/useKeepAwake';
+import {
+  customTimesSchema,
+  getEndTiming,
+  NEXT_LINE_ORDERS,
+  type TimerSettings,
+} from './timerSettings';
+
+export interface ShotTimerOptions {
+  savedSettings: TimerSettings;
+  saveSettings(settings: TimerSettings): Promise<void>;
+}
+
+export function useShotTimer({
+  savedSettings,
+  saveSettings,
+}: ShotTimerOptions) {
+  useKeepAwake();
+  const arrowsPerEnd =
+    useRouteParams<'ShotTimer'>()?.arrowsPerEnd ?? savedSettings.arrowsPerEnd;
+  /** Null while the settings are shown. */
+  const [endNumber, setEndNumber] = useState<number | null>(null);
+  const form = useForm<TimerSettings, object>({
+    schema: ({ preset }) =>
+      preset === 'custom' ? customTimesSchema : emptySchema,
+    initialValues: { ...savedSettings, arrowsPerEnd },
+    onSubmit: (): Promise<void> => startEnd(form.values),
+  });
+
+  function startEnd(settings: TimerSettings): Promise<void> {
+    form.changeValues(settings);
+    setEndNumber((endNumber ?? 0) + 1);
+    // The order keeps alternating when the archer leaves to score between ends.
+    return saveSettings(getNextEndSettings(settings));
+  }
+
+  return {
+    form,
+    timing: getEndTiming(form.values),
+    endNumber,
+    initialArrowsPerEnd: arrowsPerEnd,
+    startNextEnd: () => startEnd(getNextEndSettings(form.values)),
+    closeEnd: () => setEndNumber(null),
+  };
+}
+
+function getNextEndSettings(settings: TimerSettings): TimerSettings {
+  return { ...settings, lineOrder: NEXT_LINE_ORDERS[settings.lineOrder] };
+}
