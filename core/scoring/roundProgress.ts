@@ -61,7 +61,7 @@ export function calculatePace(
   const average = calculateAverageArrow(round);
   const expectedArrowCount = getExpectedArrowCount(round.stages);
   if (average === null || expectedArrowCount === null) return null;
-  return Math.round(average * expectedArrowCount);
+  return Math.round(average * Math.max(expectedArrowCount, round.arrowCount));
 }
 
 export function compareNewestFirst(

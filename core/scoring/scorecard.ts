@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { groupBy, maxBy, sumBy } from 'es-toolkit';
 import {
   compareByIndexAndId,
   type Arrow,
@@ -13,14 +13,15 @@ export interface ScorecardRow {
   /** Null for the next end to shoot, which has no record until its first arrow. */
   endId: string | null;
   endIndex: number;
-  /** The 1-based position on the scorecard. */
   endNumber: number;
   stage: Stage;
   stageIndex: number;
   arrows: readonly Arrow[];
   total: number;
   runningTotal: number;
-  /** Whether the end has too many arrows, or is a surplus end of its stage. */
+  /** Set if another end has the same index. `freeEndIndex` is where this one could move. */
+  duplicate: { freeEndIndex: number | null } | null;
+  /** Whether the end has too many arrows, or is a duplicate or surplus end. */
   isOverfull: boolean;
 }
 
@@ -35,9 +36,9 @@ export function sumArrowValues(arrows: readonly ArrowValue[]): number {
 }
 
 /** The lowest index from `firstIndex` upward that none of `items` has. */
-export function findUnusedIndex(
+function findUnusedIndex(
   items: readonly { index: number }[],
-  firstIndex = 0,
+  firstIndex: number,
 ): number {
   const usedIndexes = new Set(items.map(item => item.index));
   let index = firstIndex;
@@ -45,55 +46,88 @@ export function findUnusedIndex(
   return index;
 }
 
+type StageEnd = Omit<ScoredEnd, 'id'> & { id: string | null };
+
+/** The fullest end at the first index that has no full end, or else a new end at `freeIndex`. */
+function findOpenEnd(
+  endGroups: ScoredEnd[][],
+  arrowsPerEnd: number,
+  freeIndex: number | null,
+): StageEnd | null {
+  const unfinishedEnd = endGroups
+    .map(group => maxBy(group, end => end.arrows.length))
+    .find(end => end && end.arrows.length < arrowsPerEnd);
+  if (unfinishedEnd) return unfinishedEnd;
+  return freeIndex === null ? null : { id: null, index: freeIndex, arrows: [] };
+}
+
 /**
  * Orders `ends` into rows and assigns each to its stage by index. Ends that share an
- * index are all kept, and a gap left by a removed end is the next one to be filled.
+ * index are all kept and flagged, and a gap left by a removed end is filled first.
  */
 export function buildScorecard(
   stages: readonly Stage[],
   ends: readonly ScoredEnd[],
 ): Scorecard {
   const rows: ScorecardRow[] = [];
-  const hasFreeSlot = (row: ScorecardRow) =>
-    row.arrows.length < row.stage.arrowsPerEnd && !row.isOverfull;
+  let nextRow: ScorecardRow | null = null;
   let firstIndex = 0;
   let runningTotal = 0;
 
   stages.forEach((stage, stageIndex) => {
-    const endCount = stage.endCount ?? MAX_END_COUNT;
-    const indexLimit =
-      stageIndex === stages.length - 1 ? Infinity : firstIndex + endCount;
-    const stageEnds: (Omit<ScoredEnd, 'id'> & { id: string | null })[] = ends
-      .filter(end => end.index >= firstIndex && end.index < indexLimit)
+    const indexLimit = firstIndex + (stage.endCount ?? MAX_END_COUNT);
+    const isLastStage = stageIndex === stages.length - 1;
+    const scoredEnds = ends
+      .filter(
+        ({ index }) =>
+          index >= firstIndex && (isLastStage || index < indexLimit),
+      )
       .sort(compareByIndexAndId);
+    const endsByIndex = groupBy(scoredEnds, end => end.index);
+    const unusedIndex = findUnusedIndex(scoredEnds, firstIndex);
+    const freeEndIndex = unusedIndex < indexLimit ? unusedIndex : null;
 
-    const needsNewEnd =
-      stageEnds.length < endCount &&
-      !rows.some(hasFreeSlot) &&
-      stageEnds.every(end => end.arrows.length >= stage.arrowsPerEnd);
-    if (needsNewEnd) {
-      const index = findUnusedIndex(stageEnds, firstIndex);
-      const position = stageEnds.filter(end => end.index < index).length;
-      stageEnds.splice(position, 0, { id: null, index, arrows: [] });
+    const stageEnds: StageEnd[] = scoredEnds;
+    const openEnd = nextRow
+      ? null
+      : findOpenEnd(
+          Object.values(endsByIndex),
+          stage.arrowsPerEnd,
+          freeEndIndex,
+        );
+    if (openEnd?.id === null) {
+      stageEnds.splice(
+        stageEnds.filter(end => end.index < openEnd.index).length,
+        0,
+        openEnd,
+      );
     }
 
-    stageEnds.forEach(({ id, index, arrows }, position) => {
+    for (const end of stageEnds) {
+      const { id, index, arrows } = end;
       const total = sumArrowValues(arrows);
+      const isDuplicate = (endsByIndex[index]?.length ?? 0) > 1;
       runningTotal += total;
-      rows.push({
+      const row = {
         endId: id,
         endIndex: index,
-        endNumber: rows.length + 1,
+        endNumber: index + 1,
         stage,
         stageIndex,
         arrows,
         total,
         runningTotal,
-        isOverfull: arrows.length > stage.arrowsPerEnd || position >= endCount,
-      });
-    });
-    firstIndex += endCount;
+        duplicate: isDuplicate ? { freeEndIndex } : null,
+        isOverfull:
+          isDuplicate ||
+          arrows.length > stage.arrowsPerEnd ||
+          index >= indexLimit,
+      };
+      rows.push(row);
+      if (end === openEnd) nextRow = row;
+    }
+    firstIndex = indexLimit;
   });
 
-  return { rows, nextRow: rows.find(hasFreeSlot) ?? null };
+  return { rows, nextRow };
 }

@@ -20,7 +20,10 @@ const coordinateSchema = createRangeSchema({
 const arrowSchema = z
   .strictObject({
     id: idSchema,
-    index: z.int().min(0).max(MAX_MERGED_ARROW_COUNT),
+    index: z
+      .int()
+      .min(0)
+      .max(MAX_MERGED_ARROW_COUNT + MAX_DELETED_ARROW_COUNT),
     value: z.int().min(0).max(MAX_ARROW_VALUE),
     isX: z.boolean(),
     x: coordinateSchema,

@@ -87,19 +87,18 @@ test('pace projects the average arrow over the round', () => {
 describe('ends merged from two devices', () => {
   const stages = [{ ...wa18.stages[0], endCount: 3 }];
 
-  test('are both kept, ordered by index and id', () => {
+  test('are both kept and flagged, ordered by index and id', () => {
     const ends = [
       createEnd('b', 0, [9, 9, 9]),
       createEnd('c', 1, [7, 7, 7]),
       createEnd('a', 0, [8, 8, 8]),
     ];
     const { rows, nextRow } = buildScorecard(stages, ends);
-    expect(rows.map(row => row.endId)).toEqual(['a', 'b', 'c']);
-    expect(nextRow).toBeNull();
-    expect(tallyRound(stages, ends).isOverfull).toBe(false);
-    expect(
-      tallyRound(stages, [...ends, createEnd('d', 2, [6])]).isOverfull,
-    ).toBe(true);
+    expect(rows.map(row => row.endId)).toEqual(['a', 'b', 'c', null]);
+    expect(rows.map(row => row.isOverfull)).toEqual([true, true, false, false]);
+    expect(rows[1].duplicate).toEqual({ freeEndIndex: 2 });
+    expect(nextRow.endIndex).toBe(2);
+    expect(tallyRound(stages, ends).isOverfull).toBe(true);
   });
 
   test('flag an end with too many arrows', () => {

@@ -37,7 +37,7 @@ export function ScorecardList({
       {...listProps}
       data={rows}
       initialNumToRender={24}
-      keyExtractor={row => String(row.endNumber)}
+      keyExtractor={(_row, position) => String(position)}
       renderItem={({ item: row, index }) => (
         <ScorecardLine
           row={row}

@@ -2,7 +2,6 @@ import { v4 as createUuid } from 'uuid';
 import type { Arrow, EndFields } from '../../../core/protocol/entities/end';
 import {
   buildScorecard,
-  findUnusedIndex,
   type Scorecard,
   type ScorecardRow,
 } from '../../../core/scoring';
@@ -35,6 +34,28 @@ export function findArrow(
   return null;
 }
 
+function createEndDraft(
+  roundId: string,
+  row: ScorecardRow,
+  changes: Partial<EndFields>,
+) {
+  const fields: EndFields = {
+    roundId,
+    index: row.endIndex,
+    distanceM: row.stage.distanceM,
+    arrows: [],
+    deletedArrowIds: [],
+    ...changes,
+  };
+  // Ends merge by arrow id, so the server does not use their base version.
+  return createDraft(
+    'end',
+    { id: row.endId ?? createUuid(), version: 0 },
+    'upsert',
+    fields,
+  );
+}
+
 /** Saves the change that `decideChange` makes to the current scorecard as one mutation. */
 async function saveArrowChange(
   store: LocalStore,
@@ -46,23 +67,13 @@ async function saveArrowChange(
     const detail = await readRoundWithEnds(records, roundId);
     change =
       detail && decideChange(buildScorecard(detail.round.stages, detail.ends));
-    if (!detail || !change) return null;
+    if (!change) return null;
 
     const { row, before, after } = change;
-    const end = detail.ends.find(({ id }) => id === row.endId);
-    const fields: EndFields = {
-      roundId,
-      index: row.endIndex,
-      distanceM: row.stage.distanceM,
+    return createEndDraft(roundId, row, {
       arrows: after ? [after] : [],
       deletedArrowIds: before && !after ? [before.id] : [],
-    };
-    return createDraft(
-      'end',
-      end ?? { id: createUuid(), version: 0 },
-      'upsert',
-      fields,
-    );
+    });
   });
   return change;
 }
@@ -74,7 +85,7 @@ export function addArrow(store: LocalStore, roundId: string, shot: Shot) {
     const after = {
       ...shot,
       id: createUuid(),
-      index: findUnusedIndex(row.arrows),
+      index: (row.arrows.at(-1)?.index ?? -1) + 1,
     };
     return { row, before: null, after };
   });
@@ -128,4 +139,27 @@ export function revertArrowChange(
     before: null,
     after: { ...before, id: createUuid() },
   }));
+}
+
+export function removeEnd(
+  store: LocalStore,
+  roundId: string,
+  row: ScorecardRow,
+): Promise<void> {
+  const deletedArrowIds = row.arrows.map(arrow => arrow.id);
+  return store.enqueueMutation(async () =>
+    createEndDraft(roundId, row, { deletedArrowIds }),
+  );
+}
+
+/** `index` must be in the same stage as `row`. */
+export function moveEnd(
+  store: LocalStore,
+  roundId: string,
+  row: ScorecardRow,
+  index: number,
+): Promise<void> {
+  return store.enqueueMutation(async () =>
+    createEndDraft(roundId, row, { index }),
+  );
 }
