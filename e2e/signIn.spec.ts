@@ -78,3 +78,10 @@ test('the dev panel signs in to a demo account, and `device` is another phone', 
   await phone.page.goto('/?device=Second');
   await expect(phone.getButton('Send code')).toBeVisible();
 });
+
+test('unreadable tokens lead to sign-in', async ({ phone }) => {
+  phone.expectConsoleError(/SyntaxError/);
+  await phone.page.evaluate(() => localStorage.setItem('Browser/tokens', '{'));
+  await phone.page.reload();
+  await expect(phone.getButton('Send code')).toBeVisible();
+});

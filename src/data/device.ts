@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { reportUnexpectedError } from '../crashReporting';
 import type {
   PlatformServices,
   ReadonlyStore,
@@ -33,7 +34,8 @@ export async function openDevice(platform: PlatformServices): Promise<Device> {
   const authSession = new AuthSession(platform, createRequestSender(platform));
   const [storage] = await Promise.all([
     openJsonStorage(platform.openStorage('device')),
-    authSession.loadCredentials(),
+    // Unreadable tokens lead to sign-in, which replaces them and keeps the account's records.
+    authSession.loadCredentials().catch(reportUnexpectedError),
   ]);
   const storedSettings =
     await storage.readValue<Partial<DeviceSettings>>('settings');
