@@ -23,6 +23,7 @@ import { TargetFace } from './TargetFace';
 
 /** The view reaches this multiple of the scoring radius, so that a miss can be plotted. */
 const MISS_MARGIN_FACTOR = 1.26;
+const FACE_CENTER: Point = { x: 0, y: 0 };
 const MAX_ZOOM = 5;
 /** Larger than any screen: the press continues however far the finger moves. */
 const MAX_DRAG_DISTANCE = 10_000;
@@ -48,10 +49,12 @@ export function PlottingFace({
 }: Props) {
   const [touch, setTouch] = useState<ViewPoint | null>(null);
   const isMultiTouchRef = useRef(false);
-  const initialZoomRef = useRef(zoom);
-  const viewRadius =
-    (getScoringRadius(scoringSystem) * MISS_MARGIN_FACTOR) / zoom;
-  const viewport = createFaceViewport(size, viewRadius);
+  const pinchStartRef = useRef({ zoom, anchor: FACE_CENTER });
+  const [pinchedView, setPinchedView] = useState({ zoom, center: FACE_CENTER });
+  const fullRadius = getScoringRadius(scoringSystem) * MISS_MARGIN_FACTOR;
+  // A zoom that the parent set is centred on the face.
+  const center = pinchedView.zoom === zoom ? pinchedView.center : FACE_CENTER;
+  const viewport = createFaceViewport(size, fullRadius / zoom, center);
 
   const press = useLongPressGesture({
     runOnJS: true,
@@ -76,11 +79,29 @@ export function PlottingFace({
   });
   const pinch = usePinchGesture({
     runOnJS: true,
-    onActivate: () => {
-      initialZoomRef.current = zoom;
+    onActivate: ({ focalX: x, focalY: y }) => {
+      pinchStartRef.current = { zoom, anchor: toFacePoint(viewport, { x, y }) };
     },
-    onUpdate: ({ scale }) =>
-      onZoomChange(clamp(initialZoomRef.current * scale, 1, MAX_ZOOM)),
+    // The anchor stays between the fingers, so moving both of them pans.
+    onUpdate: ({ scale, focalX: x, focalY: y, numberOfPointers }) => {
+      if (numberOfPointers < 2) return;
+      const { zoom: initialZoom, anchor } = pinchStartRef.current;
+      const newZoom = clamp(initialZoom * scale, 1, MAX_ZOOM);
+      const viewRadius = fullRadius / newZoom;
+      const offset = toFacePoint(createFaceViewport(size, viewRadius), {
+        x,
+        y,
+      });
+      const maxPan = fullRadius - viewRadius;
+      setPinchedView({
+        zoom: newZoom,
+        center: {
+          x: clamp(anchor.x - offset.x, -maxPan, maxPan),
+          y: clamp(anchor.y - offset.y, -maxPan, maxPan),
+        },
+      });
+      onZoomChange(newZoom);
+    },
   });
 
   return (
