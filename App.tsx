@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { name as appName } from './app.json';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { TapShieldProvider } from './src/components/overlays/TapShieldProvider';
 import { ToastProvider } from './src/components/overlays/ToastProvider';
 import { QueryContent } from './src/components/QueryContent';
 import { ThemeProvider } from './src/components/ThemeProvider';
@@ -32,13 +33,15 @@ export default function App({ platformServices }: Props) {
           <PlatformContext value={platformServices}>
             <DeviceContext value={device.data ?? null}>
               <ThemeProvider>
-                <ToastProvider>
-                  <ErrorBoundary>
-                    <QueryContent query={device}>
-                      {() => <RootNavigator />}
-                    </QueryContent>
-                  </ErrorBoundary>
-                </ToastProvider>
+                <TapShieldProvider>
+                  <ToastProvider>
+                    <ErrorBoundary>
+                      <QueryContent query={device}>
+                        {() => <RootNavigator />}
+                      </QueryContent>
+                    </ErrorBoundary>
+                  </ToastProvider>
+                </TapShieldProvider>
               </ThemeProvider>
             </DeviceContext>
           </PlatformContext>

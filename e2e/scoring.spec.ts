@@ -186,3 +186,16 @@ test('an old scorecard in yards is copied in, repeated and deleted', async ({
     /31 Mar 2019.*21/,
   ]);
 });
+
+test('the second tap of a double tap does not reach the next screen', async ({
+  phone,
+}) => {
+  await phone.startRound();
+  await phone.tapFace(0, 0);
+  await phone.tapButton('Back');
+  await phone.getButton('Continue round').dblclick({ delay: 60 });
+
+  await phone.tapButton('Switch to keypad');
+  await expect(phone.getButton('M')).toBeVisible();
+  await expectEnd(phone, 1, ['X']);
+});

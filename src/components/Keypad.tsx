@@ -16,11 +16,18 @@ const MAX_KEYS_PER_ROW = 4;
 interface Props {
   scoringSystem: ScoringSystem;
   isDisabled?: boolean;
+  /** False while a key replaces an arrow, so that a double tap does not also add one. */
+  isRepeatable?: boolean;
   onPressValue(arrow: ArrowValue): unknown;
 }
 
 /** One key for each value that the face has, large enough for a glove. */
-export function Keypad({ scoringSystem, isDisabled, onPressValue }: Props) {
+export function Keypad({
+  scoringSystem,
+  isDisabled,
+  isRepeatable = true,
+  onPressValue,
+}: Props) {
   const styles = useStyles();
   const values = listArrowValues(scoringSystem);
   const rowCount = Math.ceil(values.length / MAX_KEYS_PER_ROW);
@@ -37,7 +44,7 @@ export function Keypad({ scoringSystem, isDisabled, onPressValue }: Props) {
                 <Tappable
                   key={label}
                   aria-label={label}
-                  isRepeatable
+                  isRepeatable={isRepeatable}
                   isDisabled={isDisabled}
                   style={[styles.key, { backgroundColor: fill }]}
                   onPress={() => onPressValue(arrow)}

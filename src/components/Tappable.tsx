@@ -3,13 +3,16 @@ import { useState, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {
+  DOUBLE_TAP_INTERVAL_MS,
+  useTapShield,
+} from './overlays/TapShieldProvider';
 import { useErrorToast } from './overlays/ToastContext';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export interface TapProps {
   /** May return a promise. If it throws or rejects, the archer sees the error in a toast. */
@@ -38,6 +41,7 @@ export function Tappable({
   ...pressableProps
 }: Props) {
   const showError = useErrorToast();
+  const shieldTap = useTapShield();
   const [phase, setPhase] = useState<'idle' | 'guarded' | 'busy'>('idle');
 
   async function runAction() {
@@ -48,7 +52,8 @@ export function Tappable({
     }
   }
 
-  async function runGuardedAction() {
+  async function runGuardedAction({ nativeEvent }: GestureResponderEvent) {
+    shieldTap(nativeEvent);
     setPhase('guarded');
     const action = runAction();
     const interval = delay(DOUBLE_TAP_INTERVAL_MS).then(() => 'elapsed');
