@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import {
   fastify,
@@ -47,7 +48,14 @@ export async function createHttpApp(
     throw new ServiceError('not_found', `No such ${request.method} route`);
   });
 
+  app.addContentTypeParser(
+    'application/octet-stream',
+    { parseAs: 'buffer' },
+    (_request, body, done) => done(null, body),
+  );
+
   await app.register(helmet);
+  await app.register(staticFiles, { serve: false });
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,

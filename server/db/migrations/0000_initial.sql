@@ -60,6 +60,35 @@ CREATE TABLE "goals" (
 	CONSTRAINT "goals_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "form_reports" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"analysed_at" timestamp (3) with time zone NOT NULL,
+	"video" json NOT NULL,
+	"shots" json NOT NULL,
+	"scores" json NOT NULL,
+	"notes" json NOT NULL,
+	"keypoints" json NOT NULL,
+	"anchor_pose" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "form_sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "form_sessions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"angle" text NOT NULL,
+	"handedness" text NOT NULL,
+	"bow_type" text NOT NULL,
+	"status" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"received_bytes" integer DEFAULT 0 NOT NULL,
+	"progress" json,
+	"failure_reason" text,
+	"releases" json,
+	"job_id" text,
+	"heartbeat_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "bow_setups" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -145,6 +174,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREI
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "arrow_logs" ADD CONSTRAINT "arrow_logs_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "form_reports" ADD CONSTRAINT "form_reports_session_id_form_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."form_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "form_sessions" ADD CONSTRAINT "form_sessions_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bow_setups" ADD CONSTRAINT "bow_setups_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ends" ADD CONSTRAINT "ends_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -154,6 +185,8 @@ CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id"
 CREATE INDEX "entitlements_account_id_index" ON "entitlements" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "arrow_logs_owner_id_version_index" ON "arrow_logs" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "goals_owner_id_version_index" ON "goals" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "form_sessions_owner_id_sequence_index" ON "form_sessions" USING btree ("owner_id","sequence");--> statement-breakpoint
+CREATE INDEX "form_sessions_job_id_index" ON "form_sessions" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "bow_setups_owner_id_version_index" ON "bow_setups" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "ends_owner_id_version_index" ON "ends" USING btree ("owner_id","version");--> statement-breakpoint

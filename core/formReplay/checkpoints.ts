@@ -1,0 +1,18 @@
+import { minBy } from 'es-toolkit';
+import {
+  CHECKPOINTS,
+  type Checkpoint,
+  type CheckpointScores,
+} from '../formAnalysis';
+
+const MIN_GOOD_SCORE = 70;
+
+export function isWeakScore(score: number | null): boolean {
+  return score !== null && score < MIN_GOOD_SCORE;
+}
+
+/** The weak checkpoint with the lowest score; on a tie, the earliest in the shot. */
+export function findPriority(scores: CheckpointScores): Checkpoint | null {
+  const weakCheckpoints = CHECKPOINTS.filter(name => isWeakScore(scores[name]));
+  return minBy(weakCheckpoints, name => scores[name] ?? 0) ?? null;
+}

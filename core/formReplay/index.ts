@@ -1,0 +1,5 @@
+export * from './checkpoints';
+export * from './overlays';
+export * from './pose';
+export * from './timeline';
+export * from './viewport';
