@@ -6,6 +6,8 @@ import type { PlatformServices } from '../platform/platformServices';
 import type { AuthSession } from './api/authSession';
 import type { ApiClient } from './api/httpClient';
 import { SocketClient } from './api/socketClient';
+import { ClipUploader } from './formAnalysis/clipUploader';
+import { cacheSessionChange } from './formAnalysis/sessionCache';
 import { openJsonStorage, type JsonStorage } from './storage/jsonStorage';
 import { LocalStore } from './store/localStore';
 import { submitReceipt } from './submitReceipt';
@@ -27,8 +29,9 @@ export interface Account {
   api: ApiClient;
   socket: SocketClient;
   syncScheduler: SyncScheduler;
+  clipUploader: ClipUploader;
   queryClient: QueryClient;
-  /** Starts sync and the socket, and returns the function that stops them. */
+  /** Starts sync, uploads and the socket, and returns the function that stops them. */
   startServices(): () => void;
 }
 
@@ -83,6 +86,13 @@ export async function openAccount({
       mutations: { networkMode: 'always' },
     },
   });
+  const clipUploader = await ClipUploader.openUploader({
+    ...platform,
+    storage,
+    api,
+    reportError,
+    onUploadEnd: session => cacheSessionChange(queryClient, session),
+  });
 
   const pullChanges = () => syncScheduler.syncNow().catch(reportError);
 
@@ -106,6 +116,7 @@ export async function openAccount({
       }),
       platform.billing.addStatusListener(submitStatus),
       syncScheduler.startScheduling(),
+      clipUploader.startUploading(),
       socket.openConnection(),
       () => queryClient.clear(),
     ];
@@ -121,6 +132,7 @@ export async function openAccount({
     api,
     socket,
     syncScheduler,
+    clipUploader,
     queryClient,
     startServices,
   };
