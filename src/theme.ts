@@ -80,6 +80,9 @@ export const OVERLAY_COLORS = {
   markerStroke: '#FFFFFF',
   guide: '#00FF88',
   outline: '#111111',
+  trace: '#FFD52B',
+  scrim: '#111111CC',
+  backdrop: '#2A2F38',
 };
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
