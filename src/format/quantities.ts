@@ -1,15 +1,19 @@
 import { round } from 'es-toolkit';
 import type { UnitSystem } from '../../core/protocol/entities/profile';
 import {
-  CENTIMETRES_PER_INCH,
   convertFromMetres,
+  convertUnit,
+  getDisplayUnit,
   type DistanceUnit,
 } from '../../core/units';
 import { i18n } from '../i18n';
 
-/** Joins `value` and `unit` with a no-break space. */
-export function formatQuantity(value: number | string, unit: string): string {
-  return i18n.t('common.quantity', { value, unit });
+/** Joins `value` and `unit`, if there is one, with a no-break space. */
+export function formatQuantity(
+  value: number | string,
+  unit: string | undefined,
+): string {
+  return unit ? i18n.t('common.quantity', { value, unit }) : String(value);
 }
 
 /** "70 m", or "90-70-50-30 m" for several distances. */
@@ -25,10 +29,9 @@ export function formatDistances(
 
 /** A length on the face, in centimetres or inches. */
 export function formatLength(lengthCm: number, units: UnitSystem): string {
-  return units === 'metric'
-    ? formatQuantity(lengthCm.toFixed(1), i18n.t('common.units.cm'))
-    : formatQuantity(
-        (lengthCm / CENTIMETRES_PER_INCH).toFixed(1),
-        i18n.t('common.units.in'),
-      );
+  const unit = getDisplayUnit('cm', units);
+  return formatQuantity(
+    convertUnit(lengthCm, 'cm', unit).toFixed(1),
+    i18n.t(`common.units.${unit}`),
+  );
 }

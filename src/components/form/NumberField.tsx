@@ -1,52 +1,97 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, type TextInputProps } from 'react-native';
+import { isInRange } from '../../../core/isInRange';
 import { parseDecimal } from '../../../core/parseDecimal';
 import type { NumberRange } from '../../../core/protocol/primitives';
 import { formatQuantity } from '../../format/quantities';
 import type { FieldProps } from './Field';
 import { TextField } from './TextField';
 import type { FieldBinding } from './useForm';
+import { useUnitConversion, type UnitProps } from './useUnitConversion';
+
+/** The start of a number, before its first digit. */
+const NUMBER_PREFIX_PATTERN = /^-?[.,]?$/;
 
 /** The value is null when the field is blank, and NaN when its text is not a number. */
-interface Props extends FieldProps, FieldBinding<number | null> {
+interface Props extends FieldProps, FieldBinding<number | null>, UnitProps {
   range: NumberRange;
-  unit?: string;
   isInteger?: boolean;
+  placeholder?: string;
 }
 
+function getKeyboardProps(
+  range: NumberRange,
+  isInteger: boolean,
+): Pick<TextInputProps, 'inputMode' | 'keyboardType'> {
+  if (range.min >= 0) return { inputMode: isInteger ? 'numeric' : 'decimal' };
+  // Neither numeric `inputMode` has a minus key.
+  return {
+    keyboardType: Platform.select({
+      ios: 'numbers-and-punctuation',
+      android: 'numeric',
+    }),
+  };
+}
+
+/** Calls `onChange` only on typing, so a rounded display never changes a stored value. */
 export function NumberField({
   value,
   error,
   range,
   unit,
-  isInteger,
+  storedUnit,
+  displayUnit,
+  isInteger = false,
   onChange,
   ...fieldProps
 }: Props) {
   const { t } = useTranslation();
+  const { unitLabel, toDisplayValue, toDisplayRange, toStoredValue } =
+    useUnitConversion({ unit, storedUnit, displayUnit });
   const [typedText, setTypedText] = useState('');
-  // The typed text, such as "4,", stays for as long as it stands for the value.
-  const text = Object.is(parseDecimal(typedText), value)
-    ? typedText
-    : String(value ?? '');
+  const [isFocused, setIsFocused] = useState(false);
+
+  function parseText(text: string): number | null {
+    const typedValue = parseDecimal(text);
+    return typedValue === null ? null : toStoredValue(typedValue);
+  }
+
+  function getText(): string {
+    // The typed text, such as "4,", stays for as long as it stands for the value.
+    if (Object.is(parseText(typedText), value)) return typedText;
+    return value === null || Number.isNaN(value)
+      ? ''
+      : String(toDisplayValue(value));
+  }
+
+  const text = getText();
+  const isValid =
+    value === null ||
+    (isFocused && NUMBER_PREFIX_PATTERN.test(text)) ||
+    (isInRange(value, range) && (!isInteger || Number.isInteger(value)));
+  const { min, max } = toDisplayRange(range);
   const rangeMessage = t(
     isInteger
       ? 'common.validation.integerRange'
       : 'common.validation.numberRange',
-    { min: range.min, max: unit ? formatQuantity(range.max, unit) : range.max },
+    { min, max: formatQuantity(max, unitLabel) },
   );
 
   return (
     <TextField
       {...fieldProps}
+      {...getKeyboardProps(range, isInteger)}
       value={text}
-      error={error && rangeMessage}
-      suffix={unit}
-      inputMode={isInteger ? 'numeric' : 'decimal'}
+      error={error || !isValid ? rangeMessage : undefined}
+      suffix={unitLabel}
+      autoCorrect={false}
       selectTextOnFocus
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
       onChange={newText => {
         setTypedText(newText);
-        onChange(parseDecimal(newText));
+        onChange(parseText(newText));
       }}
     />
   );
