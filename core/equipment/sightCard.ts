@@ -1,0 +1,43 @@
+import { range, union } from 'es-toolkit';
+import { convertToMetres, type DistanceUnit } from '../units';
+import type { MarkPoint } from './markFit';
+import { readSightCurve, type SightCurve } from './sightCurve';
+
+const REGULAR_DISTANCES = range(5, 105, 5);
+const CARD_DISTANCES: Record<DistanceUnit, number[]> = {
+  m: [...REGULAR_DISTANCES, 18],
+  yd: REGULAR_DISTANCES,
+};
+
+export interface SightSetting extends MarkPoint {
+  isMeasured: boolean;
+}
+
+/** The measured mark at `distanceM` if there is one, otherwise the prediction or null. */
+export function getSightSetting(
+  currentMarks: readonly MarkPoint[],
+  curve: SightCurve | null,
+  distanceM: number,
+): SightSetting | null {
+  const measured = currentMarks.find(point => point.distanceM === distanceM);
+  const mark = measured?.mark ?? (curve && readSightCurve(curve, distanceM));
+  return mark === null
+    ? null
+    : { distanceM, mark, isMeasured: measured !== undefined };
+}
+
+/** The marked distances, and each usual distance in `unit` that has a prediction, ascending. */
+export function buildSightCard(
+  currentMarks: readonly MarkPoint[],
+  curve: SightCurve | null,
+  unit: DistanceUnit,
+): SightSetting[] {
+  return union(
+    CARD_DISTANCES[unit].map(distance => convertToMetres(distance, unit)),
+    currentMarks.map(point => point.distanceM),
+  )
+    .sort((a, b) => a - b)
+    .flatMap(
+      distanceM => getSightSetting(currentMarks, curve, distanceM) ?? [],
+    );
+}
