@@ -97,8 +97,65 @@ CREATE TABLE "bow_setups" (
 	"recovered_version" bigint,
 	"name" text NOT NULL,
 	"bow_type" text NOT NULL,
+	"riser" text NOT NULL,
+	"limbs" text NOT NULL,
+	"arrow_model" text NOT NULL,
+	"fletching" text NOT NULL,
+	"has_finger_release" boolean NOT NULL,
+	"has_glass_limbs" boolean NOT NULL,
+	"draw_weight_lb" double precision,
+	"draw_length_in" double precision,
+	"bow_speed_fps" integer,
+	"brace_height_cm" double precision,
+	"tiller_mm" double precision,
+	"nocking_point_mm" double precision,
+	"arrow_length_in" double precision,
+	"balance_point_in" double precision,
+	"point_grain" integer,
+	"spine" integer,
+	"wind_factor" double precision,
+	"cm_per_click" double precision,
+	"notes" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "bow_setups_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "garage_settings" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"default_setup_id" uuid,
+	CONSTRAINT "garage_settings_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sight_marks" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"setup_id" uuid NOT NULL,
+	"distance_m" double precision NOT NULL,
+	"distance_unit" text NOT NULL,
+	"mark" double precision NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sight_marks_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tuning_logs" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"setup_id" uuid NOT NULL,
+	"method" text NOT NULL,
+	"step_index" integer NOT NULL,
+	"done" boolean NOT NULL,
+	"note" text NOT NULL,
+	CONSTRAINT "tuning_logs_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "profiles" (
@@ -177,6 +234,9 @@ ALTER TABLE "goals" ADD CONSTRAINT "goals_owner_id_accounts_id_fk" FOREIGN KEY (
 ALTER TABLE "form_reports" ADD CONSTRAINT "form_reports_session_id_form_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."form_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "form_sessions" ADD CONSTRAINT "form_sessions_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bow_setups" ADD CONSTRAINT "bow_setups_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "garage_settings" ADD CONSTRAINT "garage_settings_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sight_marks" ADD CONSTRAINT "sight_marks_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tuning_logs" ADD CONSTRAINT "tuning_logs_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ends" ADD CONSTRAINT "ends_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rounds" ADD CONSTRAINT "rounds_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -188,6 +248,9 @@ CREATE INDEX "goals_owner_id_version_index" ON "goals" USING btree ("owner_id","
 CREATE INDEX "form_sessions_owner_id_sequence_index" ON "form_sessions" USING btree ("owner_id","sequence");--> statement-breakpoint
 CREATE INDEX "form_sessions_job_id_index" ON "form_sessions" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "bow_setups_owner_id_version_index" ON "bow_setups" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "garage_settings_owner_id_version_index" ON "garage_settings" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "sight_marks_owner_id_version_index" ON "sight_marks" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "tuning_logs_owner_id_version_index" ON "tuning_logs" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "ends_owner_id_version_index" ON "ends" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "ends_owner_id_round_id_index" ON "ends" USING btree ("owner_id","round_id");--> statement-breakpoint

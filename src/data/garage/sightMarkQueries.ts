@@ -1,0 +1,20 @@
+import { sortBy } from 'es-toolkit';
+import type { SightMark } from '../../../core/protocol/entities/garage';
+import type { LocalQuery } from '../useLocalQuery';
+
+/** A setup's marks, oldest first, in the same order on every phone. */
+export function createSightMarksQuery(
+  setupId: string,
+): LocalQuery<SightMark[]> {
+  return {
+    key: ['sightMarks', setupId],
+    entities: ['sightMark'],
+    async readData(records) {
+      const marks = await records.listRecords('sightMark');
+      return sortBy(
+        marks.filter(mark => mark.setupId === setupId),
+        ['createdAt', 'id'],
+      );
+    },
+  };
+}
