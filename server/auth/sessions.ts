@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { and, eq, gt, or } from 'drizzle-orm';
 import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
 import { ServiceError } from '../../core/protocol/errors';
-import { getOnlyRow, type Queryable } from '../db/database';
+import { equalsAny, getOnlyRow, type Queryable } from '../db/database';
 import { accounts, sessions } from '../db/schema/accounts';
 import type { BaseDependencies, ServerDependencies } from '../dependencies';
 import { calculateHmac } from './hmac';
@@ -117,11 +117,27 @@ export async function revokeSession(
   return session?.id ?? null;
 }
 
+/** For each of `sessionIds`, null if the session is active, and otherwise the error to refuse it with. */
+export async function checkSessions(
+  database: Queryable,
+  sessionIds: readonly string[],
+): Promise<(ServiceError | null)[]> {
+  const rows = await database
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(equalsAny(sessions.id, sessionIds));
+  const activeIds = new Set(rows.map(row => row.id));
+  return sessionIds.map(sessionId =>
+    activeIds.has(sessionId)
+      ? null
+      : new ServiceError('unauthenticated', 'The session is revoked'),
+  );
+}
+
 export async function assertSessionActive(
   database: Queryable,
   sessionId: string,
 ): Promise<void> {
-  if ((await database.$count(sessions, eq(sessions.id, sessionId))) === 0) {
-    throw new ServiceError('unauthenticated', 'The session is revoked');
-  }
+  const [error] = await checkSessions(database, [sessionId]);
+  if (error) throw error;
 }

@@ -8,15 +8,28 @@ import type {
   ServerEvent,
 } from '../../core/protocol/socketEvent';
 import { authenticateCaller, type Caller } from '../auth/authentication';
-import { assertSessionActive } from '../auth/sessions';
+import { checkSessions } from '../auth/sessions';
 import { createPool } from '../db/database';
 import type { ServerDependencies } from '../dependencies';
 import { toErrorBody } from '../http/errorBody';
+import { createBatcher } from './batcher';
+import { createFanOut } from './fanOut';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** The name of every event that a client may send. */
+    listSocketEventNames(): string[];
+  }
+}
 
 const MAX_PACKET_BYTES = 64 * 1024;
 
+type DisconnectHandler = () => Promise<unknown>;
+
 export interface SocketCaller extends Caller {
   socketId: string;
+  /** Runs `handleDisconnect` when the socket closes, in place of an earlier handler with this `key`. */
+  setDisconnectHandler(key: string, handleDisconnect: DisconnectHandler): void;
 }
 
 /** Events are addressed to accounts, so every emit decides afresh who may receive it. */
@@ -55,7 +68,7 @@ export function createRealtime(
     { connectionString: database.$client.options.connectionString, max: 2 },
     logger,
   );
-  const io = new Server<Events, Events, Events, SocketCaller>(app.server, {
+  const io = new Server<Events, Events, Events, Caller>(app.server, {
     // Without long polling, several API processes need no sticky sessions.
     transports: ['websocket'],
     serveClient: false,
@@ -65,6 +78,21 @@ export function createRealtime(
     }),
   });
 
+  const sendBroadcast = createFanOut(io);
+  const assertSessionActive = createBatcher<string, null>(sessionIds =>
+    checkSessions(database, sessionIds),
+  );
+  const runningDisconnectHandlers = new Set<Promise<unknown>>();
+
+  function runDisconnectHandler(handleDisconnect: DisconnectHandler) {
+    const completion = handleDisconnect()
+      .catch((error: unknown) =>
+        logger.warn({ error }, 'Socket disconnect handler failed'),
+      )
+      .finally(() => runningDisconnectHandlers.delete(completion));
+    runningDisconnectHandlers.add(completion);
+  }
+
   async function dispatchEvent(
     eventName: string,
     payload: unknown,
@@ -73,7 +101,7 @@ export function createRealtime(
     try {
       const handleEvent = handlers.get(eventName);
       if (!handleEvent) throw new ServiceError('not_found', 'No such event');
-      await assertSessionActive(database, caller.sessionId);
+      await assertSessionActive(caller.sessionId);
       return { data: await handleEvent(payload, caller) };
     } catch (error) {
       return { error: toErrorBody(error, logger) };
@@ -85,7 +113,7 @@ export function createRealtime(
     const accessToken = typeof token === 'string' ? token : '';
     authenticateCaller(app, dependencies, accessToken).then(
       caller => {
-        socket.data = { ...caller, socketId: socket.id };
+        socket.data = caller;
         next();
       },
       (error: unknown) => next(new Error(toErrorBody(error, logger).code)),
@@ -93,7 +121,18 @@ export function createRealtime(
   });
 
   io.on('connection', socket => {
-    const caller = socket.data;
+    const disconnectHandlers = new Map<string, DisconnectHandler>();
+    const caller: SocketCaller = {
+      ...socket.data,
+      socketId: socket.id,
+      setDisconnectHandler(key, handleDisconnect) {
+        if (socket.connected) disconnectHandlers.set(key, handleDisconnect);
+        else runDisconnectHandler(handleDisconnect);
+      },
+    };
+    socket.on('disconnect', () =>
+      disconnectHandlers.forEach(runDisconnectHandler),
+    );
     socket.join([
       getAccountRoom(caller.accountId),
       getSessionRoom(caller.sessionId),
@@ -106,20 +145,23 @@ export function createRealtime(
     });
   });
 
+  app.decorate('listSocketEventNames', () => [...handlers.keys()]);
   // Closing the transports, not the sockets, makes clients reconnect on their own.
   app.addHook('preClose', async () => void io.engine.close());
   app.addHook('onClose', async () => {
+    await Promise.all(runningDisconnectHandlers);
     await io.sockets.adapter.close();
     await adapterPool.end();
   });
 
   return {
     emitToAccounts(accountIds, event, payload, options) {
-      // Socket.IO treats an empty list of rooms as every socket.
-      if (accountIds.length === 0) return;
-      io.to(accountIds.map(getAccountRoom))
-        .except(options ? getSessionRoom(options.exceptSessionId) : [])
-        .emit(event.name, payload);
+      sendBroadcast({
+        rooms: accountIds.map(getAccountRoom),
+        exceptRooms: options ? [getSessionRoom(options.exceptSessionId)] : [],
+        eventName: event.name,
+        payload,
+      });
     },
     registerEvent(event, handleEvent) {
       handlers.set(event.name, async (payload, caller) =>

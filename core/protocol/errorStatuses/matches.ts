@@ -1,1 +1,6 @@
-export const matchesErrorStatuses = {} as const;
+export const matchesErrorStatuses = {
+  room_not_found: 404,
+  room_full: 409,
+  room_finished: 409,
+  match_not_live: 409,
+} as const;

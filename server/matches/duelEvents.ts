@@ -1,0 +1,70 @@
+import { SIDES } from '../../core/matches';
+import {
+  duelChangedEvent,
+  duelPresenceEvent,
+  duelTurnLockedEvent,
+} from '../../core/protocol/duels';
+import type { Match } from '../../core/protocol/matches';
+import type { ServerEvent } from '../../core/protocol/socketEvent';
+import type { Realtime } from '../realtime/realtime';
+import { getRemainingAwayMs } from './duelTransitions';
+import { listPlayerIds, type MatchRecord } from './matchRecord';
+import { toMatchView } from './matchView';
+import type { MatchChange } from './updateMatches';
+
+const ANNOUNCED_FIELDS = [
+  'status',
+  'pendingSubmission',
+  'resumeRequestedBy',
+] as const;
+
+/** Null for a change that the players cannot see, such as a renewed lease. */
+function selectEvent(
+  { before, after }: MatchChange,
+  now: Date,
+): ServerEvent<Match> | null {
+  if (after.turns.length > before.turns.length) return duelTurnLockedEvent;
+  if (ANNOUNCED_FIELDS.some(field => before[field] !== after[field]))
+    return duelChangedEvent;
+  const hasPresenceChanged = SIDES.some(
+    side =>
+      getRemainingAwayMs(before, side, now) !==
+      getRemainingAwayMs(after, side, now),
+  );
+  return hasPresenceChanged ? duelPresenceEvent : null;
+}
+
+export function emitToPlayers(
+  realtime: Realtime,
+  event: ServerEvent<Match>,
+  match: MatchRecord,
+  now: Date,
+): void {
+  const playerIds = listPlayerIds(match);
+  // The two views differ only while a submission is pending.
+  const audiences = match.pendingSubmission
+    ? playerIds.map(accountId => [accountId])
+    : [playerIds];
+  for (const accountIds of audiences) {
+    const [viewerId] = accountIds;
+    if (viewerId)
+      realtime.emitToAccounts(
+        accountIds,
+        event,
+        toMatchView(match, viewerId, now),
+      );
+  }
+}
+
+/** Call it after the transaction of `changes` has committed. */
+export function publishDuelChanges(
+  realtime: Realtime,
+  changes: readonly MatchChange[],
+  now: Date,
+): void {
+  for (const change of changes) {
+    const event =
+      change.after.opponentType === 'friend' && selectEvent(change, now);
+    if (event) emitToPlayers(realtime, event, change.after, now);
+  }
+}
