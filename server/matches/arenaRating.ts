@@ -1,4 +1,4 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import {
   calculateRating,
@@ -24,7 +24,13 @@ async function listRatedRounds(
     const pageSize = offset + FIRST_PAGE_SIZE;
     const page = await database
       .select(
-        pick(rounds, ['stages', 'status', 'isOverfull', 'arrowCount', 'total']),
+        pick(getTableColumns(rounds), [
+          'stages',
+          'status',
+          'isOverfull',
+          'arrowCount',
+          'total',
+        ]),
       )
       .from(rounds)
       .where(and(eq(rounds.ownerId, accountId), eq(rounds.isDeleted, false)))

@@ -3,6 +3,7 @@ import {
   buildMatchScorecard,
   getQualificationRoundFormat,
 } from '../../core/matches';
+import type { RoundFields } from '../../core/protocol/entities/round';
 import type { Queryable } from '../db/database';
 import { upsertRecord } from '../sync/recordOperations';
 import { writeRecords } from '../sync/writeRecords';
@@ -28,7 +29,8 @@ export function saveQualificationRound(
       startedAt: match.createdAt,
       closedAt: now.toISOString(),
       notes: '',
-    });
+      sightMoveArrowCounts: [],
+    } satisfies RoundFields);
     for (const [endIndex, end] of buildMatchScorecard(match).ends.entries()) {
       await upsertRecord(writer, 'end', randomUUID(), {
         roundId: match.id,

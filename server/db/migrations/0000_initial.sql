@@ -158,6 +158,29 @@ CREATE TABLE "tuning_logs" (
 	CONSTRAINT "tuning_logs_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "matches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"opponent_type" text NOT NULL,
+	"format" text NOT NULL,
+	"target" jsonb NOT NULL,
+	"host_id" uuid,
+	"guest_id" uuid,
+	"ai_opponent" jsonb,
+	"room_code" text,
+	"rematch_of_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"status" text NOT NULL,
+	"winner" text,
+	"finish_reason" text,
+	"turns" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"pending_submission" jsonb,
+	"presence" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"resume_requested_by" text,
+	"deadline_at" timestamp (3) with time zone,
+	CONSTRAINT "matches_roomCode_unique" UNIQUE("room_code")
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -237,6 +260,8 @@ ALTER TABLE "bow_setups" ADD CONSTRAINT "bow_setups_owner_id_accounts_id_fk" FOR
 ALTER TABLE "garage_settings" ADD CONSTRAINT "garage_settings_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sight_marks" ADD CONSTRAINT "sight_marks_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tuning_logs" ADD CONSTRAINT "tuning_logs_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_host_id_accounts_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_guest_id_accounts_id_fk" FOREIGN KEY ("guest_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ends" ADD CONSTRAINT "ends_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rounds" ADD CONSTRAINT "rounds_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -251,6 +276,10 @@ CREATE INDEX "bow_setups_owner_id_version_index" ON "bow_setups" USING btree ("o
 CREATE INDEX "garage_settings_owner_id_version_index" ON "garage_settings" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "sight_marks_owner_id_version_index" ON "sight_marks" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "tuning_logs_owner_id_version_index" ON "tuning_logs" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "matches_host_id_created_at_index" ON "matches" USING btree ("host_id","created_at");--> statement-breakpoint
+CREATE INDEX "matches_guest_id_created_at_index" ON "matches" USING btree ("guest_id","created_at");--> statement-breakpoint
+CREATE INDEX "matches_deadline_at_index" ON "matches" USING btree ("deadline_at") WHERE deadline_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "matches_rematch_of_id_index" ON "matches" USING btree ("rematch_of_id") WHERE rematch_of_id is not null and status <> 'finished';--> statement-breakpoint
 CREATE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "ends_owner_id_version_index" ON "ends" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "ends_owner_id_round_id_index" ON "ends" USING btree ("owner_id","round_id");--> statement-breakpoint
