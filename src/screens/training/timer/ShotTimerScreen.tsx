@@ -9,7 +9,7 @@ import { SwitchField } from '../../../components/form/SwitchField';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
 import { useDevice } from '../../../data/contexts';
-import { useStoredSettings } from '../useStoredSettings';
+import { useStoredSettings } from '../../../data/useStoredSettings';
 import { RunningEnd } from './RunningEnd';
 import {
   DEFAULT_TIMER_SETTINGS,

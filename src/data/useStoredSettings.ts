@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useAccount } from '../../data/contexts';
+import { useAccount } from './contexts';
 
 /** Settings of this account that stay on this phone, under `storageKey`. */
 export function useStoredSettings<Settings extends object>(
