@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import type { RoundFields, RoundType, Stage } from '../protocol/entities/round';
 import { findCatalogueRound } from './roundCatalogue';
 
@@ -7,6 +8,10 @@ export type RoundFormat = Pick<
 >;
 
 export const DEFAULT_3D_TARGET_COUNT = 24;
+
+export function pickFormat(round: RoundFormat): RoundFormat {
+  return pick(round, ['roundType', 'formatId', 'name', 'stages']);
+}
 
 function createStandardFormat(
   roundType: RoundType,

@@ -9,12 +9,12 @@ const MAX_ROUND_COUNT = 10;
 
 type ScoredRound = Pick<Round, 'total' | 'stageTallies'>;
 
-export interface GoalOdds {
-  /** The probability that the next round scores the goal or more. */
-  probability: number;
-  /** The number of latest rounds that the estimate rests on, and their mean total. */
+/** The Student distribution of the next round's total. */
+export interface ScoreForecast {
+  /** The number of latest rounds that the forecast rests on. */
   roundCount: number;
   meanTotal: number;
+  scale: number;
 }
 
 /** The variance that a round's total would have if its arrows were independent. */
@@ -26,32 +26,37 @@ function calculateSamplingVariance({ stageTallies }: ScoredRound): number {
 }
 
 /**
- * From the Student prediction interval of the last ten of `rounds`, which are complete,
- * of one format and oldest first. Null below `MIN_ROUND_COUNT`.
+ * From the last ten of `rounds`, which are complete, of one format and oldest first.
+ * Null below `MIN_ROUND_COUNT`.
  */
-export function calculateGoalOdds(
+export function forecastScore(
   rounds: readonly ScoredRound[],
-  goalScore: number,
-): GoalOdds | null {
+): ScoreForecast | null {
   const latestRounds = rounds.slice(-MAX_ROUND_COUNT);
   const roundCount = latestRounds.length;
   if (roundCount < MIN_ROUND_COUNT) return null;
 
   const totals = latestRounds.map(round => round.total);
-  const meanTotal = mean(totals);
   // A few totals can agree by chance; the scatter of their arrows bounds the variance below.
   const variance = Math.max(
     sampleVariance(totals),
     meanBy(latestRounds, calculateSamplingVariance),
   );
-  const continuousGoal = goalScore - 0.5;
-  const t = standardizeDifference(
-    meanTotal - continuousGoal,
-    Math.sqrt(variance * (1 + 1 / roundCount)),
-  );
   return {
-    probability: calculateStudentCdf(t, roundCount - 1),
     roundCount,
-    meanTotal,
+    meanTotal: mean(totals),
+    scale: Math.sqrt(variance * (1 + 1 / roundCount)),
   };
+}
+
+/** The probability that the next round totals `goalScore` or more. */
+export function calculateGoalOdds(
+  { roundCount, meanTotal, scale }: ScoreForecast,
+  goalScore: number,
+): number {
+  const continuousGoal = goalScore - 0.5;
+  return calculateStudentCdf(
+    standardizeDifference(meanTotal - continuousGoal, scale),
+    roundCount - 1,
+  );
 }

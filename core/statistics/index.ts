@@ -1,4 +1,5 @@
 export * from './bias';
+export * from './dashboard';
 export * from './distributions';
 export * from './endStatistics';
 export * from './expectedScore';
@@ -9,5 +10,8 @@ export * from './handicap';
 export * from './personalBests';
 export * from './plottedRounds';
 export * from './pointLosses';
+export * from './roundSelection';
 export * from './sightAdvice';
 export * from './trend';
+export * from './trendSeries';
+export * from './weeklyVolume';

@@ -13,20 +13,39 @@ export interface RankedScore extends Pick<
   formatKey: string;
 }
 
-/** Null for a round that cannot be a personal best: one not complete, or open practice. */
+/** Open practice has no fixed length, so its totals do not compare. */
+function isRankable(round: Round): boolean {
+  return (
+    getRoundCompletion(round) === 'complete' &&
+    round.stages[0].endCount !== null
+  );
+}
+
+/** Null for a round that cannot be a personal best. */
 export function toRankedScore(round: Round): RankedScore | null {
   const { id, startedAt, total, xCount, stages } = round;
-  return getRoundCompletion(round) === 'complete' && stages[0].endCount !== null
+  return isRankable(round)
     ? { id, startedAt, total, xCount, formatKey: getFormatKey(stages) }
     : null;
 }
 
 /** Best first: by total, then by Xs. The earlier round wins a tie. */
-export function compareBestFirst(
+function compareBestFirst(
   a: Omit<RankedScore, 'formatKey'>,
   b: Omit<RankedScore, 'formatKey'>,
 ): number {
   return b.total - a.total || b.xCount - a.xCount || compareNewestFirst(b, a);
+}
+
+/** The personal best among `rounds` of one format. */
+export function findBestRound(rounds: readonly Round[]): Round | null {
+  return rounds
+    .filter(isRankable)
+    .reduce<Round | null>(
+      (best, round) =>
+        best && compareBestFirst(best, round) < 0 ? best : round,
+      null,
+    );
 }
 
 /** The best `maxCount` of `scores` for each format key, best first. */

@@ -1,10 +1,9 @@
-import { mean, round, sumBy } from 'es-toolkit';
+import { round, sumBy } from 'es-toolkit';
 import { linearRegression } from 'simple-statistics';
 import { calculateStudentCdf, standardizeDifference } from './distributions';
 
 /** The number of complete rounds below which there is not enough data. */
 export const MIN_ROUND_COUNT = 3;
-const CURRENT_ROUND_COUNT = 5;
 const SIGNIFICANCE_LEVEL = 0.05;
 /** Removes floating-point error, so that constant values have a slope of exactly 0. */
 const SLOPE_DECIMALS = 10;
@@ -61,11 +60,4 @@ export function calculateTrend(
     pValue,
     direction: pValue < SIGNIFICANCE_LEVEL ? change : 'unclear',
   };
-}
-
-/** The mean of the last five of `values`; null if there are none. */
-export function calculateCurrentLevel(
-  values: readonly number[],
-): number | null {
-  return values.length === 0 ? null : mean(values.slice(-CURRENT_ROUND_COUNT));
 }

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick, union } from 'es-toolkit';
 import type { Round, RoundFields } from '../../../core/protocol/entities/round';
 import type { LocalStore } from '../store/localStore';
 
@@ -47,6 +47,19 @@ export function reopenRound(store: LocalStore, round: Round): Promise<void> {
     status: 'inProgress',
     closedAt: null,
   });
+}
+
+/** Notes a sight move after the round's current arrows. Returns the function that undoes it. */
+export async function recordSightMove(
+  store: LocalStore,
+  round: Round,
+): Promise<() => Promise<void>> {
+  const before = pick(round, ['sightMoveArrowCounts']);
+  const after = {
+    sightMoveArrowCounts: union(round.sightMoveArrowCounts, [round.arrowCount]),
+  };
+  await store.updateRecord('round', round, after);
+  return () => store.updateRecord('round', { ...round, ...after }, before);
 }
 
 /** The server rejects the delete if it holds arrows that `round` does not count. */

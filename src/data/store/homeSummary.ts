@@ -1,7 +1,6 @@
 import { partition } from 'es-toolkit';
 import type { SyncedRecord } from '../../../core/protocol/entities/registry';
 import type { Round } from '../../../core/protocol/entities/round';
-import type { Change } from '../../../core/protocol/sync';
 import { compareNewestFirst } from '../../../core/scoring';
 import type { ValueReader } from '../storage/cachedStorage';
 import type { WriteBatch } from '../storage/writeBatch';
@@ -18,7 +17,7 @@ export interface HomeSummary {
 }
 
 /** Rounds by id; null marks a deleted one. */
-type ChangedRounds = ReadonlyMap<string, SyncedRecord | null>;
+export type ChangedRounds = ReadonlyMap<string, SyncedRecord | null>;
 
 function summarizeRounds(
   records: (Round | SyncedRecord | null)[],
@@ -49,18 +48,11 @@ export async function readHomeSummary(
   ]);
 }
 
-/** Call after `changes` are staged in `batch`. */
+/** Call after `changedRounds` are staged in `batch`. */
 export async function stageHomeSummary(
   batch: WriteBatch,
-  changes: readonly Change[],
+  changedRounds: ChangedRounds,
 ): Promise<void> {
-  const changedRounds = new Map(
-    changes
-      .filter(change => change.entity === 'round')
-      .map(change => [change.recordId, change.record]),
-  );
-  if (changedRounds.size === 0) return;
-
   const { openRounds } = await readHomeSummary(batch, changedRounds);
   let recentRounds: Round[] = [];
   for (const month of await readMonths(batch, 'round')) {

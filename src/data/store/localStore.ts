@@ -23,7 +23,6 @@ import { CachedStorage } from '../storage/cachedStorage';
 import type { JsonStorage } from '../storage/jsonStorage';
 import { WriteBatch } from '../storage/writeBatch';
 import { stageChanges } from './confirmedRecords';
-import { stageHomeSummary } from './homeSummary';
 import { Outbox, type OutboxEntry } from './outbox';
 import { RecordView, type RecordReader } from './recordView';
 import {
@@ -31,6 +30,7 @@ import {
   isPermanentlyRejected,
   isRejectedDelete,
 } from './rejections';
+import { stageRoundSummaries } from './roundSummaries';
 
 export type MutationDraft = Omit<Mutation, 'id'>;
 
@@ -185,7 +185,7 @@ export class LocalStore {
 
       const batch = new WriteBatch(this.storage);
       await stageChanges(batch, changes);
-      await stageHomeSummary(batch, changes);
+      await stageRoundSummaries(batch, changes);
       await this.outbox.replaceEntries(entries, values =>
         this.cachedStorage.writeValues({
           ...batch.stagedValues,

@@ -10,6 +10,7 @@ import {
 import type { Mutation } from '../../../core/protocol/sync';
 import { tallyRound } from '../../../core/scoring';
 import type { ValueReader } from '../storage/cachedStorage';
+import { readBestScores, type BestScores } from './bestScores';
 import { readCollection, readMonths, readRecord } from './confirmedRecords';
 import { readHomeSummary, type HomeSummary } from './homeSummary';
 
@@ -81,6 +82,10 @@ export class RecordView {
 
   getHomeSummary(): Promise<HomeSummary> {
     return readHomeSummary(this.reader, this.getOverlay('round'));
+  }
+
+  getBestScores(): Promise<BestScores> {
+    return readBestScores(this.reader, this.getOverlay('round'));
   }
 
   async applyMutations(mutations: readonly Mutation[]): Promise<void> {

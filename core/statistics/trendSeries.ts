@@ -1,0 +1,80 @@
+import { chunk, meanBy, round as roundNumber } from 'es-toolkit';
+import type { Round } from '../protocol/entities/round';
+import { calculateAverageArrow } from '../scoring';
+import { calculateRoundHandicap } from './handicap';
+import { calculateTrend, type Trend } from './trend';
+
+const MAX_POINT_COUNT = 100;
+const CURRENT_ROUND_COUNT = 5;
+
+const METRICS = {
+  averageArrow: {
+    getValue: calculateAverageArrow,
+    isLowerBetter: false,
+    decimalCount: 2,
+  },
+  handicap: {
+    getValue: calculateRoundHandicap,
+    isLowerBetter: true,
+    decimalCount: 0,
+  },
+};
+
+export type TrendMetric = keyof typeof METRICS;
+
+export interface TrendPoint {
+  /** The round's index in the series. */
+  index: number;
+  startedAt: string;
+  value: number;
+}
+
+export interface TrendSeries extends Trend {
+  metric: TrendMetric;
+  roundCount: number;
+  /** At most 100: in a longer series, each point is the mean of consecutive rounds. */
+  points: TrendPoint[];
+  /** The mean of the latest five rounds; an integer for a handicap. */
+  currentValue: number;
+}
+
+function mergePoints(points: TrendPoint[]): TrendPoint {
+  return {
+    ...(points.at(-1) as TrendPoint),
+    index: meanBy(points, point => point.index),
+    value: meanBy(points, point => point.value),
+  };
+}
+
+/** `rounds` are complete and oldest first. Null if fewer than three have the metric. */
+export function buildTrendSeries(
+  rounds: readonly Round[],
+  metric: TrendMetric,
+): TrendSeries | null {
+  const { getValue, isLowerBetter, decimalCount } = METRICS[metric];
+  const points: TrendPoint[] = [];
+  for (const round of rounds) {
+    const value = getValue(round);
+    if (value !== null)
+      points.push({ index: points.length, startedAt: round.startedAt, value });
+  }
+  const trend = calculateTrend(
+    points.map(point => point.value),
+    { isLowerBetter },
+  );
+
+  return (
+    trend && {
+      ...trend,
+      metric,
+      roundCount: points.length,
+      points: chunk(points, Math.ceil(points.length / MAX_POINT_COUNT)).map(
+        mergePoints,
+      ),
+      currentValue: roundNumber(
+        mergePoints(points.slice(-CURRENT_ROUND_COUNT)).value,
+        decimalCount,
+      ),
+    }
+  );
+}

@@ -1,0 +1,50 @@
+import { addWeeks } from 'date-fns/addWeeks';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { range, sumBy } from 'es-toolkit';
+import { toCalendarDate } from '../calendarDate';
+import type { ArrowLog } from '../protocol/entities/dashboard';
+import type { Round } from '../protocol/entities/round';
+
+const WEEK_COUNT = 12;
+
+export interface WeekVolume {
+  /** The calendar date of the Monday. */
+  startDate: string;
+  scoredCount: number;
+  unscoredCount: number;
+}
+
+/** Local midnight on the first day that `calculateWeeklyVolume` covers. */
+export function getVolumeStart(now: Date): Date {
+  return addWeeks(startOfISOWeek(now), 1 - WEEK_COUNT);
+}
+
+/** The arrows shot in each of the 12 weeks up to `now`, in unfinished rounds too. */
+export function calculateWeeklyVolume(
+  rounds: readonly Pick<Round, 'startedAt' | 'arrowCount'>[],
+  arrowLogs: readonly Pick<ArrowLog, 'date' | 'arrowCount'>[],
+  now: Date,
+): WeekVolume[] {
+  const start = getVolumeStart(now);
+  const startTimestamp = start.toISOString();
+  const roundLogs = rounds
+    .filter(round => round.startedAt >= startTimestamp)
+    .map(({ startedAt, arrowCount }) => ({
+      date: toCalendarDate(new Date(startedAt)),
+      arrowCount,
+    }));
+
+  return range(WEEK_COUNT).map(weekIndex => {
+    const startDate = toCalendarDate(addWeeks(start, weekIndex));
+    const endDate = toCalendarDate(addWeeks(start, weekIndex + 1));
+    const countArrows = (logs: typeof arrowLogs) =>
+      sumBy(logs, ({ date, arrowCount }) =>
+        date >= startDate && date < endDate ? arrowCount : 0,
+      );
+    return {
+      startDate,
+      scoredCount: countArrows(roundLogs),
+      unscoredCount: countArrows(arrowLogs),
+    };
+  });
+}
