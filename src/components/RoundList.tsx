@@ -1,23 +1,12 @@
 import { groupBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import {
-  SectionList,
-  StyleSheet,
-  View,
-  type SectionListProps,
-} from 'react-native';
+import { SectionList, type SectionListProps } from 'react-native';
 import type { Round } from '../../core/protocol/entities/round';
 import { formatMonth, formatRelativeDay } from '../format/dates';
-import {
-  formatRoundTitle,
-  formatStageDistances,
-  formatTotalSuffix,
-} from '../format/rounds';
+import { formatStageDistances } from '../format/rounds';
 import { joinParts } from '../format/text';
 import { usePlatform } from '../platform/PlatformContext';
-import { AppText } from './AppText';
-import { ListRow } from './ListRow';
-import { RoundCompletionLabel } from './RoundCompletionLabel';
+import { RoundRow } from './RoundRow';
 import { LIST_CONTENT_STYLE } from './Screen';
 import { SectionHeader } from './SectionHeader';
 
@@ -51,29 +40,15 @@ export function RoundList({ rounds, onPressRound, ...listProps }: Props) {
         <SectionHeader title={section.title} />
       )}
       renderItem={({ item: round }) => (
-        <ListRow
-          title={formatRoundTitle(round)}
+        <RoundRow
+          round={round}
           subtitle={joinParts(
             formatRelativeDay(round.startedAt, now),
             formatStageDistances(round.stages),
           )}
-          hasChevron={false}
-          trailing={
-            <View style={styles.score}>
-              <AppText variant="figure">{round.total}</AppText>
-              <AppText variant="caption" color="mutedText">
-                {formatTotalSuffix(round)}
-              </AppText>
-              <RoundCompletionLabel round={round} />
-            </View>
-          }
           onPress={() => onPressRound(round)}
         />
       )}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  score: { alignItems: 'flex-end' },
-});

@@ -24,3 +24,15 @@ export function formatRelativeDay(isoValue: string, now: Date): string {
     ? format(date, 'EEEE')
     : formatDate(isoValue);
 }
+
+/** Formats chart ticks as "4 Jan", or as "Jan ’26" if `isoValues`, oldest first, span a year. */
+export function createDateTickFormatter(
+  isoValues: readonly string[],
+): (isoValue: string) => string {
+  const dayCount = differenceInCalendarDays(
+    parseISO(isoValues.at(-1) ?? ''),
+    parseISO(isoValues[0] ?? ''),
+  );
+  const pattern = dayCount >= 365 ? 'MMM ’yy' : 'd MMM';
+  return isoValue => format(parseISO(isoValue), pattern);
+}

@@ -1,15 +1,13 @@
 import { uniq } from 'es-toolkit';
-import type { UnitSystem } from '../../core/protocol/entities/profile';
 import type { Round, Stage } from '../../core/protocol/entities/round';
 import {
   getExpectedArrowCount,
   getMaxScore,
   type ArrowValue,
-  type Grouping,
   type RoundFormat,
 } from '../../core/scoring';
 import { i18n } from '../i18n';
-import { formatDistances, formatLength } from './quantities';
+import { formatDistances } from './quantities';
 import { joinParts } from './text';
 
 export function formatArrowValue({ value, isX }: ArrowValue): string {
@@ -64,29 +62,5 @@ export function formatTotalSuffix(round: Round): string {
       ? i18n.t('rounds.outOf', { max: getMaxScore(round.stages) })
       : formatArrowProgress(round),
     round.xCount > 0 && i18n.t('rounds.xCount', { count: round.xCount }),
-  );
-}
-
-/** "Spread 2.2 cm · Bias right" */
-export function formatGrouping(
-  { spread, biasDirection }: Grouping,
-  { faceDiameterCm }: Stage,
-  units: UnitSystem,
-): string {
-  const spreadInDiameters = spread / 2;
-  return joinParts(
-    i18n.t('rounds.grouping.spread', {
-      spread:
-        faceDiameterCm === null
-          ? i18n.t('rounds.grouping.relativeSpread', {
-              percent: Math.round(spreadInDiameters * 100),
-            })
-          : formatLength(spreadInDiameters * faceDiameterCm, units),
-    }),
-    biasDirection
-      ? i18n.t('rounds.grouping.bias', {
-          direction: i18n.t(`rounds.grouping.directions.${biasDirection}`),
-        })
-      : i18n.t('rounds.grouping.centred'),
   );
 }

@@ -5,7 +5,7 @@ import Svg, { G, Line, Text } from 'react-native-svg';
 import { FONTS, useTheme } from '../../theme';
 import { useLayoutSize } from '../useLayoutSize';
 
-const AXIS_MARGINS = { top: 10, right: 16, bottom: 24, left: 40 };
+const AXIS_MARGINS = { top: 10, right: 22, bottom: 24, left: 40 };
 const BARE_MARGINS = { top: 5, right: 5, bottom: 5, left: 5 };
 const TICK_COUNT = 4;
 
@@ -58,7 +58,7 @@ export function ChartFrame({
   } = xAxis;
   const {
     ticks: yTicks = scaleY.ticks(TICK_COUNT),
-    formatTick: formatY = String,
+    formatTick: formatY = yAxis.ticks ? String : scaleY.tickFormat(TICK_COUNT),
   } = yAxis;
 
   return (

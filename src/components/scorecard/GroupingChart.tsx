@@ -1,103 +1,102 @@
-import { uniqBy } from 'es-toolkit';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { calculateGrouping, sumCoordinates } from '../../../core/scoring';
 import {
-  calculateGrouping,
-  hasPosition,
-  type ScorecardRow,
-} from '../../../core/scoring';
+  calculateBiasEvidence,
+  type PlottedGroup,
+} from '../../../core/statistics';
 import { useProfile } from '../../data/contexts';
-import { formatGrouping, formatStageDistances } from '../../format/rounds';
+import { formatGrouping, formatGroupSize } from '../../format/groups';
+import { formatFaceSizes, formatStageDistances } from '../../format/rounds';
+import { joinDistinctParts } from '../../format/text';
 import { SPACING } from '../../theme';
-import { Chip } from '../Chip';
-import { ChipRow, LayerChips } from '../ChipRow';
-import { ArrowLayer } from '../face/ArrowLayer';
-import { createFittedViewport } from '../face/faceViewport';
-import { GroupLayer } from '../face/GroupLayer';
-import { TargetFace } from '../face/TargetFace';
+import { ChoiceChips, LayerChips } from '../ChipRow';
 import { PicturePanel } from '../PicturePanel';
 import { StatsLine } from '../StatsLine';
+import { GroupPicture, needsHeatMap } from './GroupPicture';
 
 interface Props {
-  rows: readonly ScorecardRow[];
+  groups: readonly PlottedGroup[];
+  isInitiallyZoomed?: boolean;
 }
 
-/** The plotted arrows of a round, one distance at a time. Renders nothing if none was plotted. */
-export function GroupingChart({ rows }: Props) {
+/** Plotted arrows, one distance at a time. Renders nothing without `groups`. */
+export function GroupingChart({ groups, isInitiallyZoomed = false }: Props) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const [layers, setLayers] = useState({
     arrows: true,
     group: true,
-    zoom: false,
+    zoom: isInitiallyZoomed,
   });
-  const [selectedStageIndex, setSelectedStageIndex] = useState<number | null>(
-    null,
-  );
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const group = groups[selectedIndex] ?? groups[0];
+  const { grouping, evidence } = useMemo(() => {
+    const arrows = group?.arrows ?? [];
+    return {
+      grouping: calculateGrouping(arrows),
+      evidence: calculateBiasEvidence(sumCoordinates(arrows)),
+    };
+  }, [group]);
+  if (!group) return null;
 
-  const stageRows = uniqBy(
-    rows.filter(row => row.arrows.some(hasPosition)),
-    row => row.stageIndex,
+  const { stage, arrows, fit } = group;
+  const groupLabels = joinDistinctParts(
+    groups.map(({ stage: groupStage }) => [
+      formatStageDistances([groupStage]),
+      formatFaceSizes([groupStage]),
+      t(`rounds.scoringSystems.${groupStage.scoringSystem}`),
+    ]),
   );
-  const shownRow =
-    stageRows.find(row => row.stageIndex === selectedStageIndex) ??
-    stageRows[0];
-  if (!shownRow) return null;
-
-  const { stage, stageIndex } = shownRow;
-  const arrows = rows
-    .filter(row => row.stageIndex === stageIndex)
-    .flatMap(row => row.arrows.filter(hasPosition));
-  const grouping = calculateGrouping(arrows);
 
   return (
     <View style={styles.chart}>
-      {stageRows.length > 1 && (
-        <ChipRow
-          role="radiogroup"
-          aria-label={t('rounds.setup.distance')}
+      {groups.length > 1 && (
+        <ChoiceChips
+          label={t('rounds.setup.distance')}
+          options={[...groups.keys()]}
+          value={groups.indexOf(group)}
+          getOptionLabel={index => groupLabels[index] ?? ''}
           isCentered
-        >
-          {stageRows.map(row => (
-            <Chip
-              key={row.stageIndex}
-              role="radio"
-              label={
-                formatStageDistances([row.stage]) ?? String(row.stageIndex + 1)
-              }
-              isSelected={row === shownRow}
-              onPress={() => setSelectedStageIndex(row.stageIndex)}
-            />
-          ))}
-        </ChipRow>
+          onChange={setSelectedIndex}
+        />
       )}
       <PicturePanel label={t('rounds.summary.groupingChart')} aspectRatio={1.2}>
         {size => (
-          <TargetFace
-            scoringSystem={stage.scoringSystem}
-            viewport={createFittedViewport(size, {
-              ...stage,
-              arrows,
-              isZoomed: layers.zoom,
-            })}
-          >
-            {layers.arrows && <ArrowLayer arrows={arrows} variant="small" />}
-            {layers.group && grouping && <GroupLayer grouping={grouping} />}
-          </TargetFace>
+          <GroupPicture
+            size={size}
+            group={group}
+            grouping={grouping}
+            layers={layers}
+          />
         )}
       </PicturePanel>
       <LayerChips
         layers={layers}
-        getLayerLabel={layer => t(`rounds.layers.${layer}`)}
+        getLayerLabel={layer =>
+          layer === 'arrows' && needsHeatMap(group)
+            ? t('rounds.layers.heatMap')
+            : t(`rounds.layers.${layer}`)
+        }
         onChange={setLayers}
       />
       <StatsLine
         parts={[
           t('rounds.arrowCount', { count: arrows.length }),
-          grouping && formatGrouping(grouping, stage, units),
+          fit && formatGroupSize(fit, stage, units),
         ]}
       />
+      {grouping && (
+        <StatsLine
+          parts={[
+            formatGrouping(grouping, stage, {
+              units,
+              isBiasSignificant: evidence?.isSignificant ?? false,
+            }),
+          ]}
+        />
+      )}
     </View>
   );
 }

@@ -9,6 +9,10 @@ import {
   SCORING_RINGS,
   type ScoredEnd,
 } from '../../../core/scoring';
+import {
+  calculateRoundHandicap,
+  listPlottedGroups,
+} from '../../../core/statistics';
 import { formatDate } from '../../format/dates';
 import {
   formatFaceSizes,
@@ -40,6 +44,8 @@ export function RoundReport({ round, ends, setupName, children }: Props) {
       ),
     [round.stages, ends],
   );
+  const groups = useMemo(() => listPlottedGroups(rows), [rows]);
+  const handicap = calculateRoundHandicap(round);
   const { scoringSystem } = round.stages[0];
   const hasXRing = SCORING_RINGS[scoringSystem].some(ring => ring.isX);
   const maxValue = getMaxArrowValue(scoringSystem);
@@ -54,10 +60,17 @@ export function RoundReport({ round, ends, setupName, children }: Props) {
       ListHeaderComponent={
         <View style={styles.header}>
           <View>
-            <TotalFigure
-              value={round.total}
-              suffix={formatTotalSuffix(round)}
-            />
+            <View style={styles.totals}>
+              <TotalFigure
+                value={round.total}
+                suffix={formatTotalSuffix(round)}
+              />
+              {handicap !== null && (
+                <AppText variant="button">
+                  {t('rounds.summary.handicap', { handicap })}
+                </AppText>
+              )}
+            </View>
             <AppText variant="caption" color="mutedText">
               {joinParts(
                 formatDate(round.startedAt),
@@ -73,7 +86,7 @@ export function RoundReport({ round, ends, setupName, children }: Props) {
             </AppText>
           </View>
           {children}
-          <GroupingChart rows={rows} />
+          <GroupingChart groups={groups} />
           <StatTiles
             stats={[
               {
@@ -106,4 +119,10 @@ export function RoundReport({ round, ends, setupName, children }: Props) {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
 });

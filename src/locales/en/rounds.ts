@@ -1,4 +1,4 @@
-import type { ScoringSystem } from '../../../core/scoring';
+import type { CatalogueSection, ScoringSystem } from '../../../core/scoring';
 
 export const rounds = {
   types: {
@@ -43,7 +43,9 @@ export const rounds = {
   maxScore: 'Out\u00a0of\u00a0{{max}}',
   outOf: '/ {{max}}',
   xCount: '{{count}}\u00a0X',
+  couldBeChance: 'Could be chance',
   grouping: {
+    size: 'Group {{width}} wide, {{height}} high',
     spread: 'Spread {{spread}}',
     relativeSpread: '{{percent}}% of the target',
     bias: 'Bias {{direction}}',
@@ -68,6 +70,7 @@ export const rounds = {
     thisEnd: 'This end',
     earlierEnds: 'Earlier ends',
     arrows: 'Arrows',
+    heatMap: 'Heat map',
     group: 'Group',
     zoom: 'Zoom',
   },
@@ -114,7 +117,30 @@ export const rounds = {
     futureDate: 'Choose today or an earlier day.',
     start: 'Start round',
   },
+  catalogue: {
+    title: 'Rounds',
+    browse: 'Search all {{count}} rounds',
+    search: 'Search',
+    searchPlaceholder: 'Portsmouth, York, 50 m…',
+    prediction: '≈ {{score}}',
+    predictionHint: 'Scores are predicted from your handicap of {{handicap}}.',
+    recent: 'Recent',
+    matches: 'Matches',
+    sections: {
+      worldArchery: 'World Archery',
+      archeryGbIndoor: 'Archery GB indoor',
+      archeryGbImperial: 'Archery GB five-zone',
+      archeryGbMetric: 'Archery GB metric',
+      archeryAustralia: 'Archery Australia',
+      club: 'Club and practice',
+    } satisfies Record<CatalogueSection, string>,
+    emptyTitle: 'No round matches',
+    emptyMessage:
+      'Try a name or a distance, or go back and set up a custom round.',
+    clearSearch: 'Show all rounds',
+  },
   summary: {
+    handicap: 'Handicap {{handicap}}',
     groupingChart: 'Grouping chart',
     average: 'Average arrow',
     hits: 'Hits',

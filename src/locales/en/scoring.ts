@@ -17,6 +17,28 @@ export const scoring = {
   lineCutter: 'Line cutter',
   removeArrow: 'Remove',
   switchInput: { face: 'Switch to target face', keypad: 'Switch to keypad' },
+  sight: {
+    advice: 'Move sight',
+    offset: '{{length}} off',
+    title: 'Move your sight {{direction}}',
+    message:
+      'Your last {{count}} arrows centre {{offset}} on the face, too far to be chance. Move the sight toward them. Without a sight, aim off the other way.',
+    component: '{{length}} {{direction}}',
+    componentSeparator: ' and ',
+    directions: {
+      right: 'right',
+      upRight: 'up and right',
+      up: 'up',
+      upLeft: 'up and left',
+      left: 'left',
+      downLeft: 'down and left',
+      down: 'down',
+      downRight: 'down and right',
+    },
+    moved: 'I moved my sight',
+    notNow: 'Not now',
+    recorded: 'Sight move noted. Advice starts afresh.',
+  },
   close: 'Close round',
   endEarly: {
     title_one: '{{count}} arrow still to shoot',

@@ -1,3 +1,75 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { buildHeadline } from '../../../core/statistics';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { TotalFigure } from '../../components/TotalFigure';
+import { homeSummaryQuery } from '../../data/rounds/roundQueries';
+import { useLocalQuery } from '../../data/useLocalQuery';
+import { formatRoundTitle } from '../../format/rounds';
+import { joinParts } from '../../format/text';
+import { useAppNavigation } from '../../navigation/hooks';
+import { usePlatform } from '../../platform/PlatformContext';
+import { SPACING } from '../../theme';
+import {
+  formatCurrentValue,
+  formatTrendVerdict,
+  TREND_COLORS,
+} from './dashboardText';
+import { TrendChart } from './TrendChart';
+
+/** Home's way into the dashboard. It reads only the rounds that Home already holds. */
 export function DashboardCard() {
-  return null;
+  const { t } = useTranslation();
+  const { clock } = usePlatform();
+  const navigation = useAppNavigation();
+  const { data } = useLocalQuery(homeSummaryQuery);
+  const { trend, format } = buildHeadline(
+    data?.recentRounds ?? [],
+    clock.getNow(),
+  );
+  const openDashboard = () => navigation.navigate('Dashboard');
+
+  if (!trend) {
+    return (
+      <ListRow
+        icon={ChartLine}
+        title={t('dashboard.title')}
+        subtitle={t('dashboard.cardHint')}
+        onPress={openDashboard}
+      />
+    );
+  }
+
+  const metricLabel = t(`dashboard.trend.metrics.${trend.metric}`);
+  return (
+    <Card onPress={openDashboard}>
+      <View>
+        <AppText variant="stats" color="mutedText">
+          {joinParts(t('dashboard.title'), format && formatRoundTitle(format))}
+        </AppText>
+        <View style={styles.row}>
+          <TotalFigure value={formatCurrentValue(trend)} suffix={metricLabel} />
+          <View aria-hidden style={styles.sparkline}>
+            <TrendChart
+              label={metricLabel}
+              trend={trend}
+              height={40}
+              hasAxes={false}
+            />
+          </View>
+        </View>
+        <AppText variant="chip" color={TREND_COLORS[trend.direction]}>
+          {formatTrendVerdict(trend)}
+        </AppText>
+      </View>
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  sparkline: { flex: 1 },
+});

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Round } from '../../../core/protocol/entities/round';
 import { AppText } from '../../components/AppText';
@@ -5,6 +6,7 @@ import { Card } from '../../components/Card';
 import { FaceThumbnail } from '../../components/face/FaceThumbnail';
 import { RoundCompletionLabel } from '../../components/RoundCompletionLabel';
 import { TotalFigure } from '../../components/TotalFigure';
+import { createPersonalBestQuery } from '../../data/dashboard/dashboardQueries';
 import { createRoundQuery } from '../../data/rounds/roundQueries';
 import { useLocalQuery } from '../../data/useLocalQuery';
 import { formatRelativeDay } from '../../format/dates';
@@ -18,8 +20,12 @@ interface Props {
 }
 
 export function LatestRoundCard({ round, onPress }: Props) {
+  const { t } = useTranslation();
   const { clock } = usePlatform();
   const { data } = useLocalQuery(createRoundQuery(round.id));
+  const { data: bestMargin = null } = useLocalQuery(
+    createPersonalBestQuery(round),
+  );
 
   return (
     <Card
@@ -41,6 +47,11 @@ export function LatestRoundCard({ round, onPress }: Props) {
         </AppText>
         <TotalFigure value={round.total} suffix={formatTotalSuffix(round)} />
         <RoundCompletionLabel round={round} />
+        {bestMargin !== null && (
+          <AppText variant="chip" color="warning">
+            {t('dashboard.personalBests.label')}
+          </AppText>
+        )}
       </View>
     </Card>
   );

@@ -1,31 +1,41 @@
+import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import {
   INPUT_MODES,
   ROUND_TYPES,
-  type Round,
 } from '../../../core/protocol/entities/round';
+import { ROUND_CATALOGUE } from '../../../core/scoring';
 import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenLoader } from '../../components/ScreenLoader';
-import { lastRoundQuery } from '../../data/rounds/roundQueries';
 import { RoundContextFields } from '../rounds/RoundContextFields';
 import { FormatFields } from './FormatFields';
 import { FormatPreview } from './FormatPreview';
-import { useRoundSetup } from './useRoundSetup';
+import {
+  roundSetupDefaultsQuery,
+  useRoundSetup,
+  type RoundSetupDefaults,
+} from './useRoundSetup';
 
 export function RoundSetupScreen() {
   const { t } = useTranslation();
   return (
-    <ScreenLoader title={t('rounds.setup.title')} query={lastRoundQuery}>
-      {lastRound => <RoundSetup lastRound={lastRound} />}
+    <ScreenLoader
+      title={t('rounds.setup.title')}
+      query={roundSetupDefaultsQuery}
+    >
+      {defaults => <RoundSetup {...defaults} />}
     </ScreenLoader>
   );
 }
 
-function RoundSetup({ lastRound }: { lastRound: Round | null }) {
+function RoundSetup(defaults: RoundSetupDefaults) {
   const { t } = useTranslation();
-  const { form, format, selectRoundType } = useRoundSetup(lastRound);
+  const { form, format, selectRoundType, openCatalogue } =
+    useRoundSetup(defaults);
+  const isCatalogueRound = form.values.catalogueFormatId !== null;
 
   return (
     <Screen
@@ -38,11 +48,16 @@ function RoundSetup({ lastRound }: { lastRound: Round | null }) {
       <ChoiceField
         label={t('rounds.setup.roundType')}
         options={ROUND_TYPES}
-        value={form.values.roundType}
+        value={isCatalogueRound ? null : form.values.roundType}
         getOptionLabel={roundType => t(`rounds.types.${roundType}`)}
         onChange={selectRoundType}
       />
-      <FormatFields form={form} />
+      <ListRow
+        icon={Search}
+        title={t('rounds.catalogue.browse', { count: ROUND_CATALOGUE.length })}
+        onPress={openCatalogue}
+      />
+      {!isCatalogueRound && <FormatFields form={form} />}
       <ChoiceField
         {...form.bindField('input')}
         label={t('rounds.setup.input')}

@@ -12,6 +12,8 @@ import {
   create3dFormat,
   createCustomFormat,
   DEFAULT_3D_TARGET_COUNT,
+  findCatalogueRound,
+  pickFormat,
   STANDARD_FORMATS,
   type RoundFormat,
   type ScoringSystem,
@@ -46,6 +48,8 @@ const WA_720_BY_BOW_TYPE = {
 /** The form values that decide the format. Each round type reads only its own. */
 export interface FormatValues {
   roundType: RoundType;
+  /** If set, the catalogue round replaces every other value. */
+  catalogueFormatId: string | null;
   indoorFace: 'full' | 'triple';
   isInnerTen: boolean;
   wa720FormatId: (typeof WA_720_FORMAT_IDS)[number];
@@ -80,6 +84,7 @@ function getValuesOfRound(
       const { distanceM, endCount, ...sharedFields } = stage;
       return {
         ...sharedFields,
+        catalogueFormatId: findCatalogueRound(formatId)?.formatId ?? null,
         distance: distanceM && convertFromMetres(distanceM, stage.distanceUnit),
         endCount: endCount ?? defaults.endCount,
         isOpenPractice: endCount === null,
@@ -105,6 +110,7 @@ export function getInitialFormatValues(
   const isMetric = units === 'metric';
   const defaults: FormatValues = {
     roundType: lastRound?.roundType ?? 'indoor18',
+    catalogueFormatId: null,
     indoorFace: 'full',
     isInnerTen: false,
     wa720FormatId: WA_720_BY_BOW_TYPE[bowType],
@@ -140,6 +146,10 @@ function getStandardFormat(values: FormatValues): RoundFormat {
 
 /** Validates the fields of the chosen round type, and outputs its format. */
 export function getFormatSchema(values: FormatValues): z.ZodType<RoundFormat> {
+  const catalogueRound = findCatalogueRound(values.catalogueFormatId);
+  if (catalogueRound)
+    return z.unknown().transform(() => pickFormat(catalogueRound));
+
   switch (values.roundType) {
     case 'threeD':
       return z

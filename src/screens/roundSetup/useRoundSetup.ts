@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { moveToCalendarDate, toCalendarDate } from '../../../core/calendarDate';
 import {
@@ -6,10 +7,14 @@ import {
   type Round,
   type RoundType,
 } from '../../../core/protocol/entities/round';
+import { findCatalogueRound } from '../../../core/scoring';
 import { useForm } from '../../components/form/useForm';
 import { useAccount, useProfile } from '../../data/contexts';
+import { defaultSetupQuery } from '../../data/garage/setupQueries';
 import { startRound } from '../../data/rounds/roundActions';
-import { useAppNavigation } from '../../navigation/hooks';
+import { lastRoundQuery } from '../../data/rounds/roundQueries';
+import type { LocalQuery } from '../../data/useLocalQuery';
+import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import { usePlatform } from '../../platform/PlatformContext';
 import { createRoundContextSchema } from '../rounds/roundContextSchema';
 import {
@@ -25,7 +30,27 @@ export interface RoundSetupValues extends FormatValues {
   date: string;
 }
 
-export function useRoundSetup(lastRound: Round | null) {
+export interface RoundSetupDefaults {
+  lastRound: Round | null;
+  setupId: string | null;
+}
+
+export const roundSetupDefaultsQuery: LocalQuery<RoundSetupDefaults> = {
+  key: ['roundSetupDefaults'],
+  entities: [...lastRoundQuery.entities, ...defaultSetupQuery.entities],
+  async readData(records) {
+    const [lastRound, defaultSetup] = await Promise.all([
+      lastRoundQuery.readData(records),
+      defaultSetupQuery.readData(records),
+    ]);
+    return {
+      lastRound,
+      setupId: defaultSetup?.id ?? lastRound?.setupId ?? null,
+    };
+  },
+};
+
+export function useRoundSetup({ lastRound, setupId }: RoundSetupDefaults) {
   const { store } = useAccount();
   const { clock } = usePlatform();
   const profile = useProfile();
@@ -43,7 +68,7 @@ export function useRoundSetup(lastRound: Round | null) {
       ...getInitialFormatValues(profile, lastRound),
       input: lastRound?.input ?? 'face',
       isIndoor: lastRound?.isIndoor ?? true,
-      setupId: lastRound?.setupId ?? null,
+      setupId,
       date: toCalendarDate(clock.getNow()),
     },
     async onSubmit({ date, ...settings }) {
@@ -57,9 +82,26 @@ export function useRoundSetup(lastRound: Round | null) {
   function selectRoundType(roundType: RoundType) {
     const isIndoor =
       roundType === 'custom' ? form.values.isIndoor : roundType === 'indoor18';
-    form.changeValues({ roundType, isIndoor });
+    form.changeValues({ roundType, isIndoor, catalogueFormatId: null });
   }
 
+  const pickedRound = findCatalogueRound(
+    useRouteParams<'RoundSetup'>()?.catalogueFormatId ?? null,
+  );
+  const changeValues = useEffectEvent(form.changeValues);
+  useEffect(() => {
+    if (!pickedRound) return;
+    const { roundType, formatId, isIndoor } = pickedRound;
+    changeValues({ roundType, isIndoor, catalogueFormatId: formatId });
+    // Cleared, so that picking the same round again is also a change.
+    navigation.setParams({ catalogueFormatId: undefined });
+  }, [navigation, pickedRound]);
+
   const format = getFormatSchema(form.values).safeParse(form.values).data;
-  return { form, format, selectRoundType };
+  return {
+    form,
+    format,
+    selectRoundType,
+    openCatalogue: () => navigation.navigate('RoundCatalogue'),
+  };
 }

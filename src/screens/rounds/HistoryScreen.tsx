@@ -1,6 +1,8 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { QueryContent } from '../../components/QueryContent';
 import { RoundList } from '../../components/RoundList';
 import { Screen } from '../../components/Screen';
@@ -9,12 +11,19 @@ import { useHistory } from './useHistory';
 
 export function HistoryScreen() {
   const { t } = useTranslation();
-  const { query, loadOlderRounds, openRound } = useHistory();
+  const { query, loadOlderRounds, openRound, openDashboard } = useHistory();
 
   return (
     <Screen
       title={t('rounds.history.title')}
       layout="fixed"
+      headerActions={
+        <IconButton
+          icon={ChartLine}
+          label={t('dashboard.title')}
+          onPress={openDashboard}
+        />
+      }
       footer={<StartRoundButtons />}
     >
       <QueryContent query={query}>

@@ -1,9 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import {
   getExpectedArrowCount,
   getRoundCompletion,
 } from '../../../core/scoring';
+import { calculateFatigue } from '../../../core/statistics';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -12,6 +14,8 @@ import { Screen } from '../../components/Screen';
 import { SyncStatusLine } from '../../components/SyncStatusLine';
 import type { RoundWithEnds } from '../../data/rounds/roundQueries';
 import { formatRoundTitle } from '../../format/rounds';
+import { FindingCard } from '../dashboard/FindingCard';
+import { FatigueCard } from '../dashboard/sections/FatigueCard';
 import { RoundLoader } from './RoundLoader';
 import { useRoundSummary } from './useRoundSummary';
 
@@ -21,9 +25,10 @@ export function RoundSummaryScreen() {
 
 function RoundSummary({ round, ends }: RoundWithEnds) {
   const { t } = useTranslation();
-  const { setupName, editArrows, openMenu, closeSummary } =
+  const { setupName, bestMargin, editArrows, openMenu, closeSummary } =
     useRoundSummary(round);
   const completion = getRoundCompletion(round);
+  const fatigue = completion === 'complete' ? calculateFatigue([round]) : null;
 
   return (
     <Screen
@@ -44,6 +49,15 @@ function RoundSummary({ round, ends }: RoundWithEnds) {
       }
     >
       <RoundReport round={round} ends={ends} setupName={setupName}>
+        {bestMargin !== null && (
+          <FindingCard
+            icon={Trophy}
+            color="warning"
+            title={t('dashboard.personalBests.label')}
+            message={t('dashboard.personalBests.margin', { count: bestMargin })}
+          />
+        )}
+        {fatigue?.isFlagged && <FatigueCard fatigue={fatigue} />}
         {completion === 'incomplete' && (
           <Notice
             tone="warning"

@@ -9,7 +9,7 @@ import { useErrorToast } from '../../components/overlays/ToastContext';
 import { PicturePanel } from '../../components/PicturePanel';
 import { StatsLine } from '../../components/StatsLine';
 import { useProfile } from '../../data/contexts';
-import { formatGrouping } from '../../format/rounds';
+import { formatGrouping } from '../../format/groups';
 import { EndCard } from './EndCard';
 import { formatEditingHint } from './scoringText';
 import type { Scoring } from './useScoring';
@@ -27,7 +27,7 @@ export function FaceInput(scoring: Scoring) {
   });
   const [zoom, setZoom] = useState(1);
 
-  const { round, scorecard, editor } = scoring;
+  const { round, scorecard, editor, sight } = scoring;
   const { viewedRow, selection } = editor;
   const { stage, arrows } = viewedRow;
   const earlierArrows = scorecard.rows
@@ -41,7 +41,10 @@ export function FaceInput(scoring: Scoring) {
     arrows.length >= stage.arrowsPerEnd ? calculateGrouping(arrows) : null;
   const editingHint = formatEditingHint(round, selection);
   const statusText = grouping
-    ? formatGrouping(grouping, stage, units)
+    ? formatGrouping(grouping, stage, {
+        units,
+        isBiasSignificant: sight.getAdviceAtEnd(viewedRow.endNumber) !== null,
+      })
     : t(scorecard.nextRow ? 'scoring.faceHint' : 'scoring.fullHint');
 
   return (

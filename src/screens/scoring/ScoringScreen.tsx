@@ -9,11 +9,13 @@ import { Screen } from '../../components/Screen';
 import { TotalFigure } from '../../components/TotalFigure';
 import type { RoundWithEnds } from '../../data/rounds/roundQueries';
 import { formatArrowProgress, formatRoundTitle } from '../../format/rounds';
+import { MIN_TOUCH_SIZE } from '../../theme';
 import { RoundLoader } from '../rounds/RoundLoader';
 import { FaceInput } from './FaceInput';
 import { KeypadInput } from './KeypadInput';
 import { ScoringActions } from './ScoringActions';
 import { formatPace } from './scoringText';
+import { SightAdviceButton } from './SightAdviceButton';
 import { useScoring } from './useScoring';
 
 const INPUT_ICONS = { face: Target, keypad: Grid3x3 };
@@ -25,7 +27,7 @@ export function ScoringScreen() {
 function RoundScoring(props: RoundWithEnds) {
   const { t } = useTranslation();
   const scoring = useScoring(props);
-  const { round, otherInput, switchInput, openMenu } = scoring;
+  const { round, sight, otherInput, switchInput, openMenu } = scoring;
 
   return (
     <Screen
@@ -47,11 +49,18 @@ function RoundScoring(props: RoundWithEnds) {
       }
       footer={<ScoringActions {...scoring} />}
     >
-      <View style={styles.totals}>
+      <View style={[styles.totals, sight.advice && styles.totalsWithAdvice]}>
         <TotalFigure value={round.total} suffix={formatArrowProgress(round)} />
-        <AppText variant="stats" color="mutedText">
-          {formatPace(round)}
-        </AppText>
+        {sight.advice ? (
+          <SightAdviceButton
+            advice={sight.advice}
+            onPress={sight.explainAdvice}
+          />
+        ) : (
+          <AppText variant="stats" color="mutedText">
+            {formatPace(round)}
+          </AppText>
+        )}
       </View>
       {round.input === 'face' ? (
         <FaceInput {...scoring} />
@@ -63,10 +72,13 @@ function RoundScoring(props: RoundWithEnds) {
 }
 
 const styles = StyleSheet.create({
+  // As tall as the advice button, so that the face does not move when advice appears.
   totals: {
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
   },
+  totalsWithAdvice: { alignItems: 'flex-start' },
 });

@@ -1,14 +1,22 @@
+import type { UnitSystem } from '../../../core/protocol/entities/profile';
 import type { Round } from '../../../core/protocol/entities/round';
 import {
   calculateAverageArrow,
   calculatePace,
+  calculateRadius,
+  getDirection,
   getExpectedEndCount,
+  type Point,
   type ScorecardRow,
 } from '../../../core/scoring';
 import type { ArrowLocation } from '../../data/rounds/arrowActions';
+import { formatLength } from '../../format/quantities';
 import { formatStageDistances } from '../../format/rounds';
 import { joinParts } from '../../format/text';
 import { i18n } from '../../i18n';
+
+/** An offset's component below this share of its length is not worth a sight move. */
+const MIN_COMPONENT_SHARE = 0.2;
 
 /** "End 6 of 12 · 70 m" */
 export function formatEndPosition(
@@ -48,4 +56,23 @@ export function formatEditingHint(
     arrow: row.arrows.indexOf(arrow) + 1,
     end: row.endNumber,
   });
+}
+
+/** "3.9 cm right and 2.0 cm high" */
+export function formatSightOffset(offsetCm: Point, units: UnitSystem): string {
+  const minLengthCm = calculateRadius(offsetCm) * MIN_COMPONENT_SHARE;
+  return [
+    { ...offsetCm, y: 0 },
+    { ...offsetCm, x: 0 },
+  ]
+    .filter(component => calculateRadius(component) >= minLengthCm)
+    .map(component =>
+      i18n.t('scoring.sight.component', {
+        length: formatLength(calculateRadius(component), units),
+        direction: i18n.t(
+          `rounds.grouping.directions.${getDirection(component)}`,
+        ),
+      }),
+    )
+    .join(i18n.t('scoring.sight.componentSeparator'));
 }

@@ -1,8 +1,10 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
 import Flag from 'lucide-react-native/icons/flag';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildScorecard, countMissingArrows } from '../../../core/scoring';
+import { hasPlottedArrows } from '../../../core/statistics';
 import { useDialogs } from '../../components/overlays/DialogProvider';
 import { useAccount } from '../../data/contexts';
 import { closeRound } from '../../data/rounds/roundActions';
@@ -13,6 +15,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { useKeepAwake } from '../../platform/useKeepAwake';
 import { useDeleteRoundItem } from '../rounds/useDeleteRoundItem';
 import { useArrowEditor } from './useArrowEditor';
+import { useSightAdvice } from './useSightAdvice';
 
 export function useScoring({ round, ends }: RoundWithEnds) {
   const { t } = useTranslation();
@@ -26,6 +29,7 @@ export function useScoring({ round, ends }: RoundWithEnds) {
     [round.stages, ends],
   );
   const editor = useArrowEditor(round.id, scorecard);
+  const sight = useSightAdvice(round, scorecard);
   const otherInput = round.input === 'face' ? 'keypad' : 'face';
   useKeepAwake();
 
@@ -51,6 +55,11 @@ export function useScoring({ round, ends }: RoundWithEnds) {
 
   function openMenu() {
     showMenu(formatRoundTitle(round), [
+      hasPlottedArrows(round) && {
+        label: t('scoring.sight.moved'),
+        icon: Crosshair,
+        onPress: sight.recordMove,
+      },
       {
         label: t('rounds.summary.editDetails'),
         icon: NotebookPen,
@@ -70,6 +79,7 @@ export function useScoring({ round, ends }: RoundWithEnds) {
     round,
     scorecard,
     editor,
+    sight,
     otherInput,
     switchInput: () =>
       store.updateRecord('round', round, { input: otherInput }),

@@ -1,0 +1,48 @@
+import { once } from 'es-toolkit';
+import MiniSearch from 'minisearch';
+import {
+  findCatalogueRound,
+  ROUND_CATALOGUE,
+  type CatalogueRound,
+} from '../../../core/scoring';
+import { formatStageDistances } from '../../format/rounds';
+import { i18n } from '../../i18n';
+
+const MIN_FUZZY_TERM_LENGTH = 5;
+
+const isWord = (term: string) => Number.isNaN(Number(term));
+
+const getSearchIndex = once(() => {
+  const index = new MiniSearch({
+    fields: ['name', 'details'],
+    // Digits and letters are separate terms, so that "wa720" and "WA 720" are one query.
+    tokenize: text => text.match(/\d+|[a-z]+/gi) ?? [],
+    searchOptions: {
+      combineWith: 'AND',
+      boost: { name: 5 },
+      prefix: (term, termIndex, terms) =>
+        isWord(term) || termIndex === terms.length - 1,
+      fuzzy: term => term.length >= MIN_FUZZY_TERM_LENGTH && isWord(term),
+    },
+  });
+  index.addAll(
+    ROUND_CATALOGUE.map(({ formatId, name, section, stages, isIndoor }) => ({
+      id: formatId,
+      name,
+      details: [
+        formatId,
+        formatStageDistances(stages),
+        i18n.t(`rounds.catalogue.sections.${section}`),
+        i18n.t(`rounds.locations.${isIndoor ? 'indoor' : 'outdoor'}`),
+      ].join(' '),
+    })),
+  );
+  return index;
+});
+
+/** The rounds that match `query` by name, distance, organisation or location; best first. */
+export function searchCatalogue(query: string): CatalogueRound[] {
+  return getSearchIndex()
+    .search(query)
+    .flatMap(result => findCatalogueRound(result.id) ?? []);
+}

@@ -1,0 +1,61 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { calculateRadius } from '../../../core/scoring';
+import type { SightAdvice } from '../../../core/statistics';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
+import { useProfile } from '../../data/contexts';
+import { formatLength } from '../../format/quantities';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '../../theme';
+
+interface Props {
+  advice: SightAdvice;
+  onPress(advice: SightAdvice): unknown;
+}
+
+export function SightAdviceButton({ advice, onPress }: Props) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const styles = useStyles();
+  const { offsetCm } = advice;
+  const rotate = `${-Math.atan2(offsetCm.y, offsetCm.x)}rad`;
+
+  return (
+    <Tappable style={styles.button} onPress={() => onPress(advice)}>
+      <View style={{ transform: [{ rotate }] }}>
+        <Icon icon={ArrowRight} color="warning" size={20} />
+      </View>
+      <View>
+        <AppText variant="chip" color="warning">
+          {t('scoring.sight.advice')}
+        </AppText>
+        <AppText variant="chip">
+          {t('scoring.sight.offset', {
+            length: formatLength(calculateRadius(offsetCm), units),
+          })}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.default,
+    borderWidth: 1,
+    borderColor: colors.warning,
+    backgroundColor: colors.surface,
+  },
+}));
