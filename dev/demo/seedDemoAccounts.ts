@@ -12,6 +12,7 @@ import { upsertRecord } from '../../server/sync/recordOperations';
 import { writeRecords } from '../../server/sync/writeRecords';
 import { DEMO_ARCHERS, type DemoArcher } from './demoArchers';
 import { saveRounds } from './saveRounds';
+import { seedDashboard } from './seedDashboard';
 import { seedGarage } from './seedGarage';
 import { seedMental } from './seedMental';
 import { seedTraining } from './seedTraining';
@@ -79,6 +80,7 @@ export async function seedDemoAccounts(
       accountId,
       simulateHistory(archer, getNow(), setupId),
     );
+    await seedDashboard(dependencies, accountId, archer);
     await seedTraining(dependencies, accountId, archer);
     await seedMental(dependencies, accountId, archer);
   }

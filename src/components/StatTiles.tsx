@@ -32,10 +32,11 @@ export function StatTiles({ stats }: Props) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
   tile: {
-    flexGrow: 1,
-    padding: SPACING.md,
+    flex: 1,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.md,
     borderRadius: RADIUS.default,
     backgroundColor: colors.surface,
   },

@@ -17,6 +17,7 @@ export const scoring = {
   lineCutter: 'Line cutter',
   removeArrow: 'Remove',
   switchInput: { face: 'Switch to target face', keypad: 'Switch to keypad' },
+  shotTimer: 'Shot timer',
   sight: {
     advice: 'Move sight',
     offset: '{{length}} off',

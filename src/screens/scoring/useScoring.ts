@@ -1,6 +1,7 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Flag from 'lucide-react-native/icons/flag';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildScorecard, countMissingArrows } from '../../../core/scoring';
@@ -55,6 +56,14 @@ export function useScoring({ round, ends }: RoundWithEnds) {
 
   function openMenu() {
     showMenu(formatRoundTitle(round), [
+      {
+        label: t('scoring.shotTimer'),
+        icon: Timer,
+        onPress: () =>
+          navigation.navigate('ShotTimer', {
+            arrowsPerEnd: editor.inputRow.stage.arrowsPerEnd,
+          }),
+      },
       hasPlottedArrows(round) && {
         label: t('scoring.sight.moved'),
         icon: Crosshair,
