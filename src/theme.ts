@@ -85,6 +85,9 @@ export const OVERLAY_COLORS = {
   backdrop: '#2A2F38',
 };
 
+/** From the lowest density to the highest. Purple keeps a heat map distinct from the rings. */
+export const HEAT_MAP_COLORS = ['#4B2AA8', '#C2338F', '#FF6600', '#FFF6D6'];
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { default: 8, chip: 6 };
 export const MIN_TOUCH_SIZE = 44;

@@ -1,4 +1,4 @@
-import { dropRightWhile, sumBy, takeRightWhile } from 'es-toolkit';
+import { dropRightWhile, takeRightWhile } from 'es-toolkit';
 import {
   hasPosition,
   sumCoordinates,
@@ -30,17 +30,12 @@ export function getSightAdvice(
   const { distanceM, faceDiameterCm } = rows.at(-1)?.stage ?? {};
   if (!distanceM || !faceDiameterCm) return null;
 
-  const arrowCount = sumBy(rows, row => row.arrows.length);
-  const firstArrowIndex = Math.max(
-    0,
-    ...sightMoveArrowCounts.filter(count => count <= arrowCount),
-  );
   const shots = dropRightWhile(
     rows,
     row => row.arrows.length < row.stage.arrowsPerEnd,
   )
     .flatMap(({ arrows, stage }) => arrows.map(arrow => ({ arrow, stage })))
-    .slice(firstArrowIndex);
+    .slice(Math.max(0, ...sightMoveArrowCounts));
   // Some rounds change face without changing distance, so points are rescaled to this face.
   const points = takeRightWhile(
     shots,

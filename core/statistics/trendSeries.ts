@@ -1,11 +1,11 @@
-import { chunk, meanBy, round as roundNumber } from 'es-toolkit';
+import { chunk, mean, meanBy, round as roundNumber } from 'es-toolkit';
 import type { Round } from '../protocol/entities/round';
 import { calculateAverageArrow } from '../scoring';
 import { calculateRoundHandicap } from './handicap';
 import { calculateTrend, type Trend } from './trend';
 
 const MAX_POINT_COUNT = 100;
-const CURRENT_ROUND_COUNT = 5;
+const MOVING_AVERAGE_ROUND_COUNT = 5;
 
 const METRICS = {
   averageArrow: {
@@ -27,6 +27,8 @@ export interface TrendPoint {
   index: number;
   startedAt: string;
   value: number;
+  /** The mean of this round and the four before it. */
+  movingAverage: number;
 }
 
 export interface TrendSeries extends Trend {
@@ -34,7 +36,7 @@ export interface TrendSeries extends Trend {
   roundCount: number;
   /** At most 100: in a longer series, each point is the mean of consecutive rounds. */
   points: TrendPoint[];
-  /** The mean of the latest five rounds; an integer for a handicap. */
+  /** The latest moving average; an integer for a handicap. */
   currentValue: number;
 }
 
@@ -43,6 +45,7 @@ function mergePoints(points: TrendPoint[]): TrendPoint {
     ...(points.at(-1) as TrendPoint),
     index: meanBy(points, point => point.index),
     value: meanBy(points, point => point.value),
+    movingAverage: meanBy(points, point => point.movingAverage),
   };
 }
 
@@ -52,16 +55,22 @@ export function buildTrendSeries(
   metric: TrendMetric,
 ): TrendSeries | null {
   const { getValue, isLowerBetter, decimalCount } = METRICS[metric];
+  const values: number[] = [];
   const points: TrendPoint[] = [];
+  const getMovingAverage = () =>
+    mean(values.slice(-MOVING_AVERAGE_ROUND_COUNT));
   for (const round of rounds) {
     const value = getValue(round);
-    if (value !== null)
-      points.push({ index: points.length, startedAt: round.startedAt, value });
+    if (value === null) continue;
+    values.push(value);
+    points.push({
+      index: points.length,
+      startedAt: round.startedAt,
+      value,
+      movingAverage: getMovingAverage(),
+    });
   }
-  const trend = calculateTrend(
-    points.map(point => point.value),
-    { isLowerBetter },
-  );
+  const trend = calculateTrend(values, { isLowerBetter });
 
   return (
     trend && {
@@ -71,10 +80,7 @@ export function buildTrendSeries(
       points: chunk(points, Math.ceil(points.length / MAX_POINT_COUNT)).map(
         mergePoints,
       ),
-      currentValue: roundNumber(
-        mergePoints(points.slice(-CURRENT_ROUND_COUNT)).value,
-        decimalCount,
-      ),
+      currentValue: roundNumber(getMovingAverage(), decimalCount),
     }
   );
 }

@@ -34,7 +34,7 @@ test('dashboard filters', async ({ openPhone }) => {
   await phone.chooseOption('Custom');
   await captureScreen(phone, 'dashboard-keypad');
   await phone.tapButton(/^Period and setup/);
-  await phone.chooseOption('Last 30 days');
+  await phone.chooseOption('30 days');
   await captureScreen(phone, 'dashboard-filters');
   await phone.tapDialogButton('Done');
   await captureScreen(phone, 'dashboard-not-enough-data');

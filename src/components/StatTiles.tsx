@@ -1,6 +1,9 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, RADIUS, SPACING } from '../theme';
 import { AppText } from './AppText';
+
+/** At the default text size. Tiles that would be narrower wrap onto another row. */
+const MIN_TILE_WIDTH = 76;
 
 interface Props {
   /** Entries that are `false` are left out. */
@@ -9,6 +12,7 @@ interface Props {
 
 export function StatTiles({ stats }: Props) {
   const styles = useStyles();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {stats
@@ -19,7 +23,7 @@ export function StatTiles({ stats }: Props) {
             accessible
             role="group"
             aria-label={`${label}: ${value}`}
-            style={styles.tile}
+            style={[styles.tile, { minWidth }]}
           >
             <AppText variant="figure">{value}</AppText>
             <AppText variant="caption" color="mutedText">
@@ -32,11 +36,11 @@ export function StatTiles({ stats }: Props) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flex: 1,
     paddingVertical: SPACING.md,
-    paddingLeft: SPACING.md,
+    paddingLeft: 10,
     borderRadius: RADIUS.default,
     backgroundColor: colors.surface,
   },

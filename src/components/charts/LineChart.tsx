@@ -3,7 +3,7 @@ import { useTheme, type Colors } from '../../theme';
 import { buildCirclesPath } from '../circlesPath';
 import { ChartFrame, type Axis, type ChartFrameProps } from './ChartFrame';
 
-const MARKER_RADIUS = 4;
+const MARKER_RADII = { filled: 4, hollow: 4, dot: 1.5 };
 
 export interface Series {
   /** In drawing order. A line never joins two series. */
@@ -11,7 +11,7 @@ export interface Series {
   color?: keyof Colors;
   line?: 'solid' | 'dashed' | 'none';
   /** By default, only a series of one point has a marker. */
-  marker?: 'filled' | 'hollow';
+  marker?: keyof typeof MARKER_RADII;
 }
 
 interface Props extends ChartFrameProps {
@@ -66,7 +66,10 @@ export function LineChart({ series, xAxis, yAxis, ...frameProps }: Props) {
                 )}
                 {(marker !== undefined || points.length === 1) && (
                   <Path
-                    d={buildCirclesPath(viewPoints, MARKER_RADIUS)}
+                    d={buildCirclesPath(
+                      viewPoints,
+                      MARKER_RADII[marker ?? 'filled'],
+                    )}
                     fill={marker === 'hollow' ? colors.surface : colors[color]}
                   />
                 )}

@@ -7,7 +7,7 @@ import {
   type ScoringSystem,
 } from '../../../core/scoring';
 import type { GroupFit } from '../../../core/statistics';
-import { OVERLAY_COLORS, RING_SWATCHES } from '../../theme';
+import { HEAT_MAP_COLORS, OVERLAY_COLORS } from '../../theme';
 import { toViewPoint, type ViewPoint } from './faceViewport';
 import { useFaceViewport } from './TargetFace';
 
@@ -16,13 +16,8 @@ const MIN_BANDWIDTH = 4;
 
 /** Takes a density as a fraction of the highest level. */
 const getHeatColor = scaleLinear(
-  [0, 0.35, 0.75, 1],
-  [
-    RING_SWATCHES.red.fill,
-    OVERLAY_COLORS.marker,
-    RING_SWATCHES.gold.fill,
-    OVERLAY_COLORS.markerStroke,
-  ],
+  HEAT_MAP_COLORS.map((_color, index) => index / (HEAT_MAP_COLORS.length - 1)),
+  HEAT_MAP_COLORS,
 );
 
 function buildContourPath({ coordinates }: ContourMultiPolygon): string {
@@ -59,17 +54,17 @@ export function HeatMapLayer({ arrows, fit, scoringSystem }: Props) {
         width={width}
         height={height}
         fill={OVERLAY_COLORS.outline}
-        opacity={0.72}
+        opacity={0.6}
       />
       {contours.map((contour, index) => (
         <Path
           key={contour.value}
           d={buildContourPath(contour)}
           fill={getHeatColor((index + 1) / contours.length)}
-          fillOpacity={0.5}
+          fillOpacity={0.6}
         />
       ))}
-      <G fill="none" stroke={OVERLAY_COLORS.outline} strokeOpacity={0.6}>
+      <G fill="none" stroke={OVERLAY_COLORS.markerStroke} strokeOpacity={0.35}>
         {SCORING_RINGS[scoringSystem].map(({ outerRadius }) => (
           <Circle
             key={outerRadius}

@@ -7,9 +7,33 @@ import { createDateTickFormatter } from '../../format/dates';
 import { TREND_COLORS } from './dashboardText';
 
 const TICK_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
-const MAX_MARKER_COUNT = 20;
 /** Keeps the ticks of a handicap axis on whole numbers. */
 const HANDICAP_PADDING = 2;
+
+/** Rounds of one format are joined. Handicaps span formats, so only their moving average is. */
+function listSeries(trend: TrendSeries, isDetailed: boolean): Series[] {
+  const { points, metric, direction, slope, intercept, roundCount } = trend;
+  const selectPoints = (field: 'value' | 'movingAverage') =>
+    points.map(point => ({ x: point.index, y: point[field] }));
+  const isHandicap = metric === 'handicap';
+  const line: Series = {
+    points: selectPoints(isHandicap ? 'movingAverage' : 'value'),
+  };
+  if (!isDetailed) return [line];
+
+  const dots: Series = {
+    points: selectPoints('value'),
+    color: isHandicap ? 'mutedText' : 'accent',
+    line: 'none',
+    marker: 'dot',
+  };
+  const fittedLine: Series = {
+    points: [0, roundCount - 1].map(x => ({ x, y: intercept + slope * x })),
+    color: TREND_COLORS[direction],
+    line: 'dashed',
+  };
+  return direction === 'unclear' ? [dots, line] : [dots, line, fittedLine];
+}
 
 interface Props extends ChartFrameProps {
   trend: TrendSeries;
@@ -17,22 +41,8 @@ interface Props extends ChartFrameProps {
 
 /** Rounds in order, with better always higher. A significant slope is drawn dashed. */
 export function TrendChart({ trend, hasAxes = true, ...frameProps }: Props) {
-  const { points, metric, direction, slope, intercept, roundCount } = trend;
-  const series: Series[] = [
-    {
-      points: points.map(({ index, value }) => ({ x: index, y: value })),
-      marker:
-        hasAxes && points.length <= MAX_MARKER_COUNT ? 'filled' : undefined,
-    },
-  ];
-  if (hasAxes && direction !== 'unclear') {
-    series.push({
-      points: [0, roundCount - 1].map(x => ({ x, y: intercept + slope * x })),
-      color: TREND_COLORS[direction],
-      line: 'dashed',
-    });
-  }
-
+  const { points, metric } = trend;
+  const series = listSeries(trend, hasAxes);
   const formatDate = createDateTickFormatter(
     points.map(point => point.startedAt),
   );
@@ -42,7 +52,9 @@ export function TrendChart({ trend, hasAxes = true, ...frameProps }: Props) {
     ).map(({ index, startedAt }) => ({ index, label: formatDate(startedAt) })),
     tick => tick.label,
   );
-  const [minValue, maxValue] = extent(points.map(point => point.value));
+  const [minValue, maxValue] = extent(
+    series.flatMap(line => line.points.map(({ y }) => y)),
+  );
 
   return (
     <LineChart

@@ -36,7 +36,7 @@ export function RoundCatalogueScreen() {
         value={query}
         autoCorrect={false}
         maxLength={80}
-        inputMode="search"
+        enterKeyHint="search"
         onChange={setQuery}
       />
       <SectionList

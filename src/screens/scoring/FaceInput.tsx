@@ -43,7 +43,7 @@ export function FaceInput(scoring: Scoring) {
   const statusText = grouping
     ? formatGrouping(grouping, stage, {
         units,
-        isBiasSignificant: sight.getAdviceAtEnd(viewedRow.endNumber) !== null,
+        isBiasSignificant: sight.isBiasSignificant(viewedRow.endNumber),
       })
     : t(scorecard.nextRow ? 'scoring.faceHint' : 'scoring.fullHint');
 

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { Round } from '../../../core/protocol/entities/round';
 import { getDirection, type Scorecard } from '../../../core/scoring';
@@ -38,13 +39,23 @@ export function useSightAdvice(round: Round, { rows, nextRow }: Scorecard) {
     if (hasMoved) await recordMove();
   }
 
-  const getAdviceAtEnd = (endNumber: number) =>
-    getSightAdvice(rows.slice(0, endNumber), round.sightMoveArrowCounts);
+  /** Whether there was advice when the end was finished, before any later sight move. */
+  function isBiasSignificant(endNumber: number): boolean {
+    const shotRows = rows.slice(0, endNumber);
+    const arrowCount = sumBy(shotRows, row => row.arrows.length);
+    const earlierMoves = round.sightMoveArrowCounts.filter(
+      count => count < arrowCount,
+    );
+    return getSightAdvice(shotRows, earlierMoves) !== null;
+  }
 
   return {
     /** For the end about to be shot, so it lapses when the distance changes. */
-    advice: getAdviceAtEnd(nextRow?.endNumber ?? rows.length),
-    getAdviceAtEnd,
+    advice: getSightAdvice(
+      rows.slice(0, nextRow?.endNumber),
+      round.sightMoveArrowCounts,
+    ),
+    isBiasSignificant,
     explainAdvice,
     recordMove,
   };

@@ -34,7 +34,7 @@ export function VolumeCard({ weeks, actions }: Props) {
   const scored = { label: t('dashboard.volume.scored'), fill: colors.accent };
   const unscored = {
     label: t('dashboard.volume.unscored'),
-    fill: colors.secondary,
+    fill: colors.border,
   };
 
   return (
