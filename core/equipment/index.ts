@@ -1,5 +1,6 @@
 export * from './frontOfCenter';
 export * from './markDisagreement';
+export type { MarkPoint } from './markFit';
 export * from './sightCard';
 export * from './sightCurve';
 export * from './spineChart';

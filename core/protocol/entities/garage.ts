@@ -86,6 +86,15 @@ export const BLANK_SETUP_FIELDS: Omit<
   notes: '',
 };
 
+export const sightMarkFieldsSchema = z.strictObject({
+  setupId: idSchema,
+  distanceM: createRangeSchema(DISTANCE_RANGE_M),
+  /** The unit in which the distance was typed. */
+  distanceUnit: z.enum(DISTANCE_UNITS),
+  mark: createRangeSchema(SIGHT_MARK_RANGE),
+  createdAt: timestampSchema,
+});
+
 /** Every phone writes this one record, so an account never has two default setups. */
 export const GARAGE_SETTINGS_ID = '00000000-0000-4000-8000-000000000001';
 
@@ -107,14 +116,7 @@ export const garageEntities = {
   }),
   sightMark: defineEntity({
     storageKey: 'sightMarks',
-    clientFields: z.strictObject({
-      setupId: idSchema,
-      distanceM: createRangeSchema(DISTANCE_RANGE_M),
-      /** The unit in which the distance was typed. */
-      distanceUnit: z.enum(DISTANCE_UNITS),
-      mark: createRangeSchema(SIGHT_MARK_RANGE),
-      createdAt: timestampSchema,
-    }),
+    clientFields: sightMarkFieldsSchema,
     serverFields: {},
     isDeletable: true,
     references: { setupId: OWNING_SETUP },

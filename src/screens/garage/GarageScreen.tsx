@@ -1,7 +1,52 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { FlatList, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryContent } from '../../components/QueryContent';
+import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { useProfile } from '../../data/contexts';
+import { garageQuery } from '../../data/garage/setupQueries';
+import { useLocalQuery } from '../../data/useLocalQuery';
+import { AddSetupButton } from './AddSetupButton';
+import { BowPicture } from './drawings/BowPicture';
+import { SetupCard } from './setup/SetupCard';
+import { ToolLinks } from './ToolLinks';
+
+function EmptyGarage() {
+  const { t } = useTranslation();
+  const { bowType } = useProfile();
+  return (
+    <View>
+      <BowPicture setup={{ bowType }} />
+      <EmptyState
+        title={t('garage.empty.title')}
+        message={t('garage.empty.message')}
+      />
+    </View>
+  );
+}
 
 export function GarageScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('garage.title')} />;
+  const query = useLocalQuery(garageQuery);
+  return (
+    <Screen
+      title={t('garage.title')}
+      layout="fixed"
+      footer={<AddSetupButton />}
+    >
+      <QueryContent query={query}>
+        {({ setups, defaultSetupId }) => (
+          <FlatList
+            data={setups}
+            contentContainerStyle={LIST_CONTENT_STYLE}
+            renderItem={({ item }) => (
+              <SetupCard setup={item} isDefault={item.id === defaultSetupId} />
+            )}
+            ListEmptyComponent={EmptyGarage}
+            ListFooterComponent={<ToolLinks />}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,66 @@
+import { chunk } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { SightSetting } from '../../../../core/equipment';
+import type { DistanceUnit } from '../../../../core/units';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { formatDistances } from '../../../format/quantities';
+import { createThemedStyles, SPACING } from '../../../theme';
+import { formatSightSetting, PREDICTION_DECIMALS } from './formatMark';
+
+interface Props {
+  /** Must not be empty. */
+  settings: readonly SightSetting[];
+  unit: DistanceUnit;
+}
+
+/** Every distance with its mark, in two columns. */
+export function SightCard({ settings, unit }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Card title={t('garage.sightMarks.cardTitle')}>
+      <View style={styles.columns}>
+        {chunk(settings, Math.ceil(settings.length / 2)).map(
+          (column, columnIndex) => (
+            <View key={columnIndex} style={styles.column}>
+              {column.map(setting => (
+                <View key={setting.distanceM} accessible style={styles.row}>
+                  <AppText
+                    variant="stats"
+                    color={setting.isMeasured ? 'text' : 'mutedText'}
+                  >
+                    {formatDistances([setting.distanceM], unit)}
+                  </AppText>
+                  <AppText
+                    variant={setting.isMeasured ? 'number' : 'stats'}
+                    color={setting.isMeasured ? 'text' : 'accent'}
+                  >
+                    {formatSightSetting(setting, PREDICTION_DECIMALS)}
+                  </AppText>
+                </View>
+              ))}
+            </View>
+          ),
+        )}
+      </View>
+      <AppText variant="caption" color="mutedText">
+        {t('garage.sightMarks.cardLegend')}
+      </AppText>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  columns: { flexDirection: 'row', gap: SPACING.xl },
+  column: { flex: 1 },
+  row: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

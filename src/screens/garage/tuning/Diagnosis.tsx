@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { TuningFinding } from '../../../../core/equipment';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { SPACING } from '../../../theme';
+
+export function Diagnosis({ findings }: { findings: TuningFinding[] }) {
+  const { t } = useTranslation();
+  if (findings.length === 0)
+    return <Notice tone="success" message={t('garage.tuning.tuned')} />;
+  const firstCaption = t(
+    findings.length > 1
+      ? 'garage.tuning.fixFirst'
+      : 'garage.tuning.likelyCause',
+  );
+  return (
+    <>
+      {findings.map(({ cause, adjustments }, findingIndex) => (
+        <Card key={cause}>
+          <AppText variant="chip" color="accent">
+            {findingIndex === 0 ? firstCaption : t('garage.tuning.fixSecond')}
+          </AppText>
+          <AppText role="heading" variant="heading">
+            {t(`garage.tuning.causes.${cause}`)}
+          </AppText>
+          {adjustments.map((adjustment, index) => (
+            <View key={adjustment} style={styles.row}>
+              <AppText variant="number" color="mutedText">
+                {index + 1}
+              </AppText>
+              <AppText style={styles.text}>
+                {t(`garage.tuning.adjustments.${adjustment}`)}
+              </AppText>
+            </View>
+          ))}
+        </Card>
+      ))}
+      <AppText variant="caption" color="mutedText" isCentered>
+        {t('garage.tuning.oneAtATime')}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
+  text: { flex: 1 },
+});

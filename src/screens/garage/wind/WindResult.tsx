@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import type { WindCorrection, WindFace } from '../../../../core/equipment';
+import { getScoringRadius } from '../../../../core/scoring';
+import { StatsLine } from '../../../components/StatsLine';
+import { useProfile } from '../../../data/contexts';
+import { formatLength } from '../../../format/quantities';
+import { ResultSummary } from '../ResultSummary';
+
+interface Props {
+  correction: WindCorrection | null;
+  face: WindFace;
+}
+
+export function WindResult({ correction, face }: Props) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  if (!correction) {
+    return (
+      <ResultSummary>
+        <StatsLine parts={[t('garage.wind.incomplete')]} />
+      </ResultSummary>
+    );
+  }
+
+  const { driftCm, aimOffX, aimOffRings, sightClicks } = correction;
+  const formatSide = (value: number) =>
+    t(value < 0 ? 'garage.directions.left' : 'garage.directions.right');
+  const rings = Math.abs(aimOffRings).toFixed(1);
+  return (
+    <ResultSummary
+      headline={
+        Number(rings) === 0
+          ? t('garage.wind.aimCenter')
+          : t('garage.wind.aimOff', { rings, side: formatSide(aimOffRings) })
+      }
+    >
+      <StatsLine
+        parts={[
+          t(driftCm === 0 ? 'garage.wind.noDrift' : 'garage.wind.drift', {
+            length: formatLength(Math.abs(driftCm), units),
+            side: formatSide(driftCm),
+          }),
+          t('rounds.faceSize', { diameters: Math.round(face.faceDiameterCm) }),
+        ]}
+      />
+      {sightClicks !== null && (
+        <StatsLine
+          color="text"
+          parts={[
+            t('garage.wind.clicks', {
+              count: Math.abs(sightClicks),
+              side: formatSide(sightClicks),
+            }),
+          ]}
+        />
+      )}
+      {Math.abs(aimOffX) > getScoringRadius(face.scoringSystem) && (
+        <StatsLine color="warning" parts={[t('garage.wind.offFace')]} />
+      )}
+    </ResultSummary>
+  );
+}
