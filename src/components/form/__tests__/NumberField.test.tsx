@@ -1,0 +1,83 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { ProfileContext } from '../../../data/contexts';
+import { ToastContext } from '../../overlays/ToastContext';
+import { NumberField } from '../NumberField';
+
+jest.mock('../../../crashReporting', () => ({
+  reportUnexpectedError: jest.fn(),
+}));
+
+const TILLER_PROPS = {
+  label: 'Tiller',
+  storedUnit: 'mm',
+  range: { min: -25, max: 25 },
+};
+
+function renderField(units, initialValue, props = {}) {
+  const handleChange = jest.fn(value => value);
+  function ControlledField() {
+    const [value, setValue] = useState(initialValue);
+    return (
+      <NumberField
+        {...TILLER_PROPS}
+        {...props}
+        value={value}
+        onChange={newValue => setValue(handleChange(newValue))}
+      />
+    );
+  }
+  render(
+    <ProfileContext value={{ units }}>
+      <ToastContext value={jest.fn()}>
+        <ControlledField />
+      </ToastContext>
+    </ProfileContext>,
+  );
+  return { input: screen.getByLabelText('Tiller'), handleChange };
+}
+
+test('a converted value changes only on typing', () => {
+  const { input, handleChange } = renderField('imperial', 4);
+  expect(input).toHaveDisplayValue('0.16');
+  fireEvent(input, 'focus');
+  fireEvent(input, 'blur');
+  expect(handleChange).not.toHaveBeenCalled();
+
+  fireEvent.changeText(input, '-0,125');
+  expect(handleChange).toHaveBeenLastCalledWith(-3.175);
+  expect(input).toHaveDisplayValue('-0,125');
+});
+
+test.each([
+  ['metric', '26', {}, 'Enter a number from -25 to 25 mm.'],
+  ['metric', '4 mm', {}, 'Enter a number from -25 to 25 mm.'],
+  ['imperial', '1', {}, 'Enter a number from -0.98 to 0.98 in.'],
+  [
+    'metric',
+    '2,5',
+    { isInteger: true },
+    'Enter a whole number from -25 to 25 mm.',
+  ],
+])(
+  '%s text %p names the range without a submit',
+  (units, text, props, expected) => {
+    fireEvent.changeText(renderField(units, null, props).input, text);
+    expect(screen.getByRole('alert')).toHaveTextContent(expected);
+  },
+);
+
+test('a lone minus sign is an error only after blur', () => {
+  const { input } = renderField('metric', null);
+  fireEvent(input, 'focus');
+  fireEvent.changeText(input, '-');
+  expect(screen.queryByRole('alert')).toBeNull();
+  fireEvent(input, 'blur');
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+});
+
+test('a range with negative values gets an iOS keyboard with a minus key', () => {
+  const { input } = renderField('metric', null);
+  expect(input).toHaveProp('keyboardType', 'numbers-and-punctuation');
+  expect(input).not.toHaveProp('inputMode');
+});
