@@ -6,6 +6,8 @@ const ORDER_TOLERANCE = 0.02;
 const RESIDUAL_TOLERANCE = 0.04;
 /** The externally studentised residual above which a mark is an outlier. */
 const MAX_STUDENTIZED_RESIDUAL = 4;
+/** A mark is named only if removing any other leaves this many times the squared residuals. */
+const MIN_SQUARE_SUM_RATIO = 2;
 
 export interface MarkDisagreement<Mark> {
   /** Null if the marks do not determine which of them is wrong. */
@@ -48,9 +50,13 @@ export function findMarkDisagreement<Mark extends MarkPoint>(
       ? { mark, remainingSquareSum: fitMarks(others, degree).residualSquareSum }
       : [];
   });
-  const [best] = sortBy(candidates, ['remainingSquareSum']);
-  if (!best || !isOrdered) return { outlier: best?.mark ?? null };
-  if (degree === 1) return { outlier: null };
+  const [best, second] = sortBy(candidates, ['remainingSquareSum']);
+  if (!best || (isOrdered && degree === 1)) return { outlier: null };
+  const isAmbiguous =
+    second &&
+    second.remainingSquareSum <= MIN_SQUARE_SUM_RATIO * best.remainingSquareSum;
+  const outlier = isAmbiguous ? null : best.mark;
+  if (!isOrdered) return { outlier };
 
   const deviation = Math.sqrt(residualSquareSum - best.remainingSquareSum);
   const standardError = Math.sqrt(
@@ -58,6 +64,6 @@ export function findMarkDisagreement<Mark extends MarkPoint>(
   );
   return deviation >
     Math.max(residualTolerance, MAX_STUDENTIZED_RESIDUAL * standardError)
-    ? { outlier: best.mark }
+    ? { outlier }
     : null;
 }

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { findMarkDisagreement } from '..';
 import { createMarks } from './createMarks';
 
@@ -25,8 +26,27 @@ test.each([
 
 test.each([
   { 30: 4, 40: 7, 50: 6 },
+  { 20: 2, 30: 4, 40: 3, 50: 5 },
   { 20: 2, 30: 3, 40: 4.8, 50: 5 },
   { 20: 2, 30: 6, 40: 3, 50: 8, 60: 4, 70: 9 },
 ])('%p disagree without a single outlier', marks => {
   expect(findMarkDisagreement(createMarks(marks))).toEqual({ outlier: null });
+});
+
+test('marks within 0.1 of a curve that spans 7 units never disagree', () => {
+  const distancesM = [18, 30, 40, 50, 60, 70];
+  fc.assert(
+    fc.property(
+      fc.tuple(...distancesM.map(() => fc.integer({ min: -10, max: 10 }))),
+      hundredths => {
+        const marks = distancesM.map((distanceM, index) => ({
+          distanceM,
+          mark:
+            0.1 * distanceM + 0.0004 * distanceM ** 2 + hundredths[index] / 100,
+        }));
+        expect(findMarkDisagreement(marks)).toBeNull();
+      },
+    ),
+    { seed: 1, numRuns: 300 },
+  );
 });
