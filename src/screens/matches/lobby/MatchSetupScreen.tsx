@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { MATCH_SCORING_SYSTEM } from '../../../../core/matches';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { createFaceViewport } from '../../../components/face/faceViewport';
+import { TargetFace } from '../../../components/face/TargetFace';
+import { ChoiceField } from '../../../components/form/ChoiceField';
+import { Field } from '../../../components/form/Field';
+import { PicturePanel } from '../../../components/PicturePanel';
+import { Screen } from '../../../components/Screen';
+import { formatQuantity } from '../../../format/quantities';
+import { formatTargetDistance } from '../matchText';
+import { FACE_DIAMETERS_CM } from './targetPresets';
+import { useMatchSetup } from './useMatchSetup';
+
+/** The height that the preview spans, so that faces are drawn to one scale. */
+const PREVIEW_HEIGHT_CM = 140;
+const PREVIEW_ASPECT_RATIO = 2.2;
+
+export function MatchSetupScreen() {
+  const { t } = useTranslation();
+  const {
+    opponentType,
+    format,
+    formats,
+    target,
+    targetPresets,
+    changeSettings,
+    startMatch,
+  } = useMatchSetup();
+
+  return (
+    <Screen
+      title={t(`matches.setup.titles.${opponentType}`)}
+      footer={
+        <Button
+          label={t(`matches.setup.start.${opponentType}`)}
+          onPress={startMatch}
+        />
+      }
+    >
+      <PicturePanel
+        label={t('rounds.faceSize', { diameters: target.faceDiameterCm })}
+        aspectRatio={PREVIEW_ASPECT_RATIO}
+      >
+        {size => (
+          <TargetFace
+            scoringSystem={MATCH_SCORING_SYSTEM}
+            viewport={createFaceViewport(
+              size,
+              PREVIEW_HEIGHT_CM / target.faceDiameterCm,
+            )}
+          />
+        )}
+      </PicturePanel>
+      <ChoiceField
+        label={t('matches.setup.format')}
+        hint={t(`matches.formatRules.${format}`)}
+        options={formats}
+        value={format}
+        getOptionLabel={option =>
+          opponentType === 'ai'
+            ? t(
+                `matches.setup.modes.${option === 'qualification' ? option : 'matchplay'}`,
+              )
+            : t(`matches.formats.${option}`)
+        }
+        onChange={option => changeSettings({ format: option })}
+      />
+      <Field label={t('matches.setup.distance')}>
+        <ChipRow role="radiogroup" aria-label={t('matches.setup.distance')}>
+          {targetPresets.map(preset => (
+            <Chip
+              key={preset.distanceM}
+              role="radio"
+              label={formatTargetDistance(preset)}
+              isSelected={preset.distanceM === target.distanceM}
+              onPress={() => changeSettings({ target: preset })}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <ChoiceField
+        label={t('matches.setup.face')}
+        options={FACE_DIAMETERS_CM}
+        value={target.faceDiameterCm}
+        getOptionLabel={diameterCm =>
+          formatQuantity(diameterCm, t('common.units.cm'))
+        }
+        onChange={faceDiameterCm =>
+          changeSettings({ target: { ...target, faceDiameterCm } })
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { MatchTarget } from '../../../../core/matches';
+import type { Profile } from '../../../../core/protocol/entities/profile';
+import { convertToMetres, type DistanceUnit } from '../../../../core/units';
+
+export const FACE_DIAMETERS_CM = [40, 60, 80, 122];
+
+function createTarget(
+  distance: number,
+  faceDiameterCm: number,
+  distanceUnit: DistanceUnit = 'm',
+): MatchTarget {
+  return {
+    distanceM: convertToMetres(distance, distanceUnit),
+    distanceUnit,
+    faceDiameterCm,
+  };
+}
+
+/** Each distance, with the face that is usual at it for the archer's bow. */
+export function listTargetPresets({ bowType }: Profile): MatchTarget[] {
+  return [
+    createTarget(10, 80),
+    createTarget(18, 40),
+    createTarget(20, 40, 'yd'),
+    createTarget(25, 60),
+    createTarget(30, 80),
+    createTarget(40, 122),
+    createTarget(50, bowType === 'barebow' ? 122 : 80),
+    createTarget(60, 122),
+    createTarget(70, 122),
+    createTarget(90, 122),
+  ];
+}
+
+export function getDefaultTarget({ bowType, level }: Profile): MatchTarget {
+  if (level === 'beginner') return createTarget(18, 40);
+  if (bowType === 'recurve') return createTarget(70, 122);
+  return createTarget(50, bowType === 'barebow' ? 122 : 80);
+}

@@ -1,0 +1,54 @@
+import { range } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MATCH_SCORING_SYSTEM } from '../../../../core/matches';
+import type { ArrowValue } from '../../../../core/scoring';
+import { ArrowBadge } from '../../../components/ArrowBadge';
+import { formatArrowValue } from '../../../format/rounds';
+
+const BADGE_GAP = 3;
+
+interface Props {
+  /** The archer who shot `arrows`, for screen readers. */
+  name: string;
+  arrows: readonly ArrowValue[];
+  slotCount: number;
+  slotsPerLine?: number;
+  badgeSize: number;
+}
+
+/** One side's arrows in a turn, followed by its empty slots. */
+export function ArrowRow({
+  name,
+  arrows,
+  slotCount,
+  slotsPerLine = slotCount,
+  badgeSize,
+}: Props) {
+  const { t } = useTranslation();
+  const values = arrows.map(formatArrowValue).join(', ');
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('matches.board.arrowsLabel', {
+        name,
+        arrows: values || t('matches.board.noArrows'),
+      })}
+      style={[styles.row, { maxWidth: slotsPerLine * (badgeSize + BADGE_GAP) }]}
+    >
+      {range(slotCount).map(index => (
+        <ArrowBadge
+          key={index}
+          arrow={arrows[index] ?? null}
+          scoringSystem={MATCH_SCORING_SYSTEM}
+          size={badgeSize}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: BADGE_GAP },
+});

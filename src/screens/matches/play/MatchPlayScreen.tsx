@@ -1,0 +1,83 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/Screen';
+import { StatsLine } from '../../../components/StatsLine';
+import { SPACING } from '../../../theme';
+import { formatMatchSettings } from '../matchText';
+import type { OwnMatch } from '../ownMatch';
+import { describePlay } from './commentary';
+import { ConnectionNotice } from './ConnectionNotice';
+import { MatchStats } from './MatchStats';
+import { PlayControls } from './PlayControls';
+import { Scoreboard } from './Scoreboard';
+import { MeasurementInput, MeasurementResult } from './ShootOffFaces';
+import { TurnTable } from './TurnTable';
+import { useMatchPlay } from './useMatchPlay';
+
+interface Props {
+  match: OwnMatch;
+}
+
+export function MatchPlayScreen({ match }: Props) {
+  const { t } = useTranslation();
+  const play = useMatchPlay(match);
+  const { view, actions } = play;
+  const { headline, detail } = describePlay(view);
+  const isFinished = view.step === 'finished';
+  const isMeasuring = view.step === 'entering' && play.phase === 'measurement';
+  const shownTurn = view.match.turns[view.turnIndex];
+
+  return (
+    <Screen
+      title={t(`matches.titles.${match.opponentType}`)}
+      layout={isMeasuring ? 'fixed' : 'scroll'}
+      headerActions={
+        !isFinished && (
+          <IconButton
+            icon={Flag}
+            label={actions.withdrawalLabel}
+            onPress={actions.requestWithdrawal}
+          />
+        )
+      }
+      footer={<PlayControls {...play} />}
+    >
+      <ConnectionNotice match={match} />
+      <Scoreboard {...view} />
+      <View aria-live="polite" style={styles.commentary}>
+        <AppText
+          role="heading"
+          variant={isFinished ? 'title' : 'heading'}
+          color={view.match.winner === 'a' ? 'success' : 'text'}
+          isCentered
+        >
+          {headline}
+        </AppText>
+        {detail !== undefined && <StatsLine parts={[detail]} />}
+      </View>
+      {isMeasuring ? (
+        <MeasurementInput
+          tiedArrows={view.arrows}
+          draftArrows={play.draftArrows}
+          onPlot={play.plotShootOffArrow}
+        />
+      ) : (
+        <>
+          {shownTurn?.kind === 'measurement' && (
+            <MeasurementResult turn={shownTurn} />
+          )}
+          <TurnTable match={view.match} />
+          {isFinished && <MatchStats match={match} />}
+          <StatsLine parts={[formatMatchSettings(match)]} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  commentary: { gap: SPACING.xs, paddingVertical: SPACING.xs },
+});
