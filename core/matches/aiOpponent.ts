@@ -1,11 +1,12 @@
 import { clamp, range, sumBy } from 'es-toolkit';
-import { bisect, errorFunction } from 'simple-statistics';
+import { bisect } from 'simple-statistics';
 import {
   createRandomGenerator,
   sampleNormal,
   type RandomGenerator,
 } from '../random';
 import { getArrowValue } from '../scoring';
+import { calculateNormalCdf } from '../statistics/distributions';
 import { MAX_MATCH_ARROW_VALUE } from './matchFormats';
 import type { MatchArrow } from './shootOff';
 import { getTurnArrowCount, replayTurns, type TurnLog } from './turns';
@@ -31,8 +32,7 @@ export interface AiOpponent {
 
 /** The probability that a sample around `mean` rounds to `value` or more. */
 function calculateTailProbability(mean: number, value: number): number {
-  const zScore = (value - 0.5 - mean) / ARROW_STANDARD_DEVIATION;
-  return (1 - errorFunction(zScore / Math.SQRT2)) / 2;
+  return calculateNormalCdf((mean - (value - 0.5)) / ARROW_STANDARD_DEVIATION);
 }
 
 /** The mean whose samples average `rating` after rounding and clamping to 0 to 10. */

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { SECOND_MS } from '../../../../core/durations';
 import { Notice } from '../../../components/Notice';
 import { useAccount } from '../../../data/contexts';
-import { formatCountdown } from '../../../format/dates';
+import { formatCountdown } from '../../../format/countdown';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { formatOpponentName } from '../matchText';
 import type { OwnMatch } from '../ownMatch';
