@@ -46,6 +46,7 @@ export function createBrowserServices(
     files: browserFiles,
     pickVideo,
     shareFile,
+    shareText: text => navigator.clipboard.writeText(text),
     playBuzzer,
     triggerHaptic: cue => void navigator.vibrate?.(VIBRATION_PATTERNS_MS[cue]),
     setKeepAwake,

@@ -50,6 +50,7 @@ export interface PlatformServices {
   pickVideo(): Promise<VideoFile | null>;
   /** Opens the share sheet, from which the file can also be saved. */
   shareFile(file: SharedFile): Promise<void>;
+  shareText(text: string): Promise<void>;
   playBuzzer(blastCount: BlastCount): Promise<void>;
   triggerHaptic(cue: HapticCue): void;
   setKeepAwake(isEnabled: boolean): void;

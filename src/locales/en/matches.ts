@@ -10,7 +10,7 @@ export const matches = {
     qualification: 'Qualification',
   },
   formatRules: {
-    sets: 'Sets of 3 arrows: 2 points for a win, 1 for a tie. First to 6.',
+    sets: 'Sets of 3 arrows: 2 points for a win, 1 for a tie. The first to 6 points wins.',
     cumulative: '5 ends of 3 arrows. The higher total wins.',
     qualification: '12 ends of 6 arrows. It also counts as a round.',
   },
@@ -21,7 +21,6 @@ export const matches = {
   deletedArcher: 'Deleted archer',
   score: '{{own}}–{{other}}',
   arena: {
-    newMatch: 'New match',
     opponentTitle: 'Your next AI opponent shoots',
     perArrow: 'per arrow',
     ratedByRounds: 'That is your average over your last five complete rounds.',
@@ -31,12 +30,12 @@ export const matches = {
       'Set by your level. Complete {{count}} more rounds on a ten-zone face and it will match your average.',
   },
   lobby: {
-    createRoom: 'Create a room',
     code: 'Room code',
     codeHint: 'The code from your friend',
     join: 'Join room',
   },
   list: {
+    create: { ai: 'New match', friend: 'Create a room' },
     open: 'In progress',
     history: 'History',
     winRate: 'Win rate',
@@ -55,6 +54,7 @@ export const matches = {
     abandoned: 'Abandoned',
     won: 'Won',
     lost: 'Lost',
+    conceded: 'Conceded',
     noResult: 'No result',
   },
   setup: {

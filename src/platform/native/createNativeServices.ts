@@ -14,7 +14,7 @@ import { nativeFiles } from './files';
 import { triggerHaptic } from './haptics';
 import { NativeDatePicker } from './NativeDatePicker';
 import { notifeeNotifications } from './notifications';
-import { shareFile } from './share';
+import { shareFile, shareText } from './share';
 import { keychainTokenStore } from './tokenStore';
 import { pickVideo } from './videoPicker';
 
@@ -38,6 +38,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     files: nativeFiles,
     pickVideo,
     shareFile,
+    shareText,
     playBuzzer,
     triggerHaptic,
     setKeepAwake: isEnabled =>

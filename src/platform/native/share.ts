@@ -4,3 +4,7 @@ import type { SharedFile } from '../files';
 export async function shareFile({ uri, mimeType }: SharedFile): Promise<void> {
   await Share.open({ url: uri, type: mimeType, failOnCancel: false });
 }
+
+export async function shareText(text: string): Promise<void> {
+  await Share.open({ message: text, failOnCancel: false });
+}

@@ -1,5 +1,10 @@
-import { replayTurns, type MatchTarget } from '../../../core/matches';
-import { formatDistances } from '../../format/quantities';
+import {
+  getFaceRadiusMm,
+  replayTurns,
+  type MatchArrow,
+  type MatchTarget,
+} from '../../../core/matches';
+import { formatDistances, formatQuantity } from '../../format/quantities';
 import { joinParts } from '../../format/text';
 import { i18n } from '../../i18n';
 import { isInvitation, type OwnMatch } from './ownMatch';
@@ -32,13 +37,28 @@ export function formatMatchStatus(match: OwnMatch): string {
   if (isInvitation(match)) return i18n.t('matches.statuses.invited');
   if (status !== 'finished') return i18n.t(`matches.statuses.${status}`);
   if (!winner) return i18n.t('matches.statuses.noResult');
-  return i18n.t(`matches.statuses.${winner === 'a' ? 'won' : 'lost'}`);
+  if (winner === 'a') return i18n.t('matches.statuses.won');
+  return i18n.t(
+    `matches.statuses.${match.finishReason === 'conceded' ? 'conceded' : 'lost'}`,
+  );
 }
 
 export function formatTargetDistance(
   target: Omit<MatchTarget, 'faceDiameterCm'>,
 ): string {
   return formatDistances([target.distanceM], target.distanceUnit);
+}
+
+/** The distance of a shoot-off arrow from the centre; null unless it was measured. */
+export function formatMeasurement(
+  arrow: MatchArrow | undefined,
+  target: MatchTarget,
+): string | null {
+  if (arrow?.radius === undefined) return null;
+  return formatQuantity(
+    Math.round(arrow.radius * getFaceRadiusMm(target)),
+    i18n.t('matches.board.millimetres'),
+  );
 }
 
 /** "Sets · 70 m · 122 cm face" */

@@ -1,3 +1,4 @@
+import type { MatchTarget } from '../../../core/matches';
 import type { OpponentType } from '../../../core/protocol/matches';
 import type { RouteDefinitions } from '../../navigation/routeDefinition';
 import { requirePremium } from '../premium/requirePremium';
@@ -9,7 +10,7 @@ import { MatchScreen } from './play/MatchScreen';
 export type MatchesParamList = {
   Arena: undefined;
   Duel: undefined;
-  MatchSetup: { opponentType: OpponentType };
+  MatchSetup: { opponentType: OpponentType; lastTarget?: MatchTarget };
   Match: { matchId: string };
 };
 

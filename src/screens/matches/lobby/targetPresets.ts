@@ -1,5 +1,8 @@
 import type { MatchTarget } from '../../../../core/matches';
-import type { Profile } from '../../../../core/protocol/entities/profile';
+import type {
+  BowType,
+  Profile,
+} from '../../../../core/protocol/entities/profile';
 import { convertToMetres, type DistanceUnit } from '../../../../core/units';
 
 export const FACE_DIAMETERS_CM = [40, 60, 80, 122];
@@ -16,6 +19,10 @@ function createTarget(
   };
 }
 
+function create50MetreTarget(bowType: BowType): MatchTarget {
+  return createTarget(50, bowType === 'barebow' ? 122 : 80);
+}
+
 /** Each distance, with the face that is usual at it for the archer's bow. */
 export function listTargetPresets({ bowType }: Profile): MatchTarget[] {
   return [
@@ -25,7 +32,7 @@ export function listTargetPresets({ bowType }: Profile): MatchTarget[] {
     createTarget(25, 60),
     createTarget(30, 80),
     createTarget(40, 122),
-    createTarget(50, bowType === 'barebow' ? 122 : 80),
+    create50MetreTarget(bowType),
     createTarget(60, 122),
     createTarget(70, 122),
     createTarget(90, 122),
@@ -35,5 +42,5 @@ export function listTargetPresets({ bowType }: Profile): MatchTarget[] {
 export function getDefaultTarget({ bowType, level }: Profile): MatchTarget {
   if (level === 'beginner') return createTarget(18, 40);
   if (bowType === 'recurve') return createTarget(70, 122);
-  return createTarget(50, bowType === 'barebow' ? 122 : 80);
+  return create50MetreTarget(bowType);
 }

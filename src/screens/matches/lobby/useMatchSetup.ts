@@ -21,7 +21,7 @@ interface Settings {
 }
 
 export function useMatchSetup() {
-  const { opponentType } = useRouteParams<'MatchSetup'>();
+  const { opponentType, lastTarget } = useRouteParams<'MatchSetup'>();
   const { api } = useAccount();
   const profile = useProfile();
   const navigation = useAppNavigation();
@@ -30,7 +30,7 @@ export function useMatchSetup() {
   const [{ id, format, target }, setSettings] = useState<Settings>(() => ({
     id: createUuid(),
     format: matchplayFormat,
-    target: getDefaultTarget(profile),
+    target: lastTarget ?? getDefaultTarget(profile),
   }));
   const formats: readonly MatchFormat[] =
     opponentType === 'ai'

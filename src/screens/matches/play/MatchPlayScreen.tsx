@@ -69,8 +69,8 @@ export function MatchPlayScreen({ match }: Props) {
           {shownTurn?.kind === 'measurement' && (
             <MeasurementResult turn={shownTurn} />
           )}
-          <TurnTable match={view.match} />
           {isFinished && <MatchStats match={match} />}
+          <TurnTable match={view.match} />
           <StatsLine parts={[formatMatchSettings(match)]} />
         </>
       )}

@@ -6,7 +6,7 @@ import { sumArrowValues } from '../../../../core/scoring';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { createThemedStyles, RADIUS, SPACING } from '../../../theme';
-import { formatOpponentName } from '../matchText';
+import { formatMeasurement, formatOpponentName } from '../matchText';
 import { ArrowRow } from './ArrowRow';
 import type { PlayView } from './useMatchPlay';
 
@@ -64,9 +64,11 @@ export function Scoreboard({ match, turnIndex, arrows }: PlayView) {
                 slotCount={isShootOff ? 1 : arrowsPerEnd}
                 badgeSize={BADGE_SIZES[format]}
               />
-              {!isShootOff && arrows[side].length > 0 && (
+              {arrows[side].length > 0 && (
                 <AppText variant="figure" maxFontSizeMultiplier={1.1}>
-                  {sumArrowValues(arrows[side])}
+                  {isShootOff
+                    ? formatMeasurement(arrows[side][0], match.target)
+                    : sumArrowValues(arrows[side])}
                 </AppText>
               )}
             </View>

@@ -4,15 +4,13 @@ import {
   buildMatchScorecard,
   findLeadingSide,
   findShootOffWinner,
-  getFaceRadiusMm,
   mapSides,
   SIDES,
 } from '../../../../core/matches';
 import { sumArrowValues } from '../../../../core/scoring';
 import { AppText } from '../../../components/AppText';
-import { formatQuantity } from '../../../format/quantities';
 import { createThemedStyles, RADIUS, SPACING } from '../../../theme';
-import { formatOpponentName } from '../matchText';
+import { formatMeasurement, formatOpponentName } from '../matchText';
 import type { OwnMatch } from '../ownMatch';
 import { ArrowRow } from './ArrowRow';
 
@@ -31,12 +29,6 @@ export function TurnTable({ match }: Props) {
   if (ends.length === 0) return null;
 
   const names = { a: t('matches.you'), b: formatOpponentName(match) };
-  const formatRadius = (radius?: number) =>
-    radius !== undefined &&
-    formatQuantity(
-      Math.round(radius * getFaceRadiusMm(match.target)),
-      t('matches.board.millimetres'),
-    );
   const rows = [
     ...ends.map((end, index) => ({
       label: String(index + 1),
@@ -47,7 +39,9 @@ export function TurnTable({ match }: Props) {
     ...shootOffs.map(shootOff => ({
       label: t('matches.board.shootOffShort'),
       arrows: mapSides(side => [shootOff[side]]),
-      figures: mapSides(side => formatRadius(shootOff[side].radius)),
+      figures: mapSides(side =>
+        formatMeasurement(shootOff[side], match.target),
+      ),
       winner: findShootOffWinner(shootOff),
     })),
   ];

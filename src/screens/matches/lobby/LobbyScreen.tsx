@@ -1,0 +1,92 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+import type { OpponentType } from '../../../../core/protocol/matches';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryContent } from '../../../components/QueryContent';
+import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { StatTiles } from '../../../components/StatTiles';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { SPACING } from '../../../theme';
+import { MatchRow } from './MatchRow';
+import { useMatchList } from './useMatchList';
+
+interface Props extends PropsWithChildren {
+  opponentType: OpponentType;
+}
+
+/** The win record, open matches and history, below `children`. */
+export function LobbyScreen({ opponentType, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { historyQuery, record, sections, loadNextPage } =
+    useMatchList(opponentType);
+  const { winCount = 0, lossCount = 0 } = record ?? {};
+  const resultCount = winCount + lossCount;
+  const lastTarget = sections[0]?.data[0]?.target;
+
+  return (
+    <Screen
+      title={t(`matches.titles.${opponentType}`)}
+      layout="fixed"
+      footer={
+        <Button
+          label={t(`matches.list.create.${opponentType}`)}
+          onPress={() =>
+            navigation.navigate('MatchSetup', { opponentType, lastTarget })
+          }
+        />
+      }
+    >
+      <QueryContent query={historyQuery}>
+        {() => (
+          <SectionList
+            sections={sections}
+            keyExtractor={match => match.id}
+            keyboardShouldPersistTaps="handled"
+            stickySectionHeadersEnabled={false}
+            contentContainerStyle={LIST_CONTENT_STYLE}
+            ListHeaderComponent={
+              <View style={styles.header}>
+                {children}
+                {resultCount > 0 && (
+                  <StatTiles
+                    stats={[
+                      { label: t('matches.statuses.won'), value: winCount },
+                      { label: t('matches.statuses.lost'), value: lossCount },
+                      {
+                        label: t('matches.list.winRate'),
+                        value: t('matches.list.percent', {
+                          percent: Math.round((100 * winCount) / resultCount),
+                        }),
+                      },
+                    ]}
+                  />
+                )}
+              </View>
+            }
+            ListEmptyComponent={
+              <EmptyState
+                icon={Trophy}
+                title={t(`matches.list.emptyTitles.${opponentType}`)}
+                message={t(`matches.list.emptyMessages.${opponentType}`)}
+              />
+            }
+            renderSectionHeader={({ section }) => (
+              <SectionHeader title={t(`matches.list.${section.key}`)} />
+            )}
+            renderItem={({ item }) => <MatchRow match={item} />}
+            onEndReached={loadNextPage}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+});
