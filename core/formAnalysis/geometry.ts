@@ -8,6 +8,10 @@ export function subtractVectors(end: Vector, start: Vector): Vector {
   return { x: end.x - start.x, y: end.y - start.y };
 }
 
+export function calculateLength({ x, y }: Vector): number {
+  return Math.hypot(x, y);
+}
+
 export function calculateDistance(first: Vector, second: Vector): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }

@@ -21,8 +21,11 @@ export const KEYPOINT_NAMES = [
 ] as const;
 export type KeypointName = (typeof KEYPOINT_NAMES)[number];
 
-/** A keypoint with a lower `conf` is hidden or outside the frame. */
-export const MIN_KEYPOINT_CONFIDENCE = 0.5;
+/**
+ * A keypoint with a lower `conf` is hidden or outside the frame. The model rates a hand that
+ * holds a bow or a string as low as 0.2, even in clear view.
+ */
+export const MIN_KEYPOINT_CONFIDENCE = 0.1;
 
 /** `x` and `y` are fractions of the upright frame, from its top left corner. */
 const keypointSchema = z.object({

@@ -66,15 +66,14 @@ export type CheckpointScores = z.infer<typeof checkpointScoresSchema>;
 
 export const MEASURE_NAMES = [
   'trunkLean',
+  'trunkTilt',
   'stanceWidth',
   'bodySway',
   'anchorDistance',
   'anchorDrift',
   'drawElbowHeight',
-  'headDrift',
   'bowElbowAngle',
   'shoulderTilt',
-  'bowHandDrift',
   'drawHandTravel',
   'drawElbowTravel',
   'headMovement',

@@ -43,6 +43,17 @@ export const formNotes = {
       goodAdvice:
         'Film your last end too: a lean tends to appear when you tire.',
     },
+    trunkTilt: {
+      title: 'Balanced posture',
+      finding:
+        'Seen from this angle, your body was {{value}} off upright at full draw.',
+      reason:
+        'Weight on your heels or toes makes you sway, and spreads arrows left and right.',
+      advice:
+        'Stand with your weight just ahead of your arches, ribs down and shoulders over your hips.',
+      goodAdvice:
+        'Film facing your chest as well, to check for a lean away from the target.',
+    },
     stanceWidth: {
       title: 'Foot spacing',
       finding: 'Your ankles were {{value}} of your shoulder width apart.',
@@ -99,16 +110,6 @@ export const formNotes = {
         'Start the draw with your elbow at nose height, and keep it there as you anchor.',
       goodAdvice: 'Check the same line in a mirror with a stretch band.',
     },
-    headDrift: {
-      title: 'Still head at anchor',
-      finding:
-        'While you aimed, your head moved {{value}} of your shoulder width.',
-      reason:
-        'Moving your head to the string moves your eye and your anchor together.',
-      advice:
-        'Set your head before you raise the bow, then bring the string to your face.',
-      goodAdvice: 'Keep setting your head first, before the bow comes up.',
-    },
     bowElbowAngle: {
       title: 'Bow elbow',
       finding: 'Your bow elbow was at {{value}} at full draw.',
@@ -128,17 +129,6 @@ export const formNotes = {
       lowAdvice: 'Let your draw shoulder sink as you come to anchor.',
       goodAdvice:
         'For long distances, tilt from the waist so that this line stays.',
-    },
-    bowHandDrift: {
-      title: 'Steady bow hand',
-      finding:
-        'While you aimed, your bow hand rose or sank {{value}} of your shoulder width.',
-      reason:
-        'A bow that is still moving at release sends arrows high and low.',
-      advice:
-        'Finish the draw with your sight already near the gold, and let it float there.',
-      goodAdvice:
-        'Build on it with ten-second aiming holds, letting down after each.',
     },
     drawHandTravel: {
       title: 'Draw hand path',

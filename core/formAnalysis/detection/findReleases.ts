@@ -1,0 +1,54 @@
+import type { PoseSample } from '../pose';
+import { chooseRelease, type DetectedRelease } from './chooseRelease';
+import { findDrawEpisodes, type DrawEpisode } from './drawEpisodes';
+import type { Recording } from './measureMotion';
+import {
+  findReleaseCandidates,
+  isSharpOnset,
+  measureReleaseSignals,
+} from './releaseCandidates';
+import type { PoseSampler } from './sampleShot';
+import { estimateTimeScale, TIME_SCALES } from './timeScale';
+
+/** In real seconds. A shorter episode cannot be a slowed hold and release. */
+const MIN_SLOWED_EPISODE_SECONDS = 0.8;
+
+async function findRelease(
+  recording: Recording,
+  episode: DrawEpisode,
+  sampler: PoseSampler,
+): Promise<DetectedRelease | null> {
+  const maxTimeScale = Math.max(
+    1,
+    (episode.endSeconds - episode.startSeconds) / MIN_SLOWED_EPISODE_SECONDS,
+  );
+  for (const timeScale of TIME_SCALES.filter(scale => scale <= maxTimeScale)) {
+    const candidates = findReleaseCandidates(
+      measureReleaseSignals(recording, episode, sampler.handedness, timeScale),
+    );
+    const release = await chooseRelease(
+      sampler,
+      timeScale === 1 ? candidates : candidates.filter(isSharpOnset),
+    );
+    if (release)
+      return {
+        ...release,
+        timeScale: await estimateTimeScale(sampler, release),
+      };
+  }
+  return null;
+}
+
+/** The releases of the person in `track`, in order of time. */
+export async function findReleases(
+  recording: Recording,
+  track: readonly PoseSample[],
+  sampler: PoseSampler,
+): Promise<DetectedRelease[]> {
+  const releases = [];
+  for (const episode of findDrawEpisodes(track, sampler.handedness)) {
+    const release = await findRelease(recording, episode, sampler);
+    if (release) releases.push(release);
+  }
+  return releases;
+}

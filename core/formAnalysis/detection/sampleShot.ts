@@ -1,0 +1,109 @@
+import { compact, mapValues } from 'es-toolkit';
+import type { Handedness } from '../../protocol/entities/profile';
+import type { CameraAngle } from '../clip';
+import { comparePoses, type Pose } from '../pose';
+import {
+  describeFullDraw,
+  FINISH_OFFSETS,
+  type FinishPoses,
+  type FullDraw,
+} from '../shotPoses';
+import { isAtAnchor } from './verifyRelease';
+
+// Seconds before the release.
+const LAST_HOLD_OFFSET = 0.07;
+const EARLIER_HOLD_OFFSETS = [0.17, 0.3];
+const MIN_HOLD_SECONDS = 0.3;
+const MEASURED_HOLD_SECONDS = 1;
+const ANCHOR_SEARCH_STEP_SECONDS = 0.5;
+
+/** In torso lengths. A pose that is further from the full draw is someone else, or a cut. */
+const MAX_BODY_SHIFT = 0.6;
+
+/** Gives precise poses of one person. Each new frame is costly, so few are requested. */
+export interface PoseSampler {
+  angle: CameraAngle;
+  handedness: Handedness;
+  /** Null outside the clip, or when the person is not found. */
+  estimatePose(timeSeconds: number): Promise<Pose | null>;
+}
+
+export interface ReleaseMoment {
+  timeSeconds: number;
+  /** Seconds of the clip per real second: above 1 in slow motion. */
+  timeScale: number;
+}
+
+export interface Hold {
+  fullDraw: FullDraw;
+  holdPoses: Pose[];
+  anchorTimeSeconds: number | null;
+}
+
+function samplePose(
+  sampler: PoseSampler,
+  release: ReleaseMoment,
+  offsetSeconds: number,
+): Promise<Pose | null> {
+  return sampler.estimatePose(
+    release.timeSeconds + offsetSeconds * release.timeScale,
+  );
+}
+
+export async function sampleFullDraw(
+  sampler: PoseSampler,
+  release: ReleaseMoment,
+): Promise<FullDraw | null> {
+  const pose = await samplePose(sampler, release, -LAST_HOLD_OFFSET);
+  return pose && describeFullDraw([pose], sampler);
+}
+
+export async function sampleFinish(
+  sampler: PoseSampler,
+  release: ReleaseMoment,
+  fullDraw: FullDraw,
+): Promise<FinishPoses> {
+  const poses: FinishPoses = mapValues(FINISH_OFFSETS, () => null);
+  for (const name of Object.keys(poses) as (keyof FinishPoses)[]) {
+    const pose = await samplePose(sampler, release, FINISH_OFFSETS[name]);
+    if (pose && comparePoses(pose, fullDraw.pose) < MAX_BODY_SHIFT)
+      poses[name] = pose;
+  }
+  return poses;
+}
+
+/** Steps back from the release until the hand leaves its anchor. */
+export async function sampleHold(
+  sampler: PoseSampler,
+  release: ReleaseMoment,
+): Promise<Hold | null> {
+  const lastDraw = await sampleFullDraw(sampler, release);
+  if (!lastDraw) return null;
+  const earlierPoses = [];
+  for (const offset of EARLIER_HOLD_OFFSETS)
+    earlierPoses.push(await samplePose(sampler, release, -offset));
+  const poses: [Pose, ...Pose[]] = [lastDraw.pose, ...compact(earlierPoses)];
+  const fullDraw = describeFullDraw(poses, sampler);
+  const holdPoses = poses.filter(pose => isAtAnchor(fullDraw, pose));
+  if (holdPoses.length < 2)
+    return { fullDraw: lastDraw, holdPoses: [], anchorTimeSeconds: null };
+
+  const maxSeconds = release.timeSeconds / release.timeScale;
+  let holdSeconds = Math.min(MIN_HOLD_SECONDS, maxSeconds);
+  async function extendHold(stepSeconds: number): Promise<boolean> {
+    const offset = holdSeconds + stepSeconds;
+    const pose =
+      offset <= maxSeconds ? await samplePose(sampler, release, -offset) : null;
+    if (!pose || !isAtAnchor(fullDraw, pose)) return false;
+    if (offset <= MEASURED_HOLD_SECONDS) holdPoses.push(pose);
+    holdSeconds = offset;
+    return true;
+  }
+  while (await extendHold(ANCHOR_SEARCH_STEP_SECONDS));
+  await extendHold(ANCHOR_SEARCH_STEP_SECONDS / 2);
+  return {
+    fullDraw,
+    holdPoses,
+    anchorTimeSeconds: release.timeSeconds - holdSeconds * release.timeScale,
+  };
+}

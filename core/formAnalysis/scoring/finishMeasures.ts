@@ -1,0 +1,119 @@
+import { minBy } from 'es-toolkit';
+import { getArms, isRaised, type Arm } from '../archerPose';
+import {
+  calculateDistance,
+  calculateLength,
+  convertToDegrees,
+  subtractVectors,
+  type Vector,
+} from '../geometry';
+import {
+  getHeadCentre,
+  getHipCentre,
+  isClearlyVisible,
+  type Pose,
+} from '../pose';
+import { calculateDrawArmShift, type ShotPoses } from '../shotPoses';
+import { convertToShoulderWidths } from './references';
+
+/** In torso lengths. It stands in for the length of a foreshortened arm. */
+const MIN_ARM_LENGTH = 0.95;
+
+// Each measure is null where the view does not show it.
+
+/**
+ * How far a point moved, in pixels: in the image or against the hips, whichever is less.
+ * Camera shake shows only in the first, and a misplaced hip only in the second.
+ */
+function calculateMovement(
+  start: Pose,
+  end: Pose,
+  getPoint: (pose: Pose) => Vector,
+): Vector {
+  const inImage = subtractVectors(getPoint(end), getPoint(start));
+  const hipShift = subtractVectors(getHipCentre(end), getHipCentre(start));
+  return minBy([inImage, subtractVectors(inImage, hipShift)], calculateLength);
+}
+
+/** The model hangs an arm that it cannot see at the archer's side, with low confidence. */
+function findRecoilShift(shot: ShotPoses, joint: keyof Arm): Vector | null {
+  const { recoil } = shot.finishPoses;
+  if (!recoil || shot.holdPoses.length === 0) return null;
+  const isFollowed = [shot.pose, recoil].every(pose => {
+    const landmark = getArms(pose, shot.handedness).draw[joint];
+    return (
+      landmark.isInFrame &&
+      (isRaised(pose, landmark) || isClearlyVisible(landmark))
+    );
+  });
+  return isFollowed ? calculateDrawArmShift(shot, recoil, joint) : null;
+}
+
+/** Positive away from the target. */
+export function measureDrawHandTravel(shot: ShotPoses): number | null {
+  const shift = shot.view === 'chest' ? findRecoilShift(shot, 'wrist') : null;
+  return shift && convertToShoulderWidths(-shift.x);
+}
+
+/** Stands in for the hand's travel where that is hidden or foreshortened. */
+export function measureDrawElbowTravel(shot: ShotPoses): number | null {
+  const shift =
+    measureDrawHandTravel(shot) === null
+      ? findRecoilShift(shot, 'elbow')
+      : null;
+  return shift && convertToShoulderWidths(calculateLength(shift));
+}
+
+export function measureHeadMovement({
+  pose,
+  torsoLength,
+  finishPoses: { recoil },
+}: ShotPoses): number | null {
+  return (
+    recoil &&
+    convertToShoulderWidths(
+      calculateLength(calculateMovement(pose, recoil, getHeadCentre)) /
+        torsoLength,
+    )
+  );
+}
+
+export function measureBowArmDrop(shot: ShotPoses): number | null {
+  const {
+    pose,
+    bow,
+    finishPoses: { reaction },
+  } = shot;
+  const getBowWrist = (each: Pose) => getArms(each, shot.handedness).bow.wrist;
+  if (
+    shot.view === 'axial' ||
+    !reaction ||
+    !bow.wrist.isInFrame ||
+    !getBowWrist(reaction).isInFrame
+  )
+    return null;
+  const armLength = Math.max(
+    calculateDistance(bow.shoulder, bow.wrist),
+    MIN_ARM_LENGTH * shot.torsoLength,
+  );
+  const sine = calculateMovement(pose, reaction, getBowWrist).y / armLength;
+  // No arm falls 45° in 0.1 s: the model has lost the wrist.
+  return Math.abs(sine) < Math.SQRT1_2
+    ? convertToDegrees(Math.asin(sine))
+    : null;
+}
+
+/** The angle through which the head swings about the hips. */
+export function measurePostureChange({
+  pose,
+  finishPoses: { finish },
+}: ShotPoses): number | null {
+  if (!finish?.nose.isInFrame) return null;
+  const { x } = calculateMovement(pose, finish, getHeadCentre);
+  return convertToDegrees(
+    Math.atan2(
+      Math.abs(x),
+      calculateDistance(getHeadCentre(pose), getHipCentre(pose)),
+    ),
+  );
+}

@@ -1,0 +1,202 @@
+import { clamp, minBy, noop, round, sortBy, uniqWith } from 'es-toolkit';
+import {
+  CLIP_LIMITS,
+  type AnalysisProgress,
+  type FormAnalysis,
+  type Release,
+  type Shot,
+} from '../../../core/formAnalysis';
+import { createKeypoints } from '../../../core/formAnalysis/createKeypoints';
+import {
+  chooseArcher,
+  explainMissingShot,
+  mergeTracks,
+  type TrackedPerson,
+} from '../../../core/formAnalysis/detection/chooseArcher';
+import type { DetectedRelease } from '../../../core/formAnalysis/detection/chooseRelease';
+import { findReleases } from '../../../core/formAnalysis/detection/findReleases';
+import { observeShot } from '../../../core/formAnalysis/detection/observeShot';
+
+import { scoreShots } from '../../../core/formAnalysis/scoring/scoreShots';
+import { AnalysisError } from './analysisError';
+import type { AnalysisRequest } from './analysisRequest';
+import type { PoseModels } from './model/poseModels';
+import { createPreciseSampler, type PreciseSampler } from './preciseSampler';
+import {
+  SAMPLES_PER_SECOND,
+  trackPeople,
+  type TrackSample,
+} from './trackPeople';
+import { decodeLoudness } from './video/decodeLoudness';
+import { decodeVideo, type DecodedVideo } from './video/decodeVideo';
+import { probeVideo, type VideoSource } from './video/probeVideo';
+
+/** The share of the progress bar that decoding and tracking take. */
+const TRACKING_FRACTION = 0.75;
+const TIME_DECIMALS = 3;
+/** Releases closer together than this are one release, found from two draws or tracks. */
+const MIN_SHOT_INTERVAL_SECONDS = 1;
+
+interface Person extends TrackedPerson<TrackSample> {
+  sampler: PreciseSampler;
+}
+
+interface PersonRelease {
+  person: Person;
+  release: DetectedRelease;
+}
+
+type ReportProgress = (progress: AnalysisProgress) => void;
+
+/** Each of `requested` takes its person and time scale from the nearest of `detected`. */
+function moveReleases(
+  detected: PersonRelease[],
+  requested: Release[],
+  durationSeconds: number,
+): PersonRelease[] {
+  return requested.flatMap(({ releaseTimeSeconds, isReleaseCertain }) => {
+    const timeSeconds = clamp(releaseTimeSeconds, 0, durationSeconds);
+    const nearest = minBy(detected, ({ release }) =>
+      Math.abs(release.timeSeconds - timeSeconds),
+    );
+    return nearest
+      ? {
+          ...nearest,
+          release: {
+            ...nearest.release,
+            timeSeconds,
+            isCertain: isReleaseCertain,
+          },
+        }
+      : [];
+  });
+}
+
+/** Rounds the times, and keeps the phases of consecutive `shots` from overlapping. */
+function separateShots(shots: Shot[]): Shot[] {
+  let previousEnd = 0;
+  return shots.map((shot, index) => {
+    const next = shots[index + 1];
+    const fitTime = (time: number) =>
+      round(clamp(time, previousEnd, shot.releaseTimeSeconds), TIME_DECIMALS);
+    const fitted = {
+      ...shot,
+      drawTimeSeconds: fitTime(shot.drawTimeSeconds),
+      anchorTimeSeconds:
+        shot.anchorTimeSeconds === null
+          ? null
+          : fitTime(shot.anchorTimeSeconds),
+      releaseTimeSeconds: fitTime(shot.releaseTimeSeconds),
+    };
+    previousEnd = clamp(
+      next?.drawTimeSeconds ?? Infinity,
+      shot.releaseTimeSeconds,
+      shot.followThroughEndTimeSeconds,
+    );
+    return {
+      ...fitted,
+      followThroughEndTimeSeconds: round(previousEnd, TIME_DECIMALS),
+    };
+  });
+}
+
+async function analyseFrames(
+  models: PoseModels,
+  source: VideoSource,
+  video: DecodedVideo,
+  request: AnalysisRequest,
+  reportProgress: ReportProgress,
+): Promise<FormAnalysis> {
+  const loudness = decodeLoudness(source);
+  // It is awaited after the tracking, which may throw first.
+  loudness.catch(noop);
+  const tracks = await trackPeople(models, video, timeSeconds => {
+    const fraction = Math.min(
+      1,
+      timeSeconds / (source.durationSeconds ?? CLIP_LIMITS.maxRecordingSeconds),
+    );
+    reportProgress({
+      stage: 'tracking',
+      fraction: TRACKING_FRACTION * fraction,
+    });
+  });
+
+  reportProgress({ stage: 'measuring', fraction: TRACKING_FRACTION });
+  const recording = {
+    ...video,
+    frameCount: video.countFrames(),
+    loudness: await loudness,
+  };
+  const durationSeconds = round(
+    recording.frameCount / video.frameRate,
+    TIME_DECIMALS,
+  );
+  const people: Person[] = [];
+  for (const track of tracks) {
+    const sampler = createPreciseSampler(models, video, track, request);
+    people.push({
+      track,
+      sampler,
+      releases: await findReleases(recording, track, sampler),
+    });
+  }
+  const archer = chooseArcher(people, video);
+  if (archer.length === 0) {
+    throw new AnalysisError(
+      explainMissingShot(tracks, durationSeconds * SAMPLES_PER_SECOND, video),
+      `None of ${tracks.length} tracks has a release.`,
+    );
+  }
+
+  reportProgress({ stage: 'measuring', fraction: (1 + TRACKING_FRACTION) / 2 });
+  const detected = uniqWith(
+    archer.flatMap(person =>
+      person.releases.map(release => ({ person, release })),
+    ),
+    (first, second) =>
+      Math.abs(first.release.timeSeconds - second.release.timeSeconds) <
+      MIN_SHOT_INTERVAL_SECONDS,
+  );
+  const releases = request.releases
+    ? moveReleases(detected, request.releases, durationSeconds)
+    : detected;
+  const shots = [];
+  for (const { person, release } of sortBy(releases, [
+    each => each.release.timeSeconds,
+  ]))
+    shots.push(
+      await observeShot(person.sampler, person.track, release, durationSeconds),
+    );
+
+  return {
+    video: {
+      width: source.width,
+      height: source.height,
+      frameRate: video.frameRate,
+      durationSeconds,
+    },
+    shots: separateShots(shots.map(({ shot }) => shot)),
+    ...scoreShots(shots, request.bowType),
+    keypoints: createKeypoints(
+      mergeTracks(archer.map(person => person.track)),
+      mergeTracks(archer.map(person => person.sampler.listSamples())),
+      { ...video, durationSeconds },
+    ),
+  };
+}
+
+/** Throws an `AnalysisError` for a clip that cannot be analysed. */
+export async function analyseClip(
+  models: PoseModels,
+  request: AnalysisRequest,
+  reportProgress: ReportProgress,
+): Promise<FormAnalysis> {
+  reportProgress({ stage: 'reading', fraction: 0 });
+  const source = await probeVideo(request.videoPath);
+  const video = decodeVideo(source);
+  try {
+    return await analyseFrames(models, source, video, request, reportProgress);
+  } finally {
+    video.close();
+  }
+}
