@@ -38,6 +38,10 @@ test('calculators', async ({ openPhone }) => {
   await phone.tapButton(/^Wind calculator/);
   await phone.fillField('Wind speed', '3');
   await captureScreen(phone, 'garage-wind');
+  await phone.fillField('Wind speed', '16');
+  await phone.chooseOption('10 o’clock');
+  await phone.getByRole('img', /^Where to aim/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'garage-wind-strong');
   await phone.tapButton('Back');
   await phone.tapButton(/^Spine calculator/);
   await captureScreen(phone, 'garage-spine');

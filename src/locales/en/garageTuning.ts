@@ -20,8 +20,7 @@ export const tuning = {
   fixFirst: 'Fix this first',
   fixSecond: 'Then this',
   likelyCause: 'Likely cause',
-  oneAtATime:
-    'Try one change at a time, in this order, and shoot again after each.',
+  oneAtATime: 'Go in order, and shoot again after each change.',
   causes: {
     nockHigh: 'The nocking point is too high',
     nockLow: 'The nocking point is too low',

@@ -10,9 +10,9 @@ import {
   type NumberRange,
 } from '../../../../core/protocol/primitives';
 import {
-  convertFromMetres,
   convertRange,
   convertToMetres,
+  convertUnit,
   type DistanceUnit,
 } from '../../../../core/units';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
@@ -45,7 +45,7 @@ function getMarkValues({
   mark,
 }: SightMark): MarkValues {
   return {
-    distance: convertFromMetres(distanceM, distanceUnit),
+    distance: convertUnit(distanceM, 'm', distanceUnit),
     distanceUnit,
     mark,
   };

@@ -41,66 +41,69 @@ export function WindDial({ clockHour, onChange }: Props) {
   const styles = useStyles();
   const label = t('garage.wind.direction');
   return (
-    <Field label={label}>
-      <View role="radiogroup" aria-label={label} style={styles.dial}>
-        <Svg width={2 * RADIUS} height={2 * RADIUS}>
-          <G
-            transform={`translate(${RADIUS} ${RADIUS})`}
-            fill="none"
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          >
-            <Circle r={RADIUS - MIN_TOUCH_SIZE - 1} stroke={colors.divider} />
-            <Path d="M0 40V-40" stroke={colors.border} strokeDasharray="2 5" />
-            <Circle cy={-48} r={9} fill={RING_SWATCHES.blue.fill} />
-            <Circle cy={-48} r={6} fill={RING_SWATCHES.red.fill} />
-            <Circle cy={-48} r={3} fill={RING_SWATCHES.gold.fill} />
-            <Path
-              d="M-11 50Q0 37 11 50L0 56ZM0 56V39"
-              stroke={colors.mutedText}
-              strokeWidth={1.3}
-            />
-            <Path
-              d={WIND_PATH}
-              transform={`rotate(${clockHour * DEGREES_PER_HOUR})`}
-              stroke={colors.accent}
-              strokeWidth={2.5}
-            />
-          </G>
-        </Svg>
-        {HOURS.map(hour => (
-          <Tappable
-            key={hour}
-            role="radio"
-            aria-label={t('garage.wind.hour', { hour })}
-            aria-checked={hour === clockHour}
-            isRepeatable
-            style={[
-              styles.hour,
-              getHourPosition(hour),
-              hour === clockHour && styles.selectedHour,
-            ]}
-            onPress={() => onChange(hour)}
-          >
-            <AppText
-              variant="button"
-              color={hour === clockHour ? 'onPrimary' : 'mutedText'}
+    <View style={styles.field}>
+      <Field label={label}>
+        <View role="radiogroup" aria-label={label} style={styles.dial}>
+          <Svg width={2 * RADIUS} height={2 * RADIUS}>
+            <G
+              transform={`translate(${RADIUS} ${RADIUS})`}
+              fill="none"
+              strokeLinecap="round"
+              strokeLinejoin="round"
             >
-              {hour}
-            </AppText>
-          </Tappable>
-        ))}
-      </View>
-    </Field>
+              <Circle r={RADIUS - MIN_TOUCH_SIZE - 1} stroke={colors.divider} />
+              <Path
+                d="M0 40V-40"
+                stroke={colors.border}
+                strokeDasharray="2 5"
+              />
+              <Circle cy={-48} r={9} fill={RING_SWATCHES.blue.fill} />
+              <Circle cy={-48} r={6} fill={RING_SWATCHES.red.fill} />
+              <Circle cy={-48} r={3} fill={RING_SWATCHES.gold.fill} />
+              <Path
+                d="M-11 50Q0 37 11 50L0 56ZM0 56V39"
+                stroke={colors.mutedText}
+                strokeWidth={1.3}
+              />
+              <Path
+                d={WIND_PATH}
+                transform={`rotate(${clockHour * DEGREES_PER_HOUR})`}
+                stroke={colors.accent}
+                strokeWidth={2.5}
+              />
+            </G>
+          </Svg>
+          {HOURS.map(hour => (
+            <Tappable
+              key={hour}
+              role="radio"
+              aria-label={t('garage.wind.hour', { hour })}
+              aria-checked={hour === clockHour}
+              isRepeatable
+              style={[
+                styles.hour,
+                getHourPosition(hour),
+                hour === clockHour && styles.selectedHour,
+              ]}
+              onPress={() => onChange(hour)}
+            >
+              <AppText
+                variant="button"
+                color={hour === clockHour ? 'onPrimary' : 'mutedText'}
+              >
+                {hour}
+              </AppText>
+            </Tappable>
+          ))}
+        </View>
+      </Field>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  dial: {
-    width: 2 * RADIUS,
-    borderRadius: RADIUS,
-    backgroundColor: colors.surface,
-  },
+  field: { width: 2 * RADIUS },
+  dial: { borderRadius: RADIUS, backgroundColor: colors.surface },
   hour: {
     position: 'absolute',
     width: MIN_TOUCH_SIZE,
