@@ -1,6 +1,13 @@
 import { run } from 'graphile-worker';
 import { deleteExpiredAuthRows } from './auth/deleteExpiredAuthRows';
 import type { BaseDependencies } from './dependencies';
+import { createAnalyser } from './formAnalysis/analysis/analyser';
+import { runAnalysisJob } from './formAnalysis/analysisJob';
+import {
+  ANALYSIS_TASK,
+  unlockStaleAnalyses,
+} from './formAnalysis/analysisQueue';
+import { deleteAbandonedUploads } from './formAnalysis/sessionActions';
 import { createJobLogger } from './jobs/jobLogger';
 
 export interface Worker {
@@ -11,14 +18,41 @@ export interface Worker {
 export async function startWorker(
   dependencies: BaseDependencies,
 ): Promise<Worker> {
-  const runner = await run({
-    pgPool: dependencies.database.$client,
-    logger: createJobLogger(dependencies.logger),
+  const { database, logger } = dependencies;
+  const analyser = createAnalyser({ logger });
+  const runnerOptions = {
+    pgPool: database.$client,
+    logger: createJobLogger(logger),
     noHandleSignals: true,
-    taskList: {
-      deleteExpiredAuthRows: () => deleteExpiredAuthRows(dependencies),
+  };
+  // Analyses have their own runner, so that a queue of clips delays no other job.
+  const runners = [
+    await run({
+      ...runnerOptions,
+      taskList: {
+        [ANALYSIS_TASK]: (_payload, { job }) =>
+          runAnalysisJob({ ...dependencies, analyser }, job),
+      },
+      parsedCronItems: [],
+    }),
+    await run({
+      ...runnerOptions,
+      taskList: {
+        deleteExpiredAuthRows: () => deleteExpiredAuthRows(dependencies),
+        deleteAbandonedUploads: () => deleteAbandonedUploads(dependencies),
+        unlockStaleAnalyses: () => unlockStaleAnalyses(database),
+      },
+      crontab: [
+        '17 * * * * deleteExpiredAuthRows',
+        '37 * * * * deleteAbandonedUploads',
+        '* * * * * unlockStaleAnalyses',
+      ].join('\n'),
+    }),
+  ];
+  return {
+    async stop() {
+      await Promise.all(runners.map(runner => runner.stop()));
+      await analyser.stop();
     },
-    crontab: '17 * * * * deleteExpiredAuthRows',
-  });
-  return { stop: () => runner.stop() };
+  };
 }

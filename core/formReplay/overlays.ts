@@ -6,7 +6,7 @@ import {
   type Vector,
 } from '../formAnalysis';
 import type { Handedness } from '../protocol/entities/profile';
-import { getPose, type Pose, type PoseTrack } from './pose';
+import { getPose, type VisiblePose, type PoseTrack } from './pose';
 import { includesTime, type TimeRange } from './timeline';
 
 export interface AngleMark {
@@ -18,7 +18,7 @@ export interface AngleMark {
 
 /** The angles, as they appear in the picture, whose keypoints are visible. */
 export function listAngleMarks(
-  pose: Pose,
+  pose: VisiblePose,
   handedness: Handedness,
 ): AngleMark[] {
   const { bow, draw } = getArmSides(handedness);

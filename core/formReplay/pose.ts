@@ -15,11 +15,11 @@ import {
 const ANCHOR_LEAD_SECONDS = 0.2;
 
 /** The visible keypoints of one moment, in one unit for both axes. */
-export const poseSchema = z.partialRecord(
+export const visiblePoseSchema = z.partialRecord(
   z.enum(KEYPOINT_NAMES),
   z.object({ x: z.number(), y: z.number() }),
 );
-export type Pose = z.infer<typeof poseSchema>;
+export type VisiblePose = z.infer<typeof visiblePoseSchema>;
 
 export type PoseTrack = Pick<FormAnalysis, 'video' | 'keypoints'>;
 
@@ -27,7 +27,7 @@ export type PoseTrack = Pick<FormAnalysis, 'video' | 'keypoints'>;
 export function getPose(
   { video, keypoints }: PoseTrack,
   timeSeconds: number,
-): Pose {
+): VisiblePose {
   return Object.fromEntries(
     interpolateKeypoints(keypoints.frames, timeSeconds)
       .filter(({ conf }) => conf >= MIN_KEYPOINT_CONFIDENCE)
@@ -46,13 +46,13 @@ export function getFullDrawTime(shot: Shot): number {
 }
 
 export function transformPose(
-  pose: Pose,
+  pose: VisiblePose,
   transformPoint: (point: Vector) => Vector,
-): Pose {
+): VisiblePose {
   return mapValues(pose, point => point && transformPoint(point));
 }
 
-function measureTorso(pose: Pose) {
+function measureTorso(pose: VisiblePose) {
   const { leftShoulder, rightShoulder, leftHip, rightHip } = pose;
   if (!leftShoulder || !rightShoulder) return null;
   const neck = calculateMidpoint(leftShoulder, rightShoulder);
@@ -70,7 +70,10 @@ function measureTorso(pose: Pose) {
  * Moves and scales `pose` onto the torso of `target`. It is not rotated, so a difference
  * in lean remains. Null if either torso is not visible.
  */
-export function alignPose(pose: Pose, target: Pose): Pose | null {
+export function alignPose(
+  pose: VisiblePose,
+  target: VisiblePose,
+): VisiblePose | null {
   const [from, to] = [measureTorso(pose), measureTorso(target)];
   if (!from || !to) return null;
   const scale =

@@ -1,6 +1,11 @@
 import { clamp } from 'es-toolkit';
 import type { FormAnalysis, Vector } from '../formAnalysis';
-import { getFullDrawTime, getPose, transformPose, type Pose } from './pose';
+import {
+  getFullDrawTime,
+  getPose,
+  transformPose,
+  type VisiblePose,
+} from './pose';
 
 /** Room for the head and the bow, as a fraction of the longer side of the keypoints' bounds. */
 const MARGIN_FRACTION = 0.2;
@@ -25,7 +30,10 @@ export function projectPoint(
   return { x: offset.x + x * scale, y: offset.y + y * scale };
 }
 
-export function projectPose(viewport: Viewport, pose: Pose): Pose {
+export function projectPose(
+  viewport: Viewport,
+  pose: VisiblePose,
+): VisiblePose {
   return transformPose(pose, point => projectPoint(viewport, point));
 }
 

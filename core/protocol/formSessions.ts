@@ -8,7 +8,7 @@ import {
   failureReasonSchema,
   formAnalysisSchema,
 } from '../formAnalysis';
-import { poseSchema } from '../formReplay';
+import { visiblePoseSchema } from '../formReplay';
 import { defineEndpoint } from './endpoint';
 import { BOW_TYPES, HANDEDNESS_VALUES } from './entities/profile';
 import { emptySchema, idSchema, timestampSchema } from './primitives';
@@ -47,7 +47,7 @@ const reportSummarySchema = z.object({
   analysedAt: timestampSchema,
   scores: checkpointScoresSchema,
   /** The first shot at full draw. */
-  anchorPose: poseSchema,
+  anchorPose: visiblePoseSchema,
 });
 
 const formSessionSchema = newFormSessionSchema.extend({

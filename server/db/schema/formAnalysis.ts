@@ -13,7 +13,7 @@ import {
   type FormAnalysis,
   type Release,
 } from '../../../core/formAnalysis';
-import type { Pose } from '../../../core/formReplay';
+import type { VisiblePose } from '../../../core/formReplay';
 import {
   BOW_TYPES,
   HANDEDNESS_VALUES,
@@ -62,7 +62,7 @@ export const formReports = pgTable('form_reports', {
   notes: json().$type<FormAnalysis['notes']>().notNull(),
   keypoints: json().$type<FormAnalysis['keypoints']>().notNull(),
   /** Derived from `keypoints`, so that a list reads none of them. */
-  anchorPose: json().$type<Pose>().notNull(),
+  anchorPose: json().$type<VisiblePose>().notNull(),
 });
 
 export type FormSessionRow = typeof formSessions.$inferSelect;
