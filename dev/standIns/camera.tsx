@@ -8,6 +8,8 @@ import type {
 import { createTemporaryFile } from './files';
 
 const FACING_MODES = { back: 'environment', front: 'user' };
+/** A webcam is cropped to the picture of an upright phone. */
+const UPRIGHT_ASPECT_RATIO = 9 / 16;
 
 function closeStream(stream: MediaStream): void {
   for (const track of stream.getTracks()) track.stop();
@@ -27,7 +29,11 @@ function requestDevice(kind: 'audio' | 'video'): Promise<boolean> {
 async function openStream(position: CameraPosition): Promise<MediaStream> {
   return navigator.mediaDevices.getUserMedia({
     audio: await requestDevice('audio'),
-    video: { facingMode: FACING_MODES[position], height: { ideal: 1080 } },
+    video: {
+      facingMode: FACING_MODES[position],
+      height: { ideal: 720 },
+      aspectRatio: UPRIGHT_ASPECT_RATIO,
+    },
   });
 }
 

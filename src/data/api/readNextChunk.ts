@@ -7,7 +7,7 @@ const CHUNK_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** The body and headers of the request that continues the upload of a stored file. */
 export async function readNextChunk(
-  files: Files,
+  files: Pick<Files, 'readChunk'>,
   fileName: string,
   { receivedBytes, sizeBytes }: { receivedBytes: number; sizeBytes: number },
 ): Promise<AxiosRequestConfig> {

@@ -143,21 +143,22 @@ export class ClipUploader {
 
   private async processUploads(): Promise<void> {
     clearTimeout(this.timer);
+    // A transient failure also holds back the later uploads, but no deletion.
+    let blockingCode: ErrorCode | undefined;
     for (const upload of this.state.getState().uploads) {
       if (!this.isStarted) return;
+      this.updateActivity(upload.id, { errorCode: blockingCode });
+      if (blockingCode && !upload.isCancelled) continue;
       try {
-        this.updateActivity(upload.id, { errorCode: undefined });
         await this.processUpload(upload);
       } catch (error) {
         const errorCode = getErrorCode(error);
         this.options.reportError(error);
         this.updateActivity(upload.id, { errorCode });
-        if (TRANSIENT_ERROR_CODES.includes(errorCode)) {
-          this.scheduleRetry();
-          return;
-        }
+        if (TRANSIENT_ERROR_CODES.includes(errorCode)) blockingCode = errorCode;
       }
     }
+    if (blockingCode) this.scheduleRetry();
   }
 
   private scheduleRetry(): void {

@@ -9,7 +9,7 @@ export const formAnalysis = {
   section: {
     title: 'Form',
     captureMessage:
-      'Film a shot and see it scored from stance to follow-through.',
+      'Film a shot for a replay, five scores and what to try next.',
     premium: 'Premium',
     reportsMessage: 'Replays, scores and progress',
     pendingUploads_one: '{{count}} clip to upload',
@@ -46,9 +46,9 @@ export const formAnalysis = {
     },
     switchCamera: 'Switch camera',
     timer: 'Self-timer',
-    timerOff: 'Timer off',
-    timerOn: 'Timer {{seconds}}\u00a0s',
-    bowType: 'Bow in this clip',
+    timerSeconds_zero: 'Off',
+    timerSeconds_other: '{{count}} seconds',
+    bowType: 'Bow',
     record: 'Record',
     getReady: 'Take your stance',
     recording: 'Recording · {{seconds}}\u00a0s left',

@@ -149,6 +149,22 @@ test('lost requests, lost responses and restarts deliver the exact file', async 
   );
 });
 
+test('clips that are filmed offline all wait, then all upload', async () => {
+  const phone = await openPhone();
+  phone.connectivity.setState({ isOnline: false });
+  const ids = await Promise.all([phone.addClip(), phone.addClip()]);
+  await phone.restartApp();
+  expect(Object.values(phone.getState().activityById)).toEqual([
+    { errorCode: 'offline' },
+    { errorCode: 'offline' },
+  ]);
+
+  phone.connectivity.setState({ isOnline: true });
+  await phone.waitUntilIdle();
+  for (const id of ids)
+    expect((await getSession(phone.account, id)).status).toBe('analysing');
+});
+
 test('an unreachable server is retried without a tap', async () => {
   const onTransit = jest
     .fn()

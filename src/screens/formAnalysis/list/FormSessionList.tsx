@@ -1,0 +1,60 @@
+import { unionBy } from 'es-toolkit';
+import Film from 'lucide-react-native/icons/film';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryContent } from '../../../components/QueryContent';
+import { LIST_CONTENT_STYLE } from '../../../components/Screen';
+import { useFormSessionsQuery } from '../../../data/formAnalysis/sessionQueries';
+import { useLocalUploads } from '../../../data/formAnalysis/useLocalUploads';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { FormSessionRow } from './FormSessionRow';
+
+interface Props {
+  /** The signed-in archer, or one whose records they may read. */
+  archerId: string;
+}
+
+export function FormSessionList({ archerId }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useFormSessionsQuery(archerId);
+  const localUploads = useLocalUploads();
+  const sessions = unionBy(
+    localUploads.sessions.filter(session => session.ownerId === archerId),
+    query.isSuccess ? query.data : [],
+    session => session.id,
+  ).filter(session => !localUploads.cancelledIds.includes(session.id));
+
+  return (
+    <FlatList
+      data={sessions}
+      contentContainerStyle={LIST_CONTENT_STYLE}
+      renderItem={({ item }) => (
+        <FormSessionRow
+          session={item}
+          onPress={() =>
+            navigation.navigate('FormReport', { sessionId: item.id })
+          }
+        />
+      )}
+      onEndReached={() => {
+        if (query.isSuccess && query.hasNextPage) query.fetchNextPage();
+      }}
+      ListFooterComponentStyle={LIST_CONTENT_STYLE}
+      ListFooterComponent={
+        <QueryContent query={query}>
+          {() =>
+            sessions.length === 0 && (
+              <EmptyState
+                icon={Film}
+                title={t('formAnalysis.reports.emptyTitle')}
+                message={t('formAnalysis.reports.emptyMessage')}
+              />
+            )
+          }
+        </QueryContent>
+      }
+    />
+  );
+}

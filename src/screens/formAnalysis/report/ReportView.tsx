@@ -1,0 +1,89 @@
+import { union } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { CHECKPOINTS } from '../../../../core/formAnalysis';
+import { findPriority, isWeakScore } from '../../../../core/formReplay';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { BarList } from '../../../components/charts/BarList';
+import { Notice } from '../../../components/Notice';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { joinParts } from '../../../format/text';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { ReplayPlayer, type ReplayPlayerProps } from '../replay/ReplayPlayer';
+import { formatClipTime } from '../sessionText';
+import { CheckpointDrills } from './CheckpointDrills';
+import { CheckpointHistory } from './CheckpointHistory';
+import { CheckpointNotes } from './CheckpointNotes';
+
+export function ReportView({
+  session,
+  report,
+  onMoveRelease,
+}: ReplayPlayerProps) {
+  const { t } = useTranslation();
+  const { clock } = usePlatform();
+  const { scores, shots } = report;
+  const { progress, createdAt } = session;
+  const priority = findPriority(scores);
+
+  return (
+    <>
+      <ReplayPlayer
+        session={session}
+        report={report}
+        onMoveRelease={progress ? undefined : onMoveRelease}
+      />
+      {progress && (
+        <Notice tone="info" message={t('formAnalysis.status.rescoring')}>
+          <ProgressBar
+            label={t('formAnalysis.status.rescoring')}
+            fraction={progress.fraction}
+          />
+        </Notice>
+      )}
+      {session.status === 'failed' && (
+        <Notice tone="error" message={t('formAnalysis.status.rescoreFailed')} />
+      )}
+      <Card>
+        <BarList
+          bars={CHECKPOINTS.map(checkpoint => {
+            const score = scores[checkpoint];
+            return {
+              label: t(`formAnalysis.checkpoints.${checkpoint}`),
+              fraction: score === null ? null : score / 100,
+              valueText: String(score ?? t('formNotes.notVisible.title')),
+              color: isWeakScore(score) ? 'warning' : 'accent',
+            };
+          })}
+        />
+        <AppText variant="caption" color="mutedText">
+          {joinParts(
+            formatClipTime(createdAt, clock.getNow()),
+            t(`formAnalysis.views.${session.angle}`),
+            t(`common.bowTypes.${session.bowType}`),
+            shots.length > 1 &&
+              t('formAnalysis.report.median', { count: shots.length }),
+          )}
+        </AppText>
+      </Card>
+      {union(priority ? [priority] : [], CHECKPOINTS).map(checkpoint => (
+        <CheckpointNotes
+          key={checkpoint}
+          checkpoint={checkpoint}
+          analysis={report}
+        >
+          {isWeakScore(scores[checkpoint]) && (
+            <CheckpointDrills
+              checkpoint={checkpoint}
+              bowType={session.bowType}
+            />
+          )}
+        </CheckpointNotes>
+      ))}
+      <CheckpointHistory
+        clips={[...report.history, { createdAt, scores }]}
+        initialCheckpoint={priority}
+      />
+    </>
+  );
+}
