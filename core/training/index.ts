@@ -1,4 +1,11 @@
+export * from './calendarDays';
 export { SKILLS, type DrillId, type Skill } from './drills/drillDefinitions';
 export * from './drills/drillLibrary';
+export * from './plans/generateSessions';
+export * from './plans/planCalendar';
+export { getInitialWeeklyArrowCount } from './plans/planVolume';
+export * from './plans/sessionChanges';
+export * from './plans/sessionEdits';
+export * from './plans/sessionWorkload';
 export * from './shotTimer';
 export * from './topics';

@@ -1,10 +1,4 @@
-export const FORM_PRIORITIES = [
-  'stance',
-  'anchor',
-  'bowArm',
-  'release',
-  'followThrough',
-] as const;
+import { CHECKPOINTS } from '../formAnalysis';
 
 /** What a deep-dive can name. The values are stored in reports and plans. */
 export const PRIORITIES = [
@@ -17,7 +11,7 @@ export const PRIORITIES = [
   'pressure',
   'lowVolume',
   'risingVolume',
-  ...FORM_PRIORITIES,
+  ...CHECKPOINTS,
 ] as const;
 
 export type Priority = (typeof PRIORITIES)[number];

@@ -1,3 +1,47 @@
+import { HOUR_MS } from '../../core/durations';
+import {
+  createPlanEndpoint,
+  regeneratePlanEndpoint,
+} from '../../core/protocol/plans';
+import { syncChangedEvent } from '../../core/protocol/sync';
+import { enforceRateLimit, type RateLimit } from '../auth/rateLimit';
 import type { ServerContext } from '../context';
+import { registerEndpoint } from '../http/registerEndpoint';
+import { createPlan, regeneratePlan } from './planner';
 
-export const registerPlanRoutes: (context: ServerContext) => void = () => {};
+const PLANS_PER_ACCOUNT: RateLimit = {
+  name: 'plansPerAccount',
+  maxRequestCount: 60,
+  windowMs: HOUR_MS,
+};
+const REGENERATIONS_PER_ACCOUNT: RateLimit = {
+  name: 'regenerationsPerAccount',
+  maxRequestCount: 1200,
+  windowMs: HOUR_MS,
+};
+
+export function registerPlanRoutes(context: ServerContext): void {
+  const { app, realtime } = context;
+
+  registerEndpoint(
+    app,
+    createPlanEndpoint,
+    async ({ caller: { accountId }, body }) => {
+      await enforceRateLimit(context, PLANS_PER_ACCOUNT, accountId);
+      const planId = await createPlan(context, accountId, body);
+      realtime.emitToAccounts([accountId], syncChangedEvent, {});
+      return { planId };
+    },
+  );
+
+  registerEndpoint(
+    app,
+    regeneratePlanEndpoint,
+    async ({ caller: { accountId }, params, body }) => {
+      await enforceRateLimit(context, REGENERATIONS_PER_ACCOUNT, accountId);
+      await regeneratePlan(context, accountId, { ...params, ...body });
+      realtime.emitToAccounts([accountId], syncChangedEvent, {});
+      return {};
+    },
+  );
+}

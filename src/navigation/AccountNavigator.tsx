@@ -5,6 +5,7 @@ import { ProfileContext, useAccount } from '../data/contexts';
 import { getLocalQueryOptions } from '../data/useLocalQuery';
 import { FirstSyncScreen } from '../screens/auth/FirstSyncScreen';
 import { OnboardingScreen } from '../screens/profile/OnboardingScreen';
+import { PlanEffects } from '../screens/training/plans/PlanEffects';
 import { NavigationRoot } from './NavigationRoot';
 import { ROUTES } from './routes';
 import { Tabs } from './Tabs';
@@ -35,6 +36,7 @@ export function AccountNavigator() {
       {({ profile, isConclusive }) =>
         profile ? (
           <ProfileContext value={profile}>
+            <PlanEffects />
             <NavigationRoot routes={MAIN_ROUTES} />
           </ProfileContext>
         ) : (

@@ -1,9 +1,10 @@
+import { CHECKPOINTS } from '../../formAnalysis';
 import type { BowType, Level } from '../../protocol/entities/profile';
-import { FORM_PRIORITIES, type DrillTopic } from '../topics';
+import type { DrillTopic } from '../topics';
 
 export const SKILLS = [
   'warmUp',
-  ...FORM_PRIORITIES,
+  ...CHECKPOINTS,
   'aiming',
   'grouping',
   'endurance',

@@ -5,7 +5,7 @@ import {
   type BowType,
   type Level,
 } from '../../protocol/entities/profile';
-import type { DrillTopic } from '../topics';
+import type { DrillTopic, Priority } from '../topics';
 import {
   DRILL_DEFINITIONS,
   SKILLS,
@@ -13,6 +13,8 @@ import {
   type DrillId,
   type Skill,
 } from './drillDefinitions';
+
+const PRIORITY_DRILL_COUNT = 3;
 
 /** A drill's text is in the locale files, under its id. */
 export interface Drill {
@@ -72,4 +74,12 @@ export function listDrillsForTopic(
     drill => -getLevelOffset(drill, level),
     drill => drill.topics.indexOf(topic),
   ]);
+}
+
+/** The drills that a deep-dive prescribes for `priority`, and that a plan starts with. */
+export function listPriorityDrills(
+  priority: Priority,
+  archer: ArcherCategory,
+): Drill[] {
+  return listDrillsForTopic(priority, archer).slice(0, PRIORITY_DRILL_COUNT);
 }

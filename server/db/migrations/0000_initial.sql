@@ -250,6 +250,54 @@ CREATE TABLE "applied_mutations" (
 	CONSTRAINT "applied_mutations_account_id_id_pk" PRIMARY KEY("account_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "coach_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"priority" text,
+	"body" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "plan_sessions" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"plan_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"status" text NOT NULL,
+	"rescheduled_from" date,
+	"phase" text NOT NULL,
+	"is_light_week" boolean NOT NULL,
+	"skill" text NOT NULL,
+	"priority" text,
+	"drill_ids" text[] NOT NULL,
+	"carried_drill_id" text,
+	"arrow_count" integer NOT NULL,
+	CONSTRAINT "plan_sessions_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"bow_type" text NOT NULL,
+	"level" text NOT NULL,
+	"weekdays" integer[] NOT NULL,
+	"start_date" date NOT NULL,
+	"event_date" date NOT NULL,
+	"initial_weekly_arrow_count" integer NOT NULL,
+	"priority" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"is_outdated" boolean NOT NULL,
+	"generated_on" date,
+	"changes" jsonb,
+	CONSTRAINT "plans_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "arrow_logs" ADD CONSTRAINT "arrow_logs_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -266,6 +314,9 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_accounts_id_fk" FOREIGN
 ALTER TABLE "ends" ADD CONSTRAINT "ends_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rounds" ADD CONSTRAINT "rounds_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_reports" ADD CONSTRAINT "coach_reports_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_sessions" ADD CONSTRAINT "plan_sessions_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "entitlements_account_id_index" ON "entitlements" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "arrow_logs_owner_id_version_index" ON "arrow_logs" USING btree ("owner_id","version");--> statement-breakpoint
@@ -284,4 +335,8 @@ CREATE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner
 CREATE INDEX "ends_owner_id_version_index" ON "ends" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "ends_owner_id_round_id_index" ON "ends" USING btree ("owner_id","round_id");--> statement-breakpoint
 CREATE INDEX "rounds_owner_id_version_index" ON "rounds" USING btree ("owner_id","version");--> statement-breakpoint
-CREATE INDEX "rounds_owner_id_started_at_index" ON "rounds" USING btree ("owner_id","started_at");
+CREATE INDEX "rounds_owner_id_started_at_index" ON "rounds" USING btree ("owner_id","started_at");--> statement-breakpoint
+CREATE INDEX "coach_reports_owner_id_created_at_index" ON "coach_reports" USING btree ("owner_id","created_at");--> statement-breakpoint
+CREATE INDEX "plan_sessions_owner_id_version_index" ON "plan_sessions" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "plan_sessions_owner_id_date_index" ON "plan_sessions" USING btree ("owner_id","date");--> statement-breakpoint
+CREATE INDEX "plans_owner_id_version_index" ON "plans" USING btree ("owner_id","version");

@@ -1,5 +1,7 @@
 import type { DrillTopic, Skill } from '../../../core/training';
 import { drillTexts } from './drills';
+import { trainingCoach } from './trainingCoach';
+import { trainingPlans } from './trainingPlans';
 
 const checkpoints = {
   stance: 'Stance',
@@ -36,6 +38,8 @@ export const training = {
     targetPanic: 'Target panic',
     focus: 'Focus',
   } satisfies Record<DrillTopic, string>,
+  ...trainingPlans,
+  coach: trainingCoach,
   drillTexts,
   drills: {
     title: 'Drill library',
@@ -98,6 +102,14 @@ export const training = {
   },
 };
 
-export const trainingErrors = {};
+export const trainingErrors = {
+  event_date_past: 'That date has passed. Choose today or a later day.',
+  event_date_too_far: 'Choose a date within the next two years.',
+  session_date_outside_plan:
+    'Choose a day between the start of your plan and your event.',
+};
 
-export const trainingSyncSubjects = {};
+export const trainingSyncSubjects = {
+  plan: 'your training plan',
+  planSession: 'a training session',
+};

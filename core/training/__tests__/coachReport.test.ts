@@ -1,0 +1,211 @@
+import {
+  createEvidence,
+  simulateDailyRounds,
+} from '../../../dev/demo/simulateEvidence';
+import { createCoachReportEndpoint } from '../../protocol/coachReports';
+import { createRandomGenerator } from '../../random';
+import {
+  create3dFormat,
+  createCustomFormat,
+  STANDARD_FORMATS,
+} from '../../scoring';
+import { buildCoachReport } from '../coach/coachReport';
+
+const REPORT_TIME = '2027-02-01T12:00:00.000Z';
+const LATER_REPORT_TIME = '2027-03-01T12:00:00.000Z';
+const OFFSET = { offset: { x: 0.15, y: 0 } };
+
+function simulateRounds(options = {}, seed = 1) {
+  return simulateDailyRounds(createRandomGenerator(seed), {
+    lastStartedAt: new Date('2027-01-30'),
+    ...options,
+  });
+}
+
+function buildReport(rounds, otherEvidence = {}) {
+  return buildCoachReport(
+    { ...createEvidence(rounds), ...otherEvidence },
+    null,
+    REPORT_TIME,
+  );
+}
+
+const listPriorities = report =>
+  report.findings.map(finding => finding.priority);
+
+test.each([
+  ['offCentre', 'face', OFFSET],
+  ['verticalSpread', 'face', { sigmaY: 0.24 }],
+  ['horizontalSpread', 'face', { sigmaX: 0.24 }],
+  ['flyers', 'face', { flyerRate: 0.08 }],
+  ['fatigue', 'face', { lastThirdSpreadFactor: 1.4 }],
+  ['flyers', 'keypad', { flyerRate: 0.08 }],
+  ['fatigue', 'keypad', { lastThirdSpreadFactor: 1.4 }],
+])(
+  'names %s from %s input, with drills and a lower target',
+  (priority, input, fault) => {
+    const { findings, drillIds, target } = buildReport(
+      simulateRounds({ fault, input, roundCount: 8 }),
+    );
+    expect(findings[0].priority).toBe(priority);
+    expect(findings[0].pointsPerRound).toBeGreaterThan(8);
+    expect(findings[0].pointsPerRound).toBeLessThan(55);
+    expect(drillIds).toHaveLength(3);
+    expect(target.targetValue).toBeLessThan(target.initialValue);
+  },
+);
+
+test('names a slow start', () => {
+  const rounds = simulateRounds({
+    fault: { lastThirdSpreadFactor: 1.6 },
+    input: 'keypad',
+    roundCount: 8,
+  });
+  for (const { ends } of rounds)
+    for (const end of ends) end.index = ends.length - 1 - end.index;
+  expect(listPriorities(buildReport(rounds))[0]).toBe('slowStart');
+});
+
+test('ranks two faults by their points', () => {
+  const rankFaults = fault =>
+    listPriorities(buildReport(simulateRounds({ fault })));
+  expect(rankFaults({ offset: { x: 0.3, y: 0 }, sigmaY: 0.2 })).toEqual([
+    'offCentre',
+    'verticalSpread',
+  ]);
+  expect(rankFaults({ offset: { x: 0.1, y: 0 }, sigmaY: 0.3 })).toEqual([
+    'verticalSpread',
+    'offCentre',
+  ]);
+});
+
+test('ignores an offset that precedes a sight move', () => {
+  const rounds = simulateRounds({ fault: OFFSET });
+  rounds.at(-1).fields.sightMoveArrowCounts = [66];
+  expect(listPriorities(buildReport(rounds))).toEqual([]);
+});
+
+test('reports too little data or no clear fault, and what to record', () => {
+  expect(buildReport([])).toMatchObject({
+    verdict: 'tooLittleData',
+    missingEvidence: ['rounds', 'plottedArrows', 'formReport'],
+  });
+  expect(
+    buildReport(simulateRounds({ fault: OFFSET, roundCount: 1 })).verdict,
+  ).toBe('tooLittleData');
+  expect(buildReport(simulateRounds())).toMatchObject({
+    verdict: 'noClearFault',
+    target: null,
+    missingEvidence: ['rounds', 'formReport'],
+  });
+});
+
+test('names the weakest visible checkpoint, after any fault that shows in the arrows', () => {
+  const scores = {
+    stance: 65,
+    anchor: null,
+    bowArm: 90,
+    release: 85,
+    followThrough: 48,
+  };
+  const formReports = [{ createdAt: '2027-01-20T12:00:00.000Z', scores }];
+  expect(listPriorities(buildReport([], { formReports }))).toEqual([
+    'followThrough',
+    'stance',
+  ]);
+  expect(
+    listPriorities(
+      buildReport(simulateRounds({ fault: OFFSET }), { formReports }),
+    ),
+  ).toEqual(['offCentre', 'followThrough', 'stance']);
+});
+
+test.each([
+  [[0, 72, 0, 72], ['lowVolume']],
+  [[72, 72, 72, 144], []],
+  [[210, 220, 140, 230], []],
+  [[144, 144, 144, 430], ['risingVolume']],
+])('weeklyArrowCounts %j gives %j', (weeklyArrowCounts, expected) => {
+  expect(
+    listPriorities(buildReport(simulateRounds(), { weeklyArrowCounts })),
+  ).toEqual(expected);
+});
+
+test('compares match arrows only with practice at the same distance', () => {
+  const [{ ends, fields }] = simulateRounds(
+    { fault: { sigmaX: 0.22, sigmaY: 0.22 }, roundCount: 1 },
+    2,
+  );
+  const match = {
+    ...fields.stages[0],
+    startedAt: fields.startedAt,
+    arrows: ends.flatMap(end => end.arrows),
+  };
+  const rankWithMatch = changes =>
+    listPriorities(
+      buildReport(simulateRounds(), { matches: [{ ...match, ...changes }] }),
+    );
+  expect(rankWithMatch({})).toEqual(['pressure']);
+  expect(rankWithMatch({ distanceM: 90 })).toEqual([]);
+  expect(rankWithMatch({ arrows: match.arrows.slice(0, 15) })).toEqual([]);
+});
+
+test.each([
+  ['reached', {}, []],
+  ['improved', { offset: { x: 0.09, y: 0 } }, ['offCentre']],
+  ['unchanged', OFFSET, ['offCentre']],
+  ['worse', { offset: { x: 0.25, y: 0 } }, ['offCentre']],
+])(
+  'follows up the last priority as %s, idempotently',
+  (outcome, fault, expectedPriorities) => {
+    const rounds = simulateRounds({ fault: OFFSET });
+    const evidence = createEvidence([
+      ...rounds,
+      ...simulateRounds({ fault, lastStartedAt: new Date('2027-02-20') }, 2),
+    ]);
+    const report = buildCoachReport(
+      evidence,
+      buildReport(rounds),
+      LATER_REPORT_TIME,
+    );
+    expect(report.followUp).toMatchObject({
+      outcome,
+      target: { priority: 'offCentre', setAt: REPORT_TIME },
+    });
+    expect(listPriorities(report)).toEqual(expectedPriorities);
+    expect(
+      buildCoachReport(evidence, report, '2027-03-02T12:00:00.000Z'),
+    ).toEqual(report);
+  },
+);
+
+describe.each([0, 0.02, 0.3, 50])('with sigma %d', sigma => {
+  test.each(['face', 'keypad'])(
+    'every format gives a report of finite numbers from %s input',
+    input => {
+      const oneArrowFormat = createCustomFormat({
+        ...STANDARD_FORMATS.wa18.stages[0],
+        arrowsPerEnd: 1,
+        endCount: 1,
+      });
+      const { wa18_compound_triple, wa1440_90 } = STANDARD_FORMATS;
+      for (const format of [
+        wa18_compound_triple,
+        wa1440_90,
+        create3dFormat(24, 1),
+        oneArrowFormat,
+      ]) {
+        const report = buildReport(
+          simulateRounds({
+            fault: { sigmaX: sigma, sigmaY: sigma, ...OFFSET },
+            format,
+            input,
+          }),
+        );
+        expect(
+          createCoachReportEndpoint.response.shape.body.safeParse(report).error,
+        ).toBeUndefined();
+      }
+    },
+  );
+});

@@ -1,0 +1,103 @@
+import { uniq } from 'es-toolkit';
+import { getDateAtOffset, getDrill, getPlanWeek, listSessionChanges } from '..';
+import { createPlanModel, START_DATE } from './planFixtures';
+
+test.each([0, 1])(
+  'an event in %i days gives one light session today, whatever the weekdays',
+  dayCount => {
+    expect(
+      createPlanModel({ dayCount, weekdays: [4, 5, 6] }).sessions,
+    ).toMatchObject([{ date: START_DATE, phase: 'taper', arrowCount: 30 }]);
+  },
+);
+
+test('an event a year away gives all four phases, with every fourth week lighter', () => {
+  const { plan, sessions } = createPlanModel({ dayCount: 364 });
+  const lightWeekNumbers = sessions
+    .filter(session => session.isLightWeek)
+    .map(({ date }) => getPlanWeek(plan, date).index + 1);
+
+  expect(sessions).toHaveLength(156);
+  expect(uniq(sessions.map(session => session.phase))).toEqual([
+    'base',
+    'build',
+    'competition',
+    'taper',
+  ]);
+  expect(uniq(lightWeekNumbers)).toEqual([
+    4, 8, 12, 16, 20, 24, 28, 32, 36, 40, 44, 48,
+  ]);
+  expect(sessions[0].arrowCount).toBe(60);
+  expect(Math.max(...sessions.map(session => session.arrowCount))).toBe(87);
+});
+
+test('a skip carries one drill to the next session and adds arrows to none', () => {
+  const model = createPlanModel();
+  const previousSessions = model.sessions;
+  model.editSession(previousSessions[3], { status: 'skipped' });
+
+  expect(model.sessions.slice(0, 3)).toEqual(previousSessions.slice(0, 3));
+  expect(model.sessions[4].carriedDrillId).toBe(
+    previousSessions[3].drillIds.at(-1),
+  );
+  const changes = listSessionChanges(previousSessions, model.sessions);
+  expect(
+    changes.some(change => change.arrowCount < change.previousArrowCount),
+  ).toBe(true);
+  expect(
+    changes.some(change => change.arrowCount > change.previousArrowCount),
+  ).toBe(false);
+});
+
+test('undoing a skip restores the plan', () => {
+  const model = createPlanModel();
+  const previousSessions = model.sessions;
+  model.editSession(previousSessions[3], { status: 'skipped' });
+  model.editSession(previousSessions[3], { status: 'pending' });
+  expect(model.sessions).toEqual(previousSessions);
+});
+
+test('a moved session keeps its drills, vacates its date and displaces the one on its new date', () => {
+  const model = createPlanModel();
+  const [first, moved, displaced, next] = model.sessions;
+  model.editSession(moved, { date: displaced.date });
+  expect(model.sessions.slice(0, 3)).toMatchObject([
+    first,
+    {
+      id: moved.id,
+      date: displaced.date,
+      rescheduledFrom: moved.date,
+      drillIds: moved.drillIds,
+    },
+    { id: next.id },
+  ]);
+});
+
+test('a move to the event date is rejected', () => {
+  const model = createPlanModel();
+  expect(() =>
+    model.editSession(model.sessions[0], { date: model.plan.eventDate }),
+  ).toThrow(/is outside/);
+});
+
+test('a drill that was done twice gives way to a harder one', () => {
+  const model = createPlanModel({ level: 'beginner', priority: 'offCentre' });
+  const getPriorityDrill = () => getDrill(model.sessions[2].drillIds[1]);
+  model.editSession(model.sessions[0], { status: 'done' });
+  expect(getPriorityDrill().id).toBe('followTheGroup');
+  model.editSession(model.sessions[1], { status: 'done' });
+  expect(getPriorityDrill()).toMatchObject({
+    level: 'club',
+    topics: expect.arrayContaining(['offCentre']),
+  });
+});
+
+test.each([
+  [13 * 60, '2027-01-05'],
+  [0, '2027-01-04'],
+  [-12 * 60, '2027-01-03'],
+])('at utcOffsetMin %i, the calendar date is %s', (utcOffsetMin, expected) => {
+  expect(getDateAtOffset(new Date('2027-01-04T11:30:00Z'), utcOffsetMin)).toBe(
+    expected,
+  );
+});

@@ -1,0 +1,31 @@
+import type { CoachTarget, FollowUp } from '../../protocol/coachReports';
+import { filterEvidenceAfter, type Evidence } from './evidence';
+import { measurePriority } from './measurePriority';
+
+/** The one-sided 5% point: a smaller change, in standard errors, could be chance. */
+const MIN_CHANGE_IN_ERRORS = 1.645;
+
+/** Measures the priority of `target` again, on the records that followed it. */
+export function evaluateTarget(
+  evidence: Evidence,
+  target: CoachTarget,
+): FollowUp {
+  const measurement = measurePriority(
+    filterEvidenceAfter(evidence, target.setAt),
+    target.priority,
+  );
+  if (!measurement)
+    return { target, outcome: 'unmeasured', currentValue: null };
+
+  const { value: currentValue, standardError } = measurement;
+  const direction = Math.sign(target.targetValue - target.initialValue);
+  const progress = direction * (currentValue - target.initialValue);
+  const noise =
+    MIN_CHANGE_IN_ERRORS *
+    Math.hypot(standardError, target.initialStandardError);
+  if (Math.abs(progress) <= noise)
+    return { target, outcome: 'unchanged', currentValue };
+  if (progress < 0) return { target, outcome: 'worse', currentValue };
+  const isReached = direction * (currentValue - target.targetValue) >= 0;
+  return { target, outcome: isReached ? 'reached' : 'improved', currentValue };
+}

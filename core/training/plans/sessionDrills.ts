@@ -1,0 +1,176 @@
+import { compact, sortBy, sumBy, union, uniq } from 'es-toolkit';
+import type {
+  PlanFields,
+  PlanPhase,
+  SessionFields,
+} from '../../protocol/entities/training';
+import type { DrillId, Skill } from '../drills/drillDefinitions';
+import {
+  DRILLS,
+  getDrill,
+  getLevelOffset,
+  listDrillsForTopic,
+  listPriorityDrills,
+  type Drill,
+} from '../drills/drillLibrary';
+import type { PlanWeek } from './planCalendar';
+
+/** The number of done sessions after which a drill gives way to the next. */
+const COMPLETIONS_TO_ADVANCE = 2;
+
+const PHASE_SKILLS: Record<PlanPhase, Skill[]> = {
+  base: ['stance', 'anchor', 'bowArm', 'release', 'followThrough', 'aiming'],
+  build: ['endurance', 'grouping', 'release', 'endurance', 'aiming'],
+  competition: ['competition', 'mental', 'competition', 'grouping'],
+  taper: ['mental', 'followThrough', 'recovery'],
+};
+const LIGHT_WEEK_SKILLS: Skill[] = ['recovery', 'mental', 'anchor'];
+
+export interface SessionContext {
+  plan: PlanFields;
+  week: PlanWeek;
+  /** The position of the session's original date in the plan, so a moved session keeps its drills. */
+  sessionIndex: number;
+  arrowCount: number;
+  completionCounts: Partial<Record<DrillId, number>>;
+  /** The last drill of the previous session, if that session was missed. */
+  missedDrillId: DrillId | undefined;
+}
+
+function rotateItems<Item>(items: readonly Item[], offset: number): Item[] {
+  const index = offset % items.length;
+  return [...items.slice(index), ...items.slice(0, index)];
+}
+
+/** The drills that `isMatch` accepts and that suit the bow, `levelOffset` above the plan's level. */
+function listSuitableDrills(
+  plan: PlanFields,
+  levelOffset: number,
+  isMatch: (drill: Drill) => boolean,
+): Drill[] {
+  return DRILLS.filter(
+    drill =>
+      isMatch(drill) &&
+      drill.bowTypes.includes(plan.bowType) &&
+      getLevelOffset(drill, plan.level) === levelOffset,
+  );
+}
+
+/** `initialDrills`, with each completed one replaced by a further drill, up to one level harder. */
+function advanceDrills(
+  { plan, completionCounts }: SessionContext,
+  isMatch: (drill: Drill) => boolean,
+  initialDrills = listSuitableDrills(plan, 0, isMatch),
+): Drill[] {
+  const progression = union(
+    initialDrills,
+    [0, 1].flatMap(levelOffset =>
+      listSuitableDrills(plan, levelOffset, isMatch),
+    ),
+  );
+  const currentDrills = progression
+    .filter(drill => (completionCounts[drill.id] ?? 0) < COMPLETIONS_TO_ADVANCE)
+    .slice(0, initialDrills.length);
+  return currentDrills.length > 0 ? currentDrills : progression;
+}
+
+function sortLightestFirst(drills: readonly Drill[]): Drill[] {
+  return sortBy(drills, ['durationMin', 'arrowCount']);
+}
+
+function selectPriorityDrill(context: SessionContext): Drill | undefined {
+  const { plan, week, sessionIndex } = context;
+  const { priority } = plan;
+  if (!priority) return undefined;
+  if (week.phase === 'taper')
+    return sortLightestFirst(listDrillsForTopic(priority, plan))[0];
+  const drills = advanceDrills(
+    context,
+    drill => drill.topics.includes(priority),
+    listPriorityDrills(priority, plan),
+  );
+  return rotateItems(drills, sessionIndex)[0];
+}
+
+/** The session's skill and its drills, best first. The taper introduces nothing harder. */
+function selectSkill(context: SessionContext): {
+  skill: Skill;
+  drills: Drill[];
+} {
+  const { plan, week, sessionIndex } = context;
+  const skills = week.isLight ? LIGHT_WEEK_SKILLS : PHASE_SKILLS[week.phase];
+  const position = sessionIndex % skills.length;
+  const phaseSkill = skills[position] as Skill;
+  const skill =
+    phaseSkill === 'endurance' && plan.priority === 'risingVolume'
+      ? 'recovery'
+      : phaseSkill;
+  const isMatch = (drill: Drill) => drill.skill === skill;
+  if (week.phase === 'taper') {
+    const familiarDrills = [0, -1].flatMap(levelOffset =>
+      listSuitableDrills(plan, levelOffset, isMatch),
+    );
+    return { skill, drills: sortLightestFirst(familiarDrills) };
+  }
+  const cycleIndex = Math.floor(sessionIndex / skills.length);
+  const isRepeatInCycle = skills.indexOf(phaseSkill) < position;
+  return {
+    skill,
+    drills: rotateItems(
+      advanceDrills(context, isMatch),
+      cycleIndex + Number(isRepeatInCycle),
+    ),
+  };
+}
+
+/** A warm-up, a drill for the priority, any carried-over drill, and one or two for the day's skill. */
+export function selectSessionDrills(
+  context: SessionContext,
+): Pick<SessionFields, 'skill' | 'priority' | 'drillIds' | 'carriedDrillId'> {
+  const { plan, week, sessionIndex, arrowCount, missedDrillId } = context;
+  if (arrowCount === 0) {
+    return {
+      skill: 'mental',
+      priority: null,
+      drillIds: ['bandDraws', 'imaginedEnd'],
+      carriedDrillId: null,
+    };
+  }
+
+  const warmUps = listSuitableDrills(
+    plan,
+    0,
+    drill => drill.skill === 'warmUp',
+  );
+  const priorityDrill = selectPriorityDrill(context);
+  const warmUp =
+    priorityDrill?.skill === 'warmUp'
+      ? priorityDrill
+      : rotateItems(warmUps, sessionIndex)[0];
+  const drills = uniq(compact([warmUp, priorityDrill]));
+
+  const isFullWeek = week.phase !== 'taper' && !week.isLight;
+  const carriedDrillId =
+    isFullWeek && missedDrillId && !drills.includes(getDrill(missedDrillId))
+      ? missedDrillId
+      : null;
+  if (carriedDrillId) drills.push(getDrill(carriedDrillId));
+
+  const { skill, drills: skillDrills } = selectSkill(context);
+  const [firstDrill, secondDrill] = skillDrills.filter(
+    drill => !drills.includes(drill),
+  );
+  if (firstDrill) drills.push(firstDrill);
+  if (
+    secondDrill &&
+    sumBy([...drills, secondDrill], drill => drill.arrowCount) <= arrowCount
+  ) {
+    drills.push(secondDrill);
+  }
+  return {
+    skill,
+    priority: plan.priority,
+    drillIds: drills.map(drill => drill.id),
+    carriedDrillId,
+  };
+}

@@ -1,0 +1,64 @@
+import { sumBy } from 'es-toolkit';
+import type { SessionFields } from '../../protocol/entities/training';
+import { getDrill, type Drill } from '../drills/drillLibrary';
+import { ARROWS_PER_SHORT_END } from './planVolume';
+
+/** Includes walking to the target. */
+const MINUTES_PER_ARROW = 0.7;
+const DURATION_STEP_MIN = 5;
+
+export interface Workload {
+  arrowCount: number;
+  durationMin: number;
+}
+
+export interface SessionWorkload extends Workload {
+  blocks: (Workload & { drill: Drill })[];
+  /** The arrows that the drills leave over. */
+  freeShooting: Workload;
+}
+
+/** Divides a session's arrows among its drills, shortening them in proportion if they need more. */
+export function calculateSessionWorkload({
+  drillIds,
+  arrowCount,
+}: Pick<SessionFields, 'drillIds' | 'arrowCount'>): SessionWorkload {
+  const drills = drillIds.map(getDrill);
+  let availableCount = arrowCount;
+  let requestedCount = sumBy(drills, drill => drill.arrowCount);
+
+  const blocks = drills.map(drill => {
+    if (drill.arrowCount === 0)
+      return { drill, arrowCount: 0, durationMin: drill.durationMin };
+    const exactCount =
+      drill.arrowCount * Math.min(1, availableCount / requestedCount);
+    const step = exactCount < ARROWS_PER_SHORT_END ? 1 : ARROWS_PER_SHORT_END;
+    const blockCount = Math.min(
+      availableCount,
+      Math.round(exactCount / step) * step,
+    );
+    availableCount -= blockCount;
+    requestedCount -= drill.arrowCount;
+    return {
+      drill,
+      arrowCount: blockCount,
+      durationMin: Math.ceil(
+        (drill.durationMin * blockCount) / drill.arrowCount,
+      ),
+    };
+  });
+  const freeShooting = {
+    arrowCount: availableCount,
+    durationMin: Math.ceil(availableCount * MINUTES_PER_ARROW),
+  };
+  const durationMin = sumBy(
+    [...blocks, freeShooting],
+    block => block.durationMin,
+  );
+  return {
+    blocks,
+    freeShooting,
+    arrowCount,
+    durationMin: Math.ceil(durationMin / DURATION_STEP_MIN) * DURATION_STEP_MIN,
+  };
+}

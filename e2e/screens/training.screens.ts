@@ -1,0 +1,95 @@
+import { DEMO_ARCHERS } from '../../dev/demo/demoArchers';
+import { saveRounds } from '../../dev/demo/saveRounds';
+import { simulateHistory } from '../../dev/demo/seedDemoAccounts';
+import { seedTraining } from '../../dev/demo/seedTraining';
+import {
+  formatDayOffset,
+  openTrainingScreen,
+  saveDailyRounds,
+  submitPlanWizard,
+} from '../support/training';
+import { captureScreen, expect, test } from './fixtures';
+
+test('drills and timer', async ({ phone }) => {
+  await openTrainingScreen(phone, 'Drill library');
+  await captureScreen(phone, 'drills');
+  await phone.fillField('Search drills', 'bridge');
+  await phone.tapButton(/^Bridge to the target/);
+  await captureScreen(phone, 'drill');
+  await phone.tapButton('Shot timer');
+  await phone.chooseOption('AB then CD');
+  await captureScreen(phone, 'timer-settings');
+  await phone.page.clock.install();
+  await phone.tapButton('Start');
+  await captureScreen(phone, 'timer-red');
+  await phone.page.clock.fastForward(10_000);
+  await captureScreen(phone, 'timer-green');
+  await phone.page.clock.fastForward(90_000);
+  await captureScreen(phone, 'timer-amber');
+});
+
+test('a plan under way, and its deep-dive', async ({
+  dependencies,
+  createAccount,
+  openPhone,
+}) => {
+  const [archer] = DEMO_ARCHERS;
+  const account = await createAccount({ ...archer.profile, isPremium: true });
+  await saveRounds(
+    dependencies.database,
+    account.accountId,
+    simulateHistory(archer, new Date()),
+  );
+  await seedTraining(dependencies, account.accountId, archer);
+  const phone = await openPhone(account);
+  await expect(phone.getButton('Start session')).toBeVisible();
+  await captureScreen(phone, 'plan-home');
+  await openTrainingScreen(phone, 'AI coach');
+  await expect(phone.getHeading('What to do')).toBeVisible();
+  await captureScreen(phone, 'deep-dive');
+  await phone.getText(/^Target$/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'deep-dive-target');
+  await phone.tapButton('Open your plan');
+  await captureScreen(phone, 'plan');
+  await phone.getByRole('switch', 'Session reminders').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'plan-volume');
+  await phone.tapButton(/^Today/);
+  await captureScreen(phone, 'plan-session');
+  await phone.tapButton('Skip');
+  await phone.tapButton(/^Plan updated/);
+  await captureScreen(phone, 'plan-changes');
+  await phone.tapButton('Back');
+  await phone.tapButton('Reschedule');
+  await captureScreen(phone, 'plan-reschedule');
+});
+
+test('a new account', async ({ createAccount, openPhone }) => {
+  const phone = await openPhone(await createAccount({ isPremium: true }));
+  await openTrainingScreen(phone, 'AI coach');
+  await expect(phone.getHeading('What to record next')).toBeVisible();
+  await captureScreen(phone, 'deep-dive-empty');
+  await phone.tapButton('Build a plan');
+  await phone.page.getByLabel('Event date').fill(formatDayOffset(365));
+  await captureScreen(phone, 'plan-wizard');
+  await submitPlanWizard(phone);
+  await phone.getByRole('switch', 'Session reminders').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'plan-year');
+});
+
+for (const [name, fault] of Object.entries({
+  fatigue: { lastThirdSpreadFactor: 1.4 },
+  flyers: { flyerRate: 0.08 },
+})) {
+  test(`a keypad archer with ${name}`, async ({
+    dependencies,
+    createAccount,
+    openPhone,
+  }) => {
+    const account = await createAccount({ isPremium: true });
+    await saveDailyRounds(dependencies, account, { fault, input: 'keypad' });
+    const phone = await openPhone(account);
+    await openTrainingScreen(phone, 'AI coach');
+    await expect(phone.getHeading('What to do')).toBeVisible();
+    await captureScreen(phone, `deep-dive-${name}`);
+  });
+}

@@ -1,0 +1,128 @@
+import { and, asc, eq } from 'drizzle-orm';
+import { DEMO_ARCHERS } from '../dev/demo/demoArchers';
+import { seedTraining } from '../dev/demo/seedTraining';
+import { planSessions } from '../server/db/schema/training';
+import { expect, test } from './support/fixtures';
+import {
+  formatDayOffset,
+  getDayPattern,
+  openTrainingScreen,
+  saveDailyRounds,
+  submitPlanWizard,
+} from './support/training';
+
+function selectSessions({ database }, { accountId }) {
+  return database
+    .select()
+    .from(planSessions)
+    .where(
+      and(
+        eq(planSessions.ownerId, accountId),
+        eq(planSessions.isDeleted, false),
+      ),
+    )
+    .orderBy(asc(planSessions.date));
+}
+
+test("acceptance 9: skipping today's session changes only future sessions", async ({
+  dependencies,
+  createAccount,
+  openPhone,
+}) => {
+  const account = await createAccount({ isPremium: true });
+  await seedTraining(dependencies, account.accountId, DEMO_ARCHERS[0]);
+  const previousSessions = await selectSessions(dependencies, account);
+  const todayIndex = previousSessions.findIndex(
+    session => session.date === formatDayOffset(0),
+  );
+  const phone = await openPhone(account);
+
+  await phone.tapButton('Start session');
+  await phone.tapButton('Skip');
+  await phone.tapButton(/^Plan updated/);
+  await expect(phone.getText(/arrows instead of/).first()).toBeVisible();
+
+  const sessions = await selectSessions(dependencies, account);
+  expect(sessions.filter(session => session.status === 'done')).toHaveLength(
+    11,
+  );
+  expect(sessions.slice(0, todayIndex)).toEqual(
+    previousSessions.slice(0, todayIndex),
+  );
+  expect(sessions[todayIndex].status).toBe('skipped');
+  expect(sessions.slice(todayIndex + 1)).not.toEqual(
+    previousSessions.slice(todayIndex + 1),
+  );
+});
+
+test('a deep-dive leads to a plan that holds its drills and adapts after an offline edit', async ({
+  dependencies,
+  createAccount,
+  openPhone,
+}) => {
+  const account = await createAccount({ isPremium: true });
+  await saveDailyRounds(dependencies, account, { fault: { sigmaY: 0.24 } });
+  const phone = await openPhone(account);
+  await openTrainingScreen(phone, 'AI coach');
+  await expect(phone.getHeading('Up-and-down spread')).toBeVisible();
+  await expect(phone.getButton(/^Flat line/)).toBeVisible();
+
+  await phone.tapButton('Build a plan');
+  await phone.page.getByLabel('Event date').fill(formatDayOffset(-1));
+  await phone.tapButton('Create plan');
+  await expect(phone.getText('That date has passed')).toBeVisible();
+  await phone.page.getByLabel('Event date').fill(formatDayOffset(56));
+  await submitPlanWizard(phone);
+  await phone.tapButton(/^Today/);
+  await expect(phone.getButton(/^Flat line.*Your priority/)).toBeVisible();
+
+  await phone.setOffline(true);
+  await phone.tapButton('Reschedule');
+  if (formatDayOffset(2, 'M') !== formatDayOffset(0, 'M'))
+    await phone.tapDialogButton('Next month');
+  await phone.chooseOption(getDayPattern(2));
+  await phone.tapDialogButton('Move session');
+  await expect(phone.getText('adapts when you are back online')).toBeVisible();
+  await phone.setOffline(false);
+  await phone.tapButton(/^Plan updated/);
+  await expect(phone.getText('Gave way to another session')).toBeVisible();
+
+  await phone.tapButton('Back');
+  await phone.tapButton('Mark as done');
+  await phone.tapDialogButton('Mark as done');
+  await expect
+    .poll(async () => (await selectSessions(dependencies, account))[0])
+    .toMatchObject({
+      status: 'done',
+      date: formatDayOffset(2),
+      rescheduledFrom: formatDayOffset(0),
+    });
+});
+
+test('drills and the shot timer work offline without premium', async ({
+  phone,
+}) => {
+  await phone.setOffline(true);
+  await openTrainingScreen(phone, 'Drill library');
+  await phone.fillField('Search drills', 'ancor');
+  await phone.selectFromDropdown('Level', 'Beginner');
+  await expect(phone.getButton(/^Anchor by feel/)).toBeHidden();
+  await phone.tapButton(/^Mirror anchor/);
+  await expect(
+    phone.getText('never a bow, in front of a mirror'),
+  ).toBeVisible();
+
+  await phone.tapButton('Shot timer');
+  await phone.chooseOption('AB then CD');
+  await phone.page.clock.install();
+  await phone.tapButton('Start');
+  await expect(phone.getText('To the line')).toBeVisible();
+  await phone.page.clock.fastForward(100_000);
+  await expect(phone.getText('Time is short')).toBeVisible();
+  await phone.tapButton('Finish early');
+  await expect(phone.getText(/^CD$/)).toBeVisible();
+  await phone.page.clock.fastForward(130_000);
+  await phone.tapButton('Next end');
+  await expect(phone.getHeading('End 2')).toBeVisible();
+  await expect(phone.getText(/^CD$/)).toBeVisible();
+});

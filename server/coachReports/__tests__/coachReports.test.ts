@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '../../../core/durations';
+import { createRandomGenerator } from '../../../core/random';
+import { getDateAtOffset } from '../../../core/training';
+import { saveRounds } from '../../../dev/demo/saveRounds';
+import { simulateDailyRounds } from '../../../dev/demo/simulateEvidence';
+import { startTestBackend } from '../../../dev/testing/testBackend';
+import { deleteRecord, upsertRecord } from '../../sync/recordOperations';
+import { writeRecords } from '../../sync/writeRecords';
+
+let backend;
+beforeAll(async () => {
+  backend = await startTestBackend();
+});
+afterAll(() => backend.stop());
+
+const OFFSET = { offset: { x: 0.15, y: 0 } };
+
+function simulateRounds({ daysAgo = 1, seed = 1, ...options } = {}) {
+  const lastStartedAt = new Date(
+    backend.dependencies.getNow() - daysAgo * DAY_MS,
+  );
+  return simulateDailyRounds(createRandomGenerator(seed), {
+    lastStartedAt,
+    ...options,
+  });
+}
+
+async function createClient(rounds, options = { isPremium: true }) {
+  const { database } = backend.dependencies;
+  const { accountId, sendRequest } = await backend.createAccount(options);
+  await saveRounds(database, accountId, rounds);
+  return {
+    saveRounds: newRounds => saveRounds(database, accountId, newRounds),
+    writeRecords: applyChanges =>
+      writeRecords(database, accountId, applyChanges),
+    requestReport: async () =>
+      (await sendRequest('POST /coach-reports', { utcOffsetMin: 0 })).body,
+  };
+}
+
+test('a deep-dive needs premium', async () => {
+  const client = await createClient([], { isPremium: false });
+  expect((await client.requestReport()).code).toBe('premium_required');
+});
+
+test('simultaneous and repeated requests give one report', async () => {
+  const client = await createClient(simulateRounds({ fault: OFFSET }));
+  const [first, second] = await Promise.all([
+    client.requestReport(),
+    client.requestReport(),
+  ]);
+  expect(first.priority).toBe('offCentre');
+  expect([second.id, (await client.requestReport()).id]).toEqual([
+    first.id,
+    first.id,
+  ]);
+});
+
+test("deleted and incomplete rounds, and another account's, are no evidence", async () => {
+  await createClient(simulateRounds({ fault: OFFSET }));
+  const rounds = simulateRounds({ fault: OFFSET, roundCount: 3 });
+  rounds[0].ends.pop();
+  const client = await createClient(rounds);
+  await client.writeRecords(writer =>
+    deleteRecord(writer, 'round', rounds[1].id, { expectedArrowCount: 72 }),
+  );
+  expect((await client.requestReport()).body).toMatchObject({
+    verdict: 'tooLittleData',
+    roundCount: 1,
+  });
+});
+
+test('logged arrows count toward volume', async () => {
+  const client = await createClient(simulateRounds({ daysAgo: 30 }));
+  expect((await client.requestReport()).priority).toBe('lowVolume');
+  const date = getDateAtOffset(
+    new Date(backend.dependencies.getNow() - 10 * DAY_MS),
+    0,
+  );
+  await client.writeRecords(writer =>
+    upsertRecord(writer, 'arrowLog', randomUUID(), { date, arrowCount: 300 }),
+  );
+  expect((await client.requestReport()).body).toMatchObject({
+    verdict: 'noClearFault',
+    followUp: { outcome: 'reached', currentValue: 75 },
+  });
+});
+
+test('the next report says that the last priority was fixed', async () => {
+  const client = await createClient(
+    simulateRounds({ fault: OFFSET, roundCount: 12 }),
+  );
+  expect((await client.requestReport()).body.roundCount).toBe(10);
+  backend.advanceClock(7 * DAY_MS);
+  await client.saveRounds(simulateRounds({ seed: 2, roundCount: 2 }));
+  expect(await client.requestReport()).toMatchObject({
+    priority: null,
+    body: {
+      followUp: { outcome: 'reached', target: { priority: 'offCentre' } },
+    },
+  });
+});

@@ -1,0 +1,148 @@
+import { and, between, desc, eq, gte, lt, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
+import { ServiceError } from '../../core/protocol/errors';
+import { getRoundCompletion } from '../../core/scoring';
+import type {
+  Evidence,
+  EvidenceRound,
+} from '../../core/training/coach/evidence';
+import { equalsAny, type Queryable } from '../db/database';
+import { formReports, formSessions } from '../db/schema/formAnalysis';
+import { profiles } from '../db/schema/profiles';
+import { ends, rounds } from '../db/schema/rounds';
+import { listRecentMatchArrows } from '../matches/matchArrows';
+import { isLiveRecordOf } from '../sync/liveRecords';
+import {
+  selectWeeklyArrowCounts,
+  VOLUME_DAY_COUNT,
+  type ArcherContext,
+} from './volumeQueries';
+
+// These limits keep a report about current shooting, and its cost independent of the history.
+const MAX_ROUND_COUNT = 10;
+const MAX_ROUND_AGE_DAYS = 365;
+const MAX_FORM_REPORT_COUNT = 3;
+const MAX_FORM_AND_MATCH_AGE_DAYS = 90;
+/** Completion is derived from the format, so rounds that ended early are dropped after the query. */
+const MAX_CLOSED_ROUND_COUNT = 5 * MAX_ROUND_COUNT;
+
+function getTimestampDaysAgo(now: Date, dayCount: number): string {
+  return getOffsetTimestamp(now, -dayCount * DAY_MS);
+}
+
+async function selectRecentRounds(
+  database: Queryable,
+  { accountId, now }: ArcherContext,
+): Promise<EvidenceRound[]> {
+  const closedRounds = await database
+    .select()
+    .from(rounds)
+    .where(
+      and(
+        isLiveRecordOf(rounds, accountId),
+        eq(rounds.status, 'closed'),
+        // A phone's clock may be ahead, but a round dated days ahead is a mistake.
+        between(
+          rounds.startedAt,
+          getTimestampDaysAgo(now, MAX_ROUND_AGE_DAYS),
+          getOffsetTimestamp(now, DAY_MS),
+        ),
+      ),
+    )
+    .orderBy(desc(rounds.startedAt), desc(rounds.id))
+    .limit(MAX_CLOSED_ROUND_COUNT);
+  const completeRounds = closedRounds
+    .filter(round => getRoundCompletion(round) === 'complete')
+    .slice(0, MAX_ROUND_COUNT)
+    .reverse();
+  const roundEnds = await database
+    .select({
+      id: ends.id,
+      roundId: ends.roundId,
+      index: ends.index,
+      arrows: ends.arrows,
+    })
+    .from(ends)
+    .where(
+      and(
+        isLiveRecordOf(ends, accountId),
+        equalsAny(
+          ends.roundId,
+          completeRounds.map(round => round.id),
+        ),
+      ),
+    );
+  const endsByRoundId = groupBy(roundEnds, end => end.roundId);
+  return completeRounds.map(round => ({
+    ...round,
+    ends: endsByRoundId[round.id] ?? [],
+  }));
+}
+
+function selectRecentFormReports(
+  database: Queryable,
+  { accountId, now }: ArcherContext,
+) {
+  return database
+    .select({ createdAt: formSessions.createdAt, scores: formReports.scores })
+    .from(formSessions)
+    .innerJoin(formReports, eq(formReports.sessionId, formSessions.id))
+    .where(
+      and(
+        eq(formSessions.ownerId, accountId),
+        gte(
+          formSessions.createdAt,
+          getTimestampDaysAgo(now, MAX_FORM_AND_MATCH_AGE_DAYS),
+        ),
+      ),
+    )
+    .orderBy(desc(formSessions.sequence))
+    .limit(MAX_FORM_REPORT_COUNT);
+}
+
+/** Weeks before an archer's first round say nothing about how much they shot. */
+async function hasVolumeHistory(
+  database: Queryable,
+  { accountId, now }: ArcherContext,
+): Promise<boolean> {
+  const olderRounds = await database
+    .select({ exists: sql`1` })
+    .from(rounds)
+    .where(
+      and(
+        isLiveRecordOf(rounds, accountId),
+        lt(rounds.startedAt, getTimestampDaysAgo(now, VOLUME_DAY_COUNT)),
+      ),
+    )
+    .orderBy(desc(rounds.startedAt))
+    .limit(1);
+  return olderRounds.length > 0;
+}
+
+export async function selectEvidence(
+  database: Queryable,
+  context: ArcherContext,
+): Promise<Evidence> {
+  const { accountId, now } = context;
+  const [archer] = await database
+    .select({ level: profiles.level, bowType: profiles.bowType })
+    .from(profiles)
+    .where(eq(profiles.ownerId, accountId));
+  if (!archer)
+    throw new ServiceError('not_found', `Account ${accountId} has no profile`);
+
+  return {
+    archer,
+    rounds: await selectRecentRounds(database, context),
+    matches: await listRecentMatchArrows(
+      database,
+      accountId,
+      getTimestampDaysAgo(now, MAX_FORM_AND_MATCH_AGE_DAYS),
+    ),
+    formReports: await selectRecentFormReports(database, context),
+    weeklyArrowCounts: (await hasVolumeHistory(database, context))
+      ? await selectWeeklyArrowCounts(database, context)
+      : null,
+  };
+}

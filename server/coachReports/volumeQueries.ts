@@ -1,0 +1,84 @@
+import { and, between, eq } from 'drizzle-orm';
+import { chunk, groupBy, mapValues, sum, sumBy } from 'es-toolkit';
+import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
+import {
+  addCalendarDays,
+  DAYS_PER_WEEK,
+  getDateAtOffset,
+  listDatesBetween,
+} from '../../core/training';
+import type { Queryable } from '../db/database';
+import { arrowLogs } from '../db/schema/dashboard';
+import { rounds } from '../db/schema/rounds';
+import { planSessions } from '../db/schema/training';
+import { isLiveRecordOf } from '../sync/liveRecords';
+
+export const VOLUME_DAY_COUNT = 4 * DAYS_PER_WEEK;
+
+export interface ArcherContext {
+  accountId: string;
+  now: Date;
+  utcOffsetMin: number;
+}
+
+function sumArrowsByDate(entries: { date: string; arrowCount: number }[]) {
+  return mapValues(
+    groupBy(entries, entry => entry.date),
+    dateEntries => sumBy(dateEntries, entry => entry.arrowCount),
+  );
+}
+
+/** The arrows of each of the four weeks that end today, oldest first. */
+export async function selectWeeklyArrowCounts(
+  database: Queryable,
+  { accountId, now, utcOffsetMin }: ArcherContext,
+): Promise<number[]> {
+  const today = getDateAtOffset(now, utcOffsetMin);
+  const firstDate = addCalendarDays(today, 1 - VOLUME_DAY_COUNT);
+  const scoredRounds = await database
+    .select({ startedAt: rounds.startedAt, arrowCount: rounds.arrowCount })
+    .from(rounds)
+    .where(
+      and(
+        isLiveRecordOf(rounds, accountId),
+        between(
+          rounds.startedAt,
+          getOffsetTimestamp(now, -VOLUME_DAY_COUNT * DAY_MS),
+          getOffsetTimestamp(now, DAY_MS),
+        ),
+      ),
+    );
+  const logs = await database
+    .select({ date: arrowLogs.date, arrowCount: arrowLogs.arrowCount })
+    .from(arrowLogs)
+    .where(
+      and(
+        isLiveRecordOf(arrowLogs, accountId),
+        between(arrowLogs.date, firstDate, today),
+      ),
+    );
+  const sessions = await database
+    .select({ date: planSessions.date, arrowCount: planSessions.arrowCount })
+    .from(planSessions)
+    .where(
+      and(
+        isLiveRecordOf(planSessions, accountId),
+        eq(planSessions.status, 'done'),
+        between(planSessions.date, firstDate, today),
+      ),
+    );
+
+  const recordedCounts = sumArrowsByDate([
+    ...logs,
+    ...scoredRounds.map(({ startedAt, arrowCount }) => ({
+      date: getDateAtOffset(new Date(startedAt), utcOffsetMin),
+      arrowCount,
+    })),
+  ]);
+  const sessionCounts = sumArrowsByDate(sessions);
+  // A session's arrows may also have been scored or logged, so the larger figure counts.
+  const dailyCounts = listDatesBetween(firstDate, today).map(date =>
+    Math.max(recordedCounts[date] ?? 0, sessionCounts[date] ?? 0),
+  );
+  return chunk(dailyCounts, DAYS_PER_WEEK).map(sum);
+}

@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+import type { CoachReportBody } from '../../../../core/protocol/coachReports';
+import { getDrill } from '../../../../core/training';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { StatsLine } from '../../../components/StatsLine';
+import { StatTiles } from '../../../components/StatTiles';
+import { useProfile } from '../../../data/contexts';
+import { DrillRow } from '../drills/DrillRow';
+import { formatAdvice, formatEvidence } from './coachText';
+import { EvidenceChart } from './EvidenceChart';
+import { MissingEvidenceList } from './MissingEvidenceList';
+import { PriorityCard } from './PriorityCard';
+import { FollowUpCard, TargetCard } from './TargetCards';
+
+interface Props {
+  report: CoachReportBody;
+}
+
+export function CoachReportView({ report }: Props) {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const {
+    verdict,
+    roundCount,
+    arrowCount,
+    averageArrow,
+    consistency,
+    target,
+    followUp,
+  } = report;
+  const [finding, ...otherFindings] = report.findings;
+  const chart = finding?.chart ?? report.overviewChart;
+
+  return (
+    <>
+      {finding && <PriorityCard finding={finding} />}
+      {verdict !== 'priority' && (
+        <Card>
+          <AppText role="heading" variant="title">
+            {t(`training.coach.verdicts.${verdict}.title`)}
+          </AppText>
+          <AppText>{t(`training.coach.verdicts.${verdict}.message`)}</AppText>
+        </Card>
+      )}
+      {chart && <EvidenceChart chart={chart} />}
+      {roundCount > 0 && (
+        <StatsLine
+          parts={[
+            t('training.coach.roundCount', { count: roundCount }),
+            t('rounds.arrowCount', { count: arrowCount }),
+          ]}
+        />
+      )}
+      {finding ? (
+        <>
+          <Card
+            title={t(`training.coach.confidence.${finding.confidence}.title`)}
+          >
+            <AppText color="mutedText">
+              {t(`training.coach.confidence.${finding.confidence}.message`)}
+            </AppText>
+          </Card>
+          <SectionHeader title={t('training.coach.whatToDo')} />
+          <Card>
+            <AppText>{formatAdvice(finding.priority, profile)}</AppText>
+          </Card>
+          {report.drillIds.map(drillId => (
+            <DrillRow key={drillId} drill={getDrill(drillId)} />
+          ))}
+        </>
+      ) : (
+        averageArrow !== null && (
+          <StatTiles
+            stats={[
+              {
+                label: t('training.coach.averageArrow'),
+                value: averageArrow.toFixed(2),
+              },
+              consistency !== null && {
+                label: t('training.coach.consistency'),
+                value: consistency.toFixed(2),
+              },
+            ]}
+          />
+        )
+      )}
+      {target && <TargetCard target={target} />}
+      {followUp && <FollowUpCard followUp={followUp} />}
+      {otherFindings.length > 0 && (
+        <SectionHeader title={t('training.coach.otherFindings')} />
+      )}
+      {otherFindings.map(other => (
+        <ListRow
+          key={other.priority}
+          title={t(`training.topics.${other.priority}`)}
+          subtitle={formatEvidence(other, profile)}
+          trailing={
+            other.pointsPerRound >= 1 && (
+              <AppText variant="number">
+                {t('training.coach.shortGain', {
+                  points: Math.round(other.pointsPerRound),
+                })}
+              </AppText>
+            )
+          }
+        />
+      ))}
+      <MissingEvidenceList kinds={report.missingEvidence} />
+    </>
+  );
+}
