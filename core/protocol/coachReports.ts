@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { checkpointScoresSchema } from '../formAnalysis';
-import { SCORING_SYSTEMS } from '../scoring';
 import { defineEndpoint } from './endpoint';
+import { stageSchema } from './entities/round';
 import { drillIdSchema, prioritySchema } from './entities/training';
 import { timeZoneSchema } from './plans';
 import { idSchema, timestampSchema } from './primitives';
@@ -11,8 +11,7 @@ const pointSchema = z.object({ x: z.number(), y: z.number() });
 const chartSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('face'),
-    scoringSystem: z.enum(SCORING_SYSTEMS),
-    faceDiameterCm: z.number().nullable(),
+    stage: stageSchema,
     arrows: z.array(pointSchema),
     fit: z.object({
       center: pointSchema,
@@ -48,7 +47,7 @@ const findingSchema = z.object({
   pointsPerRound: z.number(),
   /** `guideline` marks a finding that rests on a threshold instead of a statistical test. */
   confidence: z.enum(['high', 'moderate', 'guideline']),
-  /** The archer's figure and the one that it is compared with. docs/training.md lists their units. */
+  /** The archer's figure and the one that it is compared with. Lengths are in face radii. */
   observed: z.number(),
   reference: z.number(),
   chart: chartSchema,

@@ -26,6 +26,8 @@ test('drills and timer', async ({ phone }) => {
   await captureScreen(phone, 'timer-green');
   await phone.page.clock.fastForward(90_000);
   await captureScreen(phone, 'timer-amber');
+  await phone.page.clock.fastForward(200_000);
+  await captureScreen(phone, 'timer-finished');
 });
 
 test('a plan under way, and its deep-dive', async ({

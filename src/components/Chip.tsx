@@ -11,18 +11,26 @@ import { Tappable } from './Tappable';
 
 interface Props {
   label: string;
+  /** Read by screen readers in place of an abbreviated `label`. */
+  accessibleLabel?: string;
   /** `checkbox` toggles, `radio` is one of several choices, and `button` acts. */
   role: 'checkbox' | 'radio' | 'button';
   isSelected?: boolean;
   onPress(): unknown;
 }
 
-export function Chip({ label, role, isSelected = false, onPress }: Props) {
+export function Chip({
+  label,
+  accessibleLabel = label,
+  role,
+  isSelected = false,
+  onPress,
+}: Props) {
   const styles = useStyles();
   return (
     <Tappable
       role={role}
-      aria-label={label}
+      aria-label={accessibleLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       isRepeatable={role !== 'button'}
       style={styles.touchTarget}

@@ -31,7 +31,7 @@ export const END_COUNT_RANGE = { min: 1, max: MAX_END_COUNT };
 export const MAX_ARROW_COUNT = MAX_END_COUNT * ARROWS_PER_END_RANGE.max;
 
 /** A run of ends at one distance on one face. */
-const stageSchema = z.strictObject({
+export const stageSchema = z.strictObject({
   /** Null when unmarked, as in 3D. */
   distanceM: createRangeSchema(DISTANCE_RANGE_M).nullable(),
   /** The unit in which the distance is displayed. */

@@ -53,11 +53,9 @@ export function createFaceChart({
   arrows,
   fit,
 }: FittedGroup): CoachChart {
-  const { scoringSystem, faceDiameterCm } = stage;
   return {
     kind: 'face',
-    scoringSystem,
-    faceDiameterCm,
+    stage,
     arrows: arrows.map(({ x, y }) => ({ x, y })),
     fit,
   };

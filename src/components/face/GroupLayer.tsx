@@ -10,10 +10,14 @@ const ARROWHEAD_ANGLE = Math.PI / 6;
 const ARROW_TIP_GAP = 5;
 
 /** A dark stroke under the guide keeps it visible on gold and white rings. */
-const STROKES = [
+export const GUIDE_STROKES = [
   { stroke: OVERLAY_COLORS.outline, strokeWidth: 4, strokeOpacity: 0.7 },
   { stroke: OVERLAY_COLORS.guide, strokeWidth: 2, strokeOpacity: 1 },
 ];
+
+export function buildCrossPath({ x, y }: ViewPoint): string {
+  return `M${x - 4} ${y}h8m-4 -4v8`;
+}
 
 function buildArrowPath(from: ViewPoint, to: ViewPoint): string {
   const angle = Math.atan2(to.y - from.y, to.x - from.x);
@@ -35,12 +39,12 @@ interface Props {
 export function GroupLayer({ grouping }: Props) {
   const viewport = useFaceViewport();
   const centroid = toViewPoint(viewport, grouping.centroid);
-  const crossPath = `M${centroid.x - 4} ${centroid.y}h8m-4 -4v8`;
+  const crossPath = buildCrossPath(centroid);
   const biasPath = grouping.biasDirection
     ? buildArrowPath(toViewPoint(viewport, { x: 0, y: 0 }), centroid)
     : '';
 
-  return STROKES.map(paint => (
+  return GUIDE_STROKES.map(paint => (
     <G key={paint.stroke} {...paint} fill="none" strokeLinecap="round">
       <Circle
         cx={centroid.x}

@@ -98,7 +98,7 @@ export const training = {
     resume: 'Resume',
     finishEarly: 'Finish early',
     nextEnd: 'Next end',
-    close: 'Close',
+    settings: 'Settings',
   },
 };
 

@@ -16,8 +16,9 @@ export const trainingCoach = {
   roughGain_one: 'Worth perhaps {{count}} point a round',
   roughGain_other: 'Worth perhaps {{count}} points a round',
   shortGain: '+{{points}}',
-  roundCount_one: 'Your last round',
-  roundCount_other: 'Your last {{count}} rounds',
+  sampleSize_one: 'From one round',
+  sampleSize_other:
+    'From the {{arrowCount}} arrows of your last {{count}} rounds',
   averageArrow: 'Average arrow',
   consistency: 'Consistency',
   whatToDo: 'What to do',
@@ -161,7 +162,8 @@ export const trainingCoach = {
     },
   },
   charts: {
-    face: 'Your {{count}} plotted arrows, with the outline of your group',
+    face: 'Your plotted arrows, with the outline of your group',
+    layers: { arrows: 'Arrows', group: 'Group', flyers: 'Flyers' },
     values: 'Arrows by score',
     ordinaryArrows: 'Ordinary arrows',
     ends: 'Average arrow by end',

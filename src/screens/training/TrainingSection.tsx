@@ -10,7 +10,7 @@ import { currentPlanQuery } from '../../data/training/planQueries';
 import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useToday } from '../../platform/useToday';
-import { formatCountdown } from './plans/planText';
+import { formatDaysToEvent } from './plans/planText';
 
 export function TrainingSection() {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function TrainingSection() {
         icon={CalendarDays}
         title={t('training.plan.title')}
         subtitle={
-          plan ? formatCountdown(plan, today) : t('training.plan.summary')
+          plan ? formatDaysToEvent(plan, today) : t('training.plan.summary')
         }
         onPress={() => navigation.navigate('Plan')}
       />

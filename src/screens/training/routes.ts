@@ -27,7 +27,10 @@ export const trainingRoutes: RouteDefinitions<TrainingParamList> = {
   ShotTimer: { component: ShotTimerScreen, isFullScreen: true },
   DeepDive: { component: requirePremium(DeepDiveScreen) },
   Plan: { component: requirePremium(PlanScreen) },
-  PlanWizard: { component: requirePremium(PlanWizardScreen) },
+  PlanWizard: {
+    component: requirePremium(PlanWizardScreen),
+    isFullScreen: true,
+  },
   PlanSession: { component: requirePremium(SessionScreen) },
   PlanChanges: { component: requirePremium(PlanChangesScreen) },
 };

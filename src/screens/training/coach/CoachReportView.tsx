@@ -5,7 +5,6 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { StatsLine } from '../../../components/StatsLine';
 import { StatTiles } from '../../../components/StatTiles';
 import { useProfile } from '../../../data/contexts';
 import { DrillRow } from '../drills/DrillRow';
@@ -33,6 +32,11 @@ export function CoachReportView({ report }: Props) {
   } = report;
   const [finding, ...otherFindings] = report.findings;
   const chart = finding?.chart ?? report.overviewChart;
+  const sampleSize = roundCount > 0 && (
+    <AppText variant="caption" color="mutedText">
+      {t('training.coach.sampleSize', { count: roundCount, arrowCount })}
+    </AppText>
+  );
 
   return (
     <>
@@ -43,15 +47,14 @@ export function CoachReportView({ report }: Props) {
             {t(`training.coach.verdicts.${verdict}.title`)}
           </AppText>
           <AppText>{t(`training.coach.verdicts.${verdict}.message`)}</AppText>
+          {sampleSize}
         </Card>
       )}
-      {chart && <EvidenceChart chart={chart} />}
-      {roundCount > 0 && (
-        <StatsLine
-          parts={[
-            t('training.coach.roundCount', { count: roundCount }),
-            t('rounds.arrowCount', { count: arrowCount }),
-          ]}
+      {chart && (
+        <EvidenceChart
+          key={finding?.priority}
+          chart={chart}
+          priority={finding?.priority}
         />
       )}
       {finding ? (
@@ -59,9 +62,10 @@ export function CoachReportView({ report }: Props) {
           <Card
             title={t(`training.coach.confidence.${finding.confidence}.title`)}
           >
-            <AppText color="mutedText">
+            <AppText>
               {t(`training.coach.confidence.${finding.confidence}.message`)}
             </AppText>
+            {finding.confidence !== 'guideline' && sampleSize}
           </Card>
           <SectionHeader title={t('training.coach.whatToDo')} />
           <Card>

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { CoachChart } from '../../../../core/protocol/coachReports';
+import type { Priority } from '../../../../core/training';
 import { Card } from '../../../components/Card';
 import { BarList } from '../../../components/charts/BarList';
 import { ChartLegend } from '../../../components/charts/ChartLegend';
@@ -17,9 +18,18 @@ interface Props<Kind = CoachChart['kind']> {
   chart: Extract<CoachChart, { kind: Kind }>;
 }
 
-export function EvidenceChart({ chart }: Props) {
+export function EvidenceChart({
+  chart,
+  priority,
+}: Props & { priority: Priority | undefined }) {
   const { t } = useTranslation();
-  if (chart.kind === 'face') return <EvidenceFace chart={chart} />;
+  if (chart.kind === 'face')
+    return (
+      <EvidenceFace
+        chart={chart}
+        showsFlyersInitially={priority === 'flyers'}
+      />
+    );
   return (
     <Card title={t(`training.coach.charts.${chart.kind}`)}>
       {chart.kind === 'values' && <ValueChart chart={chart} />}

@@ -38,8 +38,8 @@ function formatFaceLength(
   chart: CoachChart,
   { units }: Profile,
 ): string {
-  return chart.kind === 'face' && chart.faceDiameterCm !== null
-    ? formatLength((radii * chart.faceDiameterCm) / 2, units)
+  return chart.kind === 'face' && chart.stage.faceDiameterCm !== null
+    ? formatLength((radii * chart.stage.faceDiameterCm) / 2, units)
     : formatMeasure('offCentre', radii);
 }
 

@@ -24,9 +24,9 @@ export function useDeepDive() {
   return {
     reportQuery,
     hasActivePlan,
-    openPlan: () =>
-      navigation.navigate(hasActivePlan ? 'Plan' : 'PlanWizard', undefined, {
-        pop: true,
-      }),
+    openPlan() {
+      navigation.navigate('Plan', undefined, { pop: true });
+      if (!hasActivePlan) navigation.navigate('PlanWizard');
+    },
   };
 }

@@ -16,7 +16,11 @@ import type { Drill, Skill } from '../../../../core/training';
 import { ListRow } from '../../../components/ListRow';
 import { joinParts } from '../../../format/text';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { formatDrillTitle, formatWorkload } from './drillText';
+import {
+  formatDrillTitle,
+  formatWorkload,
+  listSpecificBowTypes,
+} from './drillText';
 
 export const SKILL_ICONS: Record<Skill, LucideIcon> = {
   warmUp: Flame,
@@ -35,7 +39,7 @@ export const SKILL_ICONS: Record<Skill, LucideIcon> = {
 
 interface Props {
   drill: Drill;
-  /** By default, the level, duration and arrows. */
+  /** By default, the level, duration, arrows and any specific bow types. */
   subtitle?: string;
   /** By default, opens the drill. */
   onPress?(drill: Drill): unknown;
@@ -50,7 +54,11 @@ export function DrillRow({ drill, subtitle, onPress }: Props) {
       title={formatDrillTitle(drill.id)}
       subtitle={
         subtitle ??
-        joinParts(t(`common.levels.${drill.level}`), formatWorkload(drill))
+        joinParts(
+          t(`common.levels.${drill.level}`),
+          formatWorkload(drill),
+          listSpecificBowTypes(drill).join(', '),
+        )
       }
       onPress={() =>
         onPress

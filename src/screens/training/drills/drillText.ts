@@ -1,3 +1,4 @@
+import { BOW_TYPES } from '../../../../core/protocol/entities/profile';
 import type { Drill, DrillId } from '../../../../core/training';
 import { joinParts } from '../../../format/text';
 import { i18n } from '../../../i18n';
@@ -9,6 +10,13 @@ export function getDrillText(drillId: DrillId): DrillText {
 
 export function formatDrillTitle(drillId: DrillId): string {
   return getDrillText(drillId).title;
+}
+
+/** The names of the drill's bow types; empty if it suits them all. */
+export function listSpecificBowTypes({ bowTypes }: Drill): string[] {
+  return bowTypes.length < BOW_TYPES.length
+    ? bowTypes.map(bowType => i18n.t(`common.bowTypes.${bowType}`))
+    : [];
 }
 
 /** "15 min · 24 arrows" */

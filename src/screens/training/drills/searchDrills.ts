@@ -1,22 +1,21 @@
 import { once } from 'es-toolkit';
 import MiniSearch from 'minisearch';
-import { BOW_TYPES } from '../../../../core/protocol/entities/profile';
 import { DRILLS, getDrill, type Drill } from '../../../../core/training';
 import { i18n } from '../../../i18n';
-import { getDrillText } from './drillText';
+import { getDrillText, listSpecificBowTypes } from './drillText';
 
 /** Two swapped letters are two edits. */
 const EDIT_DISTANCES = [0, 1, 2];
 const MIN_FUZZY_TERM_LENGTH = 4;
 
-function createSearchDocument({ id, skill, level, topics, bowTypes }: Drill) {
+function createSearchDocument(drill: Drill) {
+  const { id, skill, level, topics } = drill;
   const { title, purpose, equipment, steps } = getDrillText(id);
-  const specificBowTypes = bowTypes.length < BOW_TYPES.length ? bowTypes : [];
   const tags = [
     i18n.t(`training.skills.${skill}`),
     i18n.t(`common.levels.${level}`),
     ...topics.map(topic => i18n.t(`training.topics.${topic}`)),
-    ...specificBowTypes.map(bowType => i18n.t(`common.bowTypes.${bowType}`)),
+    ...listSpecificBowTypes(drill),
   ];
   return {
     id,

@@ -9,7 +9,7 @@ import { StatsLine } from '../../../components/StatsLine';
 import type { Schedule } from '../../../data/training/planQueries';
 import { ReminderSetting } from '../reminders/ReminderSetting';
 import { PlanCalendar } from './PlanCalendar';
-import { formatCountdown, formatLongDay } from './planText';
+import { formatDaysToEvent, formatLongDay } from './planText';
 import { PlanUpdateNotice } from './PlanUpdateNotice';
 import { PlanVolumeCard } from './PlanVolumeCard';
 import { ScheduleLoader } from './ScheduleLoader';
@@ -63,7 +63,7 @@ function PlanOverview({ schedule }: { schedule: Schedule }) {
       />
       <StatsLine
         parts={[
-          formatCountdown(plan, today),
+          formatDaysToEvent(plan, today),
           t('training.plan.progress', {
             doneCount: sessions.filter(session => session.status === 'done')
               .length,

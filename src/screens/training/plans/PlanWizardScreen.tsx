@@ -1,4 +1,3 @@
-import { range, xor } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { BOW_TYPES, LEVELS } from '../../../../core/protocol/entities/profile';
 import { PLAN_PHASES } from '../../../../core/protocol/entities/training';
@@ -6,32 +5,24 @@ import {
   addCalendarDays,
   countPhaseWeeks,
   countPlanWeeks,
-  DAYS_PER_WEEK,
-  distributeWeekdays,
   listTrainingDates,
   MAX_PLAN_DAY_COUNT,
 } from '../../../../core/training';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { BarList } from '../../../components/charts/BarList';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { DateField } from '../../../components/form/DateField';
-import { Field } from '../../../components/form/Field';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { useIsOnline } from '../../../platform/useIsOnline';
-import { formatWeekday } from './planText';
 import { usePlanWizard } from './usePlanWizard';
-
-const DAY_NUMBERS = range(1, DAYS_PER_WEEK + 1);
+import { WeekdayFields } from './WeekdayFields';
 
 export function PlanWizardScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { form, today, draftPlan } = usePlanWizard();
-  const weekdays = form.bindField('weekdays');
 
   return (
     <Screen
@@ -66,31 +57,7 @@ export function PlanWizardScreen() {
         minimumDate={today}
         maximumDate={addCalendarDays(today, MAX_PLAN_DAY_COUNT)}
       />
-      <ChoiceField
-        label={t('training.wizard.daysPerWeek')}
-        options={DAY_NUMBERS}
-        value={weekdays.value.length}
-        getOptionLabel={dayCount => String(dayCount)}
-        onChange={dayCount =>
-          weekdays.onChange(distributeWeekdays(dayCount, today))
-        }
-      />
-      <Field
-        label={t('training.wizard.weekdays')}
-        error={weekdays.error && t('training.wizard.noWeekdays')}
-      >
-        <ChipRow>
-          {DAY_NUMBERS.map(weekday => (
-            <Chip
-              key={weekday}
-              role="checkbox"
-              label={formatWeekday(weekday, 'EEE')}
-              isSelected={weekdays.value.includes(weekday)}
-              onPress={() => weekdays.onChange(xor(weekdays.value, [weekday]))}
-            />
-          ))}
-        </ChipRow>
-      </Field>
+      <WeekdayFields {...form.bindField('weekdays')} today={today} />
       {draftPlan && (
         <Card
           title={t('training.wizard.sessionCount', {

@@ -116,9 +116,9 @@ function SessionDetails({ schedule, session }: Props) {
             session.priority && drill.topics.includes(session.priority)
               ? t('training.session.priorityDrill')
               : t(`training.skills.${drill.skill}`),
-            formatWorkload(workload),
-            workload.arrowCount < drill.arrowCount &&
-              t('training.session.shortened'),
+            workload.arrowCount < drill.arrowCount
+              ? t('training.session.shortened', { count: workload.arrowCount })
+              : formatWorkload(workload),
           )}
         />
       ))}

@@ -45,7 +45,7 @@ export function formatPlanWeek(plan: PlanPeriod, date: string): string {
   );
 }
 
-export function formatCountdown(
+export function formatDaysToEvent(
   { eventDate }: PlanPeriod,
   today: string,
 ): string {

@@ -60,7 +60,7 @@ export function usePlanWizard() {
     async onSubmit(inputs) {
       if (!(await confirmReplacement())) return;
       await requestPlan(account, inputs, clock.getNow());
-      navigation.popTo('Plan');
+      navigation.goBack();
     },
   });
   useDiscardGuard(form.hasUnsavedChanges);

@@ -1,3 +1,4 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
@@ -7,7 +8,9 @@ import type { EndTiming } from '../../../../core/training';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EqualColumns } from '../../../components/EqualColumns';
+import { IconButton } from '../../../components/IconButton';
 import { useLayoutSize } from '../../../components/useLayoutSize';
+import { useAppNavigation } from '../../../navigation/hooks';
 import { createThemedStyles, SIGNAL_SWATCHES, SPACING } from '../../../theme';
 import type { LineOrder } from './timerSettings';
 import { useEndTimer } from './useEndTimer';
@@ -32,7 +35,7 @@ interface Props {
   endNumber: number;
   lineOrder: LineOrder;
   onNextEnd(): unknown;
-  onClose(): void;
+  onShowSettings(isEndFinished: boolean): void;
 }
 
 export function RunningEnd({
@@ -40,9 +43,10 @@ export function RunningEnd({
   endNumber,
   lineOrder,
   onNextEnd,
-  onClose,
+  onShowSettings,
 }: Props) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [dialArea, handleDialLayout] = useLayoutSize();
@@ -113,6 +117,16 @@ export function RunningEnd({
         >
           {t(`training.timer.phases.${isPaused ? 'paused' : phase}`)}
         </AppText>
+        {(isFinished || isPaused) && (
+          <View style={styles.backButton}>
+            <IconButton
+              icon={ChevronLeft}
+              label={t('common.back')}
+              color="onPrimary"
+              onPress={navigation.goBack}
+            />
+          </View>
+        )}
       </View>
       <View
         style={[styles.actions, { paddingBottom: insets.bottom + SPACING.md }]}
@@ -121,8 +135,8 @@ export function RunningEnd({
           {isFinished || isPaused ? (
             <Button
               variant="secondary"
-              label={t('training.timer.close')}
-              onPress={onClose}
+              label={t('training.timer.settings')}
+              onPress={() => onShowSettings(isFinished)}
             />
           ) : (
             <Button
@@ -148,6 +162,7 @@ export function RunningEnd({
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1 },
   display: { flex: 1, gap: SPACING.sm, padding: SPACING.lg },
+  backButton: { position: 'absolute', top: SPACING.sm, left: SPACING.xs },
   line: { fontSize: 72 },
   dialArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   dial: { position: 'absolute' },

@@ -47,7 +47,7 @@ function ShotTimer(options: ShotTimerOptions) {
     endNumber,
     initialArrowsPerEnd,
     startNextEnd,
-    closeEnd,
+    showSettings,
   } = useShotTimer(options);
 
   if (timing && endNumber !== null) {
@@ -58,7 +58,7 @@ function ShotTimer(options: ShotTimerOptions) {
         endNumber={endNumber}
         lineOrder={form.values.lineOrder}
         onNextEnd={startNextEnd}
-        onClose={closeEnd}
+        onShowSettings={showSettings}
       />
     );
   }

@@ -44,7 +44,10 @@ export function useShotTimer({
     endNumber,
     initialArrowsPerEnd: arrowsPerEnd,
     startNextEnd: () => startEnd(getNextEndSettings(form.values)),
-    closeEnd: () => setEndNumber(null),
+    showSettings(isEndFinished: boolean) {
+      if (isEndFinished) form.changeValues(getNextEndSettings(form.values));
+      setEndNumber(null);
+    },
   };
 }
 
