@@ -15,6 +15,13 @@ import { defineClientEvent, defineServerEvent } from './socketEvent';
 export const MAX_AWAY_MS = 3 * MINUTE_MS;
 export const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
 
+/** What a submission changes before its turn locks; far smaller than the match. */
+const openTurnSchema = matchSchema
+  .pick({ id: true, version: true, pendingSubmission: true })
+  .extend({ turnIndex: z.int() });
+
+export type OpenTurn = z.infer<typeof openTurnSchema>;
+
 export const createDuelEndpoint = defineEndpoint({
   method: 'POST',
   path: '/duels',
@@ -36,7 +43,7 @@ export const joinDuelEvent = defineClientEvent({
 export const submitDuelTurnEvent = defineClientEvent({
   name: 'duel:end_submit',
   payload: matchReferenceSchema.extend(submissionSchema.shape),
-  response: matchSchema,
+  response: openTurnSchema,
 });
 
 /** Sent on arriving and leaving, and every `HEARTBEAT_INTERVAL_MS` in between. */
@@ -53,6 +60,12 @@ export const resumeDuelEvent = defineClientEvent({
   response: matchSchema,
 });
 
+/** Tells a side that the other has submitted, without the arrows. */
+export const duelTurnSubmittedEvent = defineServerEvent({
+  name: 'duel:end_submitted',
+  payload: openTurnSchema,
+});
+
 export const duelTurnLockedEvent = defineServerEvent({
   name: 'duel:end_locked',
   payload: matchSchema,
@@ -63,7 +76,7 @@ export const duelPresenceEvent = defineServerEvent({
   payload: matchSchema,
 });
 
-/** Any other change: an invitation, a first submission, a request to resume or a new status. */
+/** Any other change: an invitation, a request to resume or a new status. */
 export const duelChangedEvent = defineServerEvent({
   name: 'duel:changed',
   payload: matchSchema,

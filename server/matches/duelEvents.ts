@@ -3,22 +3,19 @@ import {
   duelChangedEvent,
   duelPresenceEvent,
   duelTurnLockedEvent,
+  duelTurnSubmittedEvent,
 } from '../../core/protocol/duels';
 import type { Match } from '../../core/protocol/matches';
 import type { ServerEvent } from '../../core/protocol/socketEvent';
 import type { Realtime } from '../realtime/realtime';
 import { getRemainingAwayMs } from './duelTransitions';
 import { listPlayerIds, type MatchRecord } from './matchRecord';
-import { toMatchView } from './matchView';
+import { toMatchView, toOpenTurnView } from './matchView';
 import type { MatchChange } from './updateMatches';
 
-const ANNOUNCED_FIELDS = [
-  'status',
-  'pendingSubmission',
-  'resumeRequestedBy',
-] as const;
+const ANNOUNCED_FIELDS = ['status', 'resumeRequestedBy'] as const;
 
-/** Null for a change that the players cannot see, such as a renewed lease. */
+/** Null for a change that does not need the whole match, such as a renewed lease. */
 function selectEvent(
   { before, after }: MatchChange,
   now: Date,
@@ -56,6 +53,17 @@ export function emitToPlayers(
   }
 }
 
+function emitPendingSubmission(realtime: Realtime, match: MatchRecord): void {
+  const otherId =
+    match.pendingSubmission?.side === 'a' ? match.guestId : match.hostId;
+  if (!otherId) return;
+  realtime.emitToAccounts(
+    [otherId],
+    duelTurnSubmittedEvent,
+    toOpenTurnView(match, otherId),
+  );
+}
+
 /** Call it after the transaction of `changes` has committed. */
 export function publishDuelChanges(
   realtime: Realtime,
@@ -63,8 +71,13 @@ export function publishDuelChanges(
   now: Date,
 ): void {
   for (const change of changes) {
-    const event =
-      change.after.opponentType === 'friend' && selectEvent(change, now);
-    if (event) emitToPlayers(realtime, event, change.after, now);
+    const { before, after } = change;
+    if (after.opponentType === 'ai') continue;
+    const event = selectEvent(change, now);
+    if (event) {
+      emitToPlayers(realtime, event, after, now);
+    } else if (after.pendingSubmission !== before.pendingSubmission) {
+      emitPendingSubmission(realtime, after);
+    }
   }
 }

@@ -22,7 +22,7 @@ import {
   type MatchRecord,
 } from './matchRecord';
 import { submitTurn } from './matchTransitions';
-import { toMatchView } from './matchView';
+import { toMatchView, toOpenTurnView } from './matchView';
 
 const JOINS_PER_ACCOUNT: RateLimit = {
   name: 'duelJoinsPerAccount',
@@ -33,17 +33,16 @@ const JOINS_PER_ACCOUNT: RateLimit = {
 export function registerDuelHandlers(context: MatchContext): void {
   const { database, realtime, commitTransition, getNow } = context;
 
-  async function updateOwnDuel(
+  function updateOwnDuel(
     matchId: string,
     { accountId }: SocketCaller,
     transition: (match: MatchRecord, side: Side, now: Date) => MatchRecord,
   ) {
-    const updatedMatch = await commitTransition(matchId, (match, now) => {
+    return commitTransition(matchId, (match, now) => {
       if (match.opponentType !== 'friend')
         throw createMatchNotFoundError(matchId);
       return transition(match, getPlayerSide(match, accountId), now);
     });
-    return toMatchView(updatedMatch, accountId, getNow());
   }
 
   function updatePresence(
@@ -82,17 +81,21 @@ export function registerDuelHandlers(context: MatchContext): void {
     async ({ matchId, isPresent }, caller) => {
       const match = await updatePresence(matchId, caller, isPresent);
       if (isPresent) markAwayOnDisconnect(matchId, caller);
-      return match;
+      return toMatchView(match, caller.accountId, getNow());
     },
   );
 
-  realtime.registerEvent(submitDuelTurnEvent, (submission, caller) =>
-    updateOwnDuel(submission.matchId, caller, (match, side) =>
-      submitTurn(match, side, submission),
-    ),
-  );
+  realtime.registerEvent(submitDuelTurnEvent, async (submission, caller) => {
+    const updatedMatch = await updateOwnDuel(
+      submission.matchId,
+      caller,
+      (match, side) => submitTurn(match, side, submission),
+    );
+    return toOpenTurnView(updatedMatch, caller.accountId);
+  });
 
-  realtime.registerEvent(resumeDuelEvent, ({ matchId }, caller) =>
-    updateOwnDuel(matchId, caller, requestResume),
-  );
+  realtime.registerEvent(resumeDuelEvent, async ({ matchId }, caller) => {
+    const match = await updateOwnDuel(matchId, caller, requestResume);
+    return toMatchView(match, caller.accountId, getNow());
+  });
 }

@@ -2,9 +2,6 @@ import type { Server } from 'socket.io';
 
 const BATCH_EVENT_NAME = 'broadcasts';
 
-/** Keeps a batch within one NOTIFY. The adapter passes larger packets through a table, out of order. */
-const MAX_BATCH_BYTES = 7500;
-
 export interface Broadcast {
   rooms: string[];
   exceptRooms: string[];
@@ -13,41 +10,30 @@ export interface Broadcast {
 }
 
 /**
- * Returns a function that delivers a broadcast to this process's sockets at once, and to
- * other processes in batches. The adapter alone would await one NOTIFY before each delivery.
+ * Returns a function that sends the broadcasts of one synchronous run to the other processes
+ * as one packet. The adapter alone would await a NOTIFY before each delivery, even a local one.
+ * A packet above 8 kB passes through a table, so a later packet can overtake it.
  */
 export function createFanOut(io: Server): (broadcast: Broadcast) => void {
-  let batch: Broadcast[] = [];
-  let batchBytes = 0;
+  const queue: Broadcast[] = [];
 
-  function deliverLocally({
-    rooms,
-    exceptRooms,
-    eventName,
-    payload,
-  }: Broadcast) {
-    // This also skips an empty list of rooms, which Socket.IO treats as every socket.
-    if (rooms.some(room => io.sockets.adapter.rooms.has(room))) {
-      io.local.to(rooms).except(exceptRooms).emit(eventName, payload);
+  function deliverLocally(broadcasts: Broadcast[]) {
+    for (const { rooms, exceptRooms, eventName, payload } of broadcasts) {
+      // This also skips an empty list of rooms, which Socket.IO treats as every socket.
+      if (rooms.some(room => io.sockets.adapter.rooms.has(room))) {
+        io.local.to(rooms).except(exceptRooms).emit(eventName, payload);
+      }
     }
   }
 
-  function flushBatch() {
-    if (batch.length > 0) io.serverSideEmit(BATCH_EVENT_NAME, batch);
-    batch = [];
-    batchBytes = 0;
-  }
-
-  io.on(BATCH_EVENT_NAME, (broadcasts: Broadcast[]) =>
-    broadcasts.forEach(deliverLocally),
-  );
+  // The adapter inspects and encodes one string far faster than nested objects.
+  const flushQueue = () =>
+    io.serverSideEmit(BATCH_EVENT_NAME, JSON.stringify(queue.splice(0)));
+  io.on(BATCH_EVENT_NAME, (json: string) => deliverLocally(JSON.parse(json)));
 
   return broadcast => {
-    deliverLocally(broadcast);
-    const byteCount = Buffer.byteLength(JSON.stringify(broadcast));
-    if (batch.length === 0) queueMicrotask(flushBatch);
-    if (batchBytes + byteCount > MAX_BATCH_BYTES) flushBatch();
-    batch.push(broadcast);
-    batchBytes += byteCount;
+    if (queue.length === 0) queueMicrotask(flushQueue);
+    queue.push(broadcast);
+    deliverLocally([broadcast]);
   };
 }

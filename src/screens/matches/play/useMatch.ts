@@ -2,6 +2,7 @@ import {
   duelChangedEvent,
   duelPresenceEvent,
   duelTurnLockedEvent,
+  duelTurnSubmittedEvent,
 } from '../../../../core/protocol/duels';
 import {
   getMatchEndpoint,
@@ -11,7 +12,7 @@ import { useAccount } from '../../../data/contexts';
 import { useApiQuery } from '../../../data/useApiQuery';
 import { useSocketEvent } from '../../../data/useSocketEvent';
 import { toOwnMatch } from '../ownMatch';
-import { useMatchCache } from '../useMatchCache';
+import { useMatchCache, useOpenTurnCache } from '../useMatchCache';
 
 /** Responses and events can arrive out of order. */
 function selectNewerMatch(cached: unknown, received: unknown): unknown {
@@ -29,6 +30,7 @@ export function useMatch(matchId: string) {
     { params: { matchId } },
     { structuralSharing: selectNewerMatch },
   );
+  useSocketEvent(duelTurnSubmittedEvent, useOpenTurnCache());
   useSocketEvent(duelTurnLockedEvent, cacheMatch);
   useSocketEvent(duelPresenceEvent, cacheMatch);
   useSocketEvent(duelChangedEvent, cacheMatch);

@@ -14,7 +14,7 @@ import { useDialogs } from '../../../components/overlays/DialogProvider';
 import { useAccount } from '../../../data/contexts';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { OwnMatch } from '../ownMatch';
-import { useMatchCache } from '../useMatchCache';
+import { useMatchCache, useOpenTurnCache } from '../useMatchCache';
 
 export function useMatchActions({
   id: matchId,
@@ -27,6 +27,7 @@ export function useMatchActions({
   const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
   const cacheMatch = useMatchCache();
+  const cacheOpenTurn = useOpenTurnCache();
   const params = { matchId };
   const withdrawalKind = turns.length > 0 ? 'concede' : 'cancel';
   const withdrawalLabel = t(`matches.withdrawal.${withdrawalKind}.label`);
@@ -50,13 +51,15 @@ export function useMatchActions({
       await withdrawFromMatch();
       navigation.goBack();
     },
-    async submitArrows(arrows: MatchArrow[]) {
+    submitArrows(arrows: MatchArrow[]) {
       const body = { turnIndex: turns.length, arrows };
-      cacheMatch(
-        opponentType === 'ai'
-          ? await api.callEndpoint(submitArenaTurnEndpoint, { params, body })
-          : await socket.sendEvent(submitDuelTurnEvent, { matchId, ...body }),
-      );
+      return opponentType === 'ai'
+        ? api
+            .callEndpoint(submitArenaTurnEndpoint, { params, body })
+            .then(cacheMatch)
+        : socket
+            .sendEvent(submitDuelTurnEvent, { matchId, ...body })
+            .then(cacheOpenTurn);
     },
     acceptInvitation: () =>
       roomCode &&
