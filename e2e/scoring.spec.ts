@@ -199,3 +199,35 @@ test('the second tap of a double tap does not reach the next screen', async ({
   await expect(phone.getButton('M')).toBeVisible();
   await expectEnd(phone, 1, ['X']);
 });
+
+test('a new distance is announced, and entries stay in view after a correction', async ({
+  phone,
+}) => {
+  await phone.startRound('WA 1440', 'Keypad');
+  await phone.pressKeys(repeatKey('9', 36));
+  await expect(phone.getText('Next end: 70 m · 122 cm face')).toBeVisible();
+
+  await phone.pressKeys(repeatKey('9', 13));
+  await expect(phone.getButton('End 9, arrow 1: 9')).toBeInViewport();
+  await phone.tapButton('End 1, arrow 1: 9');
+  await phone.pressKeys(['8']);
+  await expect(phone.getButton('End 1, arrow 1: 8')).toBeInViewport();
+  await phone.pressKeys(['7']);
+  await expect(phone.getButton('End 9, arrow 2: 7')).toBeInViewport();
+});
+
+test('an undo after reopening names the arrow that it removed and can put it back', async ({
+  phone,
+}) => {
+  await phone.startRound('Keypad');
+  await phone.pressKeys(['9', '8']);
+  await phone.tapButton('Back');
+  await phone.tapButton('Continue round');
+  await phone.tapButton('Undo');
+
+  await expect(
+    phone.getText('Removed the last arrow: 8 in end 1.'),
+  ).toBeVisible();
+  await phone.tapButton('Put it back');
+  await expectEnd(phone, 1, ['9', '8']);
+});

@@ -61,3 +61,30 @@ test('a delete that missed arrows from another phone is explained and discarded'
     secondPhone.getHeading('Everything is saved to your account'),
   ).toBeVisible();
 });
+
+test('an end scored on two phones is flagged until one copy is removed or moved', async ({
+  phone,
+  account,
+  openPhone,
+}) => {
+  await phone.startRound('Keypad');
+  const secondPhone = await openPhone(account);
+  await secondPhone.tapButton('Continue round');
+  await secondPhone.setOffline(true);
+  await secondPhone.pressKeys(['9', '9', '9', '7', '7', '7']);
+  await phone.pressKeys(['9', '9', '9', '8', '8', '8']);
+  await secondPhone.setOffline(false);
+
+  await expect(phone.getText('End 1 was scored on two phones')).toBeVisible();
+  await phone.getButton('End 1, arrow 1: 9').first().click();
+  await phone.tapButton('Remove end');
+  await phone.tapDialogButton('Remove end');
+  await phone.tapButton('End 2, arrow 1: 7');
+  await phone.tapButton('Keep both');
+
+  await expect(secondPhone.getButton('End 3, arrow 1: 7')).toBeVisible();
+  await expect(
+    secondPhone.getByRole('group', '72, 9 / 60 arrows'),
+  ).toBeVisible();
+  await expect(secondPhone.getText('End 4 of 20')).toBeVisible();
+});

@@ -14,6 +14,8 @@ export interface ScorecardRow {
   endId: string | null;
   endIndex: number;
   endNumber: number;
+  /** The row's index in `rows`. It differs from `endIndex` after a gap or a duplicate. */
+  position: number;
   stage: Stage;
   stageIndex: number;
   arrows: readonly Arrow[];
@@ -112,6 +114,7 @@ export function buildScorecard(
         endId: id,
         endIndex: index,
         endNumber: index + 1,
+        position: rows.length,
         stage,
         stageIndex,
         arrows,

@@ -25,7 +25,7 @@ export function ScorecardList({
   onSelectArrow,
   ...listProps
 }: Props) {
-  function getHeading({ stage, stageIndex }: ScorecardRow, position: number) {
+  function getHeading({ stage, stageIndex, position }: ScorecardRow) {
     const startsStage = rows[position - 1]?.stageIndex !== stageIndex;
     if (round.stages.length === 1 || !startsStage) return null;
     const subtotal = sum(round.stageTallies[stageIndex]?.endTotals ?? []);
@@ -37,11 +37,11 @@ export function ScorecardList({
       {...listProps}
       data={rows}
       initialNumToRender={24}
-      keyExtractor={(_row, position) => String(position)}
-      renderItem={({ item: row, index }) => (
+      keyExtractor={row => String(row.position)}
+      renderItem={({ item: row }) => (
         <ScorecardLine
           row={row}
-          heading={getHeading(row, index)}
+          heading={getHeading(row)}
           selectedArrowId={
             row.arrows.find(({ id }) => id === selectedArrowId)?.id
           }

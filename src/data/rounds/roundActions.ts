@@ -31,6 +31,18 @@ export function startRound(
   });
 }
 
+/** Returns the id of a round with the settings of `round`: `round` itself if it is still empty. */
+export async function repeatRound(
+  store: LocalStore,
+  round: Round,
+  now: Date,
+): Promise<string> {
+  if (round.status === 'closed' || round.arrowCount > 0)
+    return startRound(store, round, now);
+  await store.updateRecord('round', round, { startedAt: now.toISOString() });
+  return round.id;
+}
+
 export function closeRound(
   store: LocalStore,
   round: Round,

@@ -1,6 +1,6 @@
 import type { Round } from '../../../core/protocol/entities/round';
 import { useAccount } from '../../data/contexts';
-import { startRound } from '../../data/rounds/roundActions';
+import { repeatRound } from '../../data/rounds/roundActions';
 import { useAppNavigation } from '../../navigation/hooks';
 import { usePlatform } from '../../platform/PlatformContext';
 
@@ -10,7 +10,7 @@ export function useRepeatRound(): (round: Round) => Promise<void> {
   const { clock } = usePlatform();
   const navigation = useAppNavigation();
   return async round => {
-    const roundId = await startRound(store, round, clock.getNow());
+    const roundId = await repeatRound(store, round, clock.getNow());
     navigation.navigate('Scoring', { roundId });
   };
 }

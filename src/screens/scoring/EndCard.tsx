@@ -22,16 +22,16 @@ export function EndCard({ round, scorecard, editor }: Scoring) {
           icon={ChevronLeft}
           label={t('scoring.showPreviousEnd')}
           isRepeatable
-          isDisabled={row.endNumber === 1}
-          onPress={() => editor.showEnd(row.endNumber - 1)}
+          isDisabled={row.position === 0}
+          onPress={() => editor.showRow(row.position - 1)}
         />
         <AppText variant="stats">{formatEndPosition(round, row)}</AppText>
         <IconButton
           icon={ChevronRight}
           label={t('scoring.showFollowingEnd')}
           isRepeatable
-          isDisabled={row.endNumber === scorecard.rows.length}
-          onPress={() => editor.showEnd(row.endNumber + 1)}
+          isDisabled={row === scorecard.rows.at(-1)}
+          onPress={() => editor.showRow(row.position + 1)}
         />
       </View>
       <View style={[styles.row, styles.arrowRow]}>

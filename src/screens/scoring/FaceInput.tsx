@@ -27,7 +27,7 @@ export function FaceInput(scoring: Scoring) {
   });
   const [zoom, setZoom] = useState(1);
 
-  const { round, scorecard, editor, sight } = scoring;
+  const { scorecard, editor, sight } = scoring;
   const { viewedRow, selection } = editor;
   const { stage, arrows } = viewedRow;
   const earlierArrows = scorecard.rows
@@ -39,13 +39,17 @@ export function FaceInput(scoring: Scoring) {
     .flatMap(row => row.arrows);
   const grouping =
     arrows.length >= stage.arrowsPerEnd ? calculateGrouping(arrows) : null;
-  const editingHint = formatEditingHint(round, selection);
+  const editingHint = formatEditingHint(scorecard, selection);
   const statusText = grouping
     ? formatGrouping(grouping, stage, {
         units,
         isBiasSignificant: sight.isBiasSignificant(viewedRow.endNumber),
       })
-    : t(scorecard.nextRow ? 'scoring.faceHint' : 'scoring.fullHint');
+    : t(
+        scorecard.nextRow && !editor.isReviewing
+          ? 'scoring.faceHint'
+          : 'scoring.reviewHint',
+      );
 
   return (
     <>
@@ -77,10 +81,10 @@ export function FaceInput(scoring: Scoring) {
           if (isZoomed !== zoom > 1) setZoom(isZoomed ? CHIP_ZOOM : 1);
         }}
       />
-      <StatsLine
-        parts={[editingHint ?? statusText]}
-        color={editingHint ? 'warning' : 'mutedText'}
-      />
+      {(!editingHint || (grouping && !selection)) && (
+        <StatsLine parts={[statusText]} />
+      )}
+      {editingHint && <StatsLine parts={[editingHint]} color="warning" />}
       <EndCard {...scoring} />
     </>
   );

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type FlatList } from 'react-native';
 import type { ScorecardRow } from '../../../core/scoring';
@@ -14,10 +14,19 @@ export function KeypadInput({ round, scorecard, editor }: Scoring) {
   const listRef = useRef<FlatList<ScorecardRow>>(null);
   const { rows, nextRow } = scorecard;
   const { selection, inputRow } = editor;
-  const editingHint = formatEditingHint(round, selection);
+  const editingHint = formatEditingHint(scorecard, selection);
   const statusText = nextRow
     ? formatEndPosition(round, nextRow)
     : t('scoring.fullHint');
+
+  const revealInputRow = useEffectEvent(() =>
+    listRef.current?.scrollToIndex({
+      index: inputRow.position,
+      viewPosition: 0.5,
+      animated: false,
+    }),
+  );
+  useEffect(() => revealInputRow(), [round.arrowCount]);
 
   return (
     <>
@@ -28,6 +37,12 @@ export function KeypadInput({ round, scorecard, editor }: Scoring) {
         selectedArrowId={selection?.arrow.id}
         style={styles.scorecard}
         onSelectArrow={editor.toggleSelection}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          listRef.current?.scrollToOffset({
+            offset: index * averageItemLength,
+            animated: false,
+          })
+        }
         onContentSizeChange={(_width, height) => {
           if (inputRow === rows.at(-1)) {
             listRef.current?.scrollToOffset({
@@ -44,6 +59,7 @@ export function KeypadInput({ round, scorecard, editor }: Scoring) {
       <Keypad
         scoringSystem={inputRow.stage.scoringSystem}
         isDisabled={!nextRow && !selection}
+        isRepeatable={!selection}
         onPressValue={editor.enterValue}
       />
     </>

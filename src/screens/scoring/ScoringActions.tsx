@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
+import { DuplicateEndActions } from './DuplicateEndActions';
 import type { Scoring } from './useScoring';
 
 export function ScoringActions({
   round,
+  input,
   scorecard,
   editor,
   requestClose,
@@ -12,7 +14,7 @@ export function ScoringActions({
   const { t } = useTranslation();
   const { nextRow } = scorecard;
   const { selection, viewedRow, raiseLineCutter } = editor;
-  const isFaceInput = round.input === 'face';
+  const isFaceInput = input === 'face';
 
   const lineCutterButton = isFaceInput && (
     <Button
@@ -23,6 +25,8 @@ export function ScoringActions({
     />
   );
 
+  if (selection?.row.duplicate)
+    return <DuplicateEndActions editor={editor} selection={selection} />;
   if (selection) {
     return (
       <EqualColumns>
@@ -58,7 +62,7 @@ export function ScoringActions({
               ? 'scoring.nextTarget'
               : 'scoring.nextEnd',
           )}
-          onPress={() => editor.showEnd(nextRow.endNumber)}
+          onPress={() => editor.showRow(nextRow.position)}
         />
       ) : (
         <Button

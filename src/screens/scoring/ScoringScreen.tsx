@@ -27,7 +27,7 @@ export function ScoringScreen() {
 function RoundScoring(props: RoundWithEnds) {
   const { t } = useTranslation();
   const scoring = useScoring(props);
-  const { round, sight, otherInput, switchInput, openMenu } = scoring;
+  const { round, sight, input, otherInput, switchInput, openMenu } = scoring;
 
   return (
     <Screen
@@ -62,7 +62,7 @@ function RoundScoring(props: RoundWithEnds) {
           </AppText>
         )}
       </View>
-      {round.input === 'face' ? (
+      {input === 'face' ? (
         <FaceInput {...scoring} />
       ) : (
         <KeypadInput {...scoring} />

@@ -7,11 +7,12 @@ import {
   getDirection,
   getExpectedEndCount,
   type Point,
+  type Scorecard,
   type ScorecardRow,
 } from '../../../core/scoring';
 import type { ArrowLocation } from '../../data/rounds/arrowActions';
 import { formatLength } from '../../format/quantities';
-import { formatStageDistances } from '../../format/rounds';
+import { formatFaceSizes, formatStageDistances } from '../../format/rounds';
 import { joinParts } from '../../format/text';
 import { i18n } from '../../i18n';
 
@@ -46,16 +47,41 @@ export function formatPace(round: Round): string | null {
 
 /** What the archer needs to know before the next tap, if anything. */
 export function formatEditingHint(
-  round: Round,
+  { rows, nextRow }: Scorecard,
   selection: ArrowLocation | null,
 ): string | null {
-  if (!selection)
-    return round.isOverfull ? i18n.t('scoring.overfullHint') : null;
-  const { row, arrow } = selection;
-  return i18n.t('scoring.replaceHint', {
-    arrow: row.arrows.indexOf(arrow) + 1,
-    end: row.endNumber,
-  });
+  if (selection) {
+    const { row, arrow } = selection;
+    return i18n.t(
+      row.duplicate ? 'scoring.duplicate.selectedHint' : 'scoring.replaceHint',
+      {
+        arrow: row.arrows.indexOf(arrow) + 1,
+        end: row.endNumber,
+      },
+    );
+  }
+  const overfullRow = rows.find(row => row.isOverfull);
+  if (overfullRow) {
+    return i18n.t(
+      overfullRow.duplicate ? 'scoring.duplicate.hint' : 'scoring.overfullHint',
+      { end: overfullRow.endNumber },
+    );
+  }
+  if (!nextRow) return null;
+  if (rows.some(row => row.endIndex > nextRow.endIndex))
+    return i18n.t('scoring.gapHint', { end: nextRow.endNumber });
+
+  const { position, stage, stageIndex, arrows } = nextRow;
+  const startsStage =
+    arrows.length === 0 && (rows[position - 1]?.stageIndex ?? 0) < stageIndex;
+  return startsStage
+    ? i18n.t('scoring.stageHint', {
+        stage: joinParts(
+          formatStageDistances([stage]),
+          formatFaceSizes([stage]),
+        ),
+      })
+    : null;
 }
 
 /** "3.9 cm right and 2.0 cm high" */

@@ -1,4 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Arrow } from '../../../core/protocol/entities/end';
 import {
   getArrowValue,
@@ -10,17 +11,21 @@ import {
   type Scorecard,
   type ScorecardRow,
 } from '../../../core/scoring';
+import { useToast } from '../../components/overlays/ToastContext';
 import { useAccount } from '../../data/contexts';
 import {
   addArrow,
   findArrow,
+  moveEnd,
   removeArrow,
+  removeEnd,
   revertArrowChange,
   updateArrow,
   type ArrowChange,
   type Shot,
 } from '../../data/rounds/arrowActions';
 import { useHaptics } from '../../data/useHaptics';
+import { formatArrowValue } from '../../format/rounds';
 
 /** Points `history` at the new id of an arrow that an undo has brought back. */
 function replaceArrowId(
@@ -39,12 +44,14 @@ function replaceArrowId(
 
 /** The selection, the end in view and the undo history of a round being scored. */
 export function useArrowEditor(roundId: string, scorecard: Scorecard) {
+  const { t } = useTranslation();
   const { store } = useAccount();
+  const showToast = useToast();
   const triggerHaptic = useHaptics();
   const historyRef = useRef<ArrowChange[]>([]);
   const [selectedArrowId, setSelectedArrowId] = useState<string | null>(null);
   const [focus, setFocus] = useState<{
-    endNumber: number;
+    position: number;
     arrowId?: string;
   } | null>(null);
 
@@ -53,10 +60,12 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
   // A scorecard always has a row: its first end exists before its first arrow.
   const currentRow = nextRow ?? (rows.at(-1) as ScorecardRow);
   const viewedRow =
-    selection?.row ??
-    rows.find(row => row.endNumber === focus?.endNumber) ??
-    currentRow;
+    selection?.row ?? (focus && rows[focus.position]) ?? currentRow;
   const inputRow = selection?.row ?? currentRow;
+  const isReviewing =
+    !selection &&
+    viewedRow !== currentRow &&
+    viewedRow.position !== currentRow.position - 1;
 
   const focusedArrow =
     selection?.arrow ??
@@ -69,7 +78,7 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
 
   function showChange({ row, after }: ArrowChange) {
     setSelectedArrowId(null);
-    setFocus({ endNumber: row.endNumber, arrowId: after?.id });
+    setFocus({ position: row.position, arrowId: after?.id });
   }
 
   function recordChange(change: ArrowChange | null) {
@@ -106,6 +115,18 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
     }
     triggerHaptic('tap');
     showChange(reversal);
+    if (!change && reversal.before) {
+      showToast({
+        message: t('scoring.removedLastArrow', {
+          value: formatArrowValue(reversal.before),
+          end: reversal.row.endNumber,
+        }),
+        action: {
+          label: t('scoring.restoreArrow'),
+          onPress: () => revertArrowChange(store, roundId, reversal),
+        },
+      });
+    }
   }
 
   return {
@@ -116,11 +137,15 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
     inputRow,
     enterValue: (arrow: ArrowValue) =>
       enterShot({ ...arrow, x: null, y: null }),
-    enterPoint: (point: Point) =>
-      enterShot({
+    /** Whether the face shows an end away from the current one, and so takes no new arrow. */
+    isReviewing,
+    async enterPoint(point: Point) {
+      if (isReviewing) return triggerHaptic('warning');
+      await enterShot({
         ...getArrowValue(point, inputRow.stage.scoringSystem),
         ...point,
-      }),
+      });
+    },
     /** Null unless the latest or selected arrow can be raised. */
     raiseLineCutter:
       focusedArrow &&
@@ -141,14 +166,23 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
         selection && (await removeArrow(store, roundId, selection.arrow.id)),
       ),
     undoChange,
+    /** Removes a duplicate end, or keeps it as the end with `newEndIndex`. */
+    async resolveDuplicate(row: ScorecardRow, newEndIndex: number | null) {
+      await (newEndIndex === null
+        ? removeEnd(store, roundId, row)
+        : moveEnd(store, roundId, row, newEndIndex));
+      historyRef.current = [];
+      setSelectedArrowId(null);
+      setFocus(null);
+    },
     toggleSelection: useCallback(
       (arrowId: string) =>
         setSelectedArrowId(current => (current === arrowId ? null : arrowId)),
       [],
     ),
-    showEnd(endNumber: number) {
+    showRow(position: number) {
       setSelectedArrowId(null);
-      setFocus({ endNumber });
+      setFocus({ position });
     },
   };
 }

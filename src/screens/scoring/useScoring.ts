@@ -2,7 +2,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Flag from 'lucide-react-native/icons/flag';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Timer from 'lucide-react-native/icons/timer';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildScorecard, countMissingArrows } from '../../../core/scoring';
 import { hasPlottedArrows } from '../../../core/statistics';
@@ -31,7 +31,9 @@ export function useScoring({ round, ends }: RoundWithEnds) {
   );
   const editor = useArrowEditor(round.id, scorecard);
   const sight = useSightAdvice(round, scorecard);
-  const otherInput = round.input === 'face' ? 'keypad' : 'face';
+  // Held here, so that a switch on another phone does not replace the control in use.
+  const [input, setInput] = useState(round.input);
+  const otherInput = input === 'face' ? 'keypad' : 'face';
   useKeepAwake();
 
   // Also follows a close made on another phone.
@@ -89,9 +91,12 @@ export function useScoring({ round, ends }: RoundWithEnds) {
     scorecard,
     editor,
     sight,
+    input,
     otherInput,
-    switchInput: () =>
-      store.updateRecord('round', round, { input: otherInput }),
+    switchInput() {
+      setInput(otherInput);
+      return store.updateRecord('round', round, { input: otherInput });
+    },
     requestClose,
     openMenu,
   } as const;
