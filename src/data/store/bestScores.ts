@@ -11,16 +11,13 @@ import { readCollection, readMonths } from './confirmedRecords';
 import type { ChangedRounds } from './homeSummary';
 
 const STORAGE_KEY = 'bestScores';
-/** More than the two that a personal best needs, so that unsynced deletes leave enough. */
-const SCORES_PER_FORMAT = 5;
+/** A personal best is announced from the best score and the next. */
+const REQUIRED_SCORE_COUNT = 2;
+/** The surplus absorbs unsynced edits and deletes. */
+const STORED_SCORE_COUNT = 5;
 
 /** The highest scores by format key, best first. Its size does not depend on the history's. */
 export type BestScores = Record<string, RankedScore[]>;
-
-async function readStoredScores(reader: ValueReader): Promise<RankedScore[]> {
-  const stored = await reader.readValue<BestScores>(STORAGE_KEY);
-  return Object.values(stored ?? {}).flat();
-}
 
 function listScores(records: Iterable<unknown>): RankedScore[] {
   return [...records].flatMap(record =>
@@ -28,49 +25,54 @@ function listScores(records: Iterable<unknown>): RankedScore[] {
   );
 }
 
-/** The stored scores with `changedRounds` applied on top. */
-export async function readBestScores(
-  reader: ValueReader,
-  changedRounds: ChangedRounds,
-): Promise<BestScores> {
-  const storedScores = await readStoredScores(reader);
-  return rankScores(
-    [
-      ...storedScores.filter(score => !changedRounds.has(score.id)),
-      ...listScores(changedRounds.values()),
-    ],
-    SCORES_PER_FORMAT,
-  );
-}
-
-async function rebuildBestScores(reader: ValueReader): Promise<BestScores> {
+async function readHistoryScores(reader: ValueReader): Promise<RankedScore[]> {
   const months = await readMonths(reader, 'round');
   const collections = await Promise.all(
     months.map(month => readCollection(reader, 'round', month)),
   );
-  return rankScores(
-    listScores(collections.flatMap(Object.values)),
-    SCORES_PER_FORMAT,
-  );
+  return listScores(collections.flatMap(Object.values));
 }
 
 /**
- * Call after `changedRounds` are staged in `batch`. The history is read only when a
- * stored score was edited or deleted, since an unlisted round may then take its rank.
+ * The stored scores with `changedRounds` applied on top; the first `requiredCount` of each
+ * format are exact. The history is read only if the changes leave a full ranking with
+ * fewer than that, since an unlisted round may then belong in it.
  */
+export async function readBestScores(
+  reader: ValueReader,
+  changedRounds: ChangedRounds,
+  requiredCount = REQUIRED_SCORE_COUNT,
+): Promise<BestScores> {
+  const rankings = Object.values(
+    (await reader.readValue<BestScores>(STORAGE_KEY)) ?? {},
+  );
+  const isCurrent = (score: RankedScore) =>
+    !changedRounds.has(score.id) ||
+    isEqual(listScores([changedRounds.get(score.id)]), [score]);
+  const needsHistory = rankings.some(
+    ranking =>
+      ranking.length === STORED_SCORE_COUNT &&
+      ranking.filter(isCurrent).length < requiredCount,
+  );
+  const scores = needsHistory
+    ? await readHistoryScores(reader)
+    : rankings.flat();
+  return rankScores(
+    [
+      ...scores.filter(score => !changedRounds.has(score.id)),
+      ...listScores(changedRounds.values()),
+    ],
+    requiredCount,
+  );
+}
+
+/** Call after `changedRounds` are staged in `batch`. */
 export async function stageBestScores(
   batch: WriteBatch,
   changedRounds: ChangedRounds,
 ): Promise<void> {
-  const isStale = (await readStoredScores(batch)).some(
-    score =>
-      changedRounds.has(score.id) &&
-      !isEqual(listScores([changedRounds.get(score.id)]), [score]),
-  );
   batch.stageValue(
     STORAGE_KEY,
-    isStale
-      ? await rebuildBestScores(batch)
-      : await readBestScores(batch, changedRounds),
+    await readBestScores(batch, changedRounds, STORED_SCORE_COUNT),
   );
 }
