@@ -1,0 +1,95 @@
+import { range } from 'es-toolkit';
+import {
+  CLUB_ARCHER,
+  measureSightAdviceRate,
+  simulateRounds,
+} from '../../../dev/testing/evidenceRates';
+import { createScoredRound } from '../../../dev/testing/scoredRounds';
+import {
+  buildScorecard,
+  create3dFormat,
+  STANDARD_FORMATS,
+  sumCoordinates,
+} from '../../scoring';
+import { calculateBiasEvidence, getSightAdvice } from '..';
+
+const [STAGE] = STANDARD_FORMATS.wa18.stages;
+const END = [
+  { x: 0.3, y: 0.1 },
+  { x: 0.35, y: 0.15 },
+  { x: 0.25, y: 0.05 },
+];
+
+function getAdvice(shotsByEnd, { stages = [STAGE], moves = [] } = {}) {
+  const { ends } = createScoredRound(shotsByEnd);
+  return getSightAdvice(buildScorecard(stages, ends).rows, moves);
+}
+
+test('the p-value is (1 + n·d²/SS)^−(n−1), and three arrows are never enough', () => {
+  const evidence = calculateBiasEvidence(sumCoordinates(END));
+  expect(evidence.pValue).toBeCloseTo((1 + (3 * 0.1) / 0.01) ** -2, 8);
+  expect(evidence.isSignificant).toBe(false);
+});
+
+test.each([
+  [0, false],
+  [0.1, false],
+  [0.11, true],
+])(
+  'six arrows in one hole at an offset of %d: significant is %s',
+  (x, isSignificant) => {
+    const points = range(6).map(() => ({ x, y: 0 }));
+    expect(calculateBiasEvidence(sumCoordinates(points)).isSignificant).toBe(
+      isSignificant,
+    );
+  },
+);
+
+test('advice is in centimetres and counts finished ends only', () => {
+  expect(getAdvice([END, END.slice(1)])).toBeNull();
+  expect(getAdvice([END, END, [{ x: -0.9, y: 0 }]])).toEqual({
+    arrowCount: 6,
+    offsetCm: { x: expect.closeTo(6), y: expect.closeTo(2) },
+  });
+});
+
+test('a sight move restarts the count', () => {
+  expect(getAdvice([END, END, END], { moves: [6] })).toBeNull();
+  expect(getAdvice([END, END, END, END], { moves: [3, 6] }).arrowCount).toBe(6);
+});
+
+test('a change of distance restarts the count, and a change of face does not', () => {
+  const firstStage = { ...STAGE, endCount: 2 };
+  const stages = [firstStage, { ...STAGE, distanceM: 25 }];
+  expect(getAdvice([END, END], { stages })).toBeNull();
+  expect(getAdvice([END, END, END], { stages })).toBeNull();
+  expect(
+    getAdvice([END, END], {
+      stages: [firstStage, { ...STAGE, faceDiameterCm: 80 }],
+    }).offsetCm.x,
+  ).toBeCloseTo(6);
+});
+
+test('keypad arrows and unmarked targets give no advice', () => {
+  expect(getAdvice([END, [7, 7, 7]])).toBeNull();
+  expect(getAdvice([END, END], create3dFormat(24, 3))).toBeNull();
+});
+
+test.each(['wa18', 'wa720_70'])(
+  '%s: advice is rare with no fault, and finds an offset of 0.2',
+  formatId => {
+    const measureRate = model =>
+      measureSightAdviceRate(
+        simulateRounds({
+          format: STANDARD_FORMATS[formatId],
+          model,
+          roundCount: 500,
+          seed: 1,
+        }),
+      );
+    expect(measureRate(CLUB_ARCHER)).toBeLessThanOrEqual(0.08);
+    expect(
+      measureRate({ ...CLUB_ARCHER, offset: { x: 0.2, y: 0 } }),
+    ).toBeGreaterThanOrEqual(0.9);
+  },
+);
