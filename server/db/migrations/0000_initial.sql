@@ -158,6 +158,72 @@ CREATE TABLE "tuning_logs" (
 	CONSTRAINT "tuning_logs_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "abuse_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"link_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reported_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"details" text NOT NULL,
+	"last_sequence" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "assignments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"link_id" uuid NOT NULL,
+	"batch_id" uuid NOT NULL,
+	"drill_id" text NOT NULL,
+	"due_date" date NOT NULL,
+	"note" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"done_at" timestamp (3) with time zone,
+	CONSTRAINT "assignments_linkId_batchId_unique" UNIQUE("link_id","batch_id")
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "link_codes" (
+	"code" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"issuer_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"issuer_id" uuid NOT NULL,
+	"redeemer_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"linked_at" timestamp (3) with time zone NOT NULL,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"issuer_read_sequence" integer DEFAULT 0 NOT NULL,
+	"redeemer_read_sequence" integer DEFAULT 0 NOT NULL,
+	"live_status" text,
+	"live_expires_at" timestamp (3) with time zone,
+	"live_start_version" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "links_issuerId_redeemerId_kind_unique" UNIQUE("issuer_id","redeemer_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"link_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"attachment_type" text,
+	"attachment_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_link_id_sequence_pk" PRIMARY KEY("link_id","sequence"),
+	CONSTRAINT "messages_senderId_linkId_id_unique" UNIQUE("sender_id","link_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "matches" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"version" integer DEFAULT 0 NOT NULL,
@@ -308,6 +374,17 @@ ALTER TABLE "bow_setups" ADD CONSTRAINT "bow_setups_owner_id_accounts_id_fk" FOR
 ALTER TABLE "garage_settings" ADD CONSTRAINT "garage_settings_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sight_marks" ADD CONSTRAINT "sight_marks_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tuning_logs" ADD CONSTRAINT "tuning_logs_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "abuse_reports" ADD CONSTRAINT "abuse_reports_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "abuse_reports" ADD CONSTRAINT "abuse_reports_reporter_id_accounts_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "abuse_reports" ADD CONSTRAINT "abuse_reports_reported_id_accounts_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_accounts_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_accounts_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_codes" ADD CONSTRAINT "link_codes_issuer_id_accounts_id_fk" FOREIGN KEY ("issuer_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "links" ADD CONSTRAINT "links_issuer_id_accounts_id_fk" FOREIGN KEY ("issuer_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "links" ADD CONSTRAINT "links_redeemer_id_accounts_id_fk" FOREIGN KEY ("redeemer_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_accounts_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_host_id_accounts_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_guest_id_accounts_id_fk" FOREIGN KEY ("guest_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -327,6 +404,12 @@ CREATE INDEX "bow_setups_owner_id_version_index" ON "bow_setups" USING btree ("o
 CREATE INDEX "garage_settings_owner_id_version_index" ON "garage_settings" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "sight_marks_owner_id_version_index" ON "sight_marks" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "tuning_logs_owner_id_version_index" ON "tuning_logs" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "abuse_reports_link_id_index" ON "abuse_reports" USING btree ("link_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "link_codes_issuer_id_index" ON "link_codes" USING btree ("issuer_id");--> statement-breakpoint
+CREATE INDEX "link_codes_expires_at_index" ON "link_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "links_redeemer_id_index" ON "links" USING btree ("redeemer_id");--> statement-breakpoint
+CREATE INDEX "messages_link_id_attachment_id_index" ON "messages" USING btree ("link_id","attachment_id") WHERE attachment_id is not null;--> statement-breakpoint
 CREATE INDEX "matches_host_id_created_at_index" ON "matches" USING btree ("host_id","created_at");--> statement-breakpoint
 CREATE INDEX "matches_guest_id_created_at_index" ON "matches" USING btree ("guest_id","created_at");--> statement-breakpoint
 CREATE INDEX "matches_deadline_at_index" ON "matches" USING btree ("deadline_at") WHERE deadline_at is not null;--> statement-breakpoint
