@@ -64,13 +64,21 @@ export function isRaised(pose: Pose, joint: Vector): boolean {
   return getBodyPosition(pose, joint).y < MAX_DRAW_ARM_DEPTH;
 }
 
-export function isDrawArmAtFace(pose: Pose, handedness: Handedness): boolean {
-  const { elbow, wrist } = getArms(pose, handedness).draw;
+function isArmAtFace(pose: Pose, { elbow, wrist }: Arm): boolean {
   return (
     isRaised(pose, elbow) &&
     calculateDistance(wrist, getHeadCentre(pose)) <
       MAX_ANCHOR_DISTANCE * calculateTorsoLength(pose)
   );
+}
+
+export function isDrawArmAtFace(pose: Pose, handedness: Handedness): boolean {
+  return isArmAtFace(pose, getArms(pose, handedness).draw);
+}
+
+/** Seen from the target, the bow hand appears just below the face. */
+export function isBowArmEndOn(pose: Pose, handedness: Handedness): boolean {
+  return isArmAtFace(pose, getArms(pose, handedness).bow);
 }
 
 /** True while the bow is raised and the draw hand is out towards it. */
@@ -86,7 +94,7 @@ export function isDrawHandAtBow(pose: Pose, handedness: Handedness): boolean {
 /** Either arm suffices, because most views hide one of them. */
 export function resemblesFullDraw(pose: Pose, handedness: Handedness): boolean {
   if (!isBowArmExtended(pose, handedness))
-    return isDrawArmAtFace(pose, handedness);
+    return isDrawArmAtFace(pose, handedness) || isBowArmEndOn(pose, handedness);
   const { wrist } = getArms(pose, handedness).draw;
   const isLowered =
     isClearlyVisible(wrist) &&
@@ -101,9 +109,11 @@ export function detectHandedness(
 ): Handedness {
   const opposite = declared === 'right' ? 'left' : 'right';
   const countMatches = (handedness: Handedness) =>
-    poses.filter(pose => isBowArmExtended(pose, handedness)).length +
-    poses.filter(pose => isDrawArmAtFace(pose, handedness)).length;
-  return countMatches(opposite) > 1.5 * countMatches(declared)
-    ? opposite
-    : declared;
+    poses.filter(
+      pose =>
+        isBowArmExtended(pose, handedness) &&
+        resemblesFullDraw(pose, handedness),
+    ).length;
+  const minCount = Math.max(2 * countMatches(declared), poses.length / 10);
+  return countMatches(opposite) > minCount ? opposite : declared;
 }

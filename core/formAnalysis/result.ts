@@ -74,6 +74,7 @@ export const MEASURE_NAMES = [
   'drawElbowHeight',
   'bowElbowAngle',
   'shoulderTilt',
+  'bowHandDrift',
   'drawHandTravel',
   'drawElbowTravel',
   'headMovement',

@@ -3,7 +3,9 @@ import {
   detectHandedness,
   getArms,
   getBodyPosition,
+  isBowArmEndOn,
   isBowArmExtended,
+  isDrawArmAtFace,
   type Arm,
 } from './archerPose';
 import type { CameraAngle } from './clip';
@@ -27,6 +29,8 @@ export interface FullDraw {
   targetDirection: number;
   torsoLength: number;
   isBowArmForeshortened: boolean;
+  /** True in an axial view from the front. */
+  isBowTowardsCamera: boolean;
 }
 
 /** Seconds after the release. */
@@ -67,6 +71,9 @@ export function describeFullDraw(
     targetDirection: reach > 0 ? 1 : -1,
     torsoLength: calculateTorsoLength(pose),
     isBowArmForeshortened,
+    isBowTowardsCamera:
+      ['front', 'other'].includes(declared.angle) &&
+      isBowArmEndOn(pose, handedness),
   };
 }
 
@@ -89,6 +96,11 @@ export function calculateDrawArmShift(
   };
 }
 
-export function isDrawHandHidden({ view }: FullDraw): boolean {
+export function isDrawHandHidden({
+  view,
+  pose,
+  handedness,
+}: FullDraw): boolean {
+  if (view === 'axial') return !isDrawArmAtFace(pose, handedness);
   return view === 'back' || view === 'backOblique';
 }

@@ -9,7 +9,7 @@ import {
   type PoseSample,
 } from '../pose';
 import type { FailureReason } from '../result';
-import type { DetectedRelease } from './chooseRelease';
+import type { DetectedRelease } from './chooseReleases';
 import { isUpperBodyInFrame } from './verifyRelease';
 
 /** In torso lengths. Two people cannot stand this close together. */

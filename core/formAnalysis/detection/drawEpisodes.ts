@@ -7,7 +7,7 @@ const MAX_GAP_SECONDS = 0.9;
 /** This many samples with the hand at the bow start a new draw. */
 const MIN_REDRAW_SAMPLE_COUNT = 2;
 
-/** A period in which the archer appears to be at full draw. It holds at most one release. */
+/** A period in which the archer appears to be at full draw. */
 export interface DrawEpisode {
   startSeconds: number;
   endSeconds: number;

@@ -1,5 +1,5 @@
 import type { PoseSample } from '../pose';
-import { chooseRelease, type DetectedRelease } from './chooseRelease';
+import { chooseReleases, type DetectedRelease } from './chooseReleases';
 import { findDrawEpisodes, type DrawEpisode } from './drawEpisodes';
 import type { Recording } from './measureMotion';
 import {
@@ -13,11 +13,11 @@ import { estimateTimeScale, TIME_SCALES } from './timeScale';
 /** In real seconds. A shorter episode cannot be a slowed hold and release. */
 const MIN_SLOWED_EPISODE_SECONDS = 0.8;
 
-async function findRelease(
+async function findEpisodeReleases(
   recording: Recording,
   episode: DrawEpisode,
   sampler: PoseSampler,
-): Promise<DetectedRelease | null> {
+): Promise<DetectedRelease[]> {
   const maxTimeScale = Math.max(
     1,
     (episode.endSeconds - episode.startSeconds) / MIN_SLOWED_EPISODE_SECONDS,
@@ -26,20 +26,16 @@ async function findRelease(
     const candidates = findReleaseCandidates(
       measureReleaseSignals(recording, episode, sampler.handedness, timeScale),
     );
-    const release = await chooseRelease(
+    const releases = await chooseReleases(
       sampler,
       timeScale === 1 ? candidates : candidates.filter(isSharpOnset),
     );
-    if (release)
-      return {
-        ...release,
-        timeScale: await estimateTimeScale(sampler, release),
-      };
+    if (releases.length > 0) return releases;
   }
-  return null;
+  return [];
 }
 
-/** The releases of the person in `track`, in order of time. */
+/** The releases of the person in `track`. */
 export async function findReleases(
   recording: Recording,
   track: readonly PoseSample[],
@@ -47,8 +43,15 @@ export async function findReleases(
 ): Promise<DetectedRelease[]> {
   const releases = [];
   for (const episode of findDrawEpisodes(track, sampler.handedness)) {
-    const release = await findRelease(recording, episode, sampler);
-    if (release) releases.push(release);
+    for (const release of await findEpisodeReleases(
+      recording,
+      episode,
+      sampler,
+    ))
+      releases.push({
+        ...release,
+        timeScale: await estimateTimeScale(sampler, release),
+      });
   }
   return releases;
 }

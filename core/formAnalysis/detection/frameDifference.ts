@@ -99,7 +99,8 @@ export function countChangedPixels(
   box: Box,
   cameraShift: Vector,
 ): number {
-  const { width, height } = current;
+  const { width, height, planes } = current;
+  const previousPlanes = previous.planes;
   const offset = cameraShift.y * width + cameraShift.x;
   const left = Math.max(MARGIN_PIXELS, Math.round(box.left));
   const right = Math.min(width - MARGIN_PIXELS, Math.round(box.right));
@@ -111,8 +112,8 @@ export function countChangedPixels(
     y += 1
   ) {
     for (let index = y * width + left; index < y * width + right; index += 1) {
-      const luma = current.planes[index] ?? 0;
-      const previousLuma = previous.planes[index + offset] ?? 0;
+      const luma = planes[index] ?? 0;
+      const previousLuma = previousPlanes[index + offset] ?? 0;
       if (Math.abs(luma - previousLuma) <= MIN_LUMA_CHANGE) continue;
       if (
         isOutsideNeighbourhood(luma, previous, index + offset) ||

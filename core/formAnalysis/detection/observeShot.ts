@@ -1,22 +1,40 @@
-import { takeRightWhile } from 'es-toolkit';
-import { isBowArmExtended, isDrawArmAtFace } from '../archerPose';
+import { inRange } from 'es-toolkit';
+import { isBowArmExtended, resemblesFullDraw } from '../archerPose';
 import type { PoseSample } from '../pose';
 import type { Shot } from '../result';
-import { FINISH_OFFSETS, type ShotPoses } from '../shotPoses';
-import type { DetectedRelease } from './chooseRelease';
-import { findDrawEpisodes } from './drawEpisodes';
+import {
+  calculateDrawArmShift,
+  FINISH_OFFSETS,
+  type FullDraw,
+  type ShotPoses,
+} from '../shotPoses';
+import type { DetectedRelease } from './chooseReleases';
+
 import { sampleFinish, sampleHold, type PoseSampler } from './sampleShot';
 import { isAtFullDraw } from './verifyRelease';
 
 const MAX_FOLLOW_THROUGH_SECONDS = 1.5;
-/** How long before full draw a raised bow counts as part of the draw. */
-const MAX_RAISE_SECONDS = 1;
+/** Between the start of the draw and the anchor. */
+const MAX_DRAW_SECONDS = 4;
+/** The draw starts when the hand was last this fraction of its furthest from the anchor. */
+const DRAW_START_FRACTION = 0.85;
 
 export interface ObservedShot {
   shot: Shot;
   /** Null when the release time shows no archer with a raised bow. */
   poses: ShotPoses | null;
   isCutShort: boolean;
+}
+
+function findDrawStart(
+  samples: PoseSample[],
+  fullDraw: FullDraw,
+): number | undefined {
+  const measureGap = ({ pose }: PoseSample) =>
+    Math.abs(calculateDrawArmShift(fullDraw, pose, 'wrist').x);
+  const threshold = DRAW_START_FRACTION * Math.max(...samples.map(measureGap));
+  return samples.filter(sample => measureGap(sample) >= threshold).pop()
+    ?.timeSeconds;
 }
 
 /** Finds the phases around `release`, and the poses that its measures need. */
@@ -29,21 +47,7 @@ export async function observeShot(
   const { timeSeconds, timeScale } = release;
   const { handedness } = sampler;
   const isBowRaised = ({ pose }: PoseSample) =>
-    isBowArmExtended(pose, handedness) || isDrawArmAtFace(pose, handedness);
-
-  const earlierSamples = track.filter(
-    sample => sample.timeSeconds < timeSeconds,
-  );
-  const episode = findDrawEpisodes(earlierSamples, handedness).find(
-    ({ endSeconds }) => timeSeconds - endSeconds < MAX_RAISE_SECONDS / 2,
-  );
-  const drawnSeconds = episode?.startSeconds ?? timeSeconds;
-  const [firstRaised] = takeRightWhile(
-    earlierSamples.filter(sample => sample.timeSeconds < drawnSeconds),
-    sample =>
-      isBowRaised(sample) &&
-      drawnSeconds - sample.timeSeconds < MAX_RAISE_SECONDS * timeScale,
-  );
+    isBowArmExtended(pose, handedness) || resemblesFullDraw(pose, handedness);
 
   const finishSeconds = timeSeconds + FINISH_OFFSETS.finish * timeScale;
   const firstLowered = track.find(
@@ -55,12 +59,18 @@ export async function observeShot(
   const isMeasurable =
     hold !== null && (isDrawn || hold.fullDraw.view !== 'axial');
   const anchorTimeSeconds = isDrawn ? hold.anchorTimeSeconds : null;
+  const drawnSeconds = anchorTimeSeconds ?? timeSeconds;
+  const drawSamples = track.filter(
+    sample =>
+      inRange(
+        drawnSeconds - sample.timeSeconds,
+        MAX_DRAW_SECONDS * timeScale,
+      ) && isBowRaised(sample),
+  );
   return {
     shot: {
-      drawTimeSeconds: Math.min(
-        firstRaised?.timeSeconds ?? drawnSeconds,
-        anchorTimeSeconds ?? timeSeconds,
-      ),
+      drawTimeSeconds:
+        (hold && findDrawStart(drawSamples, hold.fullDraw)) ?? drawnSeconds,
       anchorTimeSeconds,
       releaseTimeSeconds: timeSeconds,
       followThroughEndTimeSeconds: Math.min(

@@ -39,17 +39,24 @@ export function isAtFullDraw(fullDraw: FullDraw): boolean {
   const { pose, handedness, bow, draw, torsoLength } = fullDraw;
   if (!isUpperBodyInFrame(pose) || !resemblesFullDraw(pose, handedness))
     return false;
-  if (isDrawHandHidden(fullDraw)) return true;
+  const isAxial = fullDraw.view === 'axial';
+  if (
+    isAxial &&
+    calculateDistance(bow.shoulder, draw.shoulder) >
+      MAX_AXIAL_SHOULDER_WIDTH * torsoLength
+  )
+    return false;
+  if (isDrawHandHidden(fullDraw))
+    return !isAxial || fullDraw.isBowTowardsCamera;
   if (pose.nose.y - draw.wrist.y > MAX_HAND_ABOVE_NOSE * torsoLength)
     return false;
+  if (isAxial) return isRaised(pose, bow.wrist) || !isClearlyVisible(bow.wrist);
   const isBehindNose =
     (draw.wrist.x - pose.nose.x) * fullDraw.targetDirection < 0;
-  return fullDraw.view === 'axial'
-    ? calculateDistance(bow.shoulder, draw.shoulder) <
-        MAX_AXIAL_SHOULDER_WIDTH * torsoLength
-    : isBehindNose &&
-        calculateDistance(draw.wrist, pose.nose) <
-          MAX_HAND_TO_NOSE * torsoLength;
+  return (
+    isBehindNose &&
+    calculateDistance(draw.wrist, pose.nose) < MAX_HAND_TO_NOSE * torsoLength
+  );
 }
 
 export function isAtAnchor(fullDraw: FullDraw, pose: Pose): boolean {
@@ -61,7 +68,7 @@ export function isAtAnchor(fullDraw: FullDraw, pose: Pose): boolean {
 }
 
 /** Without a pause, a shot is a hand that sweeps back past the face while the bow stays up. */
-function isSnapShot(fullDraw: FullDraw, { recoil }: FinishPoses): boolean {
+function isSnapShot(fullDraw: FullDraw, recoil: Pose | null): boolean {
   const { pose, handedness, draw } = fullDraw;
   return (
     recoil !== null &&
@@ -83,7 +90,7 @@ function hasRecoiled(
 ): boolean {
   if (!pose) return false;
   return fullDraw.view === 'axial'
-    ? !isDrawArmAtFace(pose, fullDraw.handedness)
+    ? !isDrawHandHidden(fullDraw) && !isDrawArmAtFace(pose, fullDraw.handedness)
     : calculateDrawArmShift(fullDraw, pose, 'wrist').x < -minDistance;
 }
 
@@ -104,9 +111,11 @@ export function verifyRelease(
   fullDraw: FullDraw,
   finishPoses: FinishPoses,
 ): ReleaseVerdict {
-  if (!candidate.followsHold)
-    return isSnapShot(fullDraw, finishPoses) ? 'confirmed' : 'rejected';
   const { reaction, recoil, finish, rest } = finishPoses;
+  if (!candidate.followsHold)
+    return [recoil, finish].some(pose => isSnapShot(fullDraw, pose))
+      ? 'confirmed'
+      : 'rejected';
   if (!isAtFullDraw(fullDraw)) return 'rejected';
   if (!isSharpOnset(candidate) || candidate.timeScale > 1) {
     // The landmarks must make up for what the pixels lack.

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { median, minBy } from 'es-toolkit';
 import { getArms, isRaised, type Arm } from '../archerPose';
 import {
   calculateDistance,
@@ -64,39 +64,34 @@ export function measureDrawElbowTravel(shot: ShotPoses): number | null {
   return shift && convertToShoulderWidths(calculateLength(shift));
 }
 
+/** Only movement that lasts until the finish counts: the rest is the model's jitter. */
 export function measureHeadMovement({
   pose,
   torsoLength,
-  finishPoses: { recoil },
+  finishPoses: { recoil, finish },
 }: ShotPoses): number | null {
-  return (
-    recoil &&
-    convertToShoulderWidths(
-      calculateLength(calculateMovement(pose, recoil, getHeadCentre)) /
-        torsoLength,
-    )
+  if (!recoil) return null;
+  const distances = [recoil, finish ?? recoil].map(end =>
+    calculateLength(calculateMovement(pose, end, getHeadCentre)),
   );
+  return convertToShoulderWidths(Math.min(...distances) / torsoLength);
 }
 
+/** Only a drop that is still there at the recoil counts: the rest is the model's jitter. */
 export function measureBowArmDrop(shot: ShotPoses): number | null {
-  const {
-    pose,
-    bow,
-    finishPoses: { reaction },
-  } = shot;
+  const { pose, bow } = shot;
+  const { reaction, recoil } = shot.finishPoses;
   const getBowWrist = (each: Pose) => getArms(each, shot.handedness).bow.wrist;
-  if (
-    shot.view === 'axial' ||
-    !reaction ||
-    !bow.wrist.isInFrame ||
-    !getBowWrist(reaction).isInFrame
-  )
-    return null;
+  if (shot.view === 'axial' || !reaction) return null;
+  if (!bow.wrist.isInFrame || !getBowWrist(reaction).isInFrame) return null;
+  const drops = [reaction, recoil ?? reaction].map(
+    end => calculateMovement(pose, end, getBowWrist).y,
+  );
   const armLength = Math.max(
     calculateDistance(bow.shoulder, bow.wrist),
     MIN_ARM_LENGTH * shot.torsoLength,
   );
-  const sine = calculateMovement(pose, reaction, getBowWrist).y / armLength;
+  const sine = median([0, ...drops]) / armLength;
   // No arm falls 45° in 0.1 s: the model has lost the wrist.
   return Math.abs(sine) < Math.SQRT1_2
     ? convertToDegrees(Math.asin(sine))

@@ -1,3 +1,4 @@
+import { getArms, getBodyPosition } from '../archerPose';
 import {
   calculateDistance,
   calculateElevation,
@@ -9,7 +10,7 @@ import {
 import {
   getHipCentre,
   getShoulderCentre,
-  isClearlyVisible,
+  isVisible,
   type Landmark,
   type Pose,
 } from '../pose';
@@ -47,7 +48,7 @@ export function findVisibleAnkles({
 }: ShotPoses): Landmark[] {
   return [pose.leftAnkle, pose.rightAnkle].filter(
     ankle =>
-      isClearlyVisible(ankle) &&
+      isVisible(ankle) &&
       ankle.y - getHipCentre(pose).y > MIN_LEG_LENGTH * torsoLength,
   );
 }
@@ -124,6 +125,17 @@ export function measureBowElbowAngle({
   if (view === 'axial' || isBowArmForeshortened || !bow.wrist.isInFrame)
     return null;
   return calculateJointAngle(bow.shoulder, bow.elbow, bow.wrist);
+}
+
+/** From the front, where the bow arm's angles cannot be seen. */
+export function measureBowHandDrift(shot: ShotPoses): number | null {
+  if (!shot.isBowTowardsCamera || shot.holdPoses.length === 0) return null;
+  const locateHand = (pose: Pose) =>
+    getBodyPosition(pose, getArms(pose, shot.handedness).bow.wrist);
+  const shifts = shot.holdPoses.map(pose =>
+    calculateDistance(locateHand(pose), locateHand(shot.pose)),
+  );
+  return convertToShoulderWidths(Math.max(...shifts));
 }
 
 /** Relative to the trunk, so that a lean is not counted twice. Positive when the bow shoulder is higher. */

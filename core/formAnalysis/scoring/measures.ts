@@ -33,6 +33,7 @@ export const MEASURES: Record<MeasureName, Measure> = {
   drawElbowHeight: defineAngle('anchor', 12, hold.measureDrawElbowHeight),
   bowElbowAngle: defineAngle('bowArm', 11, hold.measureBowElbowAngle),
   shoulderTilt: defineAngle('bowArm', 9, hold.measureShoulderTilt),
+  bowHandDrift: defineLength('bowArm', 0.2, hold.measureBowHandDrift),
   drawHandTravel: defineLength('release', 0.22, finish.measureDrawHandTravel),
   drawElbowTravel: defineLength('release', 0.18, finish.measureDrawElbowTravel),
   headMovement: defineLength('release', 0.14, finish.measureHeadMovement),

@@ -17,6 +17,7 @@ const RECURVE_REFERENCES: Record<MeasureName, Reference> = {
   drawElbowHeight: { min: -10, max: 15 },
   bowElbowAngle: { min: 165, max: null },
   shoulderTilt: { min: -10, max: 7 },
+  bowHandDrift: { min: null, max: 0.15 },
   drawHandTravel: { min: 0.4, max: null },
   drawElbowTravel: { min: 0.2, max: null },
   headMovement: { min: null, max: 0.1 },

@@ -1,22 +1,25 @@
-import { clamp, minBy, noop, round, sortBy, uniqWith } from 'es-toolkit';
+import { clamp, minBy, noop, sortBy, uniqWith } from 'es-toolkit';
 import {
   CLIP_LIMITS,
   type AnalysisProgress,
   type FormAnalysis,
   type Release,
-  type Shot,
 } from '../../../core/formAnalysis';
-import { createKeypoints } from '../../../core/formAnalysis/createKeypoints';
+import {
+  createKeypoints,
+  mirrorKeypoints,
+} from '../../../core/formAnalysis/createKeypoints';
 import {
   chooseArcher,
   explainMissingShot,
   mergeTracks,
   type TrackedPerson,
 } from '../../../core/formAnalysis/detection/chooseArcher';
-import type { DetectedRelease } from '../../../core/formAnalysis/detection/chooseRelease';
+import type { DetectedRelease } from '../../../core/formAnalysis/detection/chooseReleases';
 import { findReleases } from '../../../core/formAnalysis/detection/findReleases';
 import { observeShot } from '../../../core/formAnalysis/detection/observeShot';
 
+import { separateShots } from '../../../core/formAnalysis/detection/separateShots';
 import { scoreShots } from '../../../core/formAnalysis/scoring/scoreShots';
 import { AnalysisError } from './analysisError';
 import type { AnalysisRequest } from './analysisRequest';
@@ -33,7 +36,7 @@ import { probeVideo, type VideoSource } from './video/probeVideo';
 
 /** The share of the progress bar that decoding and tracking take. */
 const TRACKING_FRACTION = 0.75;
-const TIME_DECIMALS = 3;
+
 /** Releases closer together than this are one release, found from two draws or tracks. */
 const MIN_SHOT_INTERVAL_SECONDS = 1;
 
@@ -72,34 +75,6 @@ function moveReleases(
   });
 }
 
-/** Rounds the times, and keeps the phases of consecutive `shots` from overlapping. */
-function separateShots(shots: Shot[]): Shot[] {
-  let previousEnd = 0;
-  return shots.map((shot, index) => {
-    const next = shots[index + 1];
-    const fitTime = (time: number) =>
-      round(clamp(time, previousEnd, shot.releaseTimeSeconds), TIME_DECIMALS);
-    const fitted = {
-      ...shot,
-      drawTimeSeconds: fitTime(shot.drawTimeSeconds),
-      anchorTimeSeconds:
-        shot.anchorTimeSeconds === null
-          ? null
-          : fitTime(shot.anchorTimeSeconds),
-      releaseTimeSeconds: fitTime(shot.releaseTimeSeconds),
-    };
-    previousEnd = clamp(
-      next?.drawTimeSeconds ?? Infinity,
-      shot.releaseTimeSeconds,
-      shot.followThroughEndTimeSeconds,
-    );
-    return {
-      ...fitted,
-      followThroughEndTimeSeconds: round(previousEnd, TIME_DECIMALS),
-    };
-  });
-}
-
 async function analyseFrames(
   models: PoseModels,
   source: VideoSource,
@@ -127,10 +102,7 @@ async function analyseFrames(
     frameCount: video.countFrames(),
     loudness: await loudness,
   };
-  const durationSeconds = round(
-    recording.frameCount / video.frameRate,
-    TIME_DECIMALS,
-  );
+  const durationSeconds = recording.frameCount / video.frameRate;
   const people: Person[] = [];
   for (const track of tracks) {
     const sampler = createPreciseSampler(models, video, track, request);
@@ -181,6 +153,7 @@ async function analyseFrames(
       mergeTracks(archer.map(person => person.track)),
       mergeTracks(archer.map(person => person.sampler.listSamples())),
       { ...video, durationSeconds },
+      request.handedness,
     ),
   };
 }
@@ -193,9 +166,20 @@ export async function analyseClip(
 ): Promise<FormAnalysis> {
   reportProgress({ stage: 'reading', fraction: 0 });
   const source = await probeVideo(request.videoPath);
-  const video = decodeVideo(source);
+  // The model is not symmetric. Mirroring gives both hands the same analysis.
+  const isMirrored = request.handedness === 'left';
+  const video = decodeVideo(source, { isMirrored });
   try {
-    return await analyseFrames(models, source, video, request, reportProgress);
+    const analysis = await analyseFrames(
+      models,
+      source,
+      video,
+      { ...request, handedness: 'right' },
+      reportProgress,
+    );
+    return isMirrored
+      ? { ...analysis, keypoints: mirrorKeypoints(analysis.keypoints) }
+      : analysis;
   } finally {
     video.close();
   }

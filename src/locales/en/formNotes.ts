@@ -130,6 +130,17 @@ export const formNotes = {
       goodAdvice:
         'For long distances, tilt from the waist so that this line stays.',
     },
+    bowHandDrift: {
+      title: 'Steady bow hand',
+      finding:
+        'While you aimed, your bow hand moved {{value}} of your shoulder width.',
+      reason:
+        'A bow that is still travelling at release carries the arrow with it.',
+      advice:
+        'Finish the draw with your aim already near the gold, and let it float there.',
+      goodAdvice:
+        'Build on it with ten-second aiming holds, letting down after each.',
+    },
     drawHandTravel: {
       title: 'Draw hand path',
       finding:

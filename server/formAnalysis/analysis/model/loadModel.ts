@@ -8,8 +8,6 @@ import { cropRegion } from './cropRegion';
 import { OnnxGraphBuilder } from './OnnxGraphBuilder';
 import type { Region } from './region';
 
-const MAX_THREAD_COUNT = 2;
-
 export interface ModelDefinition<OutputName extends string> {
   /** A file of the `@mediapipe/pose` package. */
   fileName: string;
@@ -17,6 +15,7 @@ export interface ModelDefinition<OutputName extends string> {
   /** The input value of black. White is 1. */
   blackLevel: number;
   outputIndices: Record<OutputName, number>;
+  threadCount: number;
 }
 
 export type RunModel<OutputName extends string> = (
@@ -28,14 +27,14 @@ export type RunModel<OutputName extends string> = (
 export async function loadModel<OutputName extends string>(
   definition: ModelDefinition<OutputName>,
 ): Promise<RunModel<OutputName>> {
-  const { fileName, inputSize, outputIndices } = definition;
+  const { fileName, inputSize, outputIndices, threadCount } = definition;
   const fileBytes = await readFile(
     require.resolve(`@mediapipe/pose/${fileName}`),
   );
   const session = await InferenceSession.create(
     convertTfliteToOnnx(fileBytes, Object.values(outputIndices)),
     {
-      intraOpNumThreads: Math.min(MAX_THREAD_COUNT, availableParallelism()),
+      intraOpNumThreads: Math.min(threadCount, availableParallelism()),
       // An idle thread that spins takes a core from FFmpeg and from the other models.
       extra: { session: { intra_op: { allow_spinning: '0' } } },
     },

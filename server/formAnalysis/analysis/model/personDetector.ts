@@ -81,6 +81,7 @@ export async function loadPersonDetector(): Promise<DetectPeople> {
     fileName: 'pose_solution_packed_assets.data',
     inputSize: INPUT_SIZE,
     blackLevel: -1,
+    threadCount: 1,
     outputIndices: { rows: 0, logits: 1 },
   });
 

@@ -16,6 +16,8 @@ const HEATMAP_SIZE = 64;
 const HEATMAP_KERNEL_RADIUS = 3;
 const MIN_HEATMAP_PEAK = 0.5;
 const MIN_POSE_PROBABILITY = 0.5;
+/** Joints below the frame are often placed just inside it, nearer its edge than a foot is tall. */
+const FOOT_HEIGHT_PER_REGION_SIZE = 0.035;
 
 // Offsets in a landmark's output row.
 const ROW = { x: 0, y: 1, visibility: 3, length: 5 };
@@ -94,11 +96,13 @@ function refinePosition(
 
 export async function loadPoseEstimator(
   variant: 'full' | 'heavy',
+  threadCount: number,
 ): Promise<EstimatePose> {
   const runModel = await loadModel({
     fileName: `pose_landmark_${variant}.tflite`,
     inputSize: INPUT_SIZE,
     blackLevel: 0,
+    threadCount,
     outputIndices: { rows: 0, probability: 1, heatmaps: 3 },
   });
 
@@ -117,7 +121,10 @@ export async function loadPoseEstimator(
       const { x, y } = convertToFramePosition(region, refined.x, refined.y);
       // The model reports joints that it invents outside the frame as visible.
       const isInFrame =
-        x >= 0 && y >= 0 && x <= frame.width && y <= frame.height;
+        x >= 0 &&
+        y >= 0 &&
+        x <= frame.width &&
+        y <= frame.height - FOOT_HEIGHT_PER_REGION_SIZE * region.size;
       return {
         x,
         y,

@@ -12,8 +12,9 @@ export interface PoseModels {
 /** Loads one model at a time, the largest first, to keep peak memory low. */
 export async function loadPoseModels(): Promise<PoseModels> {
   return {
-    estimatePrecisePose: await loadPoseEstimator('heavy'),
-    estimateCoarsePose: await loadPoseEstimator('full'),
+    estimatePrecisePose: await loadPoseEstimator('heavy', 2),
+    // Tracking shares the cores with FFmpeg, so a second thread only adds overhead.
+    estimateCoarsePose: await loadPoseEstimator('full', 1),
     detectPeople: await loadPersonDetector(),
   };
 }

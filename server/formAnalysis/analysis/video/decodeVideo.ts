@@ -47,7 +47,10 @@ function openAnonymousFile(): number {
  * Starts decoding into a temporary file. Unlike a pipe, it never blocks FFmpeg while a model
  * runs, and it gives random access without holding the clip in memory.
  */
-export function decodeVideo(source: VideoSource): DecodedVideo {
+export function decodeVideo(
+  source: VideoSource,
+  { isMirrored }: { isMirrored: boolean },
+): DecodedVideo {
   const { videoPath, frameRate } = source;
   const size = fitFrameSize(source, MAX_PIXEL_COUNT);
   const frameBytes = size.width * size.height * YUV420_BYTES_PER_PIXEL;
@@ -75,9 +78,14 @@ export function decodeVideo(source: VideoSource): DecodedVideo {
   const decoding = runFfmpeg({
     program: 'ffmpeg',
     videoPath,
-    inputArguments: FRAME_SIZE_LIMIT_ARGUMENTS,
+    // Scaling down hides the blocking, and no other frame is predicted from these.
+    inputArguments: [
+      ...FRAME_SIZE_LIMIT_ARGUMENTS,
+      '-skip_loop_filter',
+      'noref',
+    ],
     outputArguments: [
-      ...createVideoArguments(source, size),
+      ...createVideoArguments(source, size, isMirrored ? ['hflip'] : []),
       '-f',
       'rawvideo',
       'pipe:1',

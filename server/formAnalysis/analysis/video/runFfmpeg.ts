@@ -65,10 +65,12 @@ export function runFfmpeg({
     });
     child.on('close', (exitCode, exitSignal) => {
       if (exitCode === 0) return resolve(Buffer.concat(chunks));
-      const signalReason = child.killed ? 'timeout' : 'crashed';
+      const isServerFault =
+        exitSignal !== null || log.includes('No space left on device');
+      const serverReason = child.killed ? 'timeout' : 'crashed';
       reject(
         new AnalysisError(
-          exitSignal ? signalReason : 'unreadableVideo',
+          isServerFault ? serverReason : 'unreadableVideo',
           `${program} exited with ${exitSignal ?? exitCode}: ${log}`,
         ),
       );

@@ -34,6 +34,7 @@ export function fitFrameSize(
 export function createVideoArguments(
   source: VideoSource,
   { width, height }: FrameSize,
+  finalFilters: string[] = [],
 ): string[] {
   const filters = [
     `fps=${source.frameRate}:start_time=0`,
@@ -41,6 +42,7 @@ export function createVideoArguments(
     'setsar=1',
     ...(source.isHdr ? TONE_MAPPING_FILTERS : []),
     'format=yuv420p',
+    ...finalFilters,
   ];
   return [
     ['-map', `0:${source.videoStreamIndex}`],
