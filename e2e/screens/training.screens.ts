@@ -74,24 +74,31 @@ test('a new account', async ({ createAccount, openPhone }) => {
   await phone.page.getByLabel('Event date').fill(formatDayOffset(365));
   await captureScreen(phone, 'plan-wizard');
   await submitPlanWizard(phone);
-  await phone.getByRole('switch', 'Session reminders').scrollIntoViewIfNeeded();
+  await phone.page.context().grantPermissions(['notifications']);
+  await phone.getByRole('switch', 'Session reminders').click();
+  await phone.getButton(/^Remind me at/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'plan-year');
 });
 
-for (const [name, fault] of Object.entries({
-  fatigue: { lastThirdSpreadFactor: 1.4 },
-  flyers: { flyerRate: 0.08 },
-})) {
-  test(`a keypad archer with ${name}`, async ({
+const ROUND_OPTIONS = {
+  fatigue: { fault: { lastThirdSpreadFactor: 1.4 }, input: 'keypad' },
+  flyers: { fault: { flyerRate: 0.08 }, input: 'keypad' },
+  offset: { fault: { offset: { x: 0.2, y: -0.15 }, flyerRate: 0.08 } },
+  volume: { roundCount: 20, lastStartedAt: new Date(formatDayOffset(-26)) },
+  clear: {},
+};
+
+for (const [name, options] of Object.entries(ROUND_OPTIONS)) {
+  test(`deep-dive: ${name}`, async ({
     dependencies,
     createAccount,
     openPhone,
   }) => {
     const account = await createAccount({ isPremium: true });
-    await saveDailyRounds(dependencies, account, { fault, input: 'keypad' });
+    await saveDailyRounds(dependencies, account, options);
     const phone = await openPhone(account);
     await openTrainingScreen(phone, 'AI coach');
-    await expect(phone.getHeading('What to do')).toBeVisible();
+    await expect(phone.getButton('Build a plan')).toBeVisible();
     await captureScreen(phone, `deep-dive-${name}`);
   });
 }

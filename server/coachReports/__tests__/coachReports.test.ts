@@ -5,6 +5,7 @@ import { getDateAtOffset } from '../../../core/training';
 import { saveRounds } from '../../../dev/demo/saveRounds';
 import { simulateDailyRounds } from '../../../dev/demo/simulateEvidence';
 import { startTestBackend } from '../../../dev/testing/testBackend';
+import { formReports, formSessions } from '../../db/schema/formAnalysis';
 import { deleteRecord, upsertRecord } from '../../sync/recordOperations';
 import { writeRecords } from '../../sync/writeRecords';
 
@@ -31,6 +32,7 @@ async function createClient(rounds, options = { isPremium: true }) {
   const { accountId, sendRequest } = await backend.createAccount(options);
   await saveRounds(database, accountId, rounds);
   return {
+    accountId,
     saveRounds: newRounds => saveRounds(database, accountId, newRounds),
     writeRecords: applyChanges =>
       writeRecords(database, accountId, applyChanges),
@@ -84,6 +86,48 @@ test('logged arrows count toward volume', async () => {
   expect((await client.requestReport()).body).toMatchObject({
     verdict: 'noClearFault',
     followUp: { outcome: 'reached', currentValue: 75 },
+  });
+});
+
+test('a weak checkpoint in a stored form report becomes the priority', async () => {
+  const { database, getNow } = backend.dependencies;
+  const client = await createClient([]);
+  const sessionId = randomUUID();
+  const createdAt = getNow().toISOString();
+  const scores = {
+    stance: 88,
+    anchor: 52,
+    bowArm: null,
+    release: 79,
+    followThrough: 90,
+  };
+  await database
+    .insert(formSessions)
+    .values({
+      id: sessionId,
+      ownerId: client.accountId,
+      createdAt,
+      angle: 'side',
+      handedness: 'right',
+      bowType: 'recurve',
+      status: 'ready',
+      sizeBytes: 1,
+    });
+  await database
+    .insert(formReports)
+    .values({
+      sessionId,
+      analysedAt: createdAt,
+      scores,
+      video: {},
+      shots: [],
+      notes: [],
+      keypoints: {},
+      anchorPose: {},
+    });
+  expect(await client.requestReport()).toMatchObject({
+    priority: 'anchor',
+    body: { findings: [{ observed: 52, chart: { scores } }] },
   });
 });
 

@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 const ACTIONS = {
   rounds: { icon: Target, route: 'RoundSetup' },
   plottedArrows: { icon: Crosshair, route: 'RoundSetup' },
-  formReport: { icon: Video, route: 'Tabs' },
+  formReport: { icon: Video, route: 'FormCapture' },
 } as const;
 
 interface Props {
@@ -30,11 +30,7 @@ export function MissingEvidenceList({ kinds }: Props) {
           icon={ACTIONS[kind].icon}
           title={t(`training.coach.missingEvidence.${kind}.title`)}
           subtitle={t(`training.coach.missingEvidence.${kind}.message`)}
-          onPress={
-            kind === 'formReport'
-              ? undefined
-              : () => navigation.navigate(ACTIONS[kind].route)
-          }
+          onPress={() => navigation.navigate(ACTIONS[kind].route)}
         />
       ))}
     </>
