@@ -101,30 +101,26 @@ test('a weak checkpoint in a stored form report becomes the priority', async () 
     release: 79,
     followThrough: 90,
   };
-  await database
-    .insert(formSessions)
-    .values({
-      id: sessionId,
-      ownerId: client.accountId,
-      createdAt,
-      angle: 'side',
-      handedness: 'right',
-      bowType: 'recurve',
-      status: 'ready',
-      sizeBytes: 1,
-    });
-  await database
-    .insert(formReports)
-    .values({
-      sessionId,
-      analysedAt: createdAt,
-      scores,
-      video: {},
-      shots: [],
-      notes: [],
-      keypoints: {},
-      anchorPose: {},
-    });
+  await database.insert(formSessions).values({
+    id: sessionId,
+    ownerId: client.accountId,
+    createdAt,
+    angle: 'side',
+    handedness: 'right',
+    bowType: 'recurve',
+    status: 'ready',
+    sizeBytes: 1,
+  });
+  await database.insert(formReports).values({
+    sessionId,
+    analysedAt: createdAt,
+    scores,
+    video: {},
+    shots: [],
+    notes: [],
+    keypoints: {},
+    anchorPose: {},
+  });
   expect(await client.requestReport()).toMatchObject({
     priority: 'anchor',
     body: { findings: [{ observed: 52, chart: { scores } }] },

@@ -1,15 +1,10 @@
 import type { DrillTopic, Skill } from '../../../core/training';
 import { drillTexts } from './drills';
+import { formAnalysis } from './formAnalysis';
 import { trainingCoach } from './trainingCoach';
 import { trainingPlans } from './trainingPlans';
 
-const checkpoints = {
-  stance: 'Stance',
-  anchor: 'Anchor',
-  bowArm: 'Bow arm',
-  release: 'Release',
-  followThrough: 'Follow-through',
-};
+const { checkpoints } = formAnalysis;
 
 export const training = {
   sectionTitle: 'Practice',

@@ -63,7 +63,7 @@ export const trainingCoach = {
       advice:
         'Move your sight toward the group, and check it on a dozen arrows. If the offset comes back, look at your stance and your alignment.',
       barebowAdvice:
-        'Move your aiming point away from the group, or adjust your crawl for height, and check it on a dozen arrows. If the offset comes back, look at your string picture.',
+        'Move your aiming point the opposite way, or adjust your crawl for height, and check it on a dozen arrows. If the offset comes back, look at your string picture.',
       target:
         'Bring your group’s centre from {{initial}} out to within {{target}}.',
       measure: 'Distance of your group from the middle',

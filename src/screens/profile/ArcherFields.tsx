@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import {
-  BOW_TYPES,
   HANDEDNESS_VALUES,
-  LEVELS,
   profileFieldsSchema,
   type BowType,
   type Handedness,
   type Level,
 } from '../../../core/protocol/entities/profile';
+import { BowAndLevelFields } from '../../components/form/BowAndLevelFields';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { TextField } from '../../components/form/TextField';
 import type { Form } from '../../components/form/useForm';
@@ -38,17 +37,9 @@ export function ArcherFields({ form }: Props) {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <ChoiceField
-        {...form.bindField('bowType')}
-        label={t('profile.fields.bowType')}
-        options={BOW_TYPES}
-        getOptionLabel={bowType => t(`common.bowTypes.${bowType}`)}
-      />
-      <ChoiceField
-        {...form.bindField('level')}
-        label={t('profile.fields.level')}
-        options={LEVELS}
-        getOptionLabel={level => t(`common.levels.${level}`)}
+      <BowAndLevelFields
+        bowType={form.bindField('bowType')}
+        level={form.bindField('level')}
       />
       <ChoiceField
         {...form.bindField('handedness')}

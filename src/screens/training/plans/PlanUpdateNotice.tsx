@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -23,8 +24,10 @@ export function PlanUpdateNotice({ schedule }: Props) {
   const { store, socket } = useAccount();
   const { isConnected } = useStore(socket.state);
   const { error, retryRegeneration } = usePlanRegeneration(schedule);
-  const hasUnsentEdit = useStore(store.state, () =>
-    store.outboxEntries.some(entry => entry.mutation.entity === 'planSession'),
+  const hasUnsentEdit = useStore(store.state, ({ rejectedEntries }) =>
+    difference(store.outboxEntries, rejectedEntries).some(
+      entry => entry.mutation.entity === 'planSession',
+    ),
   );
   const { isOutdated, changes, generatedOn } = schedule.plan;
 

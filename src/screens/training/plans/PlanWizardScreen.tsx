@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { BOW_TYPES, LEVELS } from '../../../../core/protocol/entities/profile';
 import { PLAN_PHASES } from '../../../../core/protocol/entities/training';
 import {
   addCalendarDays,
@@ -11,7 +10,7 @@ import {
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { BarList } from '../../../components/charts/BarList';
-import { ChoiceField } from '../../../components/form/ChoiceField';
+import { BowAndLevelFields } from '../../../components/form/BowAndLevelFields';
 import { DateField } from '../../../components/form/DateField';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
@@ -38,17 +37,9 @@ export function PlanWizardScreen() {
       {!isOnline && (
         <Notice tone="warning" message={t('common.needsConnection')} />
       )}
-      <ChoiceField
-        {...form.bindField('bowType')}
-        label={t('profile.fields.bowType')}
-        options={BOW_TYPES}
-        getOptionLabel={bowType => t(`common.bowTypes.${bowType}`)}
-      />
-      <ChoiceField
-        {...form.bindField('level')}
-        label={t('profile.fields.level')}
-        options={LEVELS}
-        getOptionLabel={level => t(`common.levels.${level}`)}
+      <BowAndLevelFields
+        bowType={form.bindField('bowType')}
+        level={form.bindField('level')}
       />
       <DateField
         {...form.bindField('eventDate')}
