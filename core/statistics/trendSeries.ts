@@ -1,20 +1,28 @@
-import { chunk, mean, meanBy, round as roundNumber } from 'es-toolkit';
+import { chunk, mean, meanBy, memoize, round as roundNumber } from 'es-toolkit';
 import type { Round } from '../protocol/entities/round';
-import { calculateAverageArrow } from '../scoring';
+import { calculateAverageArrow, getFormatKey } from '../scoring';
 import { calculateRoundHandicap } from './handicap';
 import { calculateTrend, type Trend } from './trend';
 
 const MAX_POINT_COUNT = 100;
 const MOVING_AVERAGE_ROUND_COUNT = 5;
 
+/** A long history repeats few totals, so each is solved once. Takes complete rounds. */
+function createHandicapReader() {
+  return memoize(calculateRoundHandicap, {
+    getCacheKey: ({ formatId, isIndoor, total, stages }) =>
+      `${formatId}/${isIndoor}/${total}/${getFormatKey(stages)}`,
+  });
+}
+
 const METRICS = {
   averageArrow: {
-    getValue: calculateAverageArrow,
+    createReader: () => calculateAverageArrow,
     isLowerBetter: false,
     decimalCount: 2,
   },
   handicap: {
-    getValue: calculateRoundHandicap,
+    createReader: createHandicapReader,
     isLowerBetter: true,
     decimalCount: 0,
   },
@@ -54,7 +62,8 @@ export function buildTrendSeries(
   rounds: readonly Round[],
   metric: TrendMetric,
 ): TrendSeries | null {
-  const { getValue, isLowerBetter, decimalCount } = METRICS[metric];
+  const { createReader, isLowerBetter, decimalCount } = METRICS[metric];
+  const getValue = createReader();
   const values: number[] = [];
   const points: TrendPoint[] = [];
   const getMovingAverage = () =>

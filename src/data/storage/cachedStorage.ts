@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import QuickLRU from 'quick-lru';
 import type { JsonStorage } from './jsonStorage';
 
@@ -13,6 +14,14 @@ export class CachedStorage implements ValueReader {
   private readonly cache = new QuickLRU<string, Promise<unknown>>({
     maxSize: MAX_CACHED_KEY_COUNT,
   });
+  /** Joins concurrent reads, such as every month of the history, into one storage call. */
+  private readonly loader = new DataLoader<string, unknown>(
+    keys => this.storage.readValues([...keys]),
+    {
+      cache: false,
+      batchScheduleFn: dispatch => Promise.resolve().then(dispatch),
+    },
+  );
 
   constructor(storage: JsonStorage) {
     this.storage = storage;
@@ -21,7 +30,7 @@ export class CachedStorage implements ValueReader {
   readValue<Value>(key: string): Promise<Value | null> {
     let value = this.cache.get(key);
     if (!value) {
-      value = this.storage.readValue(key);
+      value = this.loader.load(key);
       value.catch(() => this.cache.delete(key));
       this.cache.set(key, value);
     }
