@@ -65,6 +65,8 @@ test('the dashboard, its filters and a goal work offline', async ({
   await expect(
     phone.getText('Handicap · 24 rounds · All formats'),
   ).toBeVisible();
+  await phone.tapButton('Deep-dive');
+  await expect(phone.getHeading(/Premium/).first()).toBeVisible();
 });
 
 test('unscored arrows count toward the week before any round exists', async ({

@@ -34,6 +34,8 @@ export const dashboard = {
   trend: {
     metric: 'Trend',
     metrics: { averageArrow: 'Average arrow', handicap: 'Handicap' },
+    eachRound: 'Each round',
+    movingAverage: 'Average of five',
     allFormats: 'All formats',
     improving: 'Improving over {{count, number}} rounds',
     declining: 'Slipping over {{count, number}} rounds',

@@ -50,5 +50,12 @@ export function useDashboard() {
     },
   };
 
-  return { query, filter, setups, bowType: useProfile().bowType, actions };
+  return {
+    query,
+    filter,
+    setups,
+    bowType: useProfile().bowType,
+    actions,
+    openDeepDive: () => navigation.navigate('DeepDive'),
+  };
 }

@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Dashboard, TrendMetric } from '../../../../core/statistics';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { ChartLegend } from '../../../components/charts/ChartLegend';
 import { ChoiceChips } from '../../../components/ChipRow';
 import { Notice } from '../../../components/Notice';
 import { StatsLine } from '../../../components/StatsLine';
 import { joinParts } from '../../../format/text';
-import { SPACING } from '../../../theme';
+import { SPACING, useTheme } from '../../../theme';
 import {
   formatCurrentValue,
   formatTrendVerdict,
@@ -23,6 +24,7 @@ interface Props {
 
 export function TrendSection({ dashboard: { format, handicap } }: Props) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [selectedMetric, setSelectedMetric] =
     useState<TrendMetric>('averageArrow');
   const trends = compact([format?.averageArrow, handicap]);
@@ -46,6 +48,17 @@ export function TrendSection({ dashboard: { format, handicap } }: Props) {
           {title}
         </AppText>
         <TrendChart label={title} trend={trend} />
+        {trend.metric === 'handicap' && (
+          <ChartLegend
+            entries={[
+              { label: t('dashboard.trend.eachRound'), fill: colors.mutedText },
+              {
+                label: t('dashboard.trend.movingAverage'),
+                fill: colors.accent,
+              },
+            ]}
+          />
+        )}
       </Card>
       {trends.length > 1 && (
         <ChoiceChips
