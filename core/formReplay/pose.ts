@@ -52,35 +52,46 @@ export function transformPose(
   return mapValues(pose, point => point && transformPoint(point));
 }
 
-function measureTorso(pose: VisiblePose) {
-  const { leftShoulder, rightShoulder, leftHip, rightHip } = pose;
-  if (!leftShoulder || !rightShoulder) return null;
-  const neck = calculateMidpoint(leftShoulder, rightShoulder);
-  return {
-    neck,
-    width: calculateDistance(leftShoulder, rightShoulder),
-    length:
-      leftHip && rightHip
-        ? calculateDistance(neck, calculateMidpoint(leftHip, rightHip))
-        : null,
-  };
+type Axis = [origin: Vector | undefined, end: Vector | undefined];
+
+function getSpine({
+  leftShoulder,
+  rightShoulder,
+  leftHip,
+  rightHip,
+}: VisiblePose): Axis {
+  return [
+    leftHip && rightHip && calculateMidpoint(leftHip, rightHip),
+    leftShoulder &&
+      rightShoulder &&
+      calculateMidpoint(leftShoulder, rightShoulder),
+  ];
+}
+
+function getShoulderLine(pose: VisiblePose): Axis {
+  return [pose.leftShoulder, pose.rightShoulder];
 }
 
 /**
- * Moves and scales `pose` onto the torso of `target`. It is not rotated, so a difference
- * in lean remains. Null if either torso is not visible.
+ * Moves and scales `pose` onto the spine of `target`, or onto its shoulders if hips are hidden.
+ * It is not rotated, so a difference in lean remains. Null if shoulders are hidden.
  */
 export function alignPose(
   pose: VisiblePose,
   target: VisiblePose,
 ): VisiblePose | null {
-  const [from, to] = [measureTorso(pose), measureTorso(target)];
-  if (!from || !to) return null;
-  const scale =
-    from.length && to.length ? to.length / from.length : to.width / from.width;
-  if (!Number.isFinite(scale)) return null;
-  return transformPose(pose, ({ x, y }) => ({
-    x: to.neck.x + (x - from.neck.x) * scale,
-    y: to.neck.y + (y - from.neck.y) * scale,
-  }));
+  for (const getAxis of [getSpine, getShoulderLine]) {
+    const [origin, end] = getAxis(pose);
+    const [targetOrigin, targetEnd] = getAxis(target);
+    if (!origin || !end || !targetOrigin || !targetEnd) continue;
+    const scale =
+      calculateDistance(targetOrigin, targetEnd) /
+      calculateDistance(origin, end);
+    if (!Number.isFinite(scale)) continue;
+    return transformPose(pose, ({ x, y }) => ({
+      x: targetOrigin.x + (x - origin.x) * scale,
+      y: targetOrigin.y + (y - origin.y) * scale,
+    }));
+  }
+  return null;
 }

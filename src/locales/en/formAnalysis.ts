@@ -93,7 +93,7 @@ export const formAnalysis = {
     },
     rescoring: 'Scoring with the new release',
     rescoreFailed:
-      'The new release could not be scored, so the report is unchanged.',
+      'The new release could not be scored, so the report is unchanged. Try moving it again.',
     filmAgain: 'Film another shot',
   },
   failures: {

@@ -48,7 +48,9 @@ export function AngleLayer({ pose, handedness }: Props) {
             fontSize={12}
             fill={OVERLAY_COLORS.markerStroke}
           >
-            {t('formAnalysis.degrees', { value: Math.round(degrees) })}
+            {t('formAnalysis.degrees', {
+              value: String(Math.round(degrees)).replace('-', '−'),
+            })}
           </Text>
         </G>
       );

@@ -1,7 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
@@ -13,6 +12,7 @@ import {
 } from '../../../data/formAnalysis/useLocalUploads';
 import { useRouteParams } from '../../../navigation/hooks';
 import { SessionContent } from './SessionContent';
+import { StatusActions } from './StatusActions';
 import { useOwnerActions } from './useOwnerActions';
 
 /** Another archer's session is read-only. */
@@ -62,26 +62,12 @@ function OwnSession({ session }: { session: DisplayedSession }) {
         </>
       }
       footer={
-        (actions.canRetry || !hasReport) && (
-          <>
-            {actions.canRetry && (
-              <Button
-                label={t('common.retry')}
-                onPress={actions.retrySession}
-              />
-            )}
-            {!hasReport && (
-              <Button
-                variant={
-                  session.status === 'failed' && !actions.canRetry
-                    ? 'primary'
-                    : 'secondary'
-                }
-                label={t('formAnalysis.status.filmAgain')}
-                onPress={actions.openCapture}
-              />
-            )}
-          </>
+        !hasReport && (
+          <StatusActions
+            session={session}
+            onRetry={actions.retrySession}
+            onFilmAgain={actions.openCapture}
+          />
         )
       }
     >

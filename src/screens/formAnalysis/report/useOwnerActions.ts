@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { isTransientFailure } from '../../../../core/formAnalysis';
 import {
   deleteFormSessionEndpoint,
   moveReleaseEndpoint,
@@ -25,7 +24,7 @@ export function useOwnerActions(session: DisplayedSession) {
   const navigation = useAppNavigation();
   const isPremium = useIsPremium();
   const requestReplayUrl = useReplayLink(session.id);
-  const { localUpload, failureReason } = session;
+  const { localUpload } = session;
   const params = { id: session.id };
 
   async function startAnalysis(sendRequest: () => Promise<FormSession>) {
@@ -34,9 +33,6 @@ export function useOwnerActions(session: DisplayedSession) {
   }
 
   return {
-    canRetry: failureReason
-      ? isTransientFailure(failureReason)
-      : localUpload?.errorCode !== undefined,
     async retrySession() {
       if (localUpload && isPremium) void clipUploader.resumeUploads();
       else
