@@ -100,7 +100,7 @@ cameraTest.describe('with FFmpeg', () => {
       await allowCamera(phone);
       await openCapture(phone);
       await phone.tapButton('Record');
-      // The fake camera repeats one shot, so this long a recording holds a whole one.
+      // After 7 s, the drawn archer has finished the shot.
       await expect(phone.getText(/Recording · 13/)).toBeVisible();
       await phone.tapButton('Stop and analyse');
       await waitForReport(phone);

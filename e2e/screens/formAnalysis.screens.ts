@@ -1,4 +1,7 @@
-import { renderArcherClip } from '../../dev/testing/archerClip';
+import {
+  renderArcherClip,
+  runTrustedFfmpeg,
+} from '../../dev/testing/archerClip';
 import {
   allowCamera,
   ARCHER_CAMERA_FIXTURES,
@@ -54,13 +57,15 @@ test('capture and upload', async ({ openPhone, createAccount }) => {
 test('report', async ({ openPhone, createAccount }, testInfo) => {
   const phone = await openPhone(await createAccount({ isPremium: true }));
   const clipPath = testInfo.outputPath('shot.mp4');
+  const twoShotPath = testInfo.outputPath('shots.mp4');
   for (const faults of [
     { leanDegrees: 10, bowElbowDegrees: 140 },
     { bowElbowDegrees: 150 },
   ]) {
     await renderArcherClip(clipPath, { faults });
+    await runTrustedFfmpeg(['-stream_loop', '1', '-i', clipPath], twoShotPath);
     await openCapture(phone);
-    await chooseVideo(phone, clipPath);
+    await chooseVideo(phone, twoShotPath);
     await waitForReport(phone);
     await phone.tapButton('Back');
   }

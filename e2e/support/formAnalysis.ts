@@ -9,18 +9,22 @@ import {
 import type { Phone } from './phone';
 
 const ANALYSIS_TIMEOUT_MS = 60_000;
+const UPRIGHT_FILTER = 'crop=432:ih,pad=432:768:0:-1:gray';
+/** Leaves time to tap Record before the draw, and Stop before the camera repeats the file. */
+const STILL_PADDING_FILTER =
+  'tpad=start_mode=clone:start_duration=2.5:stop_mode=clone:stop_duration=10';
 
-/** For `test.extend`: a browser whose camera repeats one shot by a drawn archer. */
+/** For `test.extend`: a browser whose camera shows one shot by a drawn archer. */
 export const ARCHER_CAMERA_FIXTURES = {
   launchOptions: [
     async ({ launchOptions }, provideFixture) => {
       const directory = await mkdtemp(path.join(tmpdir(), 'nockline-camera-'));
       const clipPath = path.join(directory, 'shot.mp4');
-      const cameraPath = path.join(directory, 'upright.y4m');
+      const cameraPath = path.join(directory, 'upright.mjpeg');
       await renderArcherClip(clipPath);
       await runTrustedFfmpeg(
         ['-i', clipPath],
-        ['-vf', 'crop=432:ih,pad=432:768:0:-1:gray'],
+        ['-vf', `${UPRIGHT_FILTER},${STILL_PADDING_FILTER}`, '-q:v', '3'],
         cameraPath,
       );
       await provideFixture({

@@ -97,6 +97,7 @@ export function Scrubber({
                 key={phase.name}
                 {...getSpan(phase)}
                 fill={colors[PHASE_COLORS[phase.name]]}
+                stroke={colors.background}
               />
             ))}
             <Path

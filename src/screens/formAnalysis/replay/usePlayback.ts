@@ -39,7 +39,7 @@ export function usePlayback(timeline: Timeline) {
       while (isPolling && videoRef.current) {
         const seconds = await videoRef.current.getCurrentPosition();
         if (isPolling)
-          setPositionSeconds(Math.floor(seconds * frameRate) / frameRate);
+          setPositionSeconds(Math.round(seconds * frameRate) / frameRate);
         await new Promise(resolve => requestAnimationFrame(resolve));
       }
     }

@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -7,10 +5,12 @@ import {
   type Checkpoint,
   type CheckpointScores,
 } from '../../../../core/formAnalysis';
+import { getElement } from '../../../../core/getElement';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { LineChart } from '../../../components/charts/LineChart';
 import { ChoiceChips } from '../../../components/ChipRow';
+import { createDateTickFormatter } from '../../../format/dates';
 
 /** Keeps the first and last date labels inside the chart. */
 const X_PADDING_FRACTION = 0.04;
@@ -42,7 +42,8 @@ export function CheckpointHistory({ clips, initialCheckpoint }: Props) {
   }
 
   const points = listPoints(checkpoint);
-  const dates = clips.map(clip => format(parseISO(clip.createdAt), 'd MMM'));
+  const dates = clips.map(clip => clip.createdAt);
+  const formatDateTick = createDateTickFormatter(dates);
   const lastIndex = clips.length - 1;
   const padding = lastIndex * X_PADDING_FRACTION;
   return (
@@ -56,7 +57,7 @@ export function CheckpointHistory({ clips, initialCheckpoint }: Props) {
         xAxis={{
           domain: [-padding, lastIndex + padding],
           ticks: [0, lastIndex],
-          formatTick: index => dates[index] ?? '',
+          formatTick: index => formatDateTick(getElement(dates, index)),
         }}
         yAxis={{ domain: [0, 100], ticks: [0, 50, 100] }}
       />

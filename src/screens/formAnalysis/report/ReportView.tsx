@@ -4,7 +4,7 @@ import { CHECKPOINTS } from '../../../../core/formAnalysis';
 import { findPriority, isWeakScore } from '../../../../core/formReplay';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { BarList } from '../../../components/charts/BarList';
+import { CheckpointBars } from '../../../components/charts/CheckpointBars';
 import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { joinParts } from '../../../format/text';
@@ -45,17 +45,7 @@ export function ReportView({
         <Notice tone="error" message={t('formAnalysis.status.rescoreFailed')} />
       )}
       <Card>
-        <BarList
-          bars={CHECKPOINTS.map(checkpoint => {
-            const score = scores[checkpoint];
-            return {
-              label: t(`formAnalysis.checkpoints.${checkpoint}`),
-              fraction: score === null ? null : score / 100,
-              valueText: String(score ?? t('formNotes.notVisible.title')),
-              color: isWeakScore(score) ? 'warning' : 'accent',
-            };
-          })}
-        />
+        <CheckpointBars scores={scores} />
         <AppText variant="caption" color="mutedText">
           {joinParts(
             formatClipTime(createdAt, clock.getNow()),
