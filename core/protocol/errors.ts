@@ -1,4 +1,5 @@
 import { formAnalysisErrorStatuses } from './errorStatuses/formAnalysis';
+import { importExportErrorStatuses } from './errorStatuses/importExport';
 import { matchesErrorStatuses } from './errorStatuses/matches';
 import { mentalErrorStatuses } from './errorStatuses/mental';
 import { trainingErrorStatuses } from './errorStatuses/training';
@@ -19,6 +20,7 @@ export const ERROR_STATUSES = {
   code_expired: 400,
   too_many_attempts: 400,
   session_expired: 401,
+  account_deleted: 401,
   mail_unavailable: 503,
 
   epoch_changed: 409,
@@ -32,6 +34,7 @@ export const ERROR_STATUSES = {
   purchase_in_use: 409,
 
   ...formAnalysisErrorStatuses,
+  ...importExportErrorStatuses,
   ...matchesErrorStatuses,
   ...mentalErrorStatuses,
   ...trainingErrorStatuses,

@@ -3,7 +3,11 @@ import { and, eq, gt, or } from 'drizzle-orm';
 import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
 import { ServiceError } from '../../core/protocol/errors';
 import { equalsAny, getOnlyRow, type Queryable } from '../db/database';
-import { accounts, sessions } from '../db/schema/accounts';
+import {
+  accounts,
+  deletedAccountTokens,
+  sessions,
+} from '../db/schema/accounts';
 import type { BaseDependencies, ServerDependencies } from '../dependencies';
 import { calculateHmac } from './hmac';
 
@@ -96,13 +100,19 @@ export async function rotateRefreshToken(
       accountId: sessions.accountId,
       email: accounts.email,
     });
-  if (!session) {
+  if (session) return { ...session, refreshToken: successor };
+
+  const isDeletedToken = eq(deletedAccountTokens.refreshTokenHash, hash);
+  if (await database.$count(deletedAccountTokens, isDeletedToken)) {
     throw new ServiceError(
-      'session_expired',
-      'refreshToken is unknown, revoked or expired',
+      'account_deleted',
+      'refreshToken belongs to a deleted account',
     );
   }
-  return { ...session, refreshToken: successor };
+  throw new ServiceError(
+    'session_expired',
+    'refreshToken is unknown, revoked or expired',
+  );
 }
 
 /** Returns the id of the revoked session, or null if `refreshToken` has none. */

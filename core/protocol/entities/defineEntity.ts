@@ -28,6 +28,8 @@ export interface EntityDefinition<
   isDeletable: boolean;
   partitioning?: Partitioning<NoInfer<keyof ClientFields & string>>;
   references?: NoInfer<Partial<Record<keyof ClientFields, Reference>>>;
+  /** Set if the id is not random, so that every phone and an import write the same record. */
+  deriveId?(fields: NoInfer<ClientFields>, accountId: string): string;
   /** Replaces the default merge, in which each field of `patch` overwrites `current`. */
   mergeFields?(
     current: NoInfer<ClientFields>,

@@ -1,4 +1,5 @@
 import { mapValues } from 'es-toolkit';
+import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
 import { DISTANCE_UNITS } from '../../units';
 import {
@@ -98,6 +99,16 @@ export const sightMarkFieldsSchema = z.strictObject({
 /** Every phone writes this one record, so an account never has two default setups. */
 export const GARAGE_SETTINGS_ID = '00000000-0000-4000-8000-000000000001';
 
+export interface TuningStepKey {
+  setupId: string;
+  method: TuningMethod;
+  stepIndex: number;
+}
+
+export function getTuningLogId(key: TuningStepKey): string {
+  return createNameBasedUuid(`${key.method}:${key.stepIndex}`, key.setupId);
+}
+
 const OWNING_SETUP = { entity: 'bowSetup', onDelete: 'cascade' } as const;
 
 export const garageEntities = {
@@ -112,6 +123,7 @@ export const garageEntities = {
     clientFields: z.strictObject({ defaultSetupId: idSchema.nullable() }),
     serverFields: {},
     isDeletable: false,
+    deriveId: () => GARAGE_SETTINGS_ID,
     references: { defaultSetupId: { entity: 'bowSetup', onDelete: 'setNull' } },
   }),
   sightMark: defineEntity({
@@ -133,6 +145,7 @@ export const garageEntities = {
     serverFields: {},
     isDeletable: true,
     references: { setupId: OWNING_SETUP },
+    deriveId: getTuningLogId,
     mergeFields(current, patch) {
       const merged = { ...current, ...patch };
       // Two phones can each create a step's log; the initial values of one must erase nothing.

@@ -30,6 +30,7 @@ export const profileEntity = defineEntity({
   clientFields: profileFieldsSchema,
   serverFields: { premiumUntil: null as string | null },
   isDeletable: false,
+  deriveId: (_fields, accountId) => accountId,
 });
 
 export type Profile = InferRecord<typeof profileEntity>;

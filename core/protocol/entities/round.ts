@@ -24,6 +24,10 @@ export type RoundType = (typeof ROUND_TYPES)[number];
 export type InputMode = (typeof INPUT_MODES)[number];
 
 export const MAX_END_COUNT = 200;
+export const MAX_ROUND_NAME_LENGTH = 80;
+export const MAX_ROUND_NOTES_LENGTH = 2000;
+/** Where nothing else says so, a round up to this distance counts as indoor. */
+export const MAX_INDOOR_DISTANCE_M = 25;
 export const DISTANCE_RANGE_M = { min: 0.5, max: 200 };
 export const FACE_DIAMETER_RANGE_CM = { min: 10, max: 200 };
 export const ARROWS_PER_END_RANGE = { min: 1, max: 12 };
@@ -62,7 +66,7 @@ export const roundFieldsSchema = z.strictObject({
   /** The codename of a published format, such as `wa720_70`. */
   formatId: createTextSchema(60).nullable(),
   /** Replaces the round type as the title. */
-  name: createTextSchema(80).nullable(),
+  name: createTextSchema(MAX_ROUND_NAME_LENGTH).nullable(),
   /** A copy of the format, so that a later correction to it changes no old score. */
   stages: stagesSchema,
   isIndoor: z.boolean(),
@@ -71,7 +75,7 @@ export const roundFieldsSchema = z.strictObject({
   status: z.enum(ROUND_STATUSES),
   startedAt: timestampSchema,
   closedAt: timestampSchema.nullable(),
-  notes: createTextSchema(2000),
+  notes: createTextSchema(MAX_ROUND_NOTES_LENGTH),
   /** For each sight move, the number of arrows that preceded it. */
   sightMoveArrowCounts: z
     .array(z.int().min(0).max(MAX_ARROW_COUNT))

@@ -7,6 +7,10 @@ CREATE TABLE "accounts" (
 	CONSTRAINT "accounts_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_account_tokens" (
+	"refresh_token_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"request_count" integer NOT NULL,
@@ -156,6 +160,31 @@ CREATE TABLE "tuning_logs" (
 	"done" boolean NOT NULL,
 	"note" text NOT NULL,
 	CONSTRAINT "tuning_logs_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "import_undo_logs" (
+	"import_id" uuid PRIMARY KEY NOT NULL,
+	"account_version" bigint NOT NULL,
+	"record_ids" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"file_name" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"received_bytes" integer DEFAULT 0 NOT NULL,
+	"time_zone" text NOT NULL,
+	"date_order" text,
+	"status" text NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"summary" json,
+	"line_errors" json DEFAULT '[]'::json NOT NULL,
+	"failure" json,
+	"kept_record_count" integer DEFAULT 0 NOT NULL,
+	"job_id" text,
+	"heartbeat_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "abuse_reports" (
@@ -374,6 +403,8 @@ ALTER TABLE "bow_setups" ADD CONSTRAINT "bow_setups_owner_id_accounts_id_fk" FOR
 ALTER TABLE "garage_settings" ADD CONSTRAINT "garage_settings_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sight_marks" ADD CONSTRAINT "sight_marks_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tuning_logs" ADD CONSTRAINT "tuning_logs_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_undo_logs" ADD CONSTRAINT "import_undo_logs_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "abuse_reports" ADD CONSTRAINT "abuse_reports_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "abuse_reports" ADD CONSTRAINT "abuse_reports_reporter_id_accounts_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "abuse_reports" ADD CONSTRAINT "abuse_reports_reported_id_accounts_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -404,6 +435,8 @@ CREATE INDEX "bow_setups_owner_id_version_index" ON "bow_setups" USING btree ("o
 CREATE INDEX "garage_settings_owner_id_version_index" ON "garage_settings" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "sight_marks_owner_id_version_index" ON "sight_marks" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "tuning_logs_owner_id_version_index" ON "tuning_logs" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "imports_owner_id_index" ON "imports" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "imports_job_id_index" ON "imports" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "abuse_reports_link_id_index" ON "abuse_reports" USING btree ("link_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "link_codes_issuer_id_index" ON "link_codes" USING btree ("issuer_id");--> statement-breakpoint

@@ -48,6 +48,11 @@ export const sessions = pgTable(
   table => [index().on(table.accountId)],
 );
 
+/** All that outlives an account: its phones present these tokens, and are told `account_deleted`. */
+export const deletedAccountTokens = pgTable('deleted_account_tokens', {
+  refreshTokenHash: text().primaryKey(),
+});
+
 export const rateLimits = pgTable('rate_limits', {
   /** An HMAC, so that the table holds no email or IP address. */
   key: text().primaryKey(),

@@ -1,12 +1,11 @@
-import { v5 as createNameBasedUuid } from 'uuid';
-import type {
-  TuningLog,
-  TuningMethod,
+import {
+  getTuningLogId,
+  type TuningLog,
+  type TuningMethod,
+  type TuningStepKey,
 } from '../../../core/protocol/entities/garage';
 import { createDraft, type LocalStore } from '../store/localStore';
 import type { LocalQuery } from '../useLocalQuery';
-
-export type TuningStepKey = Pick<TuningLog, 'setupId' | 'method' | 'stepIndex'>;
 
 export function createTuningLogsQuery(
   setupId: string,
@@ -30,7 +29,7 @@ export function saveTuningLog(
   key: TuningStepKey,
   changes: Partial<Pick<TuningLog, 'done' | 'note'>>,
 ): Promise<void> {
-  const id = createNameBasedUuid(`${key.method}:${key.stepIndex}`, key.setupId);
+  const id = getTuningLogId(key);
   return store.enqueueMutation(async records => {
     const log = await records.getRecord('tuningLog', id);
     const fields = log

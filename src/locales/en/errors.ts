@@ -1,5 +1,6 @@
 import type { ErrorCode } from '../../../core/protocol/errors';
 import { formAnalysisErrors } from './formAnalysis';
+import { importExportErrors } from './importExport';
 import { matchesErrors } from './matches';
 import { mentalErrors } from './mental';
 import { premiumErrors } from './premium';
@@ -25,6 +26,8 @@ export const errors = {
   unauthenticated: 'Sign in again to continue.',
   session_expired:
     'You have been signed out. Sign in again to carry on: everything you scored is still on this phone.',
+  account_deleted:
+    'Your account has been deleted, and its data removed from this phone.',
   wrong_code: 'That code is not right. Check the latest email and try again.',
   code_expired: 'That code has expired or was already used. Ask for a new one.',
   too_many_attempts: 'Too many wrong codes. Ask for a new one.',
@@ -37,6 +40,7 @@ export const errors = {
 
   ...premiumErrors,
   ...formAnalysisErrors,
+  ...importExportErrors,
   ...matchesErrors,
   ...mentalErrors,
   ...trainingErrors,

@@ -6,6 +6,7 @@ import { formAnalysis } from './formAnalysis';
 import { formNotes } from './formNotes';
 import { garage } from './garage';
 import { home } from './home';
+import { importExport } from './importExport';
 import { matches } from './matches';
 import { mental } from './mental';
 import { premium } from './premium';
@@ -25,6 +26,7 @@ export const en = {
   formNotes,
   garage,
   home,
+  importExport,
   matches,
   mental,
   premium,

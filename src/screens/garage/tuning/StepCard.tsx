@@ -5,17 +5,17 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { TuningLog } from '../../../../core/protocol/entities/garage';
+import type {
+  TuningLog,
+  TuningStepKey,
+} from '../../../../core/protocol/entities/garage';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Tappable } from '../../../components/Tappable';
 import { useAccount } from '../../../data/contexts';
-import {
-  saveTuningLog,
-  type TuningStepKey,
-} from '../../../data/garage/tuningLogs';
+import { saveTuningLog } from '../../../data/garage/tuningLogs';
 import { createThemedStyles, MIN_TOUCH_SIZE, SPACING } from '../../../theme';
 import { NoteEditor } from './NoteEditor';
 

@@ -1,0 +1,1 @@
+export { parseScoreFile } from './parsing/parseScoreFile';

@@ -1,0 +1,115 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import { attempt, dropRightWhile } from 'es-toolkit';
+import type { FileFormat } from '../../../core/protocol/imports';
+import type { ParsedRound, ParseOptions } from './parsedFile';
+import { ImportError, type LineErrorCollector } from './parseErrors';
+import { normalizeLabel } from './text';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_PREAMBLE_LINE_COUNT = 100;
+const MAX_HEADER_LENGTH = 20_000;
+
+const PARSER_OPTIONS = {
+  relax_quotes: true,
+  relax_column_count: true,
+  skip_empty_lines: true,
+  ltrim: true,
+};
+
+export interface CsvRow {
+  /** Counted from 1. For a row that spans several lines, the last. */
+  line: number;
+  /** Trimmed, and without trailing blank cells. */
+  cells: string[];
+}
+
+export interface CsvTable {
+  /** The header's cells after `normalizeLabel`. */
+  labels: string[];
+  rows: CsvRow[];
+}
+
+export interface CsvLayout {
+  format: FileFormat;
+  matchesHeader(labels: string[]): boolean;
+  /** Turns a line that the source wrote as invalid CSV into valid CSV. */
+  repairLine?(line: string, header: CsvHeader): string;
+  readRounds(
+    table: CsvTable,
+    options: ParseOptions,
+    errors: LineErrorCollector,
+  ): ParsedRound[];
+}
+
+export interface CsvHeader {
+  layout: CsvLayout;
+  lineIndex: number;
+  delimiter: string;
+  cells: string[];
+  labels: string[];
+}
+
+function trimCells(cells: string[]): string[] {
+  return dropRightWhile(
+    cells.map(cell => cell.trim()),
+    cell => cell === '',
+  );
+}
+
+/** The text of a cell; empty if the row is shorter or `columnIndex` is -1. */
+export function getCell({ cells }: CsvRow, columnIndex: number): string {
+  return columnIndex < 0 ? '' : (cells[columnIndex] ?? '');
+}
+
+/** Finds the first line that, split by any delimiter, is the header of one of `layouts`. */
+export function findHeader(lines: string[], layouts: CsvLayout[]): CsvHeader {
+  const candidates = lines.slice(0, MAX_PREAMBLE_LINE_COUNT);
+  for (const [lineIndex, line] of candidates.entries()) {
+    for (const delimiter of DELIMITERS) {
+      const [, records] = attempt(() =>
+        parse(line.slice(0, MAX_HEADER_LENGTH), {
+          ...PARSER_OPTIONS,
+          delimiter,
+        }),
+      );
+      const cells = trimCells(records?.[0] ?? []);
+      const labels = cells.map(normalizeLabel);
+      const layout = layouts.find(other => other.matchesHeader(labels));
+      if (layout) return { layout, lineIndex, delimiter, cells, labels };
+    }
+  }
+  const isEmpty = lines.every(line => line.trim() === '');
+  throw new ImportError({ cause: isEmpty ? 'noScores' : 'unknownColumns' });
+}
+
+/** The rows below `header`, without blank rows and repeats of the header. */
+export function readRows(lines: string[], header: CsvHeader): CsvRow[] {
+  const { layout, delimiter, lineIndex } = header;
+  const headerLine = lineIndex + 1;
+  const text = lines
+    .slice(headerLine)
+    .map(line => layout.repairLine?.(line, header) ?? line)
+    .join('\n');
+  const rows: CsvRow[] = [];
+  try {
+    parse(text, {
+      ...PARSER_OPTIONS,
+      delimiter,
+      record_delimiter: '\n',
+      on_record(record: string[], context) {
+        const cells = trimCells(record);
+        if (cells.some((cell, index) => cell !== header.cells[index]))
+          rows.push({ line: headerLine + context.lines, cells });
+        return null;
+      },
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const lastLine = rows.at(-1)?.line ?? headerLine;
+    const quoteIndex = lines.findIndex(
+      (line, index) => index >= lastLine && line.includes('"'),
+    );
+    throw new ImportError({ cause: 'unclosedQuote', line: quoteIndex + 1 });
+  }
+  return rows;
+}

@@ -1,0 +1,73 @@
+import { mapValues, range } from 'es-toolkit';
+import { findLengthUnit } from './cellValues';
+
+/** Each pattern matches a header's `normalizeLabel`. */
+const COLUMN_PATTERNS = {
+  date: /^(date|datum|fecha)|date$/,
+  distance: /^(distance|distanz|distancia|dist|range|entfernung|afstand)/,
+  unit: /^units?$/,
+  face: /^(face|facesize|targetface|targetsize)(cm)?$/,
+  name: /^(round|roundname|title|session|event)$/,
+  end: /^end(no|nr|number)?$/,
+  total: /^(end)?(total|score|sum)$/,
+  setup: /^(bow|setup)$/,
+  notes: /^(notes?|comments?)$/,
+};
+const NUMBERED_ARROW_PATTERN =
+  /^(arrow|arr|a|shot|score|pfeil|fleche|flecha)?(no)?(\d{1,2})(st|nd|rd|th)?(arrow)?$/;
+const ARROW_LIST_PATTERNS = [
+  /^(scores|arrowscores|arrowvalues)$/,
+  /^(arrows|shots)$/,
+];
+
+/** The columns headed 1, 2, 3 and so on. A later "10", which counts tens, breaks the sequence. */
+function findNumberedColumns(labels: string[]): number[] {
+  const columns: number[] = [];
+  labels.forEach((label, index) => {
+    const arrowNumber = Number(NUMBERED_ARROW_PATTERN.exec(label)?.[3]);
+    if (arrowNumber === columns.length + 1) columns.push(index);
+  });
+  return columns;
+}
+
+/** An "Arrows" column, and the unlabelled ones that follow it. */
+function findListColumns(labels: string[], columnCount: number): number[] {
+  const firstIndex = ARROW_LIST_PATTERNS.map(pattern =>
+    labels.findIndex(label => pattern.test(label)),
+  ).find(index => index >= 0);
+  if (firstIndex === undefined) return [];
+  const nextIndex = labels.findIndex(
+    (label, index) => index > firstIndex && label !== '',
+  );
+  return range(firstIndex, nextIndex < 0 ? columnCount : nextIndex);
+}
+
+/** Unlabelled arrow columns may extend this far past the last header. */
+const MAX_UNLABELLED_COLUMN_COUNT = 36;
+
+/** The index of each column; -1 if the sheet lacks it. */
+export function findSheetColumns(labels: string[]) {
+  const columns = mapValues(COLUMN_PATTERNS, pattern =>
+    labels.findIndex(label => pattern.test(label)),
+  );
+  const numberedColumns = findNumberedColumns(labels);
+  const isArrowList = numberedColumns.length === 0;
+  const arrows = isArrowList
+    ? findListColumns(labels, labels.length + MAX_UNLABELLED_COLUMN_COUNT)
+    : numberedColumns;
+  const distanceSuffix = (labels[columns.distance] ?? '')
+    .replace(COLUMN_PATTERNS.distance, '')
+    .replace(/^in(?=.)/, '');
+  return {
+    ...columns,
+    date: columns.date < 0 ? labels.indexOf('day') : columns.date,
+    arrows,
+    /** Whether one cell may hold several arrows. */
+    isArrowList,
+    columnCount: Math.max(labels.length, (arrows.at(-1) ?? 0) + 1),
+    /** The unit in a header such as "Distance (yd)". */
+    headerUnit: findLengthUnit(distanceSuffix),
+  };
+}
+
+export type SheetColumns = ReturnType<typeof findSheetColumns>;
