@@ -13,6 +13,7 @@ import {
   snapToFrame,
   transformPose,
 } from '..';
+import { MIN_KEYPOINT_CONFIDENCE } from '../../formAnalysis';
 
 const VIDEO = { width: 1920, height: 1080, durationSeconds: 20, frameRate: 30 };
 const POSE = {
@@ -97,7 +98,7 @@ describe('poses', () => {
   test('a pose is in pixels and omits hidden keypoints', () => {
     const points = [
       { name: 'nose', x: 0.5, y: 0.5, conf: 0.9 },
-      { name: 'leftAnkle', x: 0.5, y: 1.2, conf: 0.1 },
+      { name: 'leftAnkle', x: 0.5, y: 1.2, conf: MIN_KEYPOINT_CONFIDENCE / 2 },
     ];
     const keypoints = { frames: [{ t: 0, points }] };
     expect(getPose({ video: VIDEO, keypoints }, 0)).toEqual({
