@@ -1,1 +1,4 @@
-export const mentalErrorStatuses = {} as const;
+export const mentalErrorStatuses = {
+  choice_expired: 409,
+  conversation_full: 409,
+} as const;

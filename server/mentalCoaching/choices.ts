@@ -1,0 +1,63 @@
+import { isSubset } from 'es-toolkit';
+import { TOPICS, type Topic } from '../../core/mental/topics';
+import type { ChatState, Choice } from './chatState';
+import { listStems } from './classifier/keywordIndex';
+import { DIALOGUES } from './dialogues';
+import { followAnswer, offerTopics, startDialogue } from './dialogueTurns';
+import { listFollowUpChoices } from './openingTurns';
+
+const NEGATIONS = ['no', 'not', 'never'];
+const FILLER_STEMS = listStems('a am and but i is it my of on or the to in');
+
+function createTopicChoice(topic: Topic): Choice {
+  return { label: DIALOGUES[topic].label, takeTurn: context => startDialogue(topic, context) };
+}
+
+function createMenuChoice(label: string, text = 'Here is everything I can help with. Pick one, or tell me more.'): Choice {
+  return { label, takeTurn: () => offerTopics(text) };
+}
+
+export function listChoices(state: ChatState): Choice[] {
+  switch (state.kind) {
+    case 'followUp':
+      return listFollowUpChoices(state.outcome);
+    case 'topicMenu':
+      return [
+        ...state.topics.map(createTopicChoice),
+        ...(state.topics.length < TOPICS.length ? [createMenuChoice('Something else')] : []),
+      ];
+    case 'question': {
+      const { topic, questionId, otherTopic } = state;
+      const answers = DIALOGUES[topic].questions[questionId]?.answers ?? [];
+      return [
+        ...answers.map((answer): Choice => ({
+          label: answer.label,
+          takeTurn: context => followAnswer(topic, answer, context),
+        })),
+        ...(otherTopic ? [createTopicChoice(otherTopic)] : []),
+        createMenuChoice('Change topic'),
+      ];
+    }
+    case 'finished':
+      return [createMenuChoice('Talk about something else')];
+    case 'crisis':
+      return [
+        createMenuChoice(
+          'I am safe, go back to archery',
+          'Thank you for telling me. “Get help now” stays at the top of this screen if that changes. What would you like to look at?',
+        ),
+      ];
+  }
+}
+
+/** The one choice whose label has every word of `text` and agrees with it on negation. */
+export function matchTypedChoice(choices: readonly Choice[], text: string): Choice | undefined {
+  const isNegated = (stems: string[]) => stems.some(stem => NEGATIONS.includes(stem));
+  const expandedText = text.replace(/\b(did|have)n['’]?t\b/gi, '$1 not');
+  const typedStems = listStems(expandedText).filter(stem => !FILLER_STEMS.includes(stem));
+  const matches = choices.filter(({ label }) => {
+    const labelStems = listStems(label);
+    return isSubset(labelStems, typedStems) && isNegated(labelStems) === isNegated(typedStems);
+  });
+  return typedStems.length > 0 && matches.length === 1 ? matches[0] : undefined;
+}

@@ -1,0 +1,62 @@
+import { union, uniq, windowed } from 'es-toolkit';
+import MiniSearch from 'minisearch';
+import { stemmer } from 'stemmer';
+import { splitWords } from '../../../core/mental/splitWords';
+import type { Features } from './linearModel';
+import { SYNONYM_GROUPS } from './synonymGroups';
+
+/** A shorter stem is one edit away from too many other words. */
+const MIN_FUZZY_LENGTH = 5;
+const MAX_EDITS_PER_CHARACTER = 0.2;
+const GROUP_FEATURE_VALUE = 0.3;
+
+export function listStems(text: string): string[] {
+  return splitWords(text).map(word => stemmer(word.replace(/\d/g, '0')));
+}
+
+const GROUP_NAMES_BY_STEM = new Map(
+  Object.entries(SYNONYM_GROUPS).flatMap(([groupName, words]) =>
+    listStems(words).map(stem => [stem, groupName] as const),
+  ),
+);
+
+export function listSynonymGroups(stems: readonly string[]): string[] {
+  return stems.flatMap(stem => GROUP_NAMES_BY_STEM.get(stem) ?? []);
+}
+
+/** Each stem, and each pair of adjacent stems. */
+export function listKeywords(stems: readonly string[]): string[] {
+  return uniq([...stems, ...windowed(stems, 2).map(pair => pair.join(' '))]);
+}
+
+/** Finds the keywords of a fixed vocabulary in a message, also where they are misspelt. */
+export class KeywordIndex {
+  private readonly indexesByKeyword: Map<string, number>;
+  private readonly stemSearch = new MiniSearch<{ id: string }>({
+    fields: ['id'],
+    searchOptions: { fuzzy: MAX_EDITS_PER_CHARACTER, maxFuzzy: 2 },
+  });
+
+  constructor(vocabulary: readonly string[]) {
+    this.indexesByKeyword = new Map(vocabulary.map((keyword, index) => [keyword, index]));
+    this.stemSearch.addAll(
+      union(vocabulary, [...GROUP_NAMES_BY_STEM.keys()]).filter(keyword => !keyword.includes(' ')).map(id => ({ id })),
+    );
+  }
+
+  extractFeatures(text: string, embedding: readonly number[]): Features {
+    const stems = listStems(text).map(stem => this.correctSpelling(stem));
+    const groupNames = listSynonymGroups(stems);
+    const groupValues = Object.keys(SYNONYM_GROUPS).map(name => groupNames.includes(name) ? GROUP_FEATURE_VALUE : 0);
+    return {
+      denseValues: [...embedding, ...groupValues],
+      keywordIndexes: listKeywords(stems).flatMap(keyword => this.indexesByKeyword.get(keyword) ?? []),
+    };
+  }
+
+  private correctSpelling(stem: string): string {
+    if (stem.length < MIN_FUZZY_LENGTH || this.stemSearch.has(stem)) return stem;
+    const candidates = this.stemSearch.search(stem).map(result => String(result.id));
+    return candidates.find(candidate => candidate[0] === stem[0]) ?? stem;
+  }
+}

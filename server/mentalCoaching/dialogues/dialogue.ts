@@ -1,0 +1,56 @@
+import type { ProgrammeProgress } from '../../../core/mental/programme';
+import type { BowType } from '../../../core/protocol/entities/profile';
+import type { MentalAction } from '../../../core/protocol/mentalChat';
+
+export interface ArcherContext {
+  bowType: BowType;
+  /** The totals of recent complete rounds in the latest round's format, newest first. */
+  recentTotals: number[];
+  /** Null without a plan for a coming event. */
+  daysToEvent: number | null;
+  programme: ProgrammeProgress;
+}
+
+/** A function returns null where the archer's records give it nothing to say. */
+export type Sentence = string | ((context: ArcherContext) => string | null);
+
+export interface Advice {
+  /** Paragraphs. */
+  text: Sentence[];
+  /** Completes "Last time I suggested…". */
+  summary: string;
+  action: MentalAction;
+}
+
+export interface Answer {
+  label: string;
+  /** Said before the next question. */
+  remark?: Sentence;
+  /** The id of a question, or the advice that ends the dialogue. */
+  next: string | Advice;
+}
+
+export interface Question {
+  text: Sentence;
+  answers: Answer[];
+}
+
+export interface Dialogue {
+  /** The chip that opens the dialogue. */
+  label: string;
+  /** Paragraphs. */
+  introduction: Sentence[];
+  /** Conversations store these ids. */
+  questions: { first: Question } & Record<string, Question>;
+}
+
+export function selectByBowType(texts: Record<BowType, string>): Sentence {
+  return ({ bowType }) => texts[bowType];
+}
+
+export function renderParagraphs(sentences: readonly (Sentence | undefined)[], context: ArcherContext): string {
+  return sentences
+    .map(sentence => (typeof sentence === 'function' ? sentence(context) : sentence))
+    .filter(Boolean)
+    .join('\n\n');
+}

@@ -1,0 +1,2 @@
+export type { Classification } from './classifier/scorer';
+export { createTopicClassifier } from './classifier/topicClassifier';
