@@ -7,11 +7,12 @@ import { nameSchema } from './profile';
 export const MOODS = [1, 2, 3, 4, 5] as const;
 export const MAX_TAG_COUNT = 12;
 export const MAX_ROUTINE_STEP_COUNT = 30;
+export const MAX_ROUTINE_STEP_LENGTH = 200;
 
 export type Mood = (typeof MOODS)[number];
 
 export const tagSchema = createTextSchema(40).min(1);
-export const routineStepSchema = createTextSchema(200).min(1);
+export const routineStepSchema = createTextSchema(MAX_ROUTINE_STEP_LENGTH).min(1);
 
 export const journalEntryFieldsSchema = z.strictObject({
   date: calendarDateSchema,

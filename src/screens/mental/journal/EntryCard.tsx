@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import type { JournalEntry } from '../../../../core/protocol/entities/mental';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { formatRelativeDay } from '../../../format/dates';
+import { joinParts } from '../../../format/text';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { MOOD_ICONS } from './MoodField';
+
+interface Props {
+  entry: JournalEntry;
+  onPress(): void;
+}
+
+export function EntryCard({ entry, onPress }: Props) {
+  const { t } = useTranslation();
+  const { clock } = usePlatform();
+  const { date, mood, text, tags, isConflictCopy } = entry;
+  return (
+    <Card
+      title={joinParts(formatRelativeDay(date, clock.getNow()), t(`mental.journal.moods.${mood}`))}
+      leading={<Icon icon={MOOD_ICONS[mood]} color="accent" size={28} />}
+      onPress={onPress}
+    >
+      {text !== '' && <AppText numberOfLines={3}>{text.replace(/\s+/g, ' ')}</AppText>}
+      {tags.length > 0 && <AppText variant="caption" color="mutedText">{tags.map(tag => `#${tag}`).join('  ')}</AppText>}
+      {isConflictCopy && <AppText variant="caption" color="warning">{t('mental.journal.conflictLabel')}</AppText>}
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { TextField } from '../../../components/form/TextField';
+import { Icon } from '../../../components/Icon';
+import { QueryContent } from '../../../components/QueryContent';
+import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
+import { SPACING } from '../../../theme';
+import { EntryCard } from './EntryCard';
+import { MoodChart } from './MoodChart';
+import { useJournal } from './useJournal';
+
+export function JournalScreen() {
+  const { t } = useTranslation();
+  const { query, drafts, searchText, changeSearchText, loadOlderEntries, openEntry, startEntry } = useJournal();
+  const isSearching = searchText !== '';
+
+  const header = (
+    <View style={styles.header}>
+      {Object.entries(drafts).map(([entryId, { values }]) => (
+        <Card key={entryId} title={t('mental.journalDraft.title')} leading={<Icon icon={Pencil} color="warning" size={28} />} onPress={() => openEntry(entryId)}>
+          {values.text !== '' && <AppText color="mutedText" numberOfLines={1}>{values.text}</AppText>}
+        </Card>
+      ))}
+      <MoodChart />
+    </View>
+  );
+  const emptyState = isSearching ? (
+    <EmptyState icon={SearchX} title={t('mental.journal.noMatchTitle')} message={t('mental.journal.noMatchMessage')} />
+  ) : (
+    <EmptyState icon={NotebookPen} title={t('mental.journal.emptyTitle')} message={t('mental.journal.emptyMessage')} />
+  );
+
+  return (
+    <Screen title={t('mental.journal.title')} layout="fixed" footer={<Button label={t('mental.journal.new')} onPress={startEntry} />}>
+      <TextField label={t('mental.journal.search')} placeholder={t('mental.journal.searchPlaceholder')} value={searchText} autoCapitalize="none" enterKeyHint="search" onChange={changeSearchText} />
+      <QueryContent query={query}>
+        {({ entries }) => (
+          <FlatList
+            data={entries}
+            style={styles.list}
+            contentContainerStyle={LIST_CONTENT_STYLE}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            ListHeaderComponent={isSearching ? null : header}
+            ListEmptyComponent={emptyState}
+            renderItem={({ item }) => <EntryCard entry={item} onPress={() => openEntry(item.id)} />}
+            onEndReached={loadOlderEntries}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm },
+  list: { marginTop: SPACING.xs },
+});

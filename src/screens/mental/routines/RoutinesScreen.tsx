@@ -1,0 +1,31 @@
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryContent } from '../../../components/QueryContent';
+import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
+import { routineListQuery } from '../../../data/mental/mentalQueries';
+import { useLocalQuery } from '../../../data/useLocalQuery';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { RoutineCard } from './RoutineCard';
+
+export function RoutinesScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useLocalQuery(routineListQuery);
+  return (
+    <Screen title={t('mental.routines.title')} layout="fixed" footer={<Button label={t('mental.routines.new')} onPress={() => navigation.navigate('RoutineEditor', {})} />}>
+      <QueryContent query={query}>
+        {routines => (
+          <FlatList
+            data={routines}
+            contentContainerStyle={LIST_CONTENT_STYLE}
+            renderItem={({ item }) => <RoutineCard routine={item} />}
+            ListEmptyComponent={<EmptyState icon={ListOrdered} title={t('mental.routines.emptyTitle')} message={t('mental.routines.emptyMessage')} />}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
