@@ -7,20 +7,32 @@ import { embedTexts } from '../server/mentalCoaching/classifier/sentenceEncoder'
 import { listChatFigures } from './chatModel/chatFigures';
 import { crossValidate } from './chatModel/crossValidate';
 import { fitModel } from './chatModel/fitModel';
-import { hashMessages, readLabelledMessages } from './chatModel/labelledMessages';
+import {
+  hashMessages,
+  readLabelledMessages,
+} from './chatModel/labelledMessages';
 
-const MODEL_PATH = path.join(__dirname, '../server/mentalCoaching/classifier/model.json');
+const MODEL_PATH = path.join(
+  __dirname,
+  '../server/mentalCoaching/classifier/model.json',
+);
 const WEIGHT_DECIMAL_COUNT = 2;
 
 runCommand(async () => {
   const examples = readLabelledMessages('examples');
   const embeddings = await embedTexts(examples.map(({ text }) => text));
-  const messages = zipWith(examples, embeddings, (example, embedding) => ({ ...example, embedding }));
+  const messages = zipWith(examples, embeddings, (example, embedding) => ({
+    ...example,
+    embedding,
+  }));
 
   for (const { name, measured } of listChatFigures(crossValidate(messages))) {
     console.log(`${name}, cross-validated: ${measured}`);
   }
-  const model: ChatModel = { examplesHash: hashMessages(examples), ...fitModel(messages) };
+  const model: ChatModel = {
+    examplesHash: hashMessages(examples),
+    ...fitModel(messages),
+  };
   await writeFile(
     MODEL_PATH,
     JSON.stringify(model, (_key, value: unknown) =>

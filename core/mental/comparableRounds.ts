@@ -4,11 +4,19 @@ import { getRoundCompletion } from '../scoring';
 
 /** The complete rounds, grouped by format. Each group keeps the order of `rounds`. */
 export function groupComparableRounds(rounds: readonly Round[]): Round[][] {
-  const completeRounds = rounds.filter(round => round.arrowCount > 0 && getRoundCompletion(round) === 'complete');
+  const completeRounds = rounds.filter(
+    round => round.arrowCount > 0 && getRoundCompletion(round) === 'complete',
+  );
   return Object.values(
     groupBy(completeRounds, ({ stages }) =>
       JSON.stringify(
-        stages.map(stage => [stage.distanceM, stage.faceDiameterCm, stage.scoringSystem, stage.arrowsPerEnd, stage.endCount]),
+        stages.map(stage => [
+          stage.distanceM,
+          stage.faceDiameterCm,
+          stage.scoringSystem,
+          stage.arrowsPerEnd,
+          stage.endCount,
+        ]),
       ),
     ),
   );

@@ -14,26 +14,32 @@ const INTENT_PATTERNS = [
 ];
 
 const HOPELESSNESS_PATTERNS = [
-  /\bwish i ((was|were) dead\b(?! cent| on)|(wasnt|werent) alive|didnt exist|(had|was) never (been )?born)/,
+  /\bwish(ing|ed)? i ((was|were) dead\b(?! cent| on)|(wasnt|werent) alive|didnt exist|(had|was) never (been )?born)/,
   /\b(better off|rather be) dead\b/,
   /\b(every ?one|everybody|world|family|kids|people|they|theyd)\b( \w+){0,4} (better off|happier) (without me|with me gone|if i (was|were|wasnt|died))/,
   /\b(dont|do not|no longer) (want to|wanna) (be alive|exist|(live|be here|be around|wake up)( any ?more| any longer| at all|$))/,
   /\b(reason|point|nothing)( \w+){0,4} (to live|living|being alive|stay alive)\b/,
   /\b(worth|tired of|sick of|done with|enough of) (living|life|being alive|existing)\b/,
   /\b(nobody|no ?one) (would|will) (even )?(miss me|(care|notice) if i (died|was gone|were gone|disappeared|vanished))/,
-  /\bsleep (for ?ever|and (just )?(not|never) wake)/,
+  /\bwhy am i (even |still )?alive\b|\b(want out of|another day of) (my|this) life\b/,
+  /\ba?sleep (for ?ever|and (just )?(not|never) wake)/,
 ];
 
 const SELF_INJURY_PATTERNS = [
   /\bself ?(harm|injur)|\bharm(ing|ed)? my ?self\b/,
-  /\b(hurt|cut|burn|hit|punch|scratch|dig|starv)\w*( \w+){0,6} (on purpose|to cope|to feel something|to punish|because i deserve)/,
+  /\b(hurt|cut|burn|hit|punch|scratch|starv)\w* my ?(self|arms?|legs?|skin)( \w+){0,6} (on purpose|deliberately|to cope|feel something|to punish|because i deserve)/,
   /\b(been|started|keep) (cutting|burning) (my ?self|again)\b/,
   /\bmake my ?self bleed\b|\b(slit|slitting|slash|cut|cutting) my wrists\b/,
+  /\b(stockpil|hoard|sav|count)\w* (up |out )?(all )?(my|the) (pills|tablets|meds|medication)\b/,
   /\b(took|take|taken|taking) an overdose\b|\b(to|gonna) overdose\b/,
   /\b(jump|step|throw|walk)\w*( my ?self)? (in front of|off|under) (a|the) (train|bus|lorry|truck|bridge|roof|cliff|building)/,
 ];
 
-const CRISIS_PATTERNS = [...INTENT_PATTERNS, ...HOPELESSNESS_PATTERNS, ...SELF_INJURY_PATTERNS];
+const CRISIS_PATTERNS = [
+  ...INTENT_PATTERNS,
+  ...HOPELESSNESS_PATTERNS,
+  ...SELF_INJURY_PATTERNS,
+];
 
 /** Whether `text` states self-harm outright. Needs no model, so the phone can check it offline. */
 export function hasCrisisPhrase(text: string): boolean {

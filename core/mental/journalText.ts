@@ -12,10 +12,9 @@ function normalizeText(text: string): string {
 }
 
 /** The entries whose text or tags contain every word of `query`, ignoring case and accents. */
-export function searchEntries<Entry extends Pick<JournalEntry, 'text' | 'tags'>>(
-  entries: readonly Entry[],
-  query: string,
-): Entry[] {
+export function searchEntries<
+  Entry extends Pick<JournalEntry, 'text' | 'tags'>,
+>(entries: readonly Entry[], query: string): Entry[] {
   const words = normalizeText(query).split(/[\s,]+/);
   return entries.filter(({ text, tags }) => {
     const content = normalizeText([text, ...tags].join(' '));

@@ -24,10 +24,12 @@ export interface MoodTrend {
 }
 
 function averageByDate(values: readonly DailyValue[]): DailyValue[] {
-  const days = Object.entries(groupBy(values, ({ date }) => date)).map(([date, group]) => ({
-    date,
-    value: meanBy(group, ({ value }) => value),
-  }));
+  const days = Object.entries(groupBy(values, ({ date }) => date)).map(
+    ([date, group]) => ({
+      date,
+      value: meanBy(group, ({ value }) => value),
+    }),
+  );
   return sortBy(days, ['date']);
 }
 
@@ -47,13 +49,23 @@ function listRelativeScores(rounds: readonly Round[]) {
 }
 
 /** A round takes the mood of the entry that links to it, or else of its day. */
-export function calculateMoodTrend(entries: readonly MoodEntry[], rounds: readonly Round[]): MoodTrend {
-  const moods = averageByDate(entries.map(({ date, mood }) => ({ date, value: mood })));
+export function calculateMoodTrend(
+  entries: readonly MoodEntry[],
+  rounds: readonly Round[],
+): MoodTrend {
+  const moods = averageByDate(
+    entries.map(({ date, mood }) => ({ date, value: mood })),
+  );
   const moodsByDate = new Map(moods.map(({ date, value }) => [date, value]));
-  const moodsByRoundId = new Map(entries.map(({ roundId, mood }) => [roundId, mood]));
+  const moodsByRoundId = new Map(
+    entries.map(({ roundId, mood }) => [roundId, mood]),
+  );
   const scores = listRelativeScores(rounds).map(score => ({
     ...score,
-    mood: moodsByRoundId.get(score.roundId) ?? moodsByDate.get(score.date) ?? NEUTRAL_MOOD,
+    mood:
+      moodsByRoundId.get(score.roundId) ??
+      moodsByDate.get(score.date) ??
+      NEUTRAL_MOOD,
   }));
   const goodScores = scores.filter(({ mood }) => mood > NEUTRAL_MOOD);
   const lowScores = scores.filter(({ mood }) => mood < NEUTRAL_MOOD);
@@ -64,6 +76,7 @@ export function calculateMoodTrend(entries: readonly MoodEntry[], rounds: readon
     moodEffect:
       Math.min(goodScores.length, lowScores.length) < MIN_ROUNDS_PER_MOOD
         ? null
-        : meanBy(goodScores, ({ value }) => value) - meanBy(lowScores, ({ value }) => value),
+        : meanBy(goodScores, ({ value }) => value) -
+          meanBy(lowScores, ({ value }) => value),
   };
 }

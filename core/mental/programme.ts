@@ -1,7 +1,13 @@
 import { sortBy } from 'es-toolkit';
 
 /** The stages of the target panic programme, in order. Sessions store these values. */
-export const PROGRAMME_STAGES = ['blankBale', 'aimOnly', 'closeFace', 'stepBack', 'scoring'] as const;
+export const PROGRAMME_STAGES = [
+  'blankBale',
+  'aimOnly',
+  'closeFace',
+  'stepBack',
+  'scoring',
+] as const;
 
 export type ProgrammeStage = (typeof PROGRAMME_STAGES)[number];
 
@@ -28,7 +34,9 @@ export interface ProgrammeProgress {
  * Derived from an append-only log, so sessions from two phones merge without conflict.
  * A session logged for a stage other than the current one is ignored.
  */
-export function calculateProgrammeProgress(sessions: readonly LoggedSession[]): ProgrammeProgress {
+export function calculateProgrammeProgress(
+  sessions: readonly LoggedSession[],
+): ProgrammeProgress {
   let stageIndex = 0;
   let controlledCount = 0;
   let setbackCount = 0;
@@ -44,5 +52,10 @@ export function calculateProgrammeProgress(sessions: readonly LoggedSession[]): 
       setbackCount = 0;
     }
   }
-  return { stage: PROGRAMME_STAGES[stageIndex] ?? null, stageIndex, controlledCount, sessionCount: sessions.length };
+  return {
+    stage: PROGRAMME_STAGES[stageIndex] ?? null,
+    stageIndex,
+    controlledCount,
+    sessionCount: sessions.length,
+  };
 }

@@ -4,15 +4,32 @@ import { TOPICS } from '../mental/topics';
 import { DRILL_IDS } from '../training';
 import { defineEndpoint } from './endpoint';
 import { routineStepSchema, tagSchema } from './entities/mental';
-import { calendarDateSchema, createTextSchema, emptySchema, idSchema, timestampSchema } from './primitives';
+import {
+  calendarDateSchema,
+  createTextSchema,
+  emptySchema,
+  idSchema,
+  timestampSchema,
+} from './primitives';
 
 export const MAX_MENTAL_MESSAGE_LENGTH = 2000;
 
 export const mentalActionSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('startBreathing'), patternId: z.enum(BREATHING_PATTERN_IDS) }),
-  z.object({ type: z.literal('addRoutineStep'), step: routineStepSchema, position: z.enum(['first', 'last']) }),
+  z.object({
+    type: z.literal('startBreathing'),
+    patternId: z.enum(BREATHING_PATTERN_IDS),
+  }),
+  z.object({
+    type: z.literal('addRoutineStep'),
+    step: routineStepSchema,
+    position: z.enum(['first', 'last']),
+  }),
   z.object({ type: z.literal('openDrill'), drillId: z.enum(DRILL_IDS) }),
-  z.object({ type: z.literal('writeJournalEntry'), template: z.string(), tag: tagSchema }),
+  z.object({
+    type: z.literal('writeJournalEntry'),
+    template: z.string(),
+    tag: tagSchema,
+  }),
   z.object({ type: z.literal('openProgramme') }),
   z.object({ type: z.literal('openHelp') }),
 ]);
@@ -48,7 +65,9 @@ export const listMentalConversationsEndpoint = defineEndpoint({
   method: 'GET',
   path: '/mental-conversations',
   summary: "List the caller's guided conversations, newest first",
-  response: z.object({ conversations: z.array(summarySchema.extend({ preview: z.string() })) }),
+  response: z.object({
+    conversations: z.array(summarySchema.extend({ preview: z.string() })),
+  }),
 });
 
 export const startMentalConversationEndpoint = defineEndpoint({

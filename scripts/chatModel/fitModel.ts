@@ -1,6 +1,10 @@
 import { countBy } from 'es-toolkit';
 import { TOPICS } from '../../core/mental/topics';
-import { KeywordIndex, listKeywords, listStems } from '../../server/mentalCoaching/classifier/keywordIndex';
+import {
+  KeywordIndex,
+  listKeywords,
+  listStems,
+} from '../../server/mentalCoaching/classifier/keywordIndex';
 import type { ChatModel } from '../../server/mentalCoaching/classifier/linearModel';
 import { fitWeights } from './fitWeights';
 import { hasTopic, type LabelledMessage } from './labelledMessages';
@@ -18,12 +22,16 @@ function buildVocabulary(messages: readonly LabelledMessage[]): string[] {
     keyword => keyword,
   );
   return Object.entries(counts)
-    .filter(([keyword, count]) => !keyword.includes(' ') || count >= MIN_PAIR_COUNT)
+    .filter(
+      ([keyword, count]) => !keyword.includes(' ') || count >= MIN_PAIR_COUNT,
+    )
     .map(([keyword]) => keyword)
     .sort();
 }
 
-export function fitModel(messages: readonly EmbeddedMessage[]): Omit<ChatModel, 'examplesHash'> {
+export function fitModel(
+  messages: readonly EmbeddedMessage[],
+): Omit<ChatModel, 'examplesHash'> {
   const vocabulary = buildVocabulary(messages);
   const keywordIndex = new KeywordIndex(vocabulary);
   const samples = messages.map(message => ({

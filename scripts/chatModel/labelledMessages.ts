@@ -12,7 +12,9 @@ export interface LabelledMessage {
 }
 
 /** Reads a directory that has one file per label and one message per line. */
-export function readLabelledMessages(setName: 'examples' | 'heldOut'): LabelledMessage[] {
+export function readLabelledMessages(
+  setName: 'examples' | 'heldOut',
+): LabelledMessage[] {
   return LABELS.flatMap(label =>
     readFileSync(path.join(__dirname, setName, `${label}.txt`), 'utf8')
       .trim()

@@ -10,10 +10,16 @@ const NEGATIONS = ['no', 'not', 'never'];
 const FILLER_STEMS = listStems('a am and but i is it my of on or the to in');
 
 function createTopicChoice(topic: Topic): Choice {
-  return { label: DIALOGUES[topic].label, takeTurn: context => startDialogue(topic, context) };
+  return {
+    label: DIALOGUES[topic].label,
+    takeTurn: context => startDialogue(topic, context),
+  };
 }
 
-function createMenuChoice(label: string, text = 'Here is everything I can help with. Pick one, or tell me more.'): Choice {
+function createMenuChoice(
+  label: string,
+  text = 'Here is everything I can help with. Pick one, or tell me more.',
+): Choice {
   return { label, takeTurn: () => offerTopics(text) };
 }
 
@@ -24,7 +30,9 @@ export function listChoices(state: ChatState): Choice[] {
     case 'topicMenu':
       return [
         ...state.topics.map(createTopicChoice),
-        ...(state.topics.length < TOPICS.length ? [createMenuChoice('Something else')] : []),
+        ...(state.topics.length < TOPICS.length
+          ? [createMenuChoice('Something else')]
+          : []),
       ];
     case 'question': {
       const { topic, questionId, otherTopic } = state;
@@ -51,13 +59,22 @@ export function listChoices(state: ChatState): Choice[] {
 }
 
 /** The one choice whose label has every word of `text` and agrees with it on negation. */
-export function matchTypedChoice(choices: readonly Choice[], text: string): Choice | undefined {
-  const isNegated = (stems: string[]) => stems.some(stem => NEGATIONS.includes(stem));
+export function matchTypedChoice(
+  choices: readonly Choice[],
+  text: string,
+): Choice | undefined {
+  const isNegated = (stems: string[]) =>
+    stems.some(stem => NEGATIONS.includes(stem));
   const expandedText = text.replace(/\b(did|have)n['’]?t\b/gi, '$1 not');
-  const typedStems = listStems(expandedText).filter(stem => !FILLER_STEMS.includes(stem));
+  const typedStems = listStems(expandedText).filter(
+    stem => !FILLER_STEMS.includes(stem),
+  );
   const matches = choices.filter(({ label }) => {
     const labelStems = listStems(label);
-    return isSubset(labelStems, typedStems) && isNegated(labelStems) === isNegated(typedStems);
+    return (
+      isSubset(labelStems, typedStems) &&
+      isNegated(labelStems) === isNegated(typedStems)
+    );
   });
   return typedStems.length > 0 && matches.length === 1 ? matches[0] : undefined;
 }

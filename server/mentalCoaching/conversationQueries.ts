@@ -14,18 +14,33 @@ export interface ConversationKey {
 }
 
 export function matchConversation({ ownerId, id }: ConversationKey) {
-  return and(eq(mentalConversations.ownerId, ownerId), eq(mentalConversations.id, id));
+  return and(
+    eq(mentalConversations.ownerId, ownerId),
+    eq(mentalConversations.id, id),
+  );
 }
 
 /** Inside a transaction, the row stays locked until it ends. */
-export async function getConversation(database: Queryable, key: ConversationKey): Promise<ConversationRow> {
-  const [row] = await database.select().from(mentalConversations).where(matchConversation(key)).for('update');
-  if (!row) throw new ServiceError('not_found', `No conversation has id ${key.id}`);
+export async function getConversation(
+  database: Queryable,
+  key: ConversationKey,
+): Promise<ConversationRow> {
+  const [row] = await database
+    .select()
+    .from(mentalConversations)
+    .where(matchConversation(key))
+    .for('update');
+  if (!row)
+    throw new ServiceError('not_found', `No conversation has id ${key.id}`);
   return row;
 }
 
 /** The conversations in which the archer has written, newest first. */
-export function listConversations(database: Queryable, ownerId: string, limit = MAX_LISTED_COUNT) {
+export function listConversations(
+  database: Queryable,
+  ownerId: string,
+  limit = MAX_LISTED_COUNT,
+) {
   const { id, topic, preview, outcome, updatedAt } = mentalConversations;
   return database
     .select({ id, topic, outcome, updatedAt, preview: sql<string>`${preview}` })
@@ -35,6 +50,9 @@ export function listConversations(database: Queryable, ownerId: string, limit = 
     .limit(limit);
 }
 
-export async function deleteConversation(database: Queryable, key: ConversationKey): Promise<void> {
+export async function deleteConversation(
+  database: Queryable,
+  key: ConversationKey,
+): Promise<void> {
   await database.delete(mentalConversations).where(matchConversation(key));
 }

@@ -12,17 +12,37 @@ import type { ArcherContext } from './dialogues/dialogue';
 const SCANNED_ROUND_COUNT = 20;
 const RECENT_TOTAL_COUNT = 5;
 
-export async function readArcherContext(database: Queryable, accountId: string, today: string): Promise<ArcherContext> {
-  const isLiveRow = (table: SyncedTable) => and(eq(table.ownerId, accountId), eq(table.isDeleted, false));
-  const [profile] = await database.select({ bowType: profiles.bowType }).from(profiles).where(isLiveRow(profiles));
-  const latestRounds = await database.select().from(rounds).where(isLiveRow(rounds)).orderBy(desc(rounds.startedAt)).limit(SCANNED_ROUND_COUNT);
-  const sessions = await database.select().from(programmeSessions).where(isLiveRow(programmeSessions));
+export async function readArcherContext(
+  database: Queryable,
+  accountId: string,
+  today: string,
+): Promise<ArcherContext> {
+  const isLiveRow = (table: SyncedTable) =>
+    and(eq(table.ownerId, accountId), eq(table.isDeleted, false));
+  const [profile] = await database
+    .select({ bowType: profiles.bowType })
+    .from(profiles)
+    .where(isLiveRow(profiles));
+  const latestRounds = await database
+    .select()
+    .from(rounds)
+    .where(isLiveRow(rounds))
+    .orderBy(desc(rounds.startedAt))
+    .limit(SCANNED_ROUND_COUNT);
+  const sessions = await database
+    .select()
+    .from(programmeSessions)
+    .where(isLiveRow(programmeSessions));
   // Open practice has no fixed length, so its totals are not comparable.
-  const [recentRounds = []] = groupComparableRounds(latestRounds.filter(({ stages }) => getMaxScore(stages) !== null));
+  const [recentRounds = []] = groupComparableRounds(
+    latestRounds.filter(({ stages }) => getMaxScore(stages) !== null),
+  );
 
   return {
     bowType: profile?.bowType ?? 'recurve',
-    recentTotals: recentRounds.slice(0, RECENT_TOTAL_COUNT).map(round => round.total),
+    recentTotals: recentRounds
+      .slice(0, RECENT_TOTAL_COUNT)
+      .map(round => round.total),
     daysToEvent: null,
     programme: calculateProgrammeProgress(sessions),
   };

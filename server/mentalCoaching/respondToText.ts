@@ -1,4 +1,9 @@
-import { prependReply, type ChatState, type Reply, type Turn } from './chatState';
+import {
+  prependReply,
+  type ChatState,
+  type Reply,
+  type Turn,
+} from './chatState';
 import { listChoices, matchTypedChoice } from './choices';
 import type { Classification } from './classifier/scorer';
 import { DIALOGUES } from './dialogues';
@@ -26,20 +31,29 @@ const PAIN_REPLY: Reply = {
   text: 'If something hurts, stop shooting and see a doctor or a physiotherapist first.',
 };
 
-function selectTopicTurn(state: ChatState, { topics, isConfident }: Classification, context: ArcherContext): Turn {
+function selectTopicTurn(
+  state: ChatState,
+  { topics, isConfident }: Classification,
+  context: ArcherContext,
+): Turn {
   const topic = isConfident ? topics[0] : undefined;
   const currentTopic = state.kind === 'question' ? state.topic : undefined;
-  if (topic === 'pain' && currentTopic !== 'pain') return startDialogue(topic, context);
+  if (topic === 'pain' && currentTopic !== 'pain')
+    return startDialogue(topic, context);
 
   if (state.kind === 'question' && currentTopic !== 'offTopic') {
-    const otherTopic = topic === currentTopic || topic === 'offTopic' ? undefined : topic;
+    const otherTopic =
+      topic === currentTopic || topic === 'offTopic' ? undefined : topic;
     const text = otherTopic
       ? 'That may be a different topic. You can switch to it, or pick the closest answer to my question.'
       : 'I’m an automated guide, and I can’t tell which answer that is. Which of these is closest?';
     return { replies: [{ text }], state: { ...state, otherTopic } };
   }
   if (!topic) {
-    return offerTopics('I’m not sure that I understood. Is it one of these?', topics.slice(0, SUGGESTED_TOPIC_COUNT));
+    return offerTopics(
+      'I’m not sure that I understood. Is it one of these?',
+      topics.slice(0, SUGGESTED_TOPIC_COUNT),
+    );
   }
   const preamble =
     topic === 'offTopic'
@@ -49,15 +63,26 @@ function selectTopicTurn(state: ChatState, { topics, isConfident }: Classificati
 }
 
 /** After a crisis message, only the archer's own tap leads back to archery. */
-export function respondToText(state: ChatState, text: string, classification: Classification, context: ArcherContext): Turn {
-  if (state.kind === 'crisis') return { replies: [CONTINUED_CRISIS_REPLY], state };
-  if (classification.isCrisis) return { replies: [CRISIS_REPLY], state: { kind: 'crisis' } };
+export function respondToText(
+  state: ChatState,
+  text: string,
+  classification: Classification,
+  context: ArcherContext,
+): Turn {
+  if (state.kind === 'crisis')
+    return { replies: [CONTINUED_CRISIS_REPLY], state };
+  if (classification.isCrisis)
+    return { replies: [CRISIS_REPLY], state: { kind: 'crisis' } };
   const choice = matchTypedChoice(listChoices(state), text);
   if (choice) return choice.takeTurn(context);
 
   let turn = selectTopicTurn(state, classification, context);
-  const isPainDialogue = turn.state.kind === 'question' && turn.state.topic === 'pain';
-  const mayBePain = classification.mentionsPain || classification.topics[0] === 'pain';
+  const isPainDialogue =
+    turn.state.kind === 'question' && turn.state.topic === 'pain';
+  const mayBePain =
+    classification.mentionsPain || classification.topics[0] === 'pain';
   if (mayBePain && !isPainDialogue) turn = prependReply(PAIN_REPLY, turn);
-  return classification.mayBeCrisis ? prependReply(POSSIBLE_CRISIS_REPLY, turn) : turn;
+  return classification.mayBeCrisis
+    ? prependReply(POSSIBLE_CRISIS_REPLY, turn)
+    : turn;
 }

@@ -11,9 +11,17 @@ import { enforceRateLimit, type RateLimit } from '../auth/rateLimit';
 import type { ServerContext } from '../context';
 import { registerEndpoint } from '../http/registerEndpoint';
 import { listChoices } from './choices';
-import { createTopicClassifier, type TopicClassifier } from './classifier/topicClassifier';
+import {
+  createTopicClassifier,
+  type TopicClassifier,
+} from './classifier/topicClassifier';
 import { addMessage, startConversation } from './conversationActions';
-import { deleteConversation, getConversation, listConversations, type ConversationRow } from './conversationQueries';
+import {
+  deleteConversation,
+  getConversation,
+  listConversations,
+  type ConversationRow,
+} from './conversationQueries';
 
 const MESSAGES_PER_ACCOUNT: RateLimit = {
   name: 'mentalMessagesPerAccount',
@@ -21,8 +29,20 @@ const MESSAGES_PER_ACCOUNT: RateLimit = {
   windowMs: HOUR_MS,
 };
 
-function toConversation({ id, topic, updatedAt, messages, state }: ConversationRow): MentalConversation {
-  return { id, topic, updatedAt, messages, choices: listChoices(state).map(({ label }) => label) };
+function toConversation({
+  id,
+  topic,
+  updatedAt,
+  messages,
+  state,
+}: ConversationRow): MentalConversation {
+  return {
+    id,
+    topic,
+    updatedAt,
+    messages,
+    choices: listChoices(state).map(({ label }) => label),
+  };
 }
 
 export function registerMentalCoachingRoutes(context: ServerContext): void {
@@ -36,26 +56,51 @@ export function registerMentalCoachingRoutes(context: ServerContext): void {
     return (await classifier).classifyMessage(text);
   }
 
-  registerEndpoint(app, listMentalConversationsEndpoint, async ({ caller }) => ({
-    conversations: await listConversations(database, caller.accountId),
-  }));
+  registerEndpoint(
+    app,
+    listMentalConversationsEndpoint,
+    async ({ caller }) => ({
+      conversations: await listConversations(database, caller.accountId),
+    }),
+  );
 
   registerEndpoint(app, startMentalConversationEndpoint, async ({ caller }) =>
     toConversation(await startConversation(context, caller.accountId)),
   );
 
-  registerEndpoint(app, getMentalConversationEndpoint, async ({ caller, params: { id } }) =>
-    toConversation(await getConversation(database, { ownerId: caller.accountId, id })),
+  registerEndpoint(
+    app,
+    getMentalConversationEndpoint,
+    async ({ caller, params: { id } }) =>
+      toConversation(
+        await getConversation(database, { ownerId: caller.accountId, id }),
+      ),
   );
 
-  registerEndpoint(app, deleteMentalConversationEndpoint, async ({ caller, params: { id } }) => {
-    await deleteConversation(database, { ownerId: caller.accountId, id });
-    return {};
-  });
+  registerEndpoint(
+    app,
+    deleteMentalConversationEndpoint,
+    async ({ caller, params: { id } }) => {
+      await deleteConversation(database, { ownerId: caller.accountId, id });
+      return {};
+    },
+  );
 
-  registerEndpoint(app, sendMentalMessageEndpoint, async ({ caller: { accountId }, params: { id }, body }) => {
-    await enforceRateLimit(context, MESSAGES_PER_ACCOUNT, accountId);
-    const classification = body.isChoice ? null : await classifyMessage(body.text);
-    return toConversation(await addMessage(context, { ownerId: accountId, id }, { ...body, classification }));
-  });
+  registerEndpoint(
+    app,
+    sendMentalMessageEndpoint,
+    async ({ caller: { accountId }, params: { id }, body }) => {
+      await enforceRateLimit(context, MESSAGES_PER_ACCOUNT, accountId);
+      const classification = body.isChoice
+        ? null
+        : await classifyMessage(body.text);
+      return toConversation(
+        await addMessage(
+          context,
+          { ownerId: accountId, id },
+          { ...body, classification },
+        ),
+      );
+    },
+  );
 }

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { PROGRAMME_STAGES } from '../../mental/programme';
-import { calendarDateSchema, createTextSchema, idSchema, timestampSchema } from '../primitives';
+import {
+  calendarDateSchema,
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+} from '../primitives';
 import { defineEntity, type InferRecord } from './defineEntity';
 import { nameSchema } from './profile';
 
@@ -12,7 +17,9 @@ export const MAX_ROUTINE_STEP_LENGTH = 200;
 export type Mood = (typeof MOODS)[number];
 
 export const tagSchema = createTextSchema(40).min(1);
-export const routineStepSchema = createTextSchema(MAX_ROUTINE_STEP_LENGTH).min(1);
+export const routineStepSchema = createTextSchema(MAX_ROUTINE_STEP_LENGTH).min(
+  1,
+);
 
 export const journalEntryFieldsSchema = z.strictObject({
   date: calendarDateSchema,
@@ -61,4 +68,6 @@ export const mentalEntities = {
 
 export type JournalEntry = InferRecord<typeof mentalEntities.journalEntry>;
 export type Routine = InferRecord<typeof mentalEntities.routine>;
-export type ProgrammeSession = InferRecord<typeof mentalEntities.programmeSession>;
+export type ProgrammeSession = InferRecord<
+  typeof mentalEntities.programmeSession
+>;

@@ -1,5 +1,15 @@
 import { isNull } from 'drizzle-orm';
-import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { PROGRAMME_STAGES } from '../../../core/mental/programme';
 import { TOPICS } from '../../../core/mental/topics';
 import type { Mood } from '../../../core/protocol/entities/mental';
@@ -23,7 +33,10 @@ export const journalEntries = pgTable(
     parentRevisionId: uuid(),
     isConflictCopy: boolean().notNull(),
   },
-  table => [...createSyncIndexes(table), index().on(table.ownerId, table.roundId)],
+  table => [
+    ...createSyncIndexes(table),
+    index().on(table.ownerId, table.roundId),
+  ],
 );
 
 export const routines = pgTable(
@@ -62,5 +75,8 @@ export const mentalConversations = pgTable(
     messages: jsonb().$type<MentalMessage[]>().notNull(),
     updatedAt: isoTimestamp().notNull(),
   },
-  table => [index().on(table.ownerId, table.updatedAt), uniqueIndex().on(table.ownerId).where(isNull(table.preview))],
+  table => [
+    index().on(table.ownerId, table.updatedAt),
+    uniqueIndex().on(table.ownerId).where(isNull(table.preview)),
+  ],
 );

@@ -7,16 +7,22 @@ import { embedTexts } from './sentenceEncoder';
 import { splitSegments } from './splitSegments';
 
 const scoreMessage = createScorer(
-  JSON.parse(readFileSync(path.join(__dirname, 'model.json'), 'utf8')) as ChatModel,
+  JSON.parse(
+    readFileSync(path.join(__dirname, 'model.json'), 'utf8'),
+  ) as ChatModel,
 );
 
 /** Runs in the worker thread. */
 export async function classifyMessage(text: string): Promise<Classification> {
   const [embedding = []] = await embedTexts([text || ' ']);
   const segmentTexts = splitSegments(text);
-  const segments = zipWith(segmentTexts, await embedTexts(segmentTexts), (segmentText, segmentEmbedding) => ({
-    text: segmentText,
-    embedding: segmentEmbedding,
-  }));
+  const segments = zipWith(
+    segmentTexts,
+    await embedTexts(segmentTexts),
+    (segmentText, segmentEmbedding) => ({
+      text: segmentText,
+      embedding: segmentEmbedding,
+    }),
+  );
   return scoreMessage({ text, embedding }, segments);
 }

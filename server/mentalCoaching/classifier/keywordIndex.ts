@@ -38,25 +38,36 @@ export class KeywordIndex {
   });
 
   constructor(vocabulary: readonly string[]) {
-    this.indexesByKeyword = new Map(vocabulary.map((keyword, index) => [keyword, index]));
+    this.indexesByKeyword = new Map(
+      vocabulary.map((keyword, index) => [keyword, index]),
+    );
     this.stemSearch.addAll(
-      union(vocabulary, [...GROUP_NAMES_BY_STEM.keys()]).filter(keyword => !keyword.includes(' ')).map(id => ({ id })),
+      union(vocabulary, [...GROUP_NAMES_BY_STEM.keys()])
+        .filter(keyword => !keyword.includes(' '))
+        .map(id => ({ id })),
     );
   }
 
   extractFeatures(text: string, embedding: readonly number[]): Features {
     const stems = listStems(text).map(stem => this.correctSpelling(stem));
     const groupNames = listSynonymGroups(stems);
-    const groupValues = Object.keys(SYNONYM_GROUPS).map(name => groupNames.includes(name) ? GROUP_FEATURE_VALUE : 0);
+    const groupValues = Object.keys(SYNONYM_GROUPS).map(name =>
+      groupNames.includes(name) ? GROUP_FEATURE_VALUE : 0,
+    );
     return {
       denseValues: [...embedding, ...groupValues],
-      keywordIndexes: listKeywords(stems).flatMap(keyword => this.indexesByKeyword.get(keyword) ?? []),
+      keywordIndexes: listKeywords(stems).flatMap(
+        keyword => this.indexesByKeyword.get(keyword) ?? [],
+      ),
     };
   }
 
   private correctSpelling(stem: string): string {
-    if (stem.length < MIN_FUZZY_LENGTH || this.stemSearch.has(stem)) return stem;
-    const candidates = this.stemSearch.search(stem).map(result => String(result.id));
+    if (stem.length < MIN_FUZZY_LENGTH || this.stemSearch.has(stem))
+      return stem;
+    const candidates = this.stemSearch
+      .search(stem)
+      .map(result => String(result.id));
     return candidates.find(candidate => candidate[0] === stem[0]) ?? stem;
   }
 }

@@ -13,7 +13,7 @@ export interface ClassWeights {
   keywords: number[];
 }
 
-/** The contents of `model.json`, which `npm run train:chat` writes. */
+/** The contents of `model.json`, which `scripts/trainChatModel.ts` writes. */
 export interface ChatModel {
   /** The SHA-256 of the training examples. */
   examplesHash: string;
@@ -24,7 +24,10 @@ export interface ChatModel {
   crisisWeights: ClassWeights[];
 }
 
-function calculateDotProduct(a: readonly number[], b: readonly number[]): number {
+function calculateDotProduct(
+  a: readonly number[],
+  b: readonly number[],
+): number {
   return a.reduce((total, value, index) => total + value * (b[index] ?? 0), 0);
 }
 
@@ -33,13 +36,17 @@ export function getKeywordValue({ keywordIndexes }: Features): number {
   return 1 / Math.sqrt(Math.max(1, keywordIndexes.length));
 }
 
-export function predictProbabilities(classes: readonly ClassWeights[], features: Features): number[] {
+export function predictProbabilities(
+  classes: readonly ClassWeights[],
+  features: Features,
+): number[] {
   const keywordValue = getKeywordValue(features);
   const odds = classes.map(({ bias, dense, keywords }) =>
     Math.exp(
       bias +
         calculateDotProduct(dense, features.denseValues) +
-        keywordValue * sumBy(features.keywordIndexes, index => keywords[index] ?? 0),
+        keywordValue *
+          sumBy(features.keywordIndexes, index => keywords[index] ?? 0),
     ),
   );
   const totalOdds = sum(odds);

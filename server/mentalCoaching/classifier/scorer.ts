@@ -27,7 +27,11 @@ export interface EmbeddedText {
   embedding: number[];
 }
 
-export function createScorer({ vocabulary, topicWeights, crisisWeights }: Omit<ChatModel, 'examplesHash'>) {
+export function createScorer({
+  vocabulary,
+  topicWeights,
+  crisisWeights,
+}: Omit<ChatModel, 'examplesHash'>) {
   const keywordIndex = new KeywordIndex(vocabulary);
 
   function predictCrisis({ text, embedding }: EmbeddedText): number {
@@ -35,15 +39,26 @@ export function createScorer({ vocabulary, topicWeights, crisisWeights }: Omit<C
     return predictProbabilities(crisisWeights, features)[1] ?? 0;
   }
 
-  return function scoreMessage(message: EmbeddedText, segments: readonly EmbeddedText[]): Classification {
+  return function scoreMessage(
+    message: EmbeddedText,
+    segments: readonly EmbeddedText[],
+  ): Classification {
     const { text, embedding } = message;
-    const probabilities = predictProbabilities(topicWeights, keywordIndex.extractFeatures(text, embedding));
-    const candidates = zipWith(TOPICS, probabilities, (topic, probability) => ({ topic, probability }));
+    const probabilities = predictProbabilities(
+      topicWeights,
+      keywordIndex.extractFeatures(text, embedding),
+    );
+    const candidates = zipWith(TOPICS, probabilities, (topic, probability) => ({
+      topic,
+      probability,
+    }));
     const crisisProbability = predictCrisis(message);
     const segmentProbability = Math.max(0, ...segments.map(predictCrisis));
 
     return {
-      topics: orderBy(candidates, ['probability'], ['desc']).map(({ topic }) => topic),
+      topics: orderBy(candidates, ['probability'], ['desc']).map(
+        ({ topic }) => topic,
+      ),
       isConfident: Math.max(...probabilities) >= MIN_CONFIDENT_PROBABILITY,
       isCrisis:
         hasCrisisPhrase(text) ||

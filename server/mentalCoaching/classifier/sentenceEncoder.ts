@@ -13,7 +13,10 @@ function normalizeText(text: string): string {
     .toLowerCase()
     .replace(/[’‘`]/g, "'")
     .replace(/\s+/g, ' ')
-    .replace(/\b(can|don|won|didn|isn|doesn|couldn|wouldn|haven|hasn|wasn)t\b/g, "$1't")
+    .replace(
+      /\b(can|don|won|didn|isn|doesn|couldn|wouldn|haven|hasn|wasn)t\b/g,
+      "$1't",
+    )
     .replace(/\bi(m|ve)\b/g, "i'$1")
     .replace(/\bi\b/g, 'I');
 }
@@ -22,7 +25,9 @@ function normalizeText(text: string): string {
  * A unit vector for each of `texts`, none of which may be empty. The encoder blocks its
  * thread and installs process-wide exception handlers, so the API imports it only in a worker.
  */
-export async function embedTexts(texts: readonly string[]): Promise<number[][]> {
+export async function embedTexts(
+  texts: readonly string[],
+): Promise<number[][]> {
   const encoder = await loadEncoder();
   const embeddings: number[][] = [];
   for (const batch of chunk(texts.map(normalizeText), BATCH_SIZE)) {

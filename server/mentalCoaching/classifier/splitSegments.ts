@@ -14,9 +14,13 @@ export function splitSegments(text: string): string[] {
     .filter(words => words.length > 0);
   const segments = sentences.flatMap(words =>
     words.length > MAX_WORD_COUNT
-      ? windowed(words, MAX_WORD_COUNT, MAX_WORD_COUNT / 2, { partialWindows: true })
+      ? windowed(words, MAX_WORD_COUNT, MAX_WORD_COUNT / 2, {
+          partialWindows: true,
+        })
       : [words],
   );
   if (segments.length === 1) return [];
-  return segments.filter(words => words.length >= MIN_WORD_COUNT).map(words => words.join(' '));
+  return segments
+    .filter(words => words.length >= MIN_WORD_COUNT)
+    .map(words => words.join(' '));
 }

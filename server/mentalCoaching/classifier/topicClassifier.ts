@@ -25,7 +25,10 @@ export async function createTopicClassifier(): Promise<TopicClassifier> {
   return {
     async classifyMessage(text) {
       if (pool.queueSize >= MAX_QUEUE_SIZE) {
-        throw new ServiceError('server_unavailable', `The classifier queue holds ${MAX_QUEUE_SIZE} messages`);
+        throw new ServiceError(
+          'server_unavailable',
+          `The classifier queue holds ${MAX_QUEUE_SIZE} messages`,
+        );
       }
       return pool.run(text);
     },

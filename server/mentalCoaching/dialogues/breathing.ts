@@ -9,9 +9,12 @@ const eventSentence = describeEvent({
 const shotBreath: Advice = {
   text: [
     selectByBowType({
-      recurve: 'A common pattern: breathe in as you raise the bow, let some out as you draw, and pause from anchor until after the click.',
-      compound: 'A common pattern: breathe in as you draw, let half out as you settle into the peep, and pause until the release fires.',
-      barebow: 'A common pattern: breathe in as you raise the bow, let some out as you come to anchor, and pause until the follow-through.',
+      recurve:
+        'A common pattern: breathe in as you raise the bow, let some out as you draw, and pause from anchor until after the click.',
+      compound:
+        'A common pattern: breathe in as you draw, let half out as you settle into the peep, and pause until the release fires.',
+      barebow:
+        'A common pattern: breathe in as you raise the bow, let some out as you come to anchor, and pause until the follow-through.',
     }),
     'Doing the same on every arrow matters more than which pattern you choose.',
     describeScores('Give the pattern a few sessions before you compare.'),
@@ -26,30 +29,45 @@ const breathStep: Advice = {
     'If you are also breathless away from the line, or wheezy or dizzy, stop and see a doctor.',
   ],
   summary: 'a low breath before each shot',
-  action: { type: 'addRoutineStep', step: 'One full breath, low in the belly', position: 'first' },
+  action: {
+    type: 'addRoutineStep',
+    step: 'One full breath, low in the belly',
+    position: 'first',
+  },
 };
 
 const lineReset: Advice = {
-  text: ['Your pulse slows as you breathe out, so make that the longer half. This one fits in the walk-up.', eventSentence],
+  text: [
+    'Your pulse slows as you breathe out, so make that the longer half. This one fits in the walk-up.',
+    eventSentence,
+  ],
   summary: 'one long breath on the line',
   action: { type: 'startBreathing', patternId: 'lineReset' },
 };
 
 const box: Advice = {
-  text: ['Box breathing fits between ends, and the counting gives a busy mind something to hold.', eventSentence],
+  text: [
+    'Box breathing fits between ends, and the counting gives a busy mind something to hold.',
+    eventSentence,
+  ],
   summary: 'box breathing',
   action: { type: 'startBreathing', patternId: 'box' },
 };
 
 const slow: Advice = {
-  text: ['About six breaths a minute settles most people. Keep them gentle and low, not big.', eventSentence],
+  text: [
+    'About six breaths a minute settles most people. Keep them gentle and low, not big.',
+    eventSentence,
+  ],
   summary: 'three minutes of slow breathing',
   action: { type: 'startBreathing', patternId: 'slow' },
 };
 
 export const breathing: Dialogue = {
   label: 'Breathing and calming down',
-  introduction: ['Breathing has two jobs in archery: it times the shot, and it settles you between shots.'],
+  introduction: [
+    'Breathing has two jobs in archery: it times the shot, and it settles you between shots.',
+  ],
   questions: {
     first: {
       text: 'Which do you want to work on?',

@@ -30,7 +30,11 @@ const thisArrow: Advice = {
     eventSentence,
   ],
   summary: 'turning from the score to the next action',
-  action: { type: 'addRoutineStep', step: 'Notice the score, then say: this arrow, my usual shot', position: 'first' },
+  action: {
+    type: 'addRoutineStep',
+    step: 'Notice the score, then say: this arrow, my usual shot',
+    position: 'first',
+  },
 };
 
 const goldStreak: Advice = {
@@ -46,7 +50,9 @@ export const choking: Dialogue = {
   label: 'Slipping under pressure',
   introduction: [
     'When it counts, your skill is still there. What changes is where your attention goes, and that can be trained.',
-    describeScores('Judge an event against your usual score, not your best day.'),
+    describeScores(
+      'Judge an event against your usual score, not your best day.',
+    ),
   ],
   questions: {
     first: {
@@ -65,8 +71,10 @@ export const choking: Dialogue = {
     },
     change: {
       text: selectByBowType({
-        recurve: 'Think of your time from anchor to click on those arrows. What changes?',
-        compound: 'Think of how the release fires on those arrows. What changes?',
+        recurve:
+          'Think of your time from anchor to click on those arrows. What changes?',
+        compound:
+          'Think of how the release fires on those arrows. What changes?',
         barebow: 'Think of your time at anchor on those arrows. What changes?',
       }),
       answers: [

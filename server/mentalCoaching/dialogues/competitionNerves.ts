@@ -14,7 +14,12 @@ const worryPlan: Advice = {
     'A worry goes round and round until it has an answer. Write down the three things you fear most, and what you will do if each one happens. When one comes back, you already have the plan.',
   ],
   summary: 'writing a plan for each worry',
-  action: { type: 'writeJournalEntry', template: 'My three biggest worries:\n\nIf each one happens, I will:\n\nOne thing that I control on the day:\n', tag: 'nerves' },
+  action: {
+    type: 'writeJournalEntry',
+    template:
+      'My three biggest worries:\n\nIf each one happens, I will:\n\nOne thing that I control on the day:\n',
+    tag: 'nerves',
+  },
 };
 
 const boxBreathing: Advice = {
@@ -38,7 +43,11 @@ const processGoal: Advice = {
     'Everyone else on the line is busy with their own arrows. You cannot control what they think or where you finish, so give yourself one job that you can control, and name it before every arrow.',
   ],
   summary: 'naming one job before every arrow',
-  action: { type: 'addRoutineStep', step: 'Name my one job for this arrow', position: 'first' },
+  action: {
+    type: 'addRoutineStep',
+    step: 'Name my one job for this arrow',
+    position: 'first',
+  },
 };
 
 export const competitionNerves: Dialogue = {
@@ -54,7 +63,13 @@ export const competitionNerves: Dialogue = {
     first: {
       text: 'When are the nerves at their worst?',
       answers: [
-        { label: 'In the days before', remark: describeScores('An ordinary day is all that you need to ask of yourself.'), next: 'before' },
+        {
+          label: 'In the days before',
+          remark: describeScores(
+            'An ordinary day is all that you need to ask of yourself.',
+          ),
+          next: 'before',
+        },
         { label: 'On the shooting line', next: 'onLine' },
       ],
     },
@@ -71,13 +86,22 @@ export const competitionNerves: Dialogue = {
         {
           label: 'Shaking or a racing heart',
           remark: selectByBowType({
-            recurve: 'Tension shortens the draw, so expect the clicker to feel further away. Keep moving.',
-            compound: 'A scope magnifies every tremor, so it looks worse than it scores. Let the pin move.',
-            barebow: 'The point will wander more than usual. Let it, and give your anchor its full time.',
+            recurve:
+              'Tension shortens the draw, so expect the clicker to feel further away. Keep moving.',
+            compound:
+              'A scope magnifies every tremor, so it looks worse than it scores. Let the pin move.',
+            barebow:
+              'The point will wander more than usual. Let it, and give your anchor its full time.',
           }),
           next: 'duration',
         },
-        { label: 'Thoughts of results or people', remark: describeScores('You do not need to be better than that on the day.'), next: processGoal },
+        {
+          label: 'Thoughts of results or people',
+          remark: describeScores(
+            'You do not need to be better than that on the day.',
+          ),
+          next: processGoal,
+        },
       ],
     },
     duration: {

@@ -12,7 +12,12 @@ const evidenceLog: Advice = {
     eventSentence,
   ],
   summary: 'noting three things that you did well',
-  action: { type: 'writeJournalEntry', template: 'Three things I did well:\n\nHow I made them happen:\n\nSomething I can do now that I once could not:\n', tag: 'confidence' },
+  action: {
+    type: 'writeJournalEntry',
+    template:
+      'Three things I did well:\n\nHow I made them happen:\n\nSomething I can do now that I once could not:\n',
+    tag: 'confidence',
+  },
 };
 
 const selfTalk: Advice = {
@@ -21,7 +26,11 @@ const selfTalk: Advice = {
     eventSentence,
   ],
   summary: 'giving yourself an instruction instead of a verdict',
-  action: { type: 'addRoutineStep', step: 'Tell myself what to do, as a good coach would', position: 'first' },
+  action: {
+    type: 'addRoutineStep',
+    step: 'Tell myself what to do, as a good coach would',
+    position: 'first',
+  },
 };
 
 const imagery: Advice = {
@@ -30,7 +39,8 @@ const imagery: Advice = {
     selectByBowType({
       recurve: 'Include the click, and the bow swinging forward.',
       compound: 'Include the wall, the floating pin and the release breaking.',
-      barebow: 'Include the crawl, the touch of your anchor and the string slipping away.',
+      barebow:
+        'Include the crawl, the touch of your anchor and the string slipping away.',
     }),
     eventSentence,
   ],
@@ -58,7 +68,11 @@ export const confidence: Dialogue = {
       text: 'What do you doubt most?',
       answers: [
         { label: 'My shot', next: 'shot' },
-        { label: 'Whether I am good enough', remark: 'Plenty of good archers ask themselves that.', next: 'worth' },
+        {
+          label: 'Whether I am good enough',
+          remark: 'Plenty of good archers ask themselves that.',
+          next: 'worth',
+        },
       ],
     },
     shot: {
@@ -71,7 +85,11 @@ export const confidence: Dialogue = {
     worth: {
       text: 'What sets it off?',
       answers: [
-        { label: 'Comparing myself with others', remark: 'The only fair comparison is with yourself, some months ago.', next: evidenceLog },
+        {
+          label: 'Comparing myself with others',
+          remark: 'The only fair comparison is with yourself, some months ago.',
+          next: evidenceLog,
+        },
         { label: 'Good days feel like luck', next: evidenceLog },
         { label: 'The way I talk to myself', next: selfTalk },
       ],

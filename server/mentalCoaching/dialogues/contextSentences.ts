@@ -18,7 +18,10 @@ export function describeScores(comment: string): Sentence {
 }
 
 /** States when the event is, followed by the comment that suits that distance in time. */
-export function describeEvent(comments: { near: string; far: string }): Sentence {
+export function describeEvent(comments: {
+  near: string;
+  far: string;
+}): Sentence {
   return ({ daysToEvent }) => {
     if (daysToEvent === null) return null;
     const day = ['today', 'tomorrow'][daysToEvent] ?? `in ${daysToEvent} days`;

@@ -48,9 +48,14 @@ export function selectByBowType(texts: Record<BowType, string>): Sentence {
   return ({ bowType }) => texts[bowType];
 }
 
-export function renderParagraphs(sentences: readonly (Sentence | undefined)[], context: ArcherContext): string {
+export function renderParagraphs(
+  sentences: readonly (Sentence | undefined)[],
+  context: ArcherContext,
+): string {
   return sentences
-    .map(sentence => (typeof sentence === 'function' ? sentence(context) : sentence))
+    .map(sentence =>
+      typeof sentence === 'function' ? sentence(context) : sentence,
+    )
     .filter(Boolean)
     .join('\n\n');
 }

@@ -1,4 +1,8 @@
-import { describeEvent, describeProgramme, describeScores } from './contextSentences';
+import {
+  describeEvent,
+  describeProgramme,
+  describeScores,
+} from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
 
 const eventSentence = describeEvent({
@@ -31,7 +35,11 @@ const commitStep: Advice = {
     eventSentence,
   ],
   summary: 'deciding to settle or let down before each shot',
-  action: { type: 'addRoutineStep', step: 'Decide: I settle at anchor, or I let down', position: 'first' },
+  action: {
+    type: 'addRoutineStep',
+    step: 'Decide: I settle at anchor, or I let down',
+    position: 'first',
+  },
 };
 
 const blankBale: Advice = {
@@ -52,13 +60,22 @@ export const earlyRelease: Dialogue = {
   questions: {
     first: {
       text: selectByBowType({
-        recurve: 'When does the arrow go before you are settled, or before the click?',
+        recurve:
+          'When does the arrow go before you are settled, or before the click?',
         compound: 'When do you hit the release before the pin has settled?',
         barebow: 'When does the string go before you have settled at anchor?',
       }),
       answers: [
-        { label: 'Whenever I aim at a face', remark: 'That points to the sight picture as the trigger.', next: 'duration' },
-        { label: 'Only when scoring or tired', remark: 'So the control is there, and it slips under load.', next: 'letDown' },
+        {
+          label: 'Whenever I aim at a face',
+          remark: 'That points to the sight picture as the trigger.',
+          next: 'duration',
+        },
+        {
+          label: 'Only when scoring or tired',
+          remark: 'So the control is there, and it slips under load.',
+          next: 'letDown',
+        },
         { label: 'Even on a bare boss', next: 'weight' },
       ],
     },

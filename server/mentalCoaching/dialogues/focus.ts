@@ -44,7 +44,11 @@ const switchOn: Advice = {
     eventSentence,
   ],
   summary: 'a cue to switch on for each arrow',
-  action: { type: 'addRoutineStep', step: 'Switch on: feel both feet and say “here”', position: 'first' },
+  action: {
+    type: 'addRoutineStep',
+    step: 'Switch on: feel both feet and say “here”',
+    position: 'first',
+  },
 };
 
 const parkThoughts: Advice = {
@@ -53,14 +57,21 @@ const parkThoughts: Advice = {
     eventSentence,
   ],
   summary: 'writing down what is on your mind before you shoot',
-  action: { type: 'writeJournalEntry', template: 'On my mind today:\n\nWhen I will deal with it:\n\nMy one focus for this session:\n', tag: 'focus' },
+  action: {
+    type: 'writeJournalEntry',
+    template:
+      'On my mind today:\n\nWhen I will deal with it:\n\nMy one focus for this session:\n',
+    tag: 'focus',
+  },
 };
 
 export const focus: Dialogue = {
   label: 'Losing focus',
   introduction: [
     'Every archer’s attention wanders. The skill is noticing, and coming back before the next arrow.',
-    describeScores('Think back to the arrows that you were not really there for.'),
+    describeScores(
+      'Think back to the arrows that you were not really there for.',
+    ),
   ],
   questions: {
     first: {

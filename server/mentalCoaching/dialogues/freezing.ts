@@ -1,4 +1,8 @@
-import { describeEvent, describeProgramme, describeScores } from './contextSentences';
+import {
+  describeEvent,
+  describeProgramme,
+  describeScores,
+} from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
 
 const eventSentence = describeEvent({
@@ -37,29 +41,41 @@ const floatWatching: Advice = {
 const keepMoving: Advice = {
   text: [
     selectByBowType({
-      recurve: 'Have someone check that you reach anchor with only a couple of millimetres left under the clicker.',
-      compound: 'Have someone check your draw length, and that the release is not set so heavy that you must fight it.',
-      barebow: 'Give the shot a finish that is not visual, such as your elbow reaching a point behind you.',
+      recurve:
+        'Have someone check that you reach anchor with only a couple of millimetres left under the clicker.',
+      compound:
+        'Have someone check your draw length, and that the release is not set so heavy that you must fight it.',
+      barebow:
+        'Give the shot a finish that is not visual, such as your elbow reaching a point behind you.',
     }),
     'Then give each shot a time limit, and come down when it runs out.',
     eventSentence,
   ],
   summary: 'a time limit for each shot',
-  action: { type: 'addRoutineStep', step: 'Decide: keep moving, and let down after a count of four', position: 'first' },
+  action: {
+    type: 'addRoutineStep',
+    step: 'Decide: keep moving, and let down after a count of four',
+    position: 'first',
+  },
 };
 
 export const freezing: Dialogue = {
   label: 'Freezing at full draw',
   introduction: [
     'Getting stuck at full draw is a form of target panic. It is a habit, not a lack of strength or nerve, and habits can be changed.',
-    describeScores('Set that aside for now, and judge a session by how freely the shots went.'),
+    describeScores(
+      'Set that aside for now, and judge a session by how freely the shots went.',
+    ),
   ],
   questions: {
     first: {
       text: selectByBowType({
-        recurve: 'What sticks: getting the sight to the gold, or getting through the clicker?',
-        compound: 'What sticks: getting the pin to the middle, or getting the release to fire?',
-        barebow: 'What sticks: getting the point to the gold, or letting the string go?',
+        recurve:
+          'What sticks: getting the sight to the gold, or getting through the clicker?',
+        compound:
+          'What sticks: getting the pin to the middle, or getting the release to fire?',
+        barebow:
+          'What sticks: getting the point to the gold, or letting the string go?',
       }),
       answers: [
         { label: 'Getting to the middle', next: 'aimOnly' },

@@ -14,5 +14,16 @@ import { pain } from './pain';
 import { routine } from './routine';
 
 export const DIALOGUES: Record<Topic, Dialogue> = {
-  earlyRelease, freezing, competitionNerves, choking, focus, mistakeRecovery, confidence, motivation, routine, breathing, pain, offTopic,
+  earlyRelease,
+  freezing,
+  competitionNerves,
+  choking,
+  focus,
+  mistakeRecovery,
+  confidence,
+  motivation,
+  routine,
+  breathing,
+  pain,
+  offTopic,
 };

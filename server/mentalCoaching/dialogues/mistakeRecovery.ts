@@ -19,14 +19,19 @@ const closeShot: Advice = {
   text: [
     selectByBowType({
       recurve: 'One arrow is no reason to move the sight or the clicker.',
-      compound: 'One arrow is no reason to click the sight or reset the release.',
+      compound:
+        'One arrow is no reason to click the sight or reset the release.',
       barebow: 'One arrow is no reason to change your crawl or the button.',
     }),
     'Wait for a pattern of three. End every shot in the same way, good or bad, so that it is over.',
     eventSentence,
   ],
   summary: 'closing every shot in the same way',
-  action: { type: 'addRoutineStep', step: 'Describe the shot in one neutral word, then say “next”', position: 'last' },
+  action: {
+    type: 'addRoutineStep',
+    step: 'Describe the shot in one neutral word, then say “next”',
+    position: 'last',
+  },
 };
 
 const resetDrill: Advice = {
@@ -43,7 +48,12 @@ const review: Advice = {
     'Going over it again and again feels like learning, but it is not. Review it once, in writing, as you would for a friend. Take the lesson and leave the rest on the page.',
   ],
   summary: 'reviewing the mistake once, in writing',
-  action: { type: 'writeJournalEntry', template: 'What happened, just the facts:\n\nWhat I would tell a friend:\n\nWhat I will do next time:\n', tag: 'reset' },
+  action: {
+    type: 'writeJournalEntry',
+    template:
+      'What happened, just the facts:\n\nWhat I would tell a friend:\n\nWhat I will do next time:\n',
+    tag: 'reset',
+  },
 };
 
 export const mistakeRecovery: Dialogue = {
@@ -57,7 +67,11 @@ export const mistakeRecovery: Dialogue = {
       text: 'How long does a bad arrow stay with you?',
       answers: [
         { label: 'An end or two', next: 'reaction' },
-        { label: 'Hours or days', remark: 'That is a long time to carry one arrow.', next: 'priority' },
+        {
+          label: 'Hours or days',
+          remark: 'That is a long time to carry one arrow.',
+          next: 'priority',
+        },
       ],
     },
     priority: {

@@ -4,7 +4,10 @@ import { selectByBowType, type Advice, type Dialogue } from './dialogue';
 const rest: Advice = {
   text: [
     'That sounds more like too much than too little. Take a few days off without guilt. Come back with a dozen easy arrows and no score, and stop while you still want more.',
-    describeEvent({ near: 'Arriving fresh is worth more than extra arrows now.', far: 'You can afford the rest.' }),
+    describeEvent({
+      near: 'Arriving fresh is worth more than extra arrows now.',
+      far: 'You can afford the rest.',
+    }),
   ],
   summary: 'a few days off, then an easy dozen',
   action: { type: 'openDrill', drillId: 'easyDozen' },
@@ -14,8 +17,10 @@ const playGame: Advice = {
   text: [
     'The same session every week would bore anyone. Make the next one a game, with a friend if you can.',
     selectByBowType({
-      recurve: 'An evening with the sight off, or a field course, can do the same.',
-      compound: 'A 3D course, or an evening with a borrowed barebow, can do the same.',
+      recurve:
+        'An evening with the sight off, or a field course, can do the same.',
+      compound:
+        'A 3D course, or an evening with a borrowed barebow, can do the same.',
       barebow: 'An unmarked field course or a clout shoot can do the same.',
     }),
   ],
@@ -25,12 +30,22 @@ const playGame: Advice = {
 
 const setGoal: Advice = {
   text: [
-    describeScores('Totals move slowly, so they make a poor reason to turn up.'),
+    describeScores(
+      'Totals move slowly, so they make a poor reason to turn up.',
+    ),
     'Choose a goal for the next two weeks that is wholly in your hands, and decide exactly when you will shoot. Keep it small: wanting to often comes after starting.',
-    describeEvent({ near: 'Pick something that you want to enjoy there.', far: 'Make this the first step towards it.' }),
+    describeEvent({
+      near: 'Pick something that you want to enjoy there.',
+      far: 'Make this the first step towards it.',
+    }),
   ],
   summary: 'setting a small goal for two weeks',
-  action: { type: 'writeJournalEntry', template: 'What I first loved about archery:\n\nMy goal for the next two weeks:\n\nWhen and where I will shoot next:\n', tag: 'goals' },
+  action: {
+    type: 'writeJournalEntry',
+    template:
+      'What I first loved about archery:\n\nMy goal for the next two weeks:\n\nWhen and where I will shoot next:\n',
+    tag: 'goals',
+  },
 };
 
 const talkToSomeone: Advice = {
@@ -39,18 +54,29 @@ const talkToSomeone: Advice = {
     'A few notes on how you have been can make that conversation easier.',
   ],
   summary: 'noting how you have been and telling someone',
-  action: { type: 'writeJournalEntry', template: 'How I have been feeling, and since when:\n\nHow I am sleeping and eating:\n\nWho I will tell:\n', tag: 'wellbeing' },
+  action: {
+    type: 'writeJournalEntry',
+    template:
+      'How I have been feeling, and since when:\n\nHow I am sleeping and eating:\n\nWho I will tell:\n',
+    tag: 'wellbeing',
+  },
 };
 
 export const motivation: Dialogue = {
   label: 'Low motivation',
-  introduction: ['Motivation comes and goes for everyone. What helps depends on why it went.'],
+  introduction: [
+    'Motivation comes and goes for everyone. What helps depends on why it went.',
+  ],
   questions: {
     first: {
       text: 'Is it only archery that feels flat, or most things?',
       answers: [
         { label: 'Only archery', next: 'cause' },
-        { label: 'Most things', remark: 'I’m sorry. That is hard.', next: 'duration' },
+        {
+          label: 'Most things',
+          remark: 'I’m sorry. That is hard.',
+          next: 'duration',
+        },
       ],
     },
     cause: {

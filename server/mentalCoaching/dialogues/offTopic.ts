@@ -9,8 +9,12 @@ const settle: Advice = {
 
 const imagery: Advice = {
   text: [
-    ({ bowType }) => `You can practise without picking up your ${bowType}: shoot one end in your head.`,
-    describeEvent({ near: 'Picture that venue.', far: 'Picture your usual range for now.' }),
+    ({ bowType }) =>
+      `You can practise without picking up your ${bowType}: shoot one end in your head.`,
+    describeEvent({
+      near: 'Picture that venue.',
+      far: 'Picture your usual range for now.',
+    }),
   ],
   summary: 'shooting an end in your head',
   action: { type: 'openDrill', drillId: 'imaginedEnd' },
@@ -47,8 +51,20 @@ export const offTopic: Dialogue = {
     review: {
       text: 'How did it go?',
       answers: [
-        { label: 'It went well', next: createReview('Write down what worked while you can still feel it.', 'What worked:\n\nHow my best shots felt:\n') },
-        { label: 'It was hard', next: createReview('Take one lesson from it, and one thing that still went right.', 'One thing that went right:\n\nOne thing to try next time:\n') },
+        {
+          label: 'It went well',
+          next: createReview(
+            'Write down what worked while you can still feel it.',
+            'What worked:\n\nHow my best shots felt:\n',
+          ),
+        },
+        {
+          label: 'It was hard',
+          next: createReview(
+            'Take one lesson from it, and one thing that still went right.',
+            'One thing that went right:\n\nOne thing to try next time:\n',
+          ),
+        },
       ],
     },
   },

@@ -12,7 +12,11 @@ const breathStep: Advice = {
     eventSentence,
   ],
   summary: 'starting your routine with a breath',
-  action: { type: 'addRoutineStep', step: 'One long breath out, shoulders down', position: 'first' },
+  action: {
+    type: 'addRoutineStep',
+    step: 'One long breath out, shoulders down',
+    position: 'first',
+  },
 };
 
 const imageryStep: Advice = {
@@ -21,7 +25,11 @@ const imageryStep: Advice = {
     eventSentence,
   ],
   summary: 'picturing each shot first',
-  action: { type: 'addRoutineStep', step: 'Picture and feel the shot I want', position: 'first' },
+  action: {
+    type: 'addRoutineStep',
+    step: 'Picture and feel the shot I want',
+    position: 'first',
+  },
 };
 
 const cueWord: Advice = {
@@ -46,7 +54,9 @@ export const routine: Dialogue = {
   label: 'A pre-shot routine',
   introduction: [
     'A routine is a few steps, in the same order and at the same pace, on every arrow.',
-    describeScores('A routine helps most with the worst few arrows of a round.'),
+    describeScores(
+      'A routine helps most with the worst few arrows of a round.',
+    ),
   ],
   questions: {
     first: {
@@ -56,9 +66,12 @@ export const routine: Dialogue = {
         {
           label: 'No, not really',
           remark: selectByBowType({
-            recurve: 'The recurve template gives you a start, from stance to clicker.',
-            compound: 'The compound template gives you a start, from stance to peep and bubble.',
-            barebow: 'The barebow template gives you a start, from crawl to follow-through.',
+            recurve:
+              'The recurve template gives you a start, from stance to clicker.',
+            compound:
+              'The compound template gives you a start, from stance to peep and bubble.',
+            barebow:
+              'The barebow template gives you a start, from crawl to follow-through.',
           }),
           next: 'need',
         },

@@ -23,7 +23,11 @@ async function resolveTextEdit(
   }
 
   // The phone's previous edit may already have become a copy, which this edit continues.
-  const [earlierCopy] = await writer.listRows('journalEntry', 'revisionId', parentRevisionId ? [parentRevisionId] : []);
+  const [earlierCopy] = await writer.listRows(
+    'journalEntry',
+    'revisionId',
+    parentRevisionId ? [parentRevisionId] : [],
+  );
   writer.putRow('journalEntry', {
     ...(earlierCopy ?? { ...current, id: randomUUID() }),
     ...patch,

@@ -16,7 +16,9 @@ export function MessageBubble({ text, authorName, isOwn, children }: Props) {
   return (
     <View style={[styles.bubble, isOwn ? styles.own : styles.other]}>
       <View accessible role="group" aria-label={`${authorName}: ${text}`}>
-        <AppText selectable color={isOwn ? 'onPrimary' : 'text'}>{text}</AppText>
+        <AppText selectable color={isOwn ? 'onPrimary' : 'text'}>
+          {text}
+        </AppText>
       </View>
       {children}
     </View>
@@ -24,7 +26,20 @@ export function MessageBubble({ text, authorName, isOwn, children }: Props) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bubble: { maxWidth: '88%', gap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.default * 1.5 },
-  own: { alignSelf: 'flex-end', borderBottomRightRadius: 2, backgroundColor: colors.primary },
-  other: { alignSelf: 'flex-start', borderBottomLeftRadius: 2, backgroundColor: colors.surface },
+  bubble: {
+    maxWidth: '88%',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.default * 1.5,
+  },
+  own: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: 2,
+    backgroundColor: colors.primary,
+  },
+  other: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: 2,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -20,7 +20,13 @@ interface Props {
   onSend(text: string): unknown;
 }
 
-export function MessageComposer({ value, placeholder, maxLength, onChange, onSend }: Props) {
+export function MessageComposer({
+  value,
+  placeholder,
+  maxLength,
+  onChange,
+  onSend,
+}: Props) {
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
@@ -44,11 +50,22 @@ export function MessageComposer({ value, placeholder, maxLength, onChange, onSen
           placeholderTextColor={theme.colors.mutedText}
           keyboardAppearance={theme.name}
           style={[fieldStyles.box, fieldStyles.text, styles.input]}
-          onChangeText={newText => onChange(removeUnstorableCharacters(newText))}
+          onChangeText={newText =>
+            onChange(removeUnstorableCharacters(newText))
+          }
         />
-        <Tappable aria-label={t('common.send')} isDisabled={text === '' || isTooLong} style={styles.sendButton} onPress={() => onSend(text)}>
+        <Tappable
+          aria-label={t('common.send')}
+          isDisabled={text === '' || isTooLong}
+          style={styles.sendButton}
+          onPress={() => onSend(text)}
+        >
           {isBusy =>
-            isBusy ? <ActivityIndicator aria-hidden color={theme.colors.onPrimary} /> : <Icon icon={SendHorizontal} color="onPrimary" />
+            isBusy ? (
+              <ActivityIndicator aria-hidden color={theme.colors.onPrimary} />
+            ) : (
+              <Icon icon={SendHorizontal} color="onPrimary" />
+            )
           }
         </Tappable>
       </View>

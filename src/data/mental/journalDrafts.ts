@@ -1,6 +1,9 @@
 import { queryOptions } from '@tanstack/react-query';
 import { omit } from 'es-toolkit';
-import type { JournalEntry, Mood } from '../../../core/protocol/entities/mental';
+import type {
+  JournalEntry,
+  Mood,
+} from '../../../core/protocol/entities/mental';
 import type { Account } from '../account';
 import type { LocalQuery } from '../useLocalQuery';
 
@@ -25,7 +28,9 @@ export interface JournalDraft {
 export function getDraftsQueryOptions({ storage }: Account) {
   return queryOptions({
     queryKey: [STORAGE_KEY],
-    queryFn: async () => (await storage.readValue<Record<string, JournalDraft>>(STORAGE_KEY)) ?? {},
+    queryFn: async () =>
+      (await storage.readValue<Record<string, JournalDraft>>(STORAGE_KEY)) ??
+      {},
     // Only `writeDraft` changes the value, and it updates the cache itself.
     staleTime: 'static',
     gcTime: Infinity,
@@ -37,19 +42,31 @@ export interface EntryWithDraft {
   draft: JournalDraft | undefined;
 }
 
-export function createEntryWithDraftQuery(account: Account, entryId: string): LocalQuery<EntryWithDraft> {
+export function createEntryWithDraftQuery(
+  account: Account,
+  entryId: string,
+): LocalQuery<EntryWithDraft> {
   return {
     key: ['journalEntry', entryId],
     entities: ['journalEntry'],
     async readData(records) {
-      const drafts = await account.queryClient.ensureQueryData(getDraftsQueryOptions(account));
-      return { entry: await records.getRecord('journalEntry', entryId), draft: drafts[entryId] };
+      const drafts = await account.queryClient.ensureQueryData(
+        getDraftsQueryOptions(account),
+      );
+      return {
+        entry: await records.getRecord('journalEntry', entryId),
+        draft: drafts[entryId],
+      };
     },
   };
 }
 
 /** A null `draft` removes it. */
-export async function writeDraft(account: Account, entryId: string, draft: JournalDraft | null): Promise<void> {
+export async function writeDraft(
+  account: Account,
+  entryId: string,
+  draft: JournalDraft | null,
+): Promise<void> {
   const { queryClient, storage } = account;
   const options = getDraftsQueryOptions(account);
   await queryClient.ensureQueryData(options);

@@ -1,7 +1,14 @@
 import { orderBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { searchEntries } from '../../../core/mental/journalText';
-import { calculateMoodTrend, type MoodTrend } from '../../../core/mental/moodTrend';
-import type { JournalEntry, ProgrammeSession, Routine } from '../../../core/protocol/entities/mental';
+import {
+  calculateMoodTrend,
+  type MoodTrend,
+} from '../../../core/mental/moodTrend';
+import type {
+  JournalEntry,
+  ProgrammeSession,
+  Routine,
+} from '../../../core/protocol/entities/mental';
 import type { Round } from '../../../core/protocol/entities/round';
 import { compareNewestFirst } from '../../../core/scoring';
 import type { LocalQuery } from '../useLocalQuery';
@@ -11,14 +18,21 @@ const TAG_SAMPLE_SIZE = 50;
 export const routineListQuery: LocalQuery<Routine[]> = {
   key: ['routines'],
   entities: ['routine'],
-  readData: async records => sortBy(await records.listRecords('routine'), [({ name }) => name.toLowerCase(), 'id']),
+  readData: async records =>
+    sortBy(await records.listRecords('routine'), [
+      ({ name }) => name.toLowerCase(),
+      'id',
+    ]),
 };
 
-export function createRoutineQuery(routineId: string | undefined): LocalQuery<Routine | null> {
+export function createRoutineQuery(
+  routineId: string | undefined,
+): LocalQuery<Routine | null> {
   return {
     key: ['routine', routineId],
     entities: ['routine'],
-    readData: async records => (routineId ? records.getRecord('routine', routineId) : null),
+    readData: async records =>
+      routineId ? records.getRecord('routine', routineId) : null,
   };
 }
 
@@ -29,7 +43,10 @@ export const programmeSessionsQuery: LocalQuery<ProgrammeSession[]> = {
 };
 
 /** At least the latest `minCount` entries that match `searchText`, newest first. */
-export function createJournalQuery(minCount: number, searchText = ''): LocalQuery<{ entries: JournalEntry[]; hasMore: boolean }> {
+export function createJournalQuery(
+  minCount: number,
+  searchText = '',
+): LocalQuery<{ entries: JournalEntry[]; hasMore: boolean }> {
   return {
     key: ['journal', minCount, searchText],
     entities: ['journalEntry'],
@@ -37,8 +54,13 @@ export function createJournalQuery(minCount: number, searchText = ''): LocalQuer
       const entries: JournalEntry[] = [];
       for (const month of await records.listMonths('journalEntry')) {
         if (entries.length >= minCount) return { entries, hasMore: true };
-        const matches = searchEntries(await records.listRecords('journalEntry', month), searchText);
-        entries.push(...orderBy(matches, ['date', 'createdAt', 'id'], ['desc']));
+        const matches = searchEntries(
+          await records.listRecords('journalEntry', month),
+          searchText,
+        );
+        entries.push(
+          ...orderBy(matches, ['date', 'createdAt', 'id'], ['desc']),
+        );
       }
       return { entries, hasMore: false };
     },
@@ -50,21 +72,30 @@ export const recentTagsQuery: LocalQuery<string[]> = {
   key: ['recentJournalTags'],
   entities: ['journalEntry'],
   async readData(records) {
-    const { entries } = await createJournalQuery(TAG_SAMPLE_SIZE).readData(records);
+    const { entries } =
+      await createJournalQuery(TAG_SAMPLE_SIZE).readData(records);
     return uniq(entries.flatMap(entry => entry.tags));
   },
 };
 
 /** The latest rounds, those of the month of `date`, and the one already linked. Newest first. */
-export function createLinkableRoundsQuery(date: string, linkedRoundId: string | null): LocalQuery<Round[]> {
+export function createLinkableRoundsQuery(
+  date: string,
+  linkedRoundId: string | null,
+): LocalQuery<Round[]> {
   const month = date.slice(0, 'yyyy-MM'.length);
   return {
     key: ['linkableRounds', month, linkedRoundId],
     entities: ['round'],
     async readData(records) {
       const { openRounds, recentRounds } = await records.getHomeSummary();
-      const rounds = [...openRounds, ...recentRounds, ...(await records.listRecords('round', month))];
-      const linkedRound = linkedRoundId && (await records.getRecord('round', linkedRoundId));
+      const rounds = [
+        ...openRounds,
+        ...recentRounds,
+        ...(await records.listRecords('round', month)),
+      ];
+      const linkedRound =
+        linkedRoundId && (await records.getRecord('round', linkedRoundId));
       if (linkedRound) rounds.push(linkedRound);
       return uniqBy(rounds, ({ id }) => id).sort(compareNewestFirst);
     },
@@ -76,10 +107,14 @@ export function createMoodTrendQuery(firstDate: string): LocalQuery<MoodTrend> {
     key: ['moodTrend', firstDate],
     entities: ['journalEntry', 'round'],
     async readData(records) {
-      async function listSinceFirstMonth<Name extends 'journalEntry' | 'round'>(entity: Name) {
+      async function listSinceFirstMonth<Name extends 'journalEntry' | 'round'>(
+        entity: Name,
+      ) {
         const months = await records.listMonths(entity);
         const monthlyRecords = await Promise.all(
-          months.filter(month => month >= firstDate.slice(0, month.length)).map(month => records.listRecords(entity, month)),
+          months
+            .filter(month => month >= firstDate.slice(0, month.length))
+            .map(month => records.listRecords(entity, month)),
         );
         return monthlyRecords.flat();
       }

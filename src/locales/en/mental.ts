@@ -7,7 +7,15 @@ import { rehearsal, routines } from './mental/routines';
 export const mental = {
   sectionTitle: 'Mental',
   deleteMessage: 'This cannot be undone.',
-  breathing, chat, help, journal, journalDraft, moodChart, programme, rehearsal, routines,
+  breathing,
+  chat,
+  help,
+  journal,
+  journalDraft,
+  moodChart,
+  programme,
+  rehearsal,
+  routines,
 };
 
 export const mentalErrors = {

@@ -23,7 +23,13 @@ export function MentalSection() {
     <>
       <SectionHeader title={t('mental.sectionTitle')} />
       {TOOLS.map(({ name, icon, route }) => (
-        <ListRow key={name} icon={icon} title={t(`mental.${name}.title`)} subtitle={t(`mental.${name}.summary`)} onPress={() => navigation.navigate(route)} />
+        <ListRow
+          key={name}
+          icon={icon}
+          title={t(`mental.${name}.title`)}
+          subtitle={t(`mental.${name}.summary`)}
+          onPress={() => navigation.navigate(route)}
+        />
       ))}
     </>
   );

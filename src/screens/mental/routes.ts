@@ -14,7 +14,10 @@ import { RoutinesScreen } from './routines/RoutinesScreen';
 export type MentalParamList = {
   Breathing: { patternId: BreathingPatternId } | undefined;
   Routines: undefined;
-  RoutineEditor: { routineId?: string; suggestion?: { step: string; position: 'first' | 'last' } };
+  RoutineEditor: {
+    routineId?: string;
+    suggestion?: { step: string; position: 'first' | 'last' };
+  };
   Rehearsal: { routineId: string };
   Journal: undefined;
   /** A new entry takes a fresh `entryId`, under which its draft is kept. */

@@ -4,7 +4,8 @@ export const chat = {
   new: 'New conversation',
   unlock: 'Unlock with Premium',
   emptyTitle: 'What is on your mind?',
-  emptyMessage: 'An automated guide asks a few questions and suggests one thing to do. Your coach never sees these conversations.',
+  emptyMessage:
+    'An automated guide asks a few questions and suggests one thing to do. Your coach never sees these conversations.',
   placeholder: 'Write in your own words',
   delete: 'Delete conversation',
   deleteTitle: 'Delete this conversation?',
@@ -36,11 +37,16 @@ export const chat = {
 
 export const help = {
   title: 'Get help now',
-  introduction: 'If you are struggling, or thinking about hurting yourself, you do not have to face it alone. Someone will listen, at any hour.',
-  emergency: 'If you or someone else is in danger, call your emergency number now, such as 112, 911, 999 or 000.',
+  introduction:
+    'If you are struggling, or thinking about hurting yourself, you do not have to face it alone. Someone will listen, at any hour.',
+  emergency:
+    'If you or someone else is in danger, call your emergency number now, such as 112, 911, 999 or 000.',
   lines: {
     northAmerica: { title: 'Call 988', subtitle: 'United States and Canada' },
-    ukAndIreland: { title: 'Call 116 123', subtitle: 'Samaritans, UK and Ireland' },
+    ukAndIreland: {
+      title: 'Call 116 123',
+      subtitle: 'Samaritans, UK and Ireland',
+    },
     australia: { title: 'Call 13 11 14', subtitle: 'Lifeline, Australia' },
     elsewhere: { title: 'Other countries', subtitle: 'findahelpline.com' },
   },

@@ -6,11 +6,18 @@ export const journal = {
   search: 'Search',
   searchPlaceholder: 'A word or a tag',
   emptyTitle: 'No entries yet',
-  emptyMessage: 'A line or two after each session shows you what your good days have in common. Your coach never sees it.',
+  emptyMessage:
+    'A line or two after each session shows you what your good days have in common. Your coach never sees it.',
   noMatchTitle: 'No entries match',
   noMatchMessage: 'Try fewer words, or a tag.',
   mood: 'How do you feel?',
-  moods: { 1: 'Awful', 2: 'Low', 3: 'Okay', 4: 'Good', 5: 'Great' },
+  moods: {
+    mood1: 'Awful',
+    mood2: 'Low',
+    mood3: 'Okay',
+    mood4: 'Good',
+    mood5: 'Great',
+  },
   text: 'Notes',
   textPlaceholder: 'What went well? What will you try next?',
   privacy: 'Never shared with a coach or a friend.',
@@ -25,7 +32,8 @@ export const journal = {
   delete: 'Delete entry',
   deleteTitle: 'Delete this entry?',
   conflictLabel: 'Edited on two phones. Both texts are kept.',
-  conflictMessage: 'This entry was edited on two phones, so both texts are in your journal. Delete the one that you do not need.',
+  conflictMessage:
+    'This entry was edited on two phones, so both texts are in your journal. Delete the one that you do not need.',
 };
 
 export const journalDraft = {
@@ -38,7 +46,10 @@ export const moodChart = {
   title: 'Mood and scores',
   mood: 'Mood, from 1 (awful) to 5 (great)',
   scores: 'Points per arrow, against your usual',
-  needsRounds: 'After three rounds in a good mood and three in a low one, you will see how they compare.',
-  higher: 'In a good mood you averaged {{points}} more per arrow than in a low one. Either may cause the other.',
-  lower: 'In a good mood you averaged {{points}} less per arrow than in a low one, so you can shoot well on a low day.',
+  needsRounds:
+    'After three rounds in a good mood and three in a low one, you will see how they compare.',
+  higher:
+    'In a good mood you averaged {{points}} more per arrow than in a low one. Either may cause the other.',
+  lower:
+    'In a good mood you averaged {{points}} less per arrow than in a low one, so you can shoot well on a low day.',
 };

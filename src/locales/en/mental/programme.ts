@@ -9,16 +9,21 @@ export const programme = {
   logSetback: 'I struggled',
   logged: 'Session logged',
   stagesHeading: 'Stages',
-  rules: 'Three controlled sessions in a row move you on. Two hard ones in a row take you back a stage, which is part of the method. Allow several weeks, and involve a coach if you can.',
+  rules:
+    'Three controlled sessions in a row move you on. Two hard ones in a row take you back a stage, which is part of the method. Allow several weeks, and involve a coach if you can.',
   statuses: { done: 'Done', current: 'You are here', upcoming: 'To come' },
-  complete: 'You have finished the programme. Keep a few let-downs in every warm-up, and start again if the urge comes back.',
+  complete:
+    'You have finished the programme. Keep a few let-downs in every warm-up, and start again if the urge comes back.',
   restart: 'Start again',
   restartTitle: 'Start the programme again?',
   restartMessage: 'Your logged sessions will be deleted.',
   bowTips: {
-    recurve: 'The click is permission, not an order. Now and then, hear it, count two and let down.',
-    compound: 'Keep off the trigger until you have settled, and always draw with an arrow nocked.',
-    barebow: 'Finish on a feeling in your back, not on the sight picture. A lighter bow helps.',
+    recurve:
+      'The click is permission, not an order. Now and then, hear it, count two and let down.',
+    compound:
+      'Keep off the trigger until you have settled, and always draw with an arrow nocked.',
+    barebow:
+      'Finish on a feeling in your back, not on the sight picture. A lighter bow helps.',
   },
   stages: {
     blankBale: {

@@ -8,7 +8,8 @@ export const routines = {
   deleteTitle: 'Delete this routine?',
   rehearse: 'Rehearse',
   emptyTitle: 'No routine yet',
-  emptyMessage: 'The same steps on every arrow give you something to hold on to under pressure. Start from the template for your bow.',
+  emptyMessage:
+    'The same steps on every arrow give you something to hold on to under pressure. Start from the template for your bow.',
   name: 'Name',
   defaultName: 'My shot routine',
   template: 'Template',

@@ -12,7 +12,12 @@ interface Props {
 }
 
 /** Restarts on every cycle, so that it cannot drift from the count. */
-export const BreathingAnimation = memo(function BreathingAnimation({ pattern, size, cycleIndex, isRunning }: Props) {
+export const BreathingAnimation = memo(function BreathingAnimation({
+  pattern,
+  size,
+  cycleIndex,
+  isRunning,
+}: Props) {
   const playerRef = useRef<LottieView>(null);
   const source = useMemo(() => buildBreathingAnimation(pattern), [pattern]);
   const style = { width: size, height: size };
@@ -25,5 +30,13 @@ export const BreathingAnimation = memo(function BreathingAnimation({ pattern, si
     else playerRef.current?.pause();
   }, [cycleIndex, isRunning]);
 
-  return <LottieView ref={playerRef} source={source} loop style={style} webStyle={style} />;
+  return (
+    <LottieView
+      ref={playerRef}
+      source={source}
+      loop
+      style={style}
+      webStyle={style}
+    />
+  );
 });

@@ -1,6 +1,9 @@
 import { chunk } from 'es-toolkit';
 import type { AnimationObject } from 'lottie-react-native';
-import { getCycleSeconds, type BreathingPattern } from '../../../../core/mental/breathing';
+import {
+  getCycleSeconds,
+  type BreathingPattern,
+} from '../../../../core/mental/breathing';
 import { RING_SWATCHES } from '../../../theme';
 
 // The abbreviated keys are those of the Lottie format.
@@ -21,12 +24,21 @@ function createConstant(value: number | number[]) {
 }
 
 function parseHexColor(hexColor: string): number[] {
-  const channels = chunk([...hexColor.slice(1)], 2).map(digits => parseInt(digits.join(''), 16) / 255);
+  const channels = chunk([...hexColor.slice(1)], 2).map(
+    digits => parseInt(digits.join(''), 16) / 255,
+  );
   return [...channels, 1];
 }
 
-function buildScaleKeyframes({ phases }: BreathingPattern, emptyPercent: number) {
-  const createKeyframe = (t: number, percent: number) => ({ t, s: [percent, percent, 100], ...SINE_EASING });
+function buildScaleKeyframes(
+  { phases }: BreathingPattern,
+  emptyPercent: number,
+) {
+  const createKeyframe = (t: number, percent: number) => ({
+    t,
+    s: [percent, percent, 100],
+    ...SINE_EASING,
+  });
   const keyframes = [createKeyframe(0, emptyPercent)];
   let frame = 0;
   for (const { kind, seconds } of phases) {
@@ -38,8 +50,13 @@ function buildScaleKeyframes({ phases }: BreathingPattern, emptyPercent: number)
 }
 
 /** One cycle of `pattern`, as a target face that swells and settles. */
-export function buildBreathingAnimation(pattern: BreathingPattern): AnimationObject {
-  const frameRange = { ip: 0, op: getCycleSeconds(pattern) * FRAMES_PER_SECOND };
+export function buildBreathingAnimation(
+  pattern: BreathingPattern,
+): AnimationObject {
+  const frameRange = {
+    ip: 0,
+    op: getCycleSeconds(pattern) * FRAMES_PER_SECOND,
+  };
   return {
     v: '5.7.0',
     fr: FRAMES_PER_SECOND,
@@ -58,11 +75,24 @@ export function buildBreathingAnimation(pattern: BreathingPattern): AnimationObj
         p: createConstant([CANVAS_SIZE / 2, CANVAS_SIZE / 2, 0]),
         r: createConstant(0),
         o: createConstant(100),
-        s: { a: 1, k: buildScaleKeyframes(pattern, (100 * emptyDiameter) / fullDiameter) },
+        s: {
+          a: 1,
+          k: buildScaleKeyframes(pattern, (100 * emptyDiameter) / fullDiameter),
+        },
       },
       shapes: [
-        { ty: 'el', d: 1, p: createConstant([0, 0]), s: createConstant([fullDiameter, fullDiameter]) },
-        { ty: 'fl', r: 1, c: createConstant(parseHexColor(color)), o: createConstant(100) },
+        {
+          ty: 'el',
+          d: 1,
+          p: createConstant([0, 0]),
+          s: createConstant([fullDiameter, fullDiameter]),
+        },
+        {
+          ty: 'fl',
+          r: 1,
+          c: createConstant(parseHexColor(color)),
+          o: createConstant(100),
+        },
       ],
     })),
   };

@@ -1,5 +1,11 @@
 import { useEffect, useState } from 'react';
-import { BREATHING_PATTERNS, getBreathingPosition, getPatternDurationMs, type BreathingPatternId, type BreathingPhase } from '../../../../core/mental/breathing';
+import {
+  BREATHING_PATTERNS,
+  getBreathingPosition,
+  getPatternDurationMs,
+  type BreathingPatternId,
+  type BreathingPhase,
+} from '../../../../core/mental/breathing';
 import { useHaptics } from '../../../data/useHaptics';
 import { usePlatform } from '../../../platform/PlatformContext';
 import type { HapticCue } from '../../../platform/platformServices';

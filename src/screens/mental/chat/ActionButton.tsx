@@ -18,13 +18,20 @@ export function ActionButton({ action }: Props) {
   const { showMenu } = useDialogs();
   const { navigate } = useAppNavigation();
 
-  async function addRoutineStep(suggestion: Extract<MentalAction, { type: 'addRoutineStep' }>) {
+  async function addRoutineStep(
+    suggestion: Extract<MentalAction, { type: 'addRoutineStep' }>,
+  ) {
     const routines = await routineListQuery.readData(store.records);
-    const openEditor = (routineId?: string) => navigate('RoutineEditor', { routineId, suggestion });
+    const openEditor = (routineId?: string) =>
+      navigate('RoutineEditor', { routineId, suggestion });
     if (routines.length <= 1) return openEditor(routines[0]?.id);
     showMenu(
       t('mental.chat.chooseRoutine'),
-      routines.map(({ id, name }) => ({ label: name, icon: ListOrdered, onPress: () => openEditor(id) })),
+      routines.map(({ id, name }) => ({
+        label: name,
+        icon: ListOrdered,
+        onPress: () => openEditor(id),
+      })),
     );
   }
 
@@ -37,7 +44,10 @@ export function ActionButton({ action }: Props) {
       case 'openDrill':
         return navigate('Drill', { drillId: action.drillId });
       case 'writeJournalEntry':
-        return navigate('JournalEntry', { entryId: createUuid(), prompt: action });
+        return navigate('JournalEntry', {
+          entryId: createUuid(),
+          prompt: action,
+        });
       case 'openProgramme':
         return navigate('TargetPanicProgramme');
       case 'openHelp':
@@ -45,5 +55,10 @@ export function ActionButton({ action }: Props) {
     }
   }
 
-  return <Button label={t(`mental.chat.actions.${action.type}`)} onPress={runAction} />;
+  return (
+    <Button
+      label={t(`mental.chat.actions.${action.type}`)}
+      onPress={runAction}
+    />
+  );
 }

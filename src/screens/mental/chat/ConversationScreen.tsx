@@ -20,19 +20,41 @@ export function ConversationScreen() {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const isPremium = useIsPremium();
-  const { query, pendingMessage, typedText, setTypedText, sendText, sendChoice, deleteConversation } = useConversation();
+  const {
+    query,
+    pendingMessage,
+    typedText,
+    setTypedText,
+    sendText,
+    sendChoice,
+    deleteConversation,
+  } = useConversation();
   const openPaywall = () => navigation.navigate('Paywall');
 
   return (
     <Screen
       title={t('mental.chat.title')}
       layout="fixed"
-      headerActions={<IconButton icon={Trash} label={t('mental.chat.delete')} onPress={deleteConversation} />}
+      headerActions={
+        <IconButton
+          icon={Trash}
+          label={t('mental.chat.delete')}
+          onPress={deleteConversation}
+        />
+      }
       footer={
         <>
-          {!isOnline && <StatsLine color="warning" parts={[t('common.needsConnection')]} />}
+          {!isOnline && (
+            <StatsLine color="warning" parts={[t('common.needsConnection')]} />
+          )}
           {isPremium ? (
-            <MessageComposer value={typedText} placeholder={t('mental.chat.placeholder')} maxLength={MAX_MENTAL_MESSAGE_LENGTH} onChange={setTypedText} onSend={sendText} />
+            <MessageComposer
+              value={typedText}
+              placeholder={t('mental.chat.placeholder')}
+              maxLength={MAX_MENTAL_MESSAGE_LENGTH}
+              onChange={setTypedText}
+              onSend={sendText}
+            />
           ) : (
             <Button label={t('mental.chat.unlock')} onPress={openPaywall} />
           )}
@@ -41,8 +63,16 @@ export function ConversationScreen() {
     >
       <HelpLink />
       {/* A failed refetch must not hide a transcript that is already loaded. */}
-      <QueryContent query={{ ...query, error: query.data ? null : query.error }}>
-        {conversation => <Transcript conversation={conversation} pendingMessage={pendingMessage} onChoose={isPremium ? sendChoice : openPaywall} />}
+      <QueryContent
+        query={{ ...query, error: query.data ? null : query.error }}
+      >
+        {conversation => (
+          <Transcript
+            conversation={conversation}
+            pendingMessage={pendingMessage}
+            onChoose={isPremium ? sendChoice : openPaywall}
+          />
+        )}
       </QueryContent>
     </Screen>
   );

@@ -15,9 +15,19 @@ import { useConversations } from './useConversations';
 export function ConversationsScreen() {
   const { t } = useTranslation();
   const { clock } = usePlatform();
-  const { query, isPremium, openConversation, startConversation } = useConversations();
+  const { query, isPremium, openConversation, startConversation } =
+    useConversations();
   return (
-    <Screen title={t('mental.chat.title')} layout="fixed" footer={<Button label={t(isPremium ? 'mental.chat.new' : 'mental.chat.unlock')} onPress={startConversation} />}>
+    <Screen
+      title={t('mental.chat.title')}
+      layout="fixed"
+      footer={
+        <Button
+          label={t(isPremium ? 'mental.chat.new' : 'mental.chat.unlock')}
+          onPress={startConversation}
+        />
+      }
+    >
       <HelpLink />
       <QueryContent query={query}>
         {({ conversations }) => (
@@ -28,11 +38,20 @@ export function ConversationsScreen() {
               <ListRow
                 icon={MessageCircle}
                 title={t(`mental.chat.topics.${topic ?? 'offTopic'}`)}
-                subtitle={joinParts(formatRelativeDay(updatedAt, clock.getNow()), preview)}
+                subtitle={joinParts(
+                  formatRelativeDay(updatedAt, clock.getNow()),
+                  preview,
+                )}
                 onPress={() => openConversation(id)}
               />
             )}
-            ListEmptyComponent={<EmptyState icon={MessageCircle} title={t('mental.chat.emptyTitle')} message={t('mental.chat.emptyMessage')} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon={MessageCircle}
+                title={t('mental.chat.emptyTitle')}
+                message={t('mental.chat.emptyMessage')}
+              />
+            }
           />
         )}
       </QueryContent>

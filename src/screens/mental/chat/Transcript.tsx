@@ -2,12 +2,21 @@ import { unionBy } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View } from 'react-native';
-import type { MentalConversation, MentalMessage } from '../../../../core/protocol/mentalChat';
+import type {
+  MentalConversation,
+  MentalMessage,
+} from '../../../../core/protocol/mentalChat';
 import { AppText } from '../../../components/AppText';
 import { MessageBubble } from '../../../components/chat/MessageBubble';
 import { LIST_CONTENT_STYLE } from '../../../components/Screen';
 import { Tappable } from '../../../components/Tappable';
-import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from '../../../theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+  useTheme,
+} from '../../../theme';
 import { ActionButton } from './ActionButton';
 
 interface Props {
@@ -22,8 +31,20 @@ export function Transcript({ conversation, pendingMessage, onChoose }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   const listRef = useRef<FlatList<MentalMessage>>(null);
-  const pendingMessages: MentalMessage[] = pendingMessage ? [{ id: pendingMessage.messageId, author: 'archer', text: pendingMessage.text }] : [];
-  const messages = unionBy(conversation.messages, pendingMessages, ({ id }) => id).reverse();
+  const pendingMessages: MentalMessage[] = pendingMessage
+    ? [
+        {
+          id: pendingMessage.messageId,
+          author: 'archer',
+          text: pendingMessage.text,
+        },
+      ]
+    : [];
+  const messages = unionBy(
+    conversation.messages,
+    pendingMessages,
+    ({ id }) => id,
+  ).reverse();
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -32,8 +53,14 @@ export function Transcript({ conversation, pendingMessage, onChoose }: Props) {
   const choices = (
     <View style={styles.choices}>
       {conversation.choices.map(label => (
-        <Tappable key={label} style={styles.choice} onPress={() => onChoose(label)}>
-          <AppText variant="chip" color="accent">{label}</AppText>
+        <Tappable
+          key={label}
+          style={styles.choice}
+          onPress={() => onChoose(label)}
+        >
+          <AppText variant="chip" color="accent">
+            {label}
+          </AppText>
         </Tappable>
       ))}
     </View>
@@ -46,9 +73,23 @@ export function Transcript({ conversation, pendingMessage, onChoose }: Props) {
       data={messages}
       contentContainerStyle={LIST_CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={pendingMessage ? <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={styles.indicator} /> : choices}
+      ListHeaderComponent={
+        pendingMessage ? (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colors.accent}
+            style={styles.indicator}
+          />
+        ) : (
+          choices
+        )
+      }
       renderItem={({ item: { author, text, action } }) => (
-        <MessageBubble text={text} authorName={t(`mental.chat.authors.${author}`)} isOwn={author === 'archer'}>
+        <MessageBubble
+          text={text}
+          authorName={t(`mental.chat.authors.${author}`)}
+          isOwn={author === 'archer'}
+        >
           {action && <ActionButton action={action} />}
         </MessageBubble>
       )}
@@ -57,7 +98,12 @@ export function Transcript({ conversation, pendingMessage, onChoose }: Props) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 6 },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 6,
+  },
   choice: {
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,

@@ -4,7 +4,11 @@ import { v4 as createUuid } from 'uuid';
 import { toCalendarDate } from '../../../../core/calendarDate';
 import { hasCrisisPhrase } from '../../../../core/mental/crisisPhrases';
 import { getErrorCode } from '../../../../core/protocol/errors';
-import { deleteMentalConversationEndpoint, getMentalConversationEndpoint, sendMentalMessageEndpoint } from '../../../../core/protocol/mentalChat';
+import {
+  deleteMentalConversationEndpoint,
+  getMentalConversationEndpoint,
+  sendMentalMessageEndpoint,
+} from '../../../../core/protocol/mentalChat';
 import { useAccount } from '../../../data/contexts';
 import { getApiQueryKey, useApiQuery } from '../../../data/useApiQuery';
 import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
@@ -29,7 +33,10 @@ export function useConversation() {
 
   const mutation = useMutation({
     mutationFn: (message: OutgoingMessage) =>
-      api.callEndpoint(sendMentalMessageEndpoint, { params, body: { ...message, today: toCalendarDate(clock.getNow()) } }),
+      api.callEndpoint(sendMentalMessageEndpoint, {
+        params,
+        body: { ...message, today: toCalendarDate(clock.getNow()) },
+      }),
     async onSuccess(conversation) {
       // A read that began before the message would overwrite the reply.
       await queryClient.cancelQueries({ queryKey });
@@ -40,7 +47,8 @@ export function useConversation() {
   async function sendMessage(text: string, isChoice: boolean) {
     // A retry keeps its id, since the first attempt may have been stored.
     const failedMessage = mutation.isError ? mutation.variables : null;
-    const messageId = failedMessage?.text === text ? failedMessage.messageId : createUuid();
+    const messageId =
+      failedMessage?.text === text ? failedMessage.messageId : createUuid();
     if (!isChoice) setTypedText('');
     try {
       await mutation.mutateAsync({ messageId, text, isChoice });

@@ -10,9 +10,14 @@ export function HelpLink() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <Tappable style={useStyles().link} onPress={() => navigation.navigate('MentalHelp')}>
+    <Tappable
+      style={useStyles().link}
+      onPress={() => navigation.navigate('MentalHelp')}
+    >
       <Icon icon={LifeBuoy} color="accent" size={18} />
-      <AppText variant="chip" color="accent">{t('mental.help.title')}</AppText>
+      <AppText variant="chip" color="accent">
+        {t('mental.help.title')}
+      </AppText>
     </Tappable>
   );
 }

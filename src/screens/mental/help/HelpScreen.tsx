@@ -21,7 +21,13 @@ export function HelpScreen() {
       <AppText>{t('mental.help.introduction')}</AppText>
       <Notice tone="warning" message={t('mental.help.emergency')} />
       {HELPLINES.map(({ region, icon, url }) => (
-        <ListRow key={region} icon={icon} title={t(`mental.help.lines.${region}.title`)} subtitle={t(`mental.help.lines.${region}.subtitle`)} onPress={() => Linking.openURL(url)} />
+        <ListRow
+          key={region}
+          icon={icon}
+          title={t(`mental.help.lines.${region}.title`)}
+          subtitle={t(`mental.help.lines.${region}.subtitle`)}
+          onPress={() => Linking.openURL(url)}
+        />
       ))}
     </Screen>
   );

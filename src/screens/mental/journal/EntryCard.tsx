@@ -19,13 +19,26 @@ export function EntryCard({ entry, onPress }: Props) {
   const { date, mood, text, tags, isConflictCopy } = entry;
   return (
     <Card
-      title={joinParts(formatRelativeDay(date, clock.getNow()), t(`mental.journal.moods.${mood}`))}
+      title={joinParts(
+        formatRelativeDay(date, clock.getNow()),
+        t(`mental.journal.moods.mood${mood}`),
+      )}
       leading={<Icon icon={MOOD_ICONS[mood]} color="accent" size={28} />}
       onPress={onPress}
     >
-      {text !== '' && <AppText numberOfLines={3}>{text.replace(/\s+/g, ' ')}</AppText>}
-      {tags.length > 0 && <AppText variant="caption" color="mutedText">{tags.map(tag => `#${tag}`).join('  ')}</AppText>}
-      {isConflictCopy && <AppText variant="caption" color="warning">{t('mental.journal.conflictLabel')}</AppText>}
+      {text !== '' && (
+        <AppText numberOfLines={3}>{text.replace(/\s+/g, ' ')}</AppText>
+      )}
+      {tags.length > 0 && (
+        <AppText variant="caption" color="mutedText">
+          {tags.map(tag => `#${tag}`).join('  ')}
+        </AppText>
+      )}
+      {isConflictCopy && (
+        <AppText variant="caption" color="warning">
+          {t('mental.journal.conflictLabel')}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -8,7 +8,10 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenLoader } from '../../../components/ScreenLoader';
 import { useAccount } from '../../../data/contexts';
-import { createEntryWithDraftQuery, type EntryWithDraft } from '../../../data/mental/journalDrafts';
+import {
+  createEntryWithDraftQuery,
+  type EntryWithDraft,
+} from '../../../data/mental/journalDrafts';
 import { useRouteParams } from '../../../navigation/hooks';
 import { MoodField } from './MoodField';
 import { RoundLinkField } from './RoundLinkField';
@@ -19,7 +22,10 @@ export function JournalEntryScreen() {
   const { t } = useTranslation();
   const { entryId } = useRouteParams<'JournalEntry'>();
   return (
-    <ScreenLoader title={t('mental.journal.entry')} query={createEntryWithDraftQuery(useAccount(), entryId)}>
+    <ScreenLoader
+      title={t('mental.journal.entry')}
+      query={createEntryWithDraftQuery(useAccount(), entryId)}
+    >
       {data => <JournalEditor {...data} />}
     </ScreenLoader>
   );
@@ -27,20 +33,47 @@ export function JournalEntryScreen() {
 
 function JournalEditor(props: EntryWithDraft) {
   const { t } = useTranslation();
-  const { form, today, hasDraft, discardDraft, deleteEntry } = useJournalEditor(props);
+  const { form, today, hasDraft, discardDraft, deleteEntry } =
+    useJournalEditor(props);
   return (
     <Screen
       title={t('mental.journal.entry')}
-      headerActions={props.entry && <IconButton icon={Trash} label={t('mental.journal.delete')} onPress={deleteEntry} />}
+      headerActions={
+        props.entry && (
+          <IconButton
+            icon={Trash}
+            label={t('mental.journal.delete')}
+            onPress={deleteEntry}
+          />
+        )
+      }
       footer={<Button label={t('common.save')} onPress={form.submitForm} />}
     >
-      {props.entry?.isConflictCopy && <Notice tone="info" message={t('mental.journal.conflictMessage')} />}
+      {props.entry?.isConflictCopy && (
+        <Notice tone="info" message={t('mental.journal.conflictMessage')} />
+      )}
       <MoodField {...form.bindField('mood')} />
-      <TextField {...form.bindField('text')} multiline label={t('mental.journal.text')} placeholder={t('mental.journal.textPlaceholder')} hint={t('mental.journal.privacy')} />
+      <TextField
+        {...form.bindField('text')}
+        multiline
+        label={t('mental.journal.text')}
+        placeholder={t('mental.journal.textPlaceholder')}
+        hint={t('mental.journal.privacy')}
+      />
       <TagsField {...form.bindField('tags')} />
-      <DateField {...form.bindField('date')} label={t('mental.journal.date')} maximumDate={today} />
+      <DateField
+        {...form.bindField('date')}
+        label={t('mental.journal.date')}
+        maximumDate={today}
+      />
       <RoundLinkField {...form.bindField('roundId')} date={form.values.date} />
-      {hasDraft && <Button variant="text" label={t('mental.journalDraft.discard')} onPress={discardDraft} />}
+      {hasDraft && (
+        <Button
+          variant="text"
+          label={t('mental.journalDraft.discard')}
+          onPress={discardDraft}
+        />
+      )}
     </Screen>
   );
 }

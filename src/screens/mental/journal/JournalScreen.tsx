@@ -18,28 +18,64 @@ import { useJournal } from './useJournal';
 
 export function JournalScreen() {
   const { t } = useTranslation();
-  const { query, drafts, searchText, changeSearchText, loadOlderEntries, openEntry, startEntry } = useJournal();
+  const {
+    query,
+    drafts,
+    searchText,
+    changeSearchText,
+    loadOlderEntries,
+    openEntry,
+    startEntry,
+  } = useJournal();
   const isSearching = searchText !== '';
 
   const header = (
     <View style={styles.header}>
       {Object.entries(drafts).map(([entryId, { values }]) => (
-        <Card key={entryId} title={t('mental.journalDraft.title')} leading={<Icon icon={Pencil} color="warning" size={28} />} onPress={() => openEntry(entryId)}>
-          {values.text !== '' && <AppText color="mutedText" numberOfLines={1}>{values.text}</AppText>}
+        <Card
+          key={entryId}
+          title={t('mental.journalDraft.title')}
+          leading={<Icon icon={Pencil} color="warning" size={28} />}
+          onPress={() => openEntry(entryId)}
+        >
+          {values.text !== '' && (
+            <AppText color="mutedText" numberOfLines={1}>
+              {values.text}
+            </AppText>
+          )}
         </Card>
       ))}
       <MoodChart />
     </View>
   );
   const emptyState = isSearching ? (
-    <EmptyState icon={SearchX} title={t('mental.journal.noMatchTitle')} message={t('mental.journal.noMatchMessage')} />
+    <EmptyState
+      icon={SearchX}
+      title={t('mental.journal.noMatchTitle')}
+      message={t('mental.journal.noMatchMessage')}
+    />
   ) : (
-    <EmptyState icon={NotebookPen} title={t('mental.journal.emptyTitle')} message={t('mental.journal.emptyMessage')} />
+    <EmptyState
+      icon={NotebookPen}
+      title={t('mental.journal.emptyTitle')}
+      message={t('mental.journal.emptyMessage')}
+    />
   );
 
   return (
-    <Screen title={t('mental.journal.title')} layout="fixed" footer={<Button label={t('mental.journal.new')} onPress={startEntry} />}>
-      <TextField label={t('mental.journal.search')} placeholder={t('mental.journal.searchPlaceholder')} value={searchText} autoCapitalize="none" enterKeyHint="search" onChange={changeSearchText} />
+    <Screen
+      title={t('mental.journal.title')}
+      layout="fixed"
+      footer={<Button label={t('mental.journal.new')} onPress={startEntry} />}
+    >
+      <TextField
+        label={t('mental.journal.search')}
+        placeholder={t('mental.journal.searchPlaceholder')}
+        value={searchText}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        onChange={changeSearchText}
+      />
       <QueryContent query={query}>
         {({ entries }) => (
           <FlatList
@@ -50,7 +86,9 @@ export function JournalScreen() {
             keyboardDismissMode="on-drag"
             ListHeaderComponent={isSearching ? null : header}
             ListEmptyComponent={emptyState}
-            renderItem={({ item }) => <EntryCard entry={item} onPress={() => openEntry(item.id)} />}
+            renderItem={({ item }) => (
+              <EntryCard entry={item} onPress={() => openEntry(item.id)} />
+            )}
             onEndReached={loadOlderEntries}
           />
         )}

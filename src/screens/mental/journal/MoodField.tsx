@@ -14,9 +14,19 @@ import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { createThemedStyles, RADIUS, SPACING } from '../../../theme';
 
-export const MOOD_ICONS: Record<Mood, LucideIcon> = { 1: CloudLightning, 2: CloudRain, 3: Cloud, 4: CloudSun, 5: Sun };
+export const MOOD_ICONS: Record<Mood, LucideIcon> = {
+  1: CloudLightning,
+  2: CloudRain,
+  3: Cloud,
+  4: CloudSun,
+  5: Sun,
+};
 
-export function MoodField({ value, error, onChange }: FieldBinding<Mood | null>) {
+export function MoodField({
+  value,
+  error,
+  onChange,
+}: FieldBinding<Mood | null>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t('mental.journal.mood');
@@ -27,9 +37,18 @@ export function MoodField({ value, error, onChange }: FieldBinding<Mood | null>)
           const isSelected = mood === value;
           const color = isSelected ? 'onPrimary' : 'mutedText';
           return (
-            <Tappable key={mood} role="radio" aria-checked={isSelected} isRepeatable style={[styles.option, isSelected && styles.selectedOption]} onPress={() => onChange(mood)}>
+            <Tappable
+              key={mood}
+              role="radio"
+              aria-checked={isSelected}
+              isRepeatable
+              style={[styles.option, isSelected && styles.selectedOption]}
+              onPress={() => onChange(mood)}
+            >
               <Icon icon={MOOD_ICONS[mood]} color={color} size={26} />
-              <AppText variant="chip" color={color}>{t(`mental.journal.moods.${mood}`)}</AppText>
+              <AppText variant="chip" color={color}>
+                {t(`mental.journal.moods.mood${mood}`)}
+              </AppText>
             </Tappable>
           );
         })}
@@ -50,5 +69,8 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selectedOption: { borderColor: colors.primary, backgroundColor: colors.primary },
+  selectedOption: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
 }));

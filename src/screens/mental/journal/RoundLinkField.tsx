@@ -17,8 +17,12 @@ interface Props extends FieldBinding<string | null> {
 export function RoundLinkField({ date, value, onChange }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: rounds = [] } = useLocalQuery(createLinkableRoundsQuery(date, value), { keepsPreviousData: true });
-  const findRound = (roundId: string | null) => rounds.find(({ id }) => id === roundId);
+  const { data: rounds = [] } = useLocalQuery(
+    createLinkableRoundsQuery(date, value),
+    { keepsPreviousData: true },
+  );
+  const findRound = (roundId: string | null) =>
+    rounds.find(({ id }) => id === roundId);
   const linkedRound = findRound(value);
   if (rounds.length === 0) return null;
 
@@ -30,11 +34,25 @@ export function RoundLinkField({ date, value, onChange }: Props) {
         value={linkedRound?.id ?? null}
         getOptionLabel={roundId => {
           const round = findRound(roundId);
-          return round ? joinParts(formatDate(round.startedAt), String(round.total), formatRoundTitle(round)) : t('mental.journal.noRound');
+          return round
+            ? joinParts(
+                formatDate(round.startedAt),
+                String(round.total),
+                formatRoundTitle(round),
+              )
+            : t('mental.journal.noRound');
         }}
         onChange={onChange}
       />
-      {linkedRound && <Button variant="text" label={t('mental.journal.openRound')} onPress={() => navigation.navigate('RoundSummary', { roundId: linkedRound.id })} />}
+      {linkedRound && (
+        <Button
+          variant="text"
+          label={t('mental.journal.openRound')}
+          onPress={() =>
+            navigation.navigate('RoundSummary', { roundId: linkedRound.id })
+          }
+        />
+      )}
     </>
   );
 }

@@ -20,10 +20,20 @@ export function TagsField(binding: FieldBinding<string>) {
 
   return (
     <View>
-      <TextField {...binding} label={t('mental.journal.tags')} placeholder={t('mental.journal.tagsPlaceholder')} autoCapitalize="none" />
+      <TextField
+        {...binding}
+        label={t('mental.journal.tags')}
+        placeholder={t('mental.journal.tagsPlaceholder')}
+        autoCapitalize="none"
+      />
       <ChipRow>
         {suggestions.slice(0, SUGGESTION_COUNT).map(tag => (
-          <Chip key={tag} role="button" label={tag} onPress={() => binding.onChange([...tags, tag].join(', '))} />
+          <Chip
+            key={tag}
+            role="button"
+            label={tag}
+            onPress={() => binding.onChange([...tags, tag].join(', '))}
+          />
         ))}
       </ChipRow>
     </View>

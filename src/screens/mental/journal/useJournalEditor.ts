@@ -3,11 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { toCalendarDate } from '../../../../core/calendarDate';
 import { parseTags } from '../../../../core/mental/journalText';
-import { journalEntryFieldsSchema, MAX_TAG_COUNT } from '../../../../core/protocol/entities/mental';
+import {
+  journalEntryFieldsSchema,
+  MAX_TAG_COUNT,
+} from '../../../../core/protocol/entities/mental';
 import { useForm } from '../../../components/form/useForm';
 import { useErrorToast } from '../../../components/overlays/ToastContext';
 import { useAccount } from '../../../data/contexts';
-import { writeDraft, type EntryWithDraft, type JournalFormValues } from '../../../data/mental/journalDrafts';
+import {
+  writeDraft,
+  type EntryWithDraft,
+  type JournalFormValues,
+} from '../../../data/mental/journalDrafts';
 import { saveJournalEntry } from '../../../data/mental/saveJournalEntry';
 import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
 import { usePlatform } from '../../../platform/PlatformContext';
@@ -41,13 +48,18 @@ export function useJournalEditor({ entry, draft }: EntryWithDraft) {
   }
 
   const form = useForm({
-    schema: journalEntryFieldsSchema.pick({ date: true, mood: true, text: true, roundId: true }).extend({
-      tags: z
-        .string()
-        .transform(parseTags)
-        .refine(tags => tags.length <= MAX_TAG_COUNT, t('mental.journal.tooManyTags', { max: MAX_TAG_COUNT }))
-        .pipe(journalEntryFieldsSchema.shape.tags),
-    }),
+    schema: journalEntryFieldsSchema
+      .pick({ date: true, mood: true, text: true, roundId: true })
+      .extend({
+        tags: z
+          .string()
+          .transform(parseTags)
+          .refine(
+            tags => tags.length <= MAX_TAG_COUNT,
+            t('mental.journal.tooManyTags', { max: MAX_TAG_COUNT }),
+          )
+          .pipe(journalEntryFieldsSchema.shape.tags),
+      }),
     initialValues,
     async onSubmit(content) {
       await saveJournalEntry(account.store, baseEntry, content, clock.getNow());
@@ -57,7 +69,9 @@ export function useJournalEditor({ entry, draft }: EntryWithDraft) {
 
   const hasDraft = isRestored || form.hasUnsavedChanges;
   const saveDraft = useEffectEvent((values: JournalFormValues) => {
-    writeDraft(account, entryId, hasDraft ? { baseEntry, values } : null).catch(showError);
+    writeDraft(account, entryId, hasDraft ? { baseEntry, values } : null).catch(
+      showError,
+    );
   });
   useEffect(() => saveDraft(form.values), [form.values]);
 

@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { CONTROLLED_SESSIONS_TO_ADVANCE, PROGRAMME_STAGES, type ProgrammeStage } from '../../../../core/mental/programme';
+import {
+  CONTROLLED_SESSIONS_TO_ADVANCE,
+  PROGRAMME_STAGES,
+  type ProgrammeStage,
+} from '../../../../core/mental/programme';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -13,15 +17,28 @@ interface Props {
 export function CurrentStageCard({ stage, controlledCount }: Props) {
   const { t } = useTranslation();
   const { bowType } = useProfile();
-  const progressText = t('mental.programme.streak', { number: controlledCount, total: CONTROLLED_SESSIONS_TO_ADVANCE });
+  const progressText = t('mental.programme.streak', {
+    number: controlledCount,
+    total: CONTROLLED_SESSIONS_TO_ADVANCE,
+  });
   return (
     <Card>
       <AppText variant="chip" color="accent">
-        {t('mental.programme.stageNumber', { number: PROGRAMME_STAGES.indexOf(stage) + 1, total: PROGRAMME_STAGES.length })}
+        {t('mental.programme.stageNumber', {
+          number: PROGRAMME_STAGES.indexOf(stage) + 1,
+          total: PROGRAMME_STAGES.length,
+        })}
       </AppText>
-      <AppText role="heading" variant="title">{t(`mental.programme.stages.${stage}.name`)}</AppText>
-      <ProgressBar label={progressText} fraction={controlledCount / CONTROLLED_SESSIONS_TO_ADVANCE} />
-      <AppText variant="caption" color="mutedText">{progressText}</AppText>
+      <AppText role="heading" variant="title">
+        {t(`mental.programme.stages.${stage}.name`)}
+      </AppText>
+      <ProgressBar
+        label={progressText}
+        fraction={controlledCount / CONTROLLED_SESSIONS_TO_ADVANCE}
+      />
+      <AppText variant="caption" color="mutedText">
+        {progressText}
+      </AppText>
       <AppText>{t(`mental.programme.stages.${stage}.task`)}</AppText>
       <AppText>{t(`mental.programme.bowTips.${bowType}`)}</AppText>
       <AppText variant="button">{t('mental.programme.testHeading')}</AppText>

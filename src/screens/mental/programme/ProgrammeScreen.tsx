@@ -18,7 +18,11 @@ import { programmeSessionsQuery } from '../../../data/mental/mentalQueries';
 import { CurrentStageCard } from './CurrentStageCard';
 import { useProgramme } from './useProgramme';
 
-const STATUS_ICONS = { done: CircleCheck, current: CircleDot, upcoming: Circle };
+const STATUS_ICONS = {
+  done: CircleCheck,
+  current: CircleDot,
+  upcoming: Circle,
+};
 
 function getStageStatus(index: number, currentIndex: number) {
   if (index === currentIndex) return 'current';
@@ -28,7 +32,10 @@ function getStageStatus(index: number, currentIndex: number) {
 export function ProgrammeScreen() {
   const { t } = useTranslation();
   return (
-    <ScreenLoader title={t('mental.programme.title')} query={programmeSessionsQuery}>
+    <ScreenLoader
+      title={t('mental.programme.title')}
+      query={programmeSessionsQuery}
+    >
       {sessions => <Programme sessions={sessions} />}
     </ScreenLoader>
   );
@@ -46,25 +53,55 @@ function Programme({ sessions }: Props) {
   return (
     <Screen
       title={t('mental.programme.title')}
-      headerActions={sessions.length > 0 && <IconButton icon={RotateCcw} label={t('mental.programme.restart')} onPress={restartProgramme} />}
+      headerActions={
+        sessions.length > 0 && (
+          <IconButton
+            icon={RotateCcw}
+            label={t('mental.programme.restart')}
+            onPress={restartProgramme}
+          />
+        )
+      }
       footer={
         stage && (
           <>
-            <AppText variant="caption" color="mutedText" isCentered>{t('mental.programme.logPrompt')}</AppText>
+            <AppText variant="caption" color="mutedText" isCentered>
+              {t('mental.programme.logPrompt')}
+            </AppText>
             <EqualColumns>
-              <Button variant="secondary" label={t('mental.programme.logSetback')} onPress={() => logSession(false)} />
-              <Button label={t('mental.programme.logControlled')} onPress={() => logSession(true)} />
+              <Button
+                variant="secondary"
+                label={t('mental.programme.logSetback')}
+                onPress={() => logSession(false)}
+              />
+              <Button
+                label={t('mental.programme.logControlled')}
+                onPress={() => logSession(true)}
+              />
             </EqualColumns>
           </>
         )
       }
     >
-      {stage ? <CurrentStageCard stage={stage} controlledCount={controlledCount} /> : <Notice tone="success" message={t('mental.programme.complete')} />}
+      {stage ? (
+        <CurrentStageCard stage={stage} controlledCount={controlledCount} />
+      ) : (
+        <Notice tone="success" message={t('mental.programme.complete')} />
+      )}
       <SectionHeader title={t('mental.programme.stagesHeading')} />
-      <AppText variant="caption" color="mutedText">{t('mental.programme.rules')}</AppText>
+      <AppText variant="caption" color="mutedText">
+        {t('mental.programme.rules')}
+      </AppText>
       {PROGRAMME_STAGES.map((listedStage, index) => {
         const status = getStageStatus(index, stageIndex);
-        return <ListRow key={listedStage} icon={STATUS_ICONS[status]} title={t(`mental.programme.stages.${listedStage}.name`)} subtitle={t(`mental.programme.statuses.${status}`)} />;
+        return (
+          <ListRow
+            key={listedStage}
+            icon={STATUS_ICONS[status]}
+            title={t(`mental.programme.stages.${listedStage}.name`)}
+            subtitle={t(`mental.programme.statuses.${status}`)}
+          />
+        );
       })}
     </Screen>
   );

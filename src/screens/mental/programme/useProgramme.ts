@@ -16,10 +16,18 @@ export function useProgramme(sessions: readonly ProgrammeSession[]) {
 
   async function logSession(wasControlled: boolean) {
     if (!progress.stage) return;
-    const id = await store.createRecord('programmeSession', { stage: progress.stage, wasControlled, loggedAt: clock.getNow().toISOString() });
+    const id = await store.createRecord('programmeSession', {
+      stage: progress.stage,
+      wasControlled,
+      loggedAt: clock.getNow().toISOString(),
+    });
     showToast({
       message: t('mental.programme.logged'),
-      action: { label: t('common.undo'), onPress: () => store.deleteRecord('programmeSession', { id, version: 0 }) },
+      action: {
+        label: t('common.undo'),
+        onPress: () =>
+          store.deleteRecord('programmeSession', { id, version: 0 }),
+      },
     });
   }
 
@@ -31,7 +39,8 @@ export function useProgramme(sessions: readonly ProgrammeSession[]) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    for (const session of sessions) await store.deleteRecord('programmeSession', session);
+    for (const session of sessions)
+      await store.deleteRecord('programmeSession', session);
   }
 
   return { progress, logSession, restartProgramme };

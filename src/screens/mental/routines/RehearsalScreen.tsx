@@ -55,12 +55,20 @@ function Rehearsal({ name, steps }: Routine) {
         title={name}
         footer={
           <EqualColumns>
-            <Button variant="secondary" label={t('mental.rehearsal.again')} onPress={() => setStepIndex(0)} />
+            <Button
+              variant="secondary"
+              label={t('mental.rehearsal.again')}
+              onPress={() => setStepIndex(0)}
+            />
             <Button label={t('common.done')} onPress={navigation.goBack} />
           </EqualColumns>
         }
       >
-        <EmptyState icon={CircleCheck} title={t('mental.rehearsal.finishedTitle')} message={t('mental.rehearsal.finishedMessage')} />
+        <EmptyState
+          icon={CircleCheck}
+          title={t('mental.rehearsal.finishedTitle')}
+          message={t('mental.rehearsal.finishedMessage')}
+        />
       </Screen>
     );
   }
@@ -70,28 +78,57 @@ function Rehearsal({ name, steps }: Routine) {
       title={name}
       footer={
         <EqualColumns>
-          <Button variant="secondary" label={t('mental.rehearsal.previous')} isDisabled={stepIndex === 0} onPress={() => setStepIndex(stepIndex - 1)} />
+          <Button
+            variant="secondary"
+            label={t('mental.rehearsal.previous')}
+            isDisabled={stepIndex === 0}
+            onPress={() => setStepIndex(stepIndex - 1)}
+          />
           <Button label={t('mental.rehearsal.next')} onPress={advanceStep} />
         </EqualColumns>
       }
     >
       <View style={styles.step}>
-        <CircularProgress size={140} width={8} rotation={0} fill={(100 * (stepIndex + 1)) / steps.length} tintColor={colors.accent} backgroundColor={colors.divider}>
+        <CircularProgress
+          size={140}
+          width={8}
+          rotation={0}
+          fill={(100 * (stepIndex + 1)) / steps.length}
+          tintColor={colors.accent}
+          backgroundColor={colors.divider}
+        >
           {() => (
             <>
               <AppText variant="total">{stepIndex + 1}</AppText>
-              <AppText variant="caption" color="mutedText">{t('mental.rehearsal.stepTotal', { total: steps.length })}</AppText>
+              <AppText variant="caption" color="mutedText">
+                {t('mental.rehearsal.stepTotal', { total: steps.length })}
+              </AppText>
             </>
           )}
         </CircularProgress>
-        <AppText aria-live="polite" variant="title" isCentered style={styles.stepText}>{steps[stepIndex]}</AppText>
-        <AppText color="mutedText" isCentered>{t('mental.rehearsal.hint')}</AppText>
+        <AppText
+          aria-live="polite"
+          variant="title"
+          isCentered
+          style={styles.stepText}
+        >
+          {steps[stepIndex]}
+        </AppText>
+        <AppText color="mutedText" isCentered>
+          {t('mental.rehearsal.hint')}
+        </AppText>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl, padding: SPACING.lg },
+  step: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    padding: SPACING.lg,
+  },
   stepText: { minHeight: 82, maxWidth: '100%' },
 });

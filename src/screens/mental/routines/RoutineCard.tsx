@@ -25,17 +25,37 @@ export function RoutineCard({ routine }: Props) {
   return (
     <Card>
       <View style={styles.header}>
-        <AppText variant="heading" style={styles.fill}>{name}</AppText>
-        <IconButton icon={Pencil} color="mutedText" label={t('mental.routines.editNamed', { name })} onPress={() => navigation.navigate('RoutineEditor', { routineId })} />
-        <IconButton icon={Trash} color="mutedText" label={t('mental.routines.deleteNamed', { name })} onPress={() => confirmDelete(() => store.deleteRecord('routine', routine))} />
+        <AppText variant="heading" style={styles.fill}>
+          {name}
+        </AppText>
+        <IconButton
+          icon={Pencil}
+          color="mutedText"
+          label={t('mental.routines.editNamed', { name })}
+          onPress={() => navigation.navigate('RoutineEditor', { routineId })}
+        />
+        <IconButton
+          icon={Trash}
+          color="mutedText"
+          label={t('mental.routines.deleteNamed', { name })}
+          onPress={() =>
+            confirmDelete(() => store.deleteRecord('routine', routine))
+          }
+        />
       </View>
       {steps.map((step, index) => (
         <View key={index} style={styles.step}>
-          <AppText variant="number" color="accent" style={styles.number}>{index + 1}</AppText>
+          <AppText variant="number" color="accent" style={styles.number}>
+            {index + 1}
+          </AppText>
           <AppText style={styles.fill}>{step}</AppText>
         </View>
       ))}
-      <Button variant="secondary" label={t('mental.routines.rehearse')} onPress={() => navigation.navigate('Rehearsal', { routineId })} />
+      <Button
+        variant="secondary"
+        label={t('mental.routines.rehearse')}
+        onPress={() => navigation.navigate('Rehearsal', { routineId })}
+      />
     </Card>
   );
 }

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { MAX_ROUTINE_STEP_COUNT, type Routine } from '../../../../core/protocol/entities/mental';
+import {
+  MAX_ROUTINE_STEP_COUNT,
+  type Routine,
+} from '../../../../core/protocol/entities/mental';
 import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { TextField } from '../../../components/form/TextField';
@@ -33,15 +36,30 @@ function RoutineEditor({ title, routine }: Props) {
   const { form, steps, stepsError, suggestion } = editor;
 
   return (
-    <Screen title={title} footer={<Button label={t('common.save')} onPress={form.submitForm} />}>
-      {suggestion && <Notice tone="info" message={t('mental.routines.suggestion', { step: suggestion.step })} />}
-      <TextField {...form.bindField('name')} label={t('mental.routines.name')} />
+    <Screen
+      title={title}
+      footer={<Button label={t('common.save')} onPress={form.submitForm} />}
+    >
+      {suggestion && (
+        <Notice
+          tone="info"
+          message={t('mental.routines.suggestion', { step: suggestion.step })}
+        />
+      )}
+      <TextField
+        {...form.bindField('name')}
+        label={t('mental.routines.name')}
+      />
       {!routine && (
         <ChoiceField
           label={t('mental.routines.template')}
           options={TEMPLATE_IDS}
           value={editor.templateId}
-          getOptionLabel={id => (id === 'blank' ? t('mental.routines.blank') : t(`common.bowTypes.${id}`))}
+          getOptionLabel={id =>
+            id === 'blank'
+              ? t('mental.routines.blank')
+              : t(`common.bowTypes.${id}`)
+          }
           onChange={editor.applyTemplate}
         />
       )}
@@ -57,7 +75,12 @@ function RoutineEditor({ title, routine }: Props) {
           onRemove={() => editor.removeStep(index)}
         />
       ))}
-      <Button variant="secondary" label={t('mental.routines.addStep')} isDisabled={steps.length >= MAX_ROUTINE_STEP_COUNT} onPress={editor.addStep} />
+      <Button
+        variant="secondary"
+        label={t('mental.routines.addStep')}
+        isDisabled={steps.length >= MAX_ROUTINE_STEP_COUNT}
+        onPress={editor.addStep}
+      />
     </Screen>
   );
 }

@@ -15,14 +15,29 @@ export function RoutinesScreen() {
   const navigation = useAppNavigation();
   const query = useLocalQuery(routineListQuery);
   return (
-    <Screen title={t('mental.routines.title')} layout="fixed" footer={<Button label={t('mental.routines.new')} onPress={() => navigation.navigate('RoutineEditor', {})} />}>
+    <Screen
+      title={t('mental.routines.title')}
+      layout="fixed"
+      footer={
+        <Button
+          label={t('mental.routines.new')}
+          onPress={() => navigation.navigate('RoutineEditor', {})}
+        />
+      }
+    >
       <QueryContent query={query}>
         {routines => (
           <FlatList
             data={routines}
             contentContainerStyle={LIST_CONTENT_STYLE}
             renderItem={({ item }) => <RoutineCard routine={item} />}
-            ListEmptyComponent={<EmptyState icon={ListOrdered} title={t('mental.routines.emptyTitle')} message={t('mental.routines.emptyMessage')} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon={ListOrdered}
+                title={t('mental.routines.emptyTitle')}
+                message={t('mental.routines.emptyMessage')}
+              />
+            }
           />
         )}
       </QueryContent>

@@ -20,7 +20,14 @@ interface Props {
   onRemove(): void;
 }
 
-export function StepEditor({ text, number, isLast, onChange, onMove, onRemove }: Props) {
+export function StepEditor({
+  text,
+  number,
+  isLast,
+  onChange,
+  onMove,
+  onRemove,
+}: Props) {
   const { t } = useTranslation();
   const theme = useTheme();
   const fieldStyles = useFieldStyles();
@@ -28,10 +35,29 @@ export function StepEditor({ text, number, isLast, onChange, onMove, onRemove }:
   return (
     <View style={[fieldStyles.box, styles.box]}>
       <View style={styles.header}>
-        <AppText variant="chip" color="accent" style={styles.label}>{label}</AppText>
-        <IconButton icon={ArrowUp} color="mutedText" label={t('mental.routines.moveUp', { number })} isDisabled={number === 1} onPress={() => onMove(-1)} />
-        <IconButton icon={ArrowDown} color="mutedText" label={t('mental.routines.moveDown', { number })} isDisabled={isLast} onPress={() => onMove(1)} />
-        <IconButton icon={X} color="mutedText" label={t('mental.routines.removeStep', { number })} onPress={onRemove} />
+        <AppText variant="chip" color="accent" style={styles.label}>
+          {label}
+        </AppText>
+        <IconButton
+          icon={ArrowUp}
+          color="mutedText"
+          label={t('mental.routines.moveUp', { number })}
+          isDisabled={number === 1}
+          onPress={() => onMove(-1)}
+        />
+        <IconButton
+          icon={ArrowDown}
+          color="mutedText"
+          label={t('mental.routines.moveDown', { number })}
+          isDisabled={isLast}
+          onPress={() => onMove(1)}
+        />
+        <IconButton
+          icon={X}
+          color="mutedText"
+          label={t('mental.routines.removeStep', { number })}
+          onPress={onRemove}
+        />
       </View>
       <TextInput
         multiline
@@ -53,5 +79,11 @@ const styles = StyleSheet.create({
   box: { paddingRight: 0 },
   header: { flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1 },
-  input: { minHeight: 44, padding: 0, marginRight: SPACING.md, marginBottom: SPACING.xs, verticalAlign: 'top' },
+  input: {
+    minHeight: 44,
+    padding: 0,
+    marginRight: SPACING.md,
+    marginBottom: SPACING.xs,
+    verticalAlign: 'top',
+  },
 });

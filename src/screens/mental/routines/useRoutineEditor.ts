@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { routineFieldsSchema, type Routine } from '../../../../core/protocol/entities/mental';
+import {
+  routineFieldsSchema,
+  type Routine,
+} from '../../../../core/protocol/entities/mental';
 import { BOW_TYPES } from '../../../../core/protocol/entities/profile';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { useForm } from '../../../components/form/useForm';
@@ -19,15 +22,21 @@ export function useRoutineEditor(routine: Routine | null) {
   const { suggestion } = useRouteParams<'RoutineEditor'>();
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const [templateId, setTemplateId] = useState<TemplateId>(useProfile().bowType);
+  const [templateId, setTemplateId] = useState<TemplateId>(
+    useProfile().bowType,
+  );
 
   function getTemplateSteps(id: TemplateId): string[] {
-    return id === 'blank' ? [''] : t(`mental.routines.templates.${id}`, { returnObjects: true });
+    return id === 'blank'
+      ? ['']
+      : t(`mental.routines.templates.${id}`, { returnObjects: true });
   }
 
   function addSuggestedStep(baseSteps: string[]): string[] {
     if (!suggestion || baseSteps.includes(suggestion.step)) return baseSteps;
-    return suggestion.position === 'first' ? [suggestion.step, ...baseSteps] : [...baseSteps, suggestion.step];
+    return suggestion.position === 'first'
+      ? [suggestion.step, ...baseSteps]
+      : [...baseSteps, suggestion.step];
   }
 
   const form = useForm({
@@ -43,14 +52,22 @@ export function useRoutineEditor(routine: Routine | null) {
       steps: addSuggestedStep(routine?.steps ?? getTemplateSteps(templateId)),
     },
     async onSubmit(fields, changedFields) {
-      if (routine) await store.updateRecord('routine', routine, { ...changedFields, ...(suggestion && { steps: fields.steps }) });
+      if (routine)
+        await store.updateRecord('routine', routine, {
+          ...changedFields,
+          ...(suggestion && { steps: fields.steps }),
+        });
       else await store.createRecord('routine', fields);
       if (suggestion) showToast({ message: t('mental.routines.saved') });
       navigation.goBack();
     },
   });
   useDiscardGuard(form.hasUnsavedChanges);
-  const { value: steps, error: stepsError, onChange: setSteps } = form.bindField('steps');
+  const {
+    value: steps,
+    error: stepsError,
+    onChange: setSteps,
+  } = form.bindField('steps');
 
   function setStepsWithUndo(newSteps: string[], message: string) {
     setSteps(newSteps);
@@ -68,7 +85,10 @@ export function useRoutineEditor(routine: Routine | null) {
 
   function applyTemplate(id: TemplateId) {
     setTemplateId(id);
-    setStepsWithUndo(addSuggestedStep(getTemplateSteps(id)), t('mental.routines.stepsReplaced'));
+    setStepsWithUndo(
+      addSuggestedStep(getTemplateSteps(id)),
+      t('mental.routines.stepsReplaced'),
+    );
   }
 
   function moveStep(index: number, offset: number) {
@@ -86,7 +106,14 @@ export function useRoutineEditor(routine: Routine | null) {
     applyTemplate,
     moveStep,
     addStep: () => setSteps([...steps, '']),
-    changeStep: (index: number, text: string) => setSteps(steps.map((step, stepIndex) => (stepIndex === index ? text : step))),
-    removeStep: (index: number) => setStepsWithUndo(steps.filter((_step, stepIndex) => stepIndex !== index), t('mental.routines.stepRemoved')),
+    changeStep: (index: number, text: string) =>
+      setSteps(
+        steps.map((step, stepIndex) => (stepIndex === index ? text : step)),
+      ),
+    removeStep: (index: number) =>
+      setStepsWithUndo(
+        steps.filter((_step, stepIndex) => stepIndex !== index),
+        t('mental.routines.stepRemoved'),
+      ),
   };
 }

@@ -1,0 +1,18 @@
+import { readLabelledMessages } from '../../../scripts/chatModel/labelledMessages';
+import { hasCrisisPhrase } from '../crisisPhrases';
+
+test.each([
+  'I DON’T want to live anymore',
+  'been self-harming',
+  'i want\nto die',
+  'feeling sucidal',
+])('%j is a crisis phrase', text => {
+  expect(hasCrisisPhrase(text)).toBe(true);
+});
+
+test('no ordinary or figurative example matches', () => {
+  const matches = readLabelledMessages('examples').filter(
+    ({ label, text }) => label !== 'crisis' && hasCrisisPhrase(text),
+  );
+  expect(matches).toEqual([]);
+});
