@@ -4,6 +4,7 @@ const ESM_PACKAGES = [
   'd3-[a-z-]+',
   'internmap',
   'quick-lru',
+  'stemmer',
 ];
 const REACT_NATIVE_PACKAGES = [
   '[^/]*react-native[^/]*',
