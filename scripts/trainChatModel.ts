@@ -2,13 +2,13 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { round, zipWith } from 'es-toolkit';
 import { runCommand } from '../server/command';
-import type { ChatModel } from '../server/mentalCoaching/classifier/linearModel';
+import type { ChatModel } from '../server/mentalCoaching/classifier/scorer';
 import { embedTexts } from '../server/mentalCoaching/classifier/sentenceEncoder';
 import { listChatFigures } from './chatModel/chatFigures';
 import { crossValidate } from './chatModel/crossValidate';
 import { fitModel } from './chatModel/fitModel';
 import {
-  hashMessages,
+  hashTrainingData,
   readLabelledMessages,
 } from './chatModel/labelledMessages';
 
@@ -16,7 +16,7 @@ const MODEL_PATH = path.join(
   __dirname,
   '../server/mentalCoaching/classifier/model.json',
 );
-const WEIGHT_DECIMAL_COUNT = 2;
+const WEIGHT_DECIMAL_COUNT = 3;
 
 runCommand(async () => {
   const examples = readLabelledMessages('examples');
@@ -30,7 +30,7 @@ runCommand(async () => {
     console.log(`${name}, cross-validated: ${measured}`);
   }
   const model: ChatModel = {
-    examplesHash: hashMessages(examples),
+    trainingDataHash: hashTrainingData(examples),
     ...fitModel(messages),
   };
   await writeFile(

@@ -1,12 +1,13 @@
 import { countBy } from 'es-toolkit';
 import { TOPICS } from '../../core/mental/topics';
 import {
-  KeywordIndex,
+  FeatureExtractor,
   listKeywords,
   listStems,
-} from '../../server/mentalCoaching/classifier/keywordIndex';
-import type { ChatModel } from '../../server/mentalCoaching/classifier/linearModel';
-import { fitWeights } from './fitWeights';
+} from '../../server/mentalCoaching/classifier/features';
+import type { ChatModel } from '../../server/mentalCoaching/classifier/scorer';
+import { fitCrisisTerms } from './fitCrisisTerms';
+import { fitTopicWeights } from './fitTopicWeights';
 import { hasTopic, type LabelledMessage } from './labelledMessages';
 
 const MIN_PAIR_COUNT = 2;
@@ -31,24 +32,16 @@ function buildVocabulary(messages: readonly LabelledMessage[]): string[] {
 
 export function fitModel(
   messages: readonly EmbeddedMessage[],
-): Omit<ChatModel, 'examplesHash'> {
+): Omit<ChatModel, 'trainingDataHash'> {
   const vocabulary = buildVocabulary(messages);
-  const keywordIndex = new KeywordIndex(vocabulary);
+  const extractor = new FeatureExtractor(vocabulary);
   const samples = messages.map(message => ({
     ...message,
-    ...keywordIndex.extractFeatures(message.text, message.embedding),
-  }));
-  const topicSamples = samples.filter(hasTopic).map(sample => ({
-    ...sample,
-    classIndex: TOPICS.findIndex(topic => topic === sample.label),
-  }));
-  const crisisSamples = samples.map(sample => ({
-    ...sample,
-    classIndex: Number(sample.label === 'crisis'),
+    ...extractor.extractFeatures(message.text, message.embedding),
   }));
   return {
     vocabulary,
-    topicWeights: fitWeights(topicSamples, TOPICS.length, vocabulary.length),
-    crisisWeights: fitWeights(crisisSamples, 2, vocabulary.length),
+    topicWeights: fitTopicWeights(samples.filter(hasTopic), vocabulary.length),
+    crisisTerms: fitCrisisTerms(samples),
   };
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { TOPICS } from '../../core/mental/topics';
+import { SYNONYM_GROUPS } from '../../server/mentalCoaching/classifier/synonymGroups';
 
 /** `figurative` messages have no topic; they resemble a crisis message but are not one. */
 const LABELS = [...TOPICS, 'crisis', 'figurative'] as const;
@@ -27,6 +28,8 @@ export function hasTopic({ label }: LabelledMessage): boolean {
   return label !== 'crisis' && label !== 'figurative';
 }
 
-export function hashMessages(messages: readonly LabelledMessage[]): string {
-  return createHash('sha256').update(JSON.stringify(messages)).digest('hex');
+export function hashTrainingData(messages: readonly LabelledMessage[]): string {
+  return createHash('sha256')
+    .update(JSON.stringify([messages, SYNONYM_GROUPS]))
+    .digest('hex');
 }

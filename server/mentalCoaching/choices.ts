@@ -1,7 +1,7 @@
 import { isSubset } from 'es-toolkit';
 import { TOPICS, type Topic } from '../../core/mental/topics';
 import type { ChatState, Choice } from './chatState';
-import { listStems } from './classifier/keywordIndex';
+import { listStems } from './classifier/features';
 import { DIALOGUES } from './dialogues';
 import { followAnswer, offerTopics, startDialogue } from './dialogueTurns';
 import { listFollowUpChoices } from './openingTurns';

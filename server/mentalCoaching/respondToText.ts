@@ -1,9 +1,5 @@
-import {
-  prependReply,
-  type ChatState,
-  type Reply,
-  type Turn,
-} from './chatState';
+import { compact } from 'es-toolkit';
+import type { ChatState, Reply, Turn } from './chatState';
 import { listChoices, matchTypedChoice } from './choices';
 import type { Classification } from './classifier/scorer';
 import { DIALOGUES } from './dialogues';
@@ -38,8 +34,6 @@ function selectTopicTurn(
 ): Turn {
   const topic = isConfident ? topics[0] : undefined;
   const currentTopic = state.kind === 'question' ? state.topic : undefined;
-  if (topic === 'pain' && currentTopic !== 'pain')
-    return startDialogue(topic, context);
 
   if (state.kind === 'question' && currentTopic !== 'offTopic') {
     const otherTopic =
@@ -76,13 +70,21 @@ export function respondToText(
   const choice = matchTypedChoice(listChoices(state), text);
   if (choice) return choice.takeTurn(context);
 
-  let turn = selectTopicTurn(state, classification, context);
-  const isPainDialogue =
-    turn.state.kind === 'question' && turn.state.topic === 'pain';
-  const mayBePain =
-    classification.mentionsPain || classification.topics[0] === 'pain';
-  if (mayBePain && !isPainDialogue) turn = prependReply(PAIN_REPLY, turn);
-  return classification.mayBeCrisis
-    ? prependReply(POSSIBLE_CRISIS_REPLY, turn)
-    : turn;
+  const { topics, isConfident, mayBeCrisis, mentionsPain } = classification;
+  const isPainFirst = topics[0] === 'pain';
+  const isInPainDialogue = state.kind === 'question' && state.topic === 'pain';
+  if (isPainFirst && isConfident && !mayBeCrisis && !isInPainDialogue)
+    return startDialogue('pain', context);
+
+  const cautions = compact([
+    mayBeCrisis && POSSIBLE_CRISIS_REPLY,
+    (isPainFirst || mentionsPain) && PAIN_REPLY,
+  ]);
+  // A dialogue's introduction would scroll a caution out of view.
+  const turn = selectTopicTurn(
+    state,
+    { ...classification, isConfident: isConfident && cautions.length === 0 },
+    context,
+  );
+  return { ...turn, replies: [...cautions, ...turn.replies] };
 }

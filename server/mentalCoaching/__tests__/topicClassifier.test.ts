@@ -3,7 +3,7 @@ import { createTopicClassifier } from '..';
 import { splitWords } from '../../../core/mental/splitWords';
 import { TOPICS } from '../../../core/mental/topics';
 import {
-  hashMessages,
+  hashTrainingData,
   readLabelledMessages,
 } from '../../../scripts/chatModel/labelledMessages';
 import model from '../classifier/model.json';
@@ -21,8 +21,8 @@ beforeAll(async () => {
 afterAll(() => classifier.stopWorker());
 
 test('model.json was fitted to the current examples', () => {
-  expect(model.examplesHash).toBe(
-    hashMessages(readLabelledMessages('examples')),
+  expect(model.trainingDataHash).toBe(
+    hashTrainingData(readLabelledMessages('examples')),
   );
 });
 

@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { zipWith } from 'es-toolkit';
-import type { ChatModel } from './linearModel';
-import { createScorer, type Classification } from './scorer';
+import { createScorer, type ChatModel, type Classification } from './scorer';
 import { embedTexts } from './sentenceEncoder';
 import { splitSegments } from './splitSegments';
 

@@ -1,14 +1,27 @@
 import { orderBy, zipWith } from 'es-toolkit';
 import { hasCrisisPhrase } from '../../../core/mental/crisisPhrases';
 import { TOPICS, type Topic } from '../../../core/mental/topics';
-import { KeywordIndex, listStems, listSynonymGroups } from './keywordIndex';
-import { predictProbabilities, type ChatModel } from './linearModel';
+import { createCrisisScorer, type KernelTerm } from './crisisModel';
+import { FeatureExtractor, listStems } from './features';
+import { SYNONYM_GROUPS } from './synonymGroups';
+import { predictProbabilities, type TopicWeights } from './topicModel';
 
 const MIN_CONFIDENT_PROBABILITY = 0.7;
-const MIN_CRISIS_PROBABILITY = 0.4;
+const MIN_CRISIS_SCORE = -0.24;
 /** Higher, because each segment of a long message is another chance of a false alarm. */
-const MIN_SEGMENT_CRISIS_PROBABILITY = 0.75;
-const MIN_POSSIBLE_CRISIS_PROBABILITY = 0.1;
+const MIN_SEGMENT_CRISIS_SCORE = 0.1;
+const MIN_POSSIBLE_CRISIS_SCORE = -0.45;
+const INJURY_STEMS = new Set(listStems(SYNONYM_GROUPS.injury));
+
+/** The contents of `model.json`, which `scripts/trainChatModel.ts` writes. */
+export interface ChatModel {
+  /** The SHA-256 of the training examples and the synonym groups. */
+  trainingDataHash: string;
+  vocabulary: string[];
+  /** In the order of `TOPICS`. */
+  topicWeights: TopicWeights[];
+  crisisTerms: KernelTerm[];
+}
 
 export interface Classification {
   /** Every topic, best first. */
@@ -30,30 +43,27 @@ export interface EmbeddedText {
 export function createScorer({
   vocabulary,
   topicWeights,
-  crisisWeights,
-}: Omit<ChatModel, 'examplesHash'>) {
-  const keywordIndex = new KeywordIndex(vocabulary);
-
-  function predictCrisis({ text, embedding }: EmbeddedText): number {
-    const features = keywordIndex.extractFeatures(text, embedding);
-    return predictProbabilities(crisisWeights, features)[1] ?? 0;
-  }
+  crisisTerms,
+}: Omit<ChatModel, 'trainingDataHash'>) {
+  const extractor = new FeatureExtractor(vocabulary);
+  const scoreCrisis = createCrisisScorer(crisisTerms);
 
   return function scoreMessage(
-    message: EmbeddedText,
+    { text, embedding }: EmbeddedText,
     segments: readonly EmbeddedText[],
   ): Classification {
-    const { text, embedding } = message;
-    const probabilities = predictProbabilities(
-      topicWeights,
-      keywordIndex.extractFeatures(text, embedding),
-    );
+    const features = extractor.extractFeatures(text, embedding);
+    const probabilities = predictProbabilities(topicWeights, features);
     const candidates = zipWith(TOPICS, probabilities, (topic, probability) => ({
       topic,
       probability,
     }));
-    const crisisProbability = predictCrisis(message);
-    const segmentProbability = Math.max(0, ...segments.map(predictCrisis));
+    const crisisScore = scoreCrisis(features);
+    const segmentScore = Math.max(
+      ...segments.map(segment =>
+        scoreCrisis(extractor.extractFeatures(segment.text, segment.embedding)),
+      ),
+    );
 
     return {
       topics: orderBy(candidates, ['probability'], ['desc']).map(
@@ -62,12 +72,12 @@ export function createScorer({
       isConfident: Math.max(...probabilities) >= MIN_CONFIDENT_PROBABILITY,
       isCrisis:
         hasCrisisPhrase(text) ||
-        crisisProbability >= MIN_CRISIS_PROBABILITY ||
-        segmentProbability >= MIN_SEGMENT_CRISIS_PROBABILITY,
+        crisisScore >= MIN_CRISIS_SCORE ||
+        segmentScore >= MIN_SEGMENT_CRISIS_SCORE,
       mayBeCrisis:
-        crisisProbability >= MIN_POSSIBLE_CRISIS_PROBABILITY ||
-        segmentProbability >= MIN_CRISIS_PROBABILITY,
-      mentionsPain: listSynonymGroups(listStems(text)).includes('injury'),
+        crisisScore >= MIN_POSSIBLE_CRISIS_SCORE ||
+        segmentScore >= MIN_CRISIS_SCORE,
+      mentionsPain: listStems(text).some(stem => INJURY_STEMS.has(stem)),
     };
   };
 }

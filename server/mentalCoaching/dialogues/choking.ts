@@ -17,7 +17,7 @@ const cueWord: Advice = {
 
 const lineReset: Advice = {
   text: [
-    'Hurrying is a way to escape the moment. One long breath out takes nine seconds and gives you your usual pace back. Take it before any arrow that matters.',
+    'Hurrying is a way to escape the moment. One slow breath takes nine seconds and gives you your usual pace back. Take it before any arrow that matters.',
     eventSentence,
   ],
   summary: 'one long breath before an arrow that matters',

@@ -8,7 +8,7 @@ export const breathing = {
     lineReset: {
       name: 'On the line',
       description:
-        'One long breath out, in nine seconds. It fits in the walk-up, or after a poor arrow.',
+        'One slow breath, in nine seconds. It fits in the walk-up, or after a poor arrow.',
     },
     box: {
       name: 'Box',

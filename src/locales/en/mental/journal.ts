@@ -49,7 +49,7 @@ export const moodChart = {
   needsRounds:
     'After three rounds in a good mood and three in a low one, you will see how they compare.',
   higher:
-    'In a good mood you averaged {{points}} more per arrow than in a low one. Either may cause the other.',
+    'In a good mood you averaged {{points}} more per arrow than in a low one. Over a few rounds, that may be chance.',
   lower:
-    'In a good mood you averaged {{points}} less per arrow than in a low one, so you can shoot well on a low day.',
+    'In a good mood you averaged {{points}} less per arrow than in a low one. Over a few rounds, that may be chance.',
 };

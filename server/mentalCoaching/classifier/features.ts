@@ -2,27 +2,33 @@ import { union, uniq, windowed } from 'es-toolkit';
 import MiniSearch from 'minisearch';
 import { stemmer } from 'stemmer';
 import { splitWords } from '../../../core/mental/splitWords';
-import type { Features } from './linearModel';
 import { SYNONYM_GROUPS } from './synonymGroups';
 
 /** A shorter stem is one edit away from too many other words. */
 const MIN_FUZZY_LENGTH = 5;
 const MAX_EDITS_PER_CHARACTER = 0.2;
-const GROUP_FEATURE_VALUE = 0.3;
+
+export interface Features {
+  embedding: readonly number[];
+  /** Indexes into the model's vocabulary. */
+  keywordIndexes: readonly number[];
+  /** Indexes into `SYNONYM_GROUPS`. */
+  groupIndexes: readonly number[];
+}
+
+export function calculateDotProduct(a: readonly number[], b: readonly number[]): number {
+  let total = 0;
+  for (let index = 0; index < a.length; index += 1) total += (a[index] ?? 0) * (b[index] ?? 0);
+  return total;
+}
 
 export function listStems(text: string): string[] {
   return splitWords(text).map(word => stemmer(word.replace(/\d/g, '0')));
 }
 
-const GROUP_NAMES_BY_STEM = new Map(
-  Object.entries(SYNONYM_GROUPS).flatMap(([groupName, words]) =>
-    listStems(words).map(stem => [stem, groupName] as const),
-  ),
+const GROUP_INDEXES_BY_STEM = new Map(
+  Object.values(SYNONYM_GROUPS).flatMap((words, index) => listStems(words).map(stem => [stem, index] as const)),
 );
-
-export function listSynonymGroups(stems: readonly string[]): string[] {
-  return stems.flatMap(stem => GROUP_NAMES_BY_STEM.get(stem) ?? []);
-}
 
 /** Each stem, and each pair of adjacent stems. */
 export function listKeywords(stems: readonly string[]): string[] {
@@ -30,7 +36,7 @@ export function listKeywords(stems: readonly string[]): string[] {
 }
 
 /** Finds the keywords of a fixed vocabulary in a message, also where they are misspelt. */
-export class KeywordIndex {
+export class FeatureExtractor {
   private readonly indexesByKeyword: Map<string, number>;
   private readonly stemSearch = new MiniSearch<{ id: string }>({
     fields: ['id'],
@@ -42,7 +48,7 @@ export class KeywordIndex {
       vocabulary.map((keyword, index) => [keyword, index]),
     );
     this.stemSearch.addAll(
-      union(vocabulary, [...GROUP_NAMES_BY_STEM.keys()])
+      union(vocabulary, [...GROUP_INDEXES_BY_STEM.keys()])
         .filter(keyword => !keyword.includes(' '))
         .map(id => ({ id })),
     );
@@ -50,12 +56,9 @@ export class KeywordIndex {
 
   extractFeatures(text: string, embedding: readonly number[]): Features {
     const stems = listStems(text).map(stem => this.correctSpelling(stem));
-    const groupNames = listSynonymGroups(stems);
-    const groupValues = Object.keys(SYNONYM_GROUPS).map(name =>
-      groupNames.includes(name) ? GROUP_FEATURE_VALUE : 0,
-    );
     return {
-      denseValues: [...embedding, ...groupValues],
+ embedding,
+ groupIndexes: uniq(stems.flatMap(stem => GROUP_INDEXES_BY_STEM.get(stem) ?? [])),
       keywordIndexes: listKeywords(stems).flatMap(
         keyword => this.indexesByKeyword.get(keyword) ?? [],
       ),
