@@ -1,3 +1,4 @@
+import { zipWith } from 'es-toolkit';
 import {
   calculateKernel,
   CRISIS_BIAS,
@@ -10,35 +11,53 @@ import {
 } from '../../server/mentalCoaching/classifier/features';
 import type { LabelledMessage } from './labelledMessages';
 
-const EPOCH_COUNT = 200;
 const REGULARIZATION = 0.6;
+const MAX_SQUARED_RESIDUAL = 1e-8;
 
-/** Kernel ridge regression with a fixed bias, solved by Gauss-Seidel iteration. */
+function addScaled(a: number[], scale: number, b: number[]): number[] {
+  return zipWith(a, b, (valueA, valueB) => valueA + scale * valueB);
+}
+
+/** Conjugate gradients. `matrix` must be symmetric and positive definite. */
+function solveLinearSystem(matrix: number[][], targets: number[]): number[] {
+  let solution = targets.map(() => 0);
+  let residual = targets;
+  let direction = targets;
+  let squaredResidual = calculateDotProduct(residual, residual);
+  while (squaredResidual > MAX_SQUARED_RESIDUAL) {
+    const product = matrix.map(row => calculateDotProduct(row, direction));
+    const stepSize = squaredResidual / calculateDotProduct(direction, product);
+    solution = addScaled(solution, stepSize, direction);
+    residual = addScaled(residual, -stepSize, product);
+    const nextSquaredResidual = calculateDotProduct(residual, residual);
+    direction = addScaled(
+      residual,
+      nextSquaredResidual / squaredResidual,
+      direction,
+    );
+    squaredResidual = nextSquaredResidual;
+  }
+  return solution;
+}
+
+/** Kernel ridge regression with a fixed bias. */
 export function fitCrisisTerms(
   samples: readonly (LabelledMessage & Features)[],
 ): KernelTerm[] {
-  const rows = samples.map(sample => ({
-    target: sample.label === 'crisis' ? 1 : -1,
-    kernelValues: samples.map(other => calculateKernel(sample, other)),
-    curvature: calculateKernel(sample, sample) + REGULARIZATION,
-  }));
-  const coefficients = samples.map(() => 0);
-
-  for (let epoch = 0; epoch < EPOCH_COUNT; epoch += 1) {
-    rows.forEach(({ target, kernelValues, curvature }, index) => {
-      const coefficient = coefficients[index] ?? 0;
-      const score =
-        CRISIS_BIAS + calculateDotProduct(kernelValues, coefficients);
-      coefficients[index] =
-        coefficient +
-        (target - score - REGULARIZATION * coefficient) / curvature;
-    });
-  }
-
-  return samples.map(({ embedding, keywordIndexes, groupIndexes }, index) => ({
-    coefficient: coefficients[index] ?? 0,
-    embedding: encodeEmbedding(embedding),
-    keywordIndexes,
-    groupIndexes,
-  }));
+  const coefficients = solveLinearSystem(
+    samples.map(a =>
+      samples.map(b => calculateKernel(a, b) + (a === b ? REGULARIZATION : 0)),
+    ),
+    samples.map(({ label }) => (label === 'crisis' ? 1 : -1) - CRISIS_BIAS),
+  );
+  return zipWith(
+    samples,
+    coefficients,
+    ({ embedding, keywordIndexes, groupIndexes }, coefficient) => ({
+      coefficient,
+      embedding: encodeEmbedding(embedding),
+      keywordIndexes,
+      groupIndexes,
+    }),
+  );
 }

@@ -1,5 +1,4 @@
 import { countBy } from 'es-toolkit';
-import { TOPICS } from '../../core/mental/topics';
 import {
   FeatureExtractor,
   listKeywords,

@@ -2,10 +2,12 @@ import { and, desc, eq } from 'drizzle-orm';
 import { groupComparableRounds } from '../../core/mental/comparableRounds';
 import { calculateProgrammeProgress } from '../../core/mental/programme';
 import { getMaxScore } from '../../core/scoring';
+import { countDaysBetween } from '../../core/training';
 import type { Queryable } from '../db/database';
 import { programmeSessions } from '../db/schema/mental';
 import { profiles } from '../db/schema/profiles';
 import { rounds } from '../db/schema/rounds';
+import { plans } from '../db/schema/training';
 import type { SyncedTable } from '../sync/entityStorage';
 import type { ArcherContext } from './dialogues/dialogue';
 
@@ -17,22 +19,28 @@ export async function readArcherContext(
   accountId: string,
   today: string,
 ): Promise<ArcherContext> {
-  const isLiveRow = (table: SyncedTable) =>
+  const matchLiveRows = (table: SyncedTable) =>
     and(eq(table.ownerId, accountId), eq(table.isDeleted, false));
   const [profile] = await database
     .select({ bowType: profiles.bowType })
     .from(profiles)
-    .where(isLiveRow(profiles));
+    .where(matchLiveRows(profiles));
   const latestRounds = await database
     .select()
     .from(rounds)
-    .where(isLiveRow(rounds))
+    .where(matchLiveRows(rounds))
     .orderBy(desc(rounds.startedAt))
     .limit(SCANNED_ROUND_COUNT);
   const sessions = await database
     .select()
     .from(programmeSessions)
-    .where(isLiveRow(programmeSessions));
+    .where(matchLiveRows(programmeSessions));
+  const [plan] = await database
+    .select({ eventDate: plans.eventDate })
+    .from(plans)
+    .where(matchLiveRows(plans))
+    .orderBy(desc(plans.createdAt))
+    .limit(1);
   // Open practice has no fixed length, so its totals are not comparable.
   const [recentRounds = []] = groupComparableRounds(
     latestRounds.filter(({ stages }) => getMaxScore(stages) !== null),
@@ -43,7 +51,10 @@ export async function readArcherContext(
     recentTotals: recentRounds
       .slice(0, RECENT_TOTAL_COUNT)
       .map(round => round.total),
-    daysToEvent: null,
+    daysToEvent:
+      plan && plan.eventDate >= today
+        ? countDaysBetween(today, plan.eventDate)
+        : null,
     programme: calculateProgrammeProgress(sessions),
   };
 }

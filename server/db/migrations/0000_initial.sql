@@ -276,6 +276,58 @@ CREATE TABLE "matches" (
 	CONSTRAINT "matches_roomCode_unique" UNIQUE("room_code")
 );
 --> statement-breakpoint
+CREATE TABLE "journal_entries" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"date" date NOT NULL,
+	"mood" integer NOT NULL,
+	"text" text NOT NULL,
+	"tags" text[] NOT NULL,
+	"round_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revision_id" uuid NOT NULL,
+	"parent_revision_id" uuid,
+	"is_conflict_copy" boolean NOT NULL,
+	CONSTRAINT "journal_entries_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "mental_conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"topic" text,
+	"preview" text,
+	"state" jsonb NOT NULL,
+	"outcome" jsonb,
+	"messages" jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "programme_sessions" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"stage" text NOT NULL,
+	"was_controlled" boolean NOT NULL,
+	"logged_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "programme_sessions_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "routines" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"recovered_version" bigint,
+	"name" text NOT NULL,
+	"steps" text[] NOT NULL,
+	CONSTRAINT "routines_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -418,6 +470,10 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_link_id_links_id_fk" FOREIGN KEY
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_accounts_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_host_id_accounts_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_guest_id_accounts_id_fk" FOREIGN KEY ("guest_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journal_entries" ADD CONSTRAINT "journal_entries_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mental_conversations" ADD CONSTRAINT "mental_conversations_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "programme_sessions" ADD CONSTRAINT "programme_sessions_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routines" ADD CONSTRAINT "routines_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ends" ADD CONSTRAINT "ends_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rounds" ADD CONSTRAINT "rounds_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -447,6 +503,12 @@ CREATE INDEX "matches_host_id_created_at_index" ON "matches" USING btree ("host_
 CREATE INDEX "matches_guest_id_created_at_index" ON "matches" USING btree ("guest_id","created_at");--> statement-breakpoint
 CREATE INDEX "matches_deadline_at_index" ON "matches" USING btree ("deadline_at") WHERE deadline_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "matches_rematch_of_id_index" ON "matches" USING btree ("rematch_of_id") WHERE rematch_of_id is not null and status <> 'finished';--> statement-breakpoint
+CREATE INDEX "journal_entries_owner_id_version_index" ON "journal_entries" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "journal_entries_owner_id_round_id_index" ON "journal_entries" USING btree ("owner_id","round_id");--> statement-breakpoint
+CREATE INDEX "mental_conversations_owner_id_updated_at_index" ON "mental_conversations" USING btree ("owner_id","updated_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "mental_conversations_owner_id_index" ON "mental_conversations" USING btree ("owner_id") WHERE "mental_conversations"."preview" is null;--> statement-breakpoint
+CREATE INDEX "programme_sessions_owner_id_version_index" ON "programme_sessions" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "routines_owner_id_version_index" ON "routines" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "profiles_owner_id_version_index" ON "profiles" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "ends_owner_id_version_index" ON "ends" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "ends_owner_id_round_id_index" ON "ends" USING btree ("owner_id","round_id");--> statement-breakpoint

@@ -16,9 +16,13 @@ export interface Features {
   groupIndexes: readonly number[];
 }
 
-export function calculateDotProduct(a: readonly number[], b: readonly number[]): number {
+export function calculateDotProduct(
+  a: readonly number[],
+  b: readonly number[],
+): number {
   let total = 0;
-  for (let index = 0; index < a.length; index += 1) total += (a[index] ?? 0) * (b[index] ?? 0);
+  for (let index = 0; index < a.length; index += 1)
+    total += (a[index] ?? 0) * (b[index] ?? 0);
   return total;
 }
 
@@ -27,7 +31,9 @@ export function listStems(text: string): string[] {
 }
 
 const GROUP_INDEXES_BY_STEM = new Map(
-  Object.values(SYNONYM_GROUPS).flatMap((words, index) => listStems(words).map(stem => [stem, index] as const)),
+  Object.values(SYNONYM_GROUPS).flatMap((words, index) =>
+    listStems(words).map(stem => [stem, index] as const),
+  ),
 );
 
 /** Each stem, and each pair of adjacent stems. */
@@ -57,8 +63,10 @@ export class FeatureExtractor {
   extractFeatures(text: string, embedding: readonly number[]): Features {
     const stems = listStems(text).map(stem => this.correctSpelling(stem));
     return {
- embedding,
- groupIndexes: uniq(stems.flatMap(stem => GROUP_INDEXES_BY_STEM.get(stem) ?? [])),
+      embedding,
+      groupIndexes: uniq(
+        stems.flatMap(stem => GROUP_INDEXES_BY_STEM.get(stem) ?? []),
+      ),
       keywordIndexes: listKeywords(stems).flatMap(
         keyword => this.indexesByKeyword.get(keyword) ?? [],
       ),

@@ -17,12 +17,16 @@ export function getKeywordValue({ keywordIndexes }: Features): number {
   return 1 / Math.sqrt(Math.max(1, keywordIndexes.length));
 }
 
-export function predictProbabilities(topicWeights: readonly TopicWeights[], features: Features): number[] {
+export function predictProbabilities(
+  topicWeights: readonly TopicWeights[],
+  features: Features,
+): number[] {
   const odds = topicWeights.map(({ bias, embedding, keywords, groups }) =>
     Math.exp(
       bias +
         calculateDotProduct(embedding, features.embedding) +
-        getKeywordValue(features) * sumBy(features.keywordIndexes, index => keywords[index] ?? 0) +
+        getKeywordValue(features) *
+          sumBy(features.keywordIndexes, index => keywords[index] ?? 0) +
         GROUP_VALUE * sumBy(features.groupIndexes, index => groups[index] ?? 0),
     ),
   );
