@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, type TextInputProps } from 'react-native';
 import { isInRange } from '../../../core/isInRange';
 import { parseDecimal } from '../../../core/parseDecimal';
+import { parseFraction } from '../../../core/parseFraction';
 import type { NumberRange } from '../../../core/protocol/primitives';
 import { formatQuantity } from '../../format/quantities';
 import type { FieldProps } from './Field';
@@ -53,7 +54,7 @@ export function NumberField({
   const [isFocused, setIsFocused] = useState(false);
 
   function parseText(text: string): number | null {
-    const typedValue = parseDecimal(text);
+    const typedValue = parseFraction(text) ?? parseDecimal(text);
     return typedValue === null ? null : toStoredValue(typedValue);
   }
 

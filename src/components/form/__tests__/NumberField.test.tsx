@@ -67,6 +67,13 @@ test.each([
   },
 );
 
+test('a fraction of an inch is converted like a decimal', () => {
+  const { input, handleChange } = renderField('imperial', null);
+  fireEvent.changeText(input, '1/8');
+  expect(handleChange).toHaveBeenLastCalledWith(3.175);
+  expect(input).toHaveDisplayValue('1/8');
+});
+
 test('a lone minus sign is an error only after blur', () => {
   const { input } = renderField('metric', null);
   fireEvent(input, 'focus');
