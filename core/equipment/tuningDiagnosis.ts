@@ -77,6 +77,7 @@ function diagnoseHorizontal({
       cause: reaction,
       adjustments: [
         reaction === 'weak' ? 'stiffenPlunger' : 'softenPlunger',
+        'checkClearance',
         ...SPINE_ADJUSTMENTS[reaction],
       ],
     };
@@ -87,6 +88,7 @@ function diagnoseHorizontal({
     adjustments: [
       isTailLeft ? 'moveRestRight' : 'moveRestLeft',
       'checkGrip',
+      'checkClearance',
       'checkCamLean',
       ...SPINE_ADJUSTMENTS[reaction],
     ],

@@ -12,18 +12,20 @@ const WEAK_REMEDIES = [
   'useLighterPoint',
   'useStifferShaft',
 ];
-const STIFF = ['stiff', 'softenPlunger', ...STIFF_REMEDIES];
-const WEAK = ['weak', 'stiffenPlunger', ...WEAK_REMEDIES];
+const STIFF = ['stiff', 'softenPlunger', 'checkClearance', ...STIFF_REMEDIES];
+const WEAK = ['weak', 'stiffenPlunger', 'checkClearance', ...WEAK_REMEDIES];
 const MOVE_RIGHT = [
   'restTooFarLeft',
   'moveRestRight',
   'checkGrip',
+  'checkClearance',
   'checkCamLean',
 ];
 const MOVE_LEFT = [
   'restTooFarRight',
   'moveRestLeft',
   'checkGrip',
+  'checkClearance',
   'checkCamLean',
 ];
 const FINGER_CHECKS = ['checkClearance', 'checkTiller'];

@@ -5,7 +5,7 @@ export const tuning = {
   },
   legends: {
     paper:
-      'The point makes the round hole, and the fletched tail makes the three slits.',
+      'Look from the side you shot from. The point makes the round hole, and the fletched tail makes the three slits.',
     bareShaft:
       'Your fletched group is in the middle. Go by where the shaft went in, not how it leans.',
   },
@@ -43,8 +43,10 @@ export const tuning = {
     checkTiller: 'Check the tiller against the maker’s figure.',
     checkCamTiming:
       'Have a shop check that the cams reach their stops together.',
-    softenPlunger: 'Soften the pressure button by a quarter turn.',
-    stiffenPlunger: 'Stiffen the pressure button by a quarter turn.',
+    softenPlunger:
+      'If you have a pressure button, soften it by a quarter turn.',
+    stiffenPlunger:
+      'If you have a pressure button, stiffen it by a quarter turn.',
     moveRestLeft:
       'Move the rest left by about 0.5\u00a0mm (1/64\u00a0in). If that makes it worse, go the other way.',
     moveRestRight:
