@@ -37,6 +37,19 @@ test('acceptance 5: two marks predict 5.0 at 40 m and refuse 90 m', async ({
   await expectTexts(phone, '≈ 4.84');
 });
 
+test('sight marks continue in the unit of the newest mark', async ({
+  garagePhone: phone,
+}) => {
+  await phone.tapButton(/^Sight marks/);
+  await phone.tapButton('Add a mark');
+  await phone.chooseOption('Yards');
+  await fillFields(phone, { Distance: '20', Mark: '2' });
+  await phone.tapButton('Save');
+  await expect(phone.getButton(/^20\syd/)).toBeVisible();
+  await addMarks(phone, { 60: '6' });
+  await expect(phone.getButton(/^60\syd/)).toBeVisible();
+});
+
 test('acceptance 6: 3 m/s from 3 o’clock at 70 m drifts 23.1 cm, or 23 clicks', async ({
   phone,
 }) => {
@@ -81,6 +94,8 @@ test('spine and FOC answer, refuse, and share values through the setup', async (
   await expectTexts(phone, 'Outside the chart');
   await phone.fillField('Draw weight', '400');
   await expectTexts(phone, 'Enter a number from 5 to 100 lb.');
+  await fillFields(phone, { 'Draw weight': '40', 'Point weight': '6,5' });
+  await expectTexts(phone, 'Check this below: Point weight.');
 });
 
 test('a tuning guide diagnoses by hand, and keeps checkmarks and notes', async ({

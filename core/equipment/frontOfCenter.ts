@@ -5,7 +5,8 @@ export const USUAL_FOC_RANGE_PERCENT = { min: 7, max: 20 };
 export interface FrontOfCenter {
   /** Rounded to 1 decimal, so that `rating` agrees with the displayed figure. */
   percent: number;
-  rating: 'low' | 'usual' | 'high';
+  /** `negative` almost always means that `balancePoint` was measured from the wrong end. */
+  rating: 'negative' | 'low' | 'usual' | 'high';
 }
 
 /**
@@ -21,6 +22,7 @@ export function calculateFrontOfCenter(
     ((balancePoint - arrowLength / 2) / arrowLength) * 100,
     1,
   );
+  if (percent < 0) return { percent, rating: 'negative' };
   if (percent < USUAL_FOC_RANGE_PERCENT.min) return { percent, rating: 'low' };
   return {
     percent,

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { fitMarks, type MarkPoint } from './markFit';
+import { fitSightCurve } from './sightCurve';
 
 // Both tolerances are fractions of the span of the marks, so they suit any sight scale.
 const ORDER_TOLERANCE = 0.02;
@@ -24,6 +25,12 @@ function isMonotonic(marks: readonly MarkPoint[], tolerance: number): boolean {
   );
 }
 
+/** Parallax reverses real marks at very short distances, but nothing does at long ones. */
+function isReversedAtLongestMark(marks: readonly MarkPoint[]): boolean {
+  const curve = fitSightCurve(marks);
+  return curve !== null && curve.isReversed(curve.markedRangeM.max);
+}
+
 /**
  * Detects marks that are out of order or far from the curve through the others.
  * `currentMarks` has distinct, ascending distances. Returns null if the marks agree.
@@ -36,7 +43,11 @@ export function findMarkDisagreement<Mark extends MarkPoint>(
   const orderTolerance = ORDER_TOLERANCE * span;
   const residualTolerance = RESIDUAL_TOLERANCE * span;
   const isOrdered = isMonotonic(currentMarks, orderTolerance);
-  if (currentMarks.length < 4) return isOrdered ? null : { outlier: null };
+  if (currentMarks.length < 4) {
+    return isOrdered && !isReversedAtLongestMark(currentMarks)
+      ? null
+      : { outlier: null };
+  }
 
   const { residualSquareSum } = fitMarks(currentMarks, 2);
   if (isOrdered && Math.sqrt(residualSquareSum) <= residualTolerance)

@@ -1,4 +1,5 @@
 import { range, union } from 'es-toolkit';
+import { isInRange } from '../isInRange';
 import { convertToMetres, type DistanceUnit } from '../units';
 import type { MarkPoint } from './markFit';
 import { readSightCurve, type SightCurve } from './sightCurve';
@@ -11,6 +12,16 @@ const CARD_DISTANCES: Record<DistanceUnit, number[]> = {
 
 export interface SightSetting extends MarkPoint {
   isMeasured: boolean;
+  /** The reason that a prediction is less reliable than an ordinary interpolation. */
+  uncertainty: 'extrapolated' | 'wideGap' | null;
+}
+
+function getUncertainty(
+  { markedRangeM, wideGapM }: SightCurve,
+  distanceM: number,
+): SightSetting['uncertainty'] {
+  if (!isInRange(distanceM, markedRangeM)) return 'extrapolated';
+  return wideGapM && isInRange(distanceM, wideGapM) ? 'wideGap' : null;
 }
 
 /** The measured mark at `distanceM` if there is one, otherwise the prediction or null. */
@@ -20,10 +31,19 @@ export function getSightSetting(
   distanceM: number,
 ): SightSetting | null {
   const measured = currentMarks.find(point => point.distanceM === distanceM);
-  const mark = measured?.mark ?? (curve && readSightCurve(curve, distanceM));
+  if (measured)
+    return {
+      distanceM,
+      mark: measured.mark,
+      isMeasured: true,
+      uncertainty: null,
+    };
+  if (!curve) return null;
+  const mark = readSightCurve(curve, distanceM);
+  const uncertainty = getUncertainty(curve, distanceM);
   return mark === null
     ? null
-    : { distanceM, mark, isMeasured: measured !== undefined };
+    : { distanceM, mark, isMeasured: false, uncertainty };
 }
 
 /** The marked distances, and each usual distance in `unit` that has a prediction, ascending. */

@@ -6,6 +6,10 @@ import { fitMarks, type MarkFit, type MarkPoint } from './markFit';
 const MIN_DISTANCE_FACTOR = 0.5;
 const MAX_DISTANCE_FACTOR = 1.5;
 const DISTANCE_DECIMALS = 8;
+/** Closer marks, such as 18 m and 20 yd, differ by reading error only and determine no slope. */
+const MIN_GAP_M = 0.5;
+/** Above this fraction of the marked range, a gap more than doubles the error of a mark. */
+const WIDE_GAP_FRACTION = 0.9;
 
 export interface DatedMark extends MarkPoint {
   /** Without it, a later array element is the newer mark. */
@@ -14,6 +18,8 @@ export interface DatedMark extends MarkPoint {
 
 export interface SightCurve extends MarkFit {
   predictionRangeM: NumberRange;
+  /** The gap between two marks in which the quadratic is ill-conditioned. */
+  wideGapM: NumberRange | null;
 }
 
 /** The newest mark at each distance, by ascending distance. */
@@ -29,14 +35,29 @@ export function selectCurrentMarks<Mark extends DatedMark>(
   );
 }
 
-/** Linear through 2 distances and quadratic from 3. Returns null below 2. */
+/** The ranges of at least `MIN_GAP_M` between adjacent marks. */
+function listGapsM(currentMarks: readonly MarkPoint[]): NumberRange[] {
+  return currentMarks
+    .map(({ distanceM }, index) => ({
+      min: currentMarks[index - 1]?.distanceM ?? distanceM,
+      max: distanceM,
+    }))
+    .filter(({ min, max }) => max - min >= MIN_GAP_M);
+}
+
+/** Linear through 2 separate distances and quadratic from 3. Returns null below 2. */
 export function fitSightCurve(marks: readonly DatedMark[]): SightCurve | null {
   const currentMarks = selectCurrentMarks(marks);
-  if (currentMarks.length < 2) return null;
-  const fit = fitMarks(currentMarks, currentMarks.length === 2 ? 1 : 2);
+  const gapsM = listGapsM(currentMarks);
+  if (gapsM.length === 0) return null;
+  const degree = gapsM.length === 1 ? 1 : 2;
+  const fit = fitMarks(currentMarks, degree);
   const { min, max } = fit.markedRangeM;
+  const isWideGap = (gapM: NumberRange) =>
+    degree === 2 && gapM.max - gapM.min > WIDE_GAP_FRACTION * (max - min);
   return {
     ...fit,
+    wideGapM: gapsM.find(isWideGap) ?? null,
     predictionRangeM: {
       min: round(min * MIN_DISTANCE_FACTOR, DISTANCE_DECIMALS),
       max: round(max * MAX_DISTANCE_FACTOR, DISTANCE_DECIMALS),

@@ -7,7 +7,8 @@ test.each([
   [30, 21, 20, 'usual'],
   [30, 17.07, 6.9, 'low'],
   [30, 21.03, 20.1, 'high'],
-  [28, 10.5, -12.5, 'low'],
+  [28, 14, 0, 'low'],
+  [28, 10.5, -12.5, 'negative'],
 ])(
   'length %p balanced at %p is %p percent, %s',
   (length, balancePoint, percent, rating) => {

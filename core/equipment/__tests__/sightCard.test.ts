@@ -29,6 +29,20 @@ test('a marked distance shows its measured mark, not the fitted value', () => {
 
 test('one mark gives no predictions', () => {
   expect(buildCard({ 18: 0 }, 'm')).toEqual([
-    { distanceM: 18, mark: 0, isMeasured: true },
+    { distanceM: 18, mark: 0, isMeasured: true, uncertainty: null },
   ]);
+});
+
+test.each([
+  [{ 18: 2, 70: 9 }, 45, null],
+  [{ 18: 2, 30: 3.4, 70: 9 }, 45, null],
+  [{ 18: 2, 20: 2.4, 70: 9 }, 45, 'wideGap'],
+  [{ 18: 2, 20: 2.4, 70: 9 }, 70, null],
+  [{ 18: 2, 30: 3.4, 70: 9 }, 15, 'extrapolated'],
+  [{ 18: 2, 30: 3.4, 70: 9 }, 75, 'extrapolated'],
+])('the uncertainty of %p at %p m is %p', (marks, distanceM, expected) => {
+  const card = buildCard(marks, 'm');
+  expect(card.find(row => row.distanceM === distanceM).uncertainty).toBe(
+    expected,
+  );
 });

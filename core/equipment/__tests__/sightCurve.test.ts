@@ -36,6 +36,14 @@ test('fewer than 2 distinct distances are refused', () => {
   ).toBeNull();
 });
 
+test('marks at 18 m and 20 yd determine neither a slope nor a curvature', () => {
+  const indoorMarks = { 18: 2, [convertToMetres(20, 'yd')]: 2.1 };
+  expect(predictSightMark(createMarks(indoorMarks), 25)).toBeNull();
+  expect(
+    predictSightMark(createMarks({ ...indoorMarks, 50: 6 }), 40).mark,
+  ).toBeCloseTo(4.76);
+});
+
 test('the newest mark at a distance counts, by createdAt or else by index', () => {
   const marks = [...createMarks({ 30: 2, 50: 6 }), { distanceM: 30, mark: 4 }];
   expect(predictSightMark(marks, 40)).toEqual({ mark: 5 });

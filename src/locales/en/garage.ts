@@ -86,7 +86,8 @@ export const garage = {
     notes: 'Notes',
   },
   hints: {
-    drawWeightLb: 'The most you pull',
+    drawWeightLb: 'At your own full draw',
+    peakWeight: 'The bow’s peak weight',
     drawLengthIn: 'At full draw',
     bowSpeedFps: 'The maker’s IBO or ATA figure',
     hasFingerRelease: 'Leave off if you use a release aid.',
@@ -101,6 +102,7 @@ export const garage = {
     windFactor: 'Higher drifts more',
     cmPerClick: 'On the face',
   },
+  invalidField: 'Check this below: {{field}}.',
   distance: 'Distance',
   distanceUnit: 'Distance unit',
   directions: { high: 'high', low: 'low', left: 'left', right: 'right' },

@@ -13,7 +13,7 @@ export const spine = {
   lengthOutside:
     'It covers arrows of {{min}} to {{max}}\u00a0in, so there is no suggestion.',
   weightOutside:
-    'It covers {{min}} to {{max}}\u00a0lb. With this point, your bow counts as {{weightLb}}\u00a0lb.',
+    'It covers {{min}} to {{max}}\u00a0lb. This bow and point count as {{weightLb}}\u00a0lb.',
   matches: {
     stiff: 'Your {{spine}} arrows are stiffer than this range.',
     matched: 'Your {{spine}} arrows are in this range.',
@@ -36,6 +36,8 @@ export const foc = {
   offArrow:
     'The balance point must be less than the arrow length. Measure both from the nock throat.',
   ratings: {
+    negative:
+      'That is behind the middle, where no finished arrow should balance. Measure from the nock, with the point fitted.',
     low: 'Below the usual {{min}} to {{max}}%, so the arrow may fly unsteadily. A heavier point moves the balance forward.',
     usual: 'Within the usual {{min}} to {{max}}%.',
     high: 'Above the usual {{min}} to {{max}}%, so the arrow may drop early. A lighter point moves the balance back.',
@@ -63,8 +65,13 @@ export const sightMarks = {
   predictFor: 'Predict a distance',
   measured: 'Measured',
   predicted: 'Predicted',
-  extrapolated:
-    'This is beyond the distances you have marked, so it is less certain. Shoot a sighter first.',
+  uncertainties: {
+    extrapolated:
+      'This is beyond the distances you have marked, so it is less certain. Shoot a sighter first.',
+    wideGap:
+      'Your marks are bunched, with a wide gap here, so this could be well off. Add a mark in the gap.',
+  },
+  uncertainMark: '({{mark}})',
   approximately: '≈\u00a0{{mark}}',
   refusals: {
     tooFewMarks: 'No prediction: add marks at two different distances first.',
@@ -81,7 +88,8 @@ export const sightMarks = {
   replacedTag: 'Replaced by a newer mark',
   tableHeader: 'Your marks',
   cardTitle: 'Sight card',
-  cardLegend: 'Bold is measured · ≈ is predicted',
+  cardLegend:
+    'Bold is measured · ≈ is predicted\nBrackets are less certain: shoot a sighter first',
 };
 
 export const wind = {

@@ -13,7 +13,7 @@ import { NumberField } from '../../components/form/NumberField';
 import { SwitchField } from '../../components/form/SwitchField';
 import type { Form } from '../../components/form/useForm';
 import type { SetupValues } from '../../data/garage/setupActions';
-import { hasInvalidMeasurement, useMeasurementUnit } from './measurements';
+import { findInvalidMeasurement, useMeasurementUnit } from './measurements';
 
 /** The setup form and the calculators share these fields. */
 export interface SetupFieldProps {
@@ -36,12 +36,14 @@ export function MeasurementField({
   const { t } = useTranslation();
   const unitProps = useMeasurementUnit(name);
   const rule: MeasurementRule = MEASUREMENT_RULES[name];
+  const isPeakWeight =
+    name === 'drawWeightLb' && form.values.bowType === 'compound';
   return (
     <NumberField
       {...form.bindField(name)}
       {...unitProps}
       label={t(`garage.fields.${name}`)}
-      hint={t(`garage.hints.${name}`)}
+      hint={t(`garage.hints.${isPeakWeight ? 'peakWeight' : name}`)}
       range={rule}
       isInteger={rule.isInteger}
       displayUnit={displayUnit}
@@ -74,7 +76,7 @@ export function BowDetailFields({ form }: SetupFieldProps) {
   return (
     <>
       {/* An invalid value blocks saving, so its field stays visible. */}
-      {(isCompound || hasInvalidMeasurement(form.values, ['bowSpeedFps'])) && (
+      {(isCompound || findInvalidMeasurement(form.values, ['bowSpeedFps'])) && (
         <MeasurementField form={form} name="bowSpeedFps" />
       )}
       <SwitchField

@@ -44,11 +44,11 @@ export function getValidMeasurement(
   return setupValuesSchema.shape[name].safeParse(values[name]).data ?? null;
 }
 
-export function hasInvalidMeasurement(
+export function findInvalidMeasurement(
   values: SetupValues,
   names: readonly MeasurementName[],
-): boolean {
-  return names.some(name => getValidMeasurement(values, name) !== values[name]);
+): MeasurementName | undefined {
+  return names.find(name => getValidMeasurement(values, name) !== values[name]);
 }
 
 export function useMeasurementUnit(name: MeasurementName): UnitProps {

@@ -64,11 +64,12 @@ export function PredictionField({ curve, distance, setting }: SightMarksState) {
           message={describeRefusal(curve, distance.baseValue, distance.unit)}
         />
       )}
-      {setting &&
-        curve &&
-        !isInRange(setting.distanceM, curve.markedRangeM) && (
-          <Notice tone="info" message={t('garage.sightMarks.extrapolated')} />
-        )}
+      {setting?.uncertainty && (
+        <Notice
+          tone="info"
+          message={t(`garage.sightMarks.uncertainties.${setting.uncertainty}`)}
+        />
+      )}
     </>
   );
 }

@@ -6,8 +6,16 @@ import type { DistanceUnit } from '../../../../core/units';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { formatDistances } from '../../../format/quantities';
+import { i18n } from '../../../i18n';
 import { createThemedStyles, SPACING } from '../../../theme';
 import { formatSightSetting, PREDICTION_DECIMALS } from './formatMark';
+
+function formatCardMark(setting: SightSetting): string {
+  const mark = formatSightSetting(setting, PREDICTION_DECIMALS);
+  return setting.uncertainty
+    ? i18n.t('garage.sightMarks.uncertainMark', { mark })
+    : mark;
+}
 
 interface Props {
   /** Must not be empty. */
@@ -37,7 +45,7 @@ export function SightCard({ settings, unit }: Props) {
                     variant={setting.isMeasured ? 'number' : 'stats'}
                     color={setting.isMeasured ? 'text' : 'accent'}
                   >
-                    {formatSightSetting(setting, PREDICTION_DECIMALS)}
+                    {formatCardMark(setting)}
                   </AppText>
                 </View>
               ))}

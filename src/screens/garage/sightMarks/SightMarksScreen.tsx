@@ -21,6 +21,8 @@ export function SightMarksScreen() {
           <ScreenLoader title={title} query={createSightMarksQuery(setupId)}>
             {marks => (
               <SightMarkList
+                // Remounting selects the unit of the newest mark.
+                key={marks.at(-1)?.distanceUnit}
                 setupId={setupId}
                 marks={marks}
                 selector={selection.setups.length > 1 && selector}

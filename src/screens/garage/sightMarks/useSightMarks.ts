@@ -33,7 +33,7 @@ export function useSightMarks(marks: readonly SightMark[]) {
   const distance = useQuantityInput<DistanceUnit>({
     baseUnit: 'm',
     baseRange: DISTANCE_RANGE_M,
-    initialUnit: getDisplayUnit('m', units),
+    initialUnit: marks.at(-1)?.distanceUnit ?? getDisplayUnit('m', units),
   });
   const analysis = useMemo(() => analyzeMarks(marks), [marks]);
   const { currentMarks, curve } = analysis;

@@ -8,23 +8,27 @@ import {
   type SpineRange,
 } from '../../../../core/equipment';
 import { isInRange } from '../../../../core/isInRange';
+import type { MeasurementName } from '../../../../core/protocol/entities/garage';
 import { StatsLine } from '../../../components/StatsLine';
+import { MissingResult } from '../MissingResult';
 import { ResultSummary } from '../ResultSummary';
 
 interface Props {
   /** Null while a field is missing or invalid. */
   input: SpineInput | null;
+  invalidName: MeasurementName | undefined;
   range: SpineRange | null;
   ownSpine: number | null;
 }
 
-export function SpineResult({ input, range, ownSpine }: Props) {
+export function SpineResult({ input, invalidName, range, ownSpine }: Props) {
   const { t } = useTranslation();
   if (!input) {
     return (
-      <ResultSummary>
-        <StatsLine parts={[t('garage.spine.incomplete')]} />
-      </ResultSummary>
+      <MissingResult
+        prompt={t('garage.spine.incomplete')}
+        invalidName={invalidName}
+      />
     );
   }
 

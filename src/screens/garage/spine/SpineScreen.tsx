@@ -23,7 +23,7 @@ export function SpineScreen() {
 
 function SpineCalculator(selection: SetupSelection) {
   const { t } = useTranslation();
-  const { draft, input, range, ownSpine } = useSpineCalculator(selection.setup);
+  const { draft, ...result } = useSpineCalculator(selection.setup);
   return (
     <CalculatorScreen
       title={t('garage.tools.spine.title')}
@@ -31,8 +31,8 @@ function SpineCalculator(selection: SetupSelection) {
       draft={draft}
       footnote={t('garage.spine.caution')}
     >
-      <SpineScale range={range} ownSpine={ownSpine} />
-      <SpineResult input={input} range={range} ownSpine={ownSpine} />
+      <SpineScale range={result.range} ownSpine={result.ownSpine} />
+      <SpineResult {...result} />
       <EqualColumns>
         <MeasurementField form={draft} name="drawWeightLb" />
         <MeasurementField form={draft} name="arrowLengthIn" />

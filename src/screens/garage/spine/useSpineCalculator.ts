@@ -5,7 +5,7 @@ import {
 } from '../../../../core/equipment';
 import type { BowSetup } from '../../../../core/protocol/entities/garage';
 import type { SetupValues } from '../../../data/garage/setupActions';
-import { getValidMeasurement, hasInvalidMeasurement } from '../measurements';
+import { findInvalidMeasurement, getValidMeasurement } from '../measurements';
 import { useSetupDraft } from '../useSetupDraft';
 
 const INPUT_NAMES = [
@@ -17,13 +17,7 @@ const INPUT_NAMES = [
 
 function getSpineInput(values: SetupValues): SpineInput | null {
   const { drawWeightLb, arrowLengthIn, pointGrain } = values;
-  if (
-    drawWeightLb === null ||
-    arrowLengthIn === null ||
-    hasInvalidMeasurement(values, INPUT_NAMES)
-  ) {
-    return null;
-  }
+  if (drawWeightLb === null || arrowLengthIn === null) return null;
   return {
     ...values,
     drawWeightLb,
@@ -34,10 +28,12 @@ function getSpineInput(values: SetupValues): SpineInput | null {
 
 export function useSpineCalculator(setup: BowSetup | null) {
   const draft = useSetupDraft(setup);
-  const input = getSpineInput(draft.values);
+  const invalidName = findInvalidMeasurement(draft.values, INPUT_NAMES);
+  const input = invalidName ? null : getSpineInput(draft.values);
   return {
     draft,
     input,
+    invalidName,
     range: input && suggestSpineRange(input),
     ownSpine: getValidMeasurement(draft.values, 'spine'),
   };

@@ -1,24 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import type { WindCorrection, WindFace } from '../../../../core/equipment';
+import type { MeasurementName } from '../../../../core/protocol/entities/garage';
 import { getScoringRadius } from '../../../../core/scoring';
 import { StatsLine } from '../../../components/StatsLine';
 import { useProfile } from '../../../data/contexts';
 import { formatLength } from '../../../format/quantities';
+import { MissingResult } from '../MissingResult';
 import { ResultSummary } from '../ResultSummary';
 
 interface Props {
   correction: WindCorrection | null;
   face: WindFace;
+  invalidName: MeasurementName | undefined;
 }
 
-export function WindResult({ correction, face }: Props) {
+export function WindResult({ correction, face, invalidName }: Props) {
   const { t } = useTranslation();
   const { units } = useProfile();
   if (!correction) {
     return (
-      <ResultSummary>
-        <StatsLine parts={[t('garage.wind.incomplete')]} />
-      </ResultSummary>
+      <MissingResult
+        prompt={t('garage.wind.incomplete')}
+        invalidName={invalidName}
+      />
     );
   }
 

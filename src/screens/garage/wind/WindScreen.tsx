@@ -49,6 +49,7 @@ function WindCalculator({ selection, stage }: Props) {
     face,
     faceDiametersCm,
     setFaceDiameterCm,
+    invalidName,
     correction,
   } = useWindCalculator(selection.setup, stage);
 
@@ -63,7 +64,11 @@ function WindCalculator({ selection, stage }: Props) {
         scoringSystem={face.scoringSystem}
         aimOffX={correction?.aimOffX}
       />
-      <WindResult correction={correction} face={face} />
+      <WindResult
+        correction={correction}
+        face={face}
+        invalidName={invalidName}
+      />
       <View style={styles.conditions}>
         <View style={styles.fields}>
           <NumberField {...speed.fieldProps} label={t('garage.wind.speed')} />

@@ -14,7 +14,7 @@ import {
 } from '../../../../core/units';
 import { useProfile } from '../../../data/contexts';
 import type { WindStage } from '../../../data/garage/windStageQuery';
-import { getValidMeasurement, hasInvalidMeasurement } from '../measurements';
+import { findInvalidMeasurement, getValidMeasurement } from '../measurements';
 import { useQuantityInput } from '../useQuantityInput';
 import { useSetupDraft } from '../useSetupDraft';
 
@@ -55,10 +55,9 @@ export function useWindCalculator(
         : '10_zone',
   };
 
+  const invalidName = findInvalidMeasurement(draft.values, ['windFactor']);
   const correction =
-    distance.baseValue === null ||
-    speed.baseValue === null ||
-    hasInvalidMeasurement(draft.values, ['windFactor'])
+    distance.baseValue === null || speed.baseValue === null || invalidName
       ? null
       : calculateWindCorrection({
           ...face,
@@ -81,6 +80,7 @@ export function useWindCalculator(
       stage ? [stage.faceDiameterCm] : [],
     ),
     setFaceDiameterCm,
+    invalidName,
     correction,
   };
 }
