@@ -74,7 +74,8 @@ export const sightMarks = {
   uncertainMark: '({{mark}})',
   approximately: '≈\u00a0{{mark}}',
   refusals: {
-    tooFewMarks: 'No prediction: add marks at two different distances first.',
+    tooFewMarks:
+      'No prediction: add marks at two different distances, well apart.',
     outsideRange:
       'No prediction: that is too far from your marks. They predict from {{min}} to {{max}}.',
     reversed:
@@ -104,6 +105,7 @@ export const wind = {
   face: 'Face',
   incomplete: 'Enter the distance and the wind speed.',
   aimOff: 'Aim {{rings}} rings {{side}}',
+  aimOffColors: 'Aim {{rings}} colours {{side}}',
   aimCenter: 'Aim at the middle',
   drift: 'Drift {{length}} {{side}}',
   noDrift: 'Drift {{length}}',

@@ -30,12 +30,17 @@ export function WindResult({ correction, face, invalidName }: Props) {
   const formatSide = (value: number) =>
     t(value < 0 ? 'garage.directions.left' : 'garage.directions.right');
   const rings = Math.abs(aimOffRings).toFixed(1);
+  // A five-zone round is shot on a face that is printed with two rings per zone.
+  const aimOffKey =
+    face.scoringSystem === '5_zone'
+      ? 'garage.wind.aimOffColors'
+      : 'garage.wind.aimOff';
   return (
     <ResultSummary
       headline={
         Number(rings) === 0
           ? t('garage.wind.aimCenter')
-          : t('garage.wind.aimOff', { rings, side: formatSide(aimOffRings) })
+          : t(aimOffKey, { rings, side: formatSide(aimOffRings) })
       }
     >
       <StatsLine
