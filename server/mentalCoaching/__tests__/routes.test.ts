@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from 'date-fns/addDays';
 import { eq } from 'drizzle-orm';
 import { pino } from 'pino';
+import { toCalendarDate } from '../../../core/calendarDate';
 import { DEMO_ARCHERS } from '../../../dev/demo/demoArchers';
 import { saveRounds } from '../../../dev/demo/saveRounds';
 import { simulateHistory } from '../../../dev/demo/seedDemoAccounts';
@@ -74,6 +76,28 @@ test("a dialogue uses the archer's records", async () => {
   );
   expect(text).toContain(`You scored ${total}`);
   expect(text).toContain('before the pin has settled');
+});
+
+test('a dialogue counts the days to a coming event and ignores a past one', async () => {
+  const getDate = dayOffset => toCalendarDate(addDays(new Date(), dayOffset));
+  const { account, sendText } = await startChat();
+  await account.sendRequest('POST /plans', {
+    bowType: 'compound',
+    level: 'club',
+    weekdays: [1, 3],
+    eventDate: getDate(30),
+    utcOffsetMin: 0,
+  });
+  const before = await sendText('Competition nerves', {
+    isChoice: true,
+    today: getDate(2),
+  });
+  expect(joinTexts(before)).toContain('Your event is in 28 days');
+
+  const after = await (
+    await startChat(account)
+  ).sendText('Competition nerves', { isChoice: true, today: getDate(31) });
+  expect(joinTexts(after)).not.toContain('Your event');
 });
 
 test('the next conversation asks once about the last action', async () => {

@@ -1,6 +1,5 @@
 import { mean } from 'es-toolkit';
-import { PROGRAMME_STAGES } from '../../../core/mental/programme';
-import type { ArcherContext, Sentence } from './dialogue';
+import type { Sentence } from './dialogue';
 
 const NEAR_EVENT_DAYS = 14;
 
@@ -27,14 +26,4 @@ export function describeEvent(comments: {
     const day = ['today', 'tomorrow'][daysToEvent] ?? `in ${daysToEvent} days`;
     return `Your event is ${day}. ${daysToEvent <= NEAR_EVENT_DAYS ? comments.near : comments.far}`;
   };
-}
-
-export function describeProgramme({ programme }: ArcherContext): string {
-  const stageCount = PROGRAMME_STAGES.length;
-  if (programme.sessionCount === 0) {
-    return `The target panic programme does this in ${stageCount} stages, from a bare boss to a scored round. You move on only when the shot is yours again.`;
-  }
-  return programme.stage === null
-    ? 'You have finished the programme before. A relapse is common: start it again, and expect the early stages to go faster.'
-    : `You are on stage ${programme.stageIndex + 1} of ${stageCount} of the target panic programme. Carry on from there.`;
 }

@@ -1,33 +1,24 @@
-import {
-  describeEvent,
-  describeProgramme,
-  describeScores,
-} from './contextSentences';
+import { describeEvent, describeScores } from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
+import {
+  createAimOnlyAdvice,
+  createProgrammeAdvice,
+} from './targetPanicAdvice';
 
 const eventSentence = describeEvent({
   near: 'Don’t expect a cure by then. Treat it as practice, and count the shots you chose to make instead of points.',
   far: 'Use the time: leave scoring alone until the shot is under control.',
 });
 
-const programme: Advice = {
-  text: [
-    'Your release has become tied to what you see. Willpower rarely undoes that. It works better to practise shooting and aiming apart, then join them slowly.',
-    describeProgramme,
-    eventSentence,
-  ],
-  summary: 'the target panic programme',
-  action: { type: 'openProgramme' },
-};
+const programme = createProgrammeAdvice(
+  'Your release has become tied to what you see. Willpower rarely undoes that. It works better to practise shooting and aiming apart, then join them slowly.',
+  eventSentence,
+);
 
-const aimAndLetDown: Advice = {
-  text: [
-    'You have caught it early. For the next two weeks, start each session by aiming at the gold and coming down without shooting. That teaches you that the gold is somewhere to rest, not a signal.',
-    eventSentence,
-  ],
-  summary: 'aiming without shooting',
-  action: { type: 'openDrill', drillId: 'aimAndLetDown' },
-};
+const aimAndLetDown = createAimOnlyAdvice(
+  'You have caught it early. For the next two weeks, start each session by aiming at the gold and coming down without shooting. That teaches you that the gold is somewhere to rest, not a signal.',
+  eventSentence,
+);
 
 const commitStep: Advice = {
   text: [

@@ -1,33 +1,24 @@
-import {
-  describeEvent,
-  describeProgramme,
-  describeScores,
-} from './contextSentences';
+import { describeEvent, describeScores } from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
+import {
+  createAimOnlyAdvice,
+  createProgrammeAdvice,
+} from './targetPanicAdvice';
 
 const eventSentence = describeEvent({
   near: 'Change no equipment now. On the day, let down early when a shot stalls, so that you have time for another.',
   far: 'There is no need to hurry this.',
 });
 
-const programme: Advice = {
-  text: [
-    'Part of you expects the shot to go off the moment the aim is right, so it holds you back. Forcing it makes that worse. The way out is to make aiming safe again, apart from shooting.',
-    describeProgramme,
-    eventSentence,
-  ],
-  summary: 'the target panic programme',
-  action: { type: 'openProgramme' },
-};
+const programme = createProgrammeAdvice(
+  'Part of you expects the shot to go off the moment the aim is right, so it holds you back. Forcing it makes that worse. The way out is to make aiming safe again, apart from shooting.',
+  eventSentence,
+);
 
-const aimAndLetDown: Advice = {
-  text: [
-    'So your arm can do it, and what stops it is expecting the shot. Spend time on the gold with no shot to come, and let only the odd arrow go.',
-    eventSentence,
-  ],
-  summary: 'aiming without shooting',
-  action: { type: 'openDrill', drillId: 'aimAndLetDown' },
-};
+const aimAndLetDown = createAimOnlyAdvice(
+  'So your arm can do it, and what stops it is expecting the shot. Spend time on the gold with no shot to come, and let only the odd arrow go.',
+  eventSentence,
+);
 
 const floatWatching: Advice = {
   text: [
