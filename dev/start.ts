@@ -2,6 +2,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { runCommand, waitForShutdownSignal } from '../server/command';
 import { parseEnvironment, portSchema } from '../server/environment';
+import { seedAcademy } from './demo/seedAcademy';
 import { seedDemoAccounts } from './demo/seedDemoAccounts';
 import { startBackend } from './server/backend';
 import { getDevDatabaseUrl } from './server/databases';
@@ -21,6 +22,7 @@ runCommand(async () => {
     hasWorker: true,
   });
   await seedDemoAccounts(backend.dependencies);
+  await seedAcademy(backend.dependencies);
   const webServer = await serveDevelopmentApp(backend, WEB_PORT);
   console.log(
     `Nockline is running at ${webServer.url} (API at ${backend.apiUrl}).`,

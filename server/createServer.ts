@@ -1,18 +1,22 @@
 import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { healthEndpoint } from '../core/protocol/health';
+import { registerAcademyRoutes } from './academy/routes';
 import { registerAccountRoutes } from './account/routes';
 import { registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/routes';
 import { registerBillingRoutes } from './billing/routes';
+import { registerChatRoutes } from './chat/routes';
 import { registerCoachReportRoutes } from './coachReports/routes';
 import type { ServerContext } from './context';
 import type { ServerDependencies } from './dependencies';
 import { registerFormAnalysisRoutes } from './formAnalysis/routes';
+import { registerFriendRoutes } from './friends/routes';
 import { createHttpApp } from './http/createHttpApp';
 import { registerEndpoint } from './http/registerEndpoint';
 import { registerExportRoutes } from './importExport/exporting/routes';
 import { registerImportRoutes } from './importExport/importing/routes';
+import { registerLinkRoutes } from './links/routes';
 import { registerMatchRoutes } from './matches/routes';
 import { registerMentalCoachingRoutes } from './mentalCoaching/routes';
 import { registerPlanRoutes } from './plans/routes';
@@ -42,6 +46,10 @@ export async function createServer(
   registerMatchRoutes(context);
   registerMentalCoachingRoutes(context);
   registerPlanRoutes(context);
+  registerLinkRoutes(context);
+  registerAcademyRoutes(context);
+  registerChatRoutes(context);
+  registerFriendRoutes(context);
 
   return app;
 }

@@ -9,6 +9,7 @@ import {
 } from './formAnalysis/analysisQueue';
 import { deleteAbandonedUploads } from './formAnalysis/sessionActions';
 import { createJobLogger } from './jobs/jobLogger';
+import { deleteExpiredLinkCodes } from './links/issueCodes';
 
 export interface Worker {
   /** Resolves once the jobs in flight have finished. */
@@ -39,11 +40,13 @@ export async function startWorker(
       ...runnerOptions,
       taskList: {
         deleteExpiredAuthRows: () => deleteExpiredAuthRows(dependencies),
+        deleteExpiredLinkCodes: () => deleteExpiredLinkCodes(dependencies),
         deleteAbandonedUploads: () => deleteAbandonedUploads(dependencies),
         unlockStaleAnalyses: () => unlockStaleAnalyses(database),
       },
       crontab: [
         '17 * * * * deleteExpiredAuthRows',
+        '27 3 * * * deleteExpiredLinkCodes',
         '37 * * * * deleteAbandonedUploads',
         '* * * * * unlockStaleAnalyses',
       ].join('\n'),

@@ -30,6 +30,8 @@ export const createDuelEndpoint = defineEndpoint({
     id: idSchema,
     format: z.enum(HEAD_TO_HEAD_FORMATS),
     target: matchTargetSchema,
+    /** Challenges this friend, for whom the room is then reserved. */
+    friendId: idSchema.optional(),
   }),
   response: matchSchema,
 });

@@ -1,5 +1,6 @@
 import { formAnalysisErrorStatuses } from './errorStatuses/formAnalysis';
 import { importExportErrorStatuses } from './errorStatuses/importExport';
+import { linksErrorStatuses } from './errorStatuses/links';
 import { matchesErrorStatuses } from './errorStatuses/matches';
 import { mentalErrorStatuses } from './errorStatuses/mental';
 import { trainingErrorStatuses } from './errorStatuses/training';
@@ -35,6 +36,7 @@ export const ERROR_STATUSES = {
 
   ...formAnalysisErrorStatuses,
   ...importExportErrorStatuses,
+  ...linksErrorStatuses,
   ...matchesErrorStatuses,
   ...mentalErrorStatuses,
   ...trainingErrorStatuses,

@@ -2,6 +2,7 @@ import axios from 'axios';
 import type { Credentials } from '../../core/protocol/auth';
 import type { PlatformServices } from '../../src/platform/platformServices';
 import { DEMO_ARCHERS } from '../demo/demoArchers';
+import { DEMO_COACH } from '../demo/demoCoach';
 
 export function DemoAccountSection({
   services,
@@ -20,7 +21,7 @@ export function DemoAccountSection({
   return (
     <section>
       <h2>Demo accounts</h2>
-      {DEMO_ARCHERS.map(({ email, profile, description }) => (
+      {[...DEMO_ARCHERS, DEMO_COACH].map(({ email, profile, description }) => (
         <button key={email} onClick={() => signInAs(email)}>
           {profile.name}
           <small>{description}</small>

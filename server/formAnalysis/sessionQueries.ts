@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
 import { ServiceError } from '../../core/protocol/errors';
 import type { FormReport } from '../../core/protocol/formSessions';
-import { assertCanReadArcher } from '../auth/accessPolicy';
+import { getReadAccess, type ReadAccess } from '../auth/accessPolicy';
 import type { Queryable } from '../db/database';
 import {
   formReports,
@@ -44,8 +44,12 @@ export async function getReadableSession(
   const session = await selectSessions(database)
     .where(eq(formSessions.id, id))
     .then(getFoundRow);
-  await assertCanReadArcher(database, readerId, session.ownerId);
-  return session;
+  const access = await getReadAccess(database, readerId, {
+    type: 'formReport',
+    id,
+    ownerId: session.ownerId,
+  });
+  return { ...session, access };
 }
 
 /** Holds the session's row lock until `transaction` ends. */
@@ -84,9 +88,10 @@ export function getAnalysis(database: Queryable, sessionId: string) {
 
 export async function getReport(
   database: Queryable,
-  session: FormSessionRow,
+  session: FormSessionRow & { access: ReadAccess },
 ): Promise<FormReport> {
   const analysis = await getAnalysis(database, session.id);
+  if (session.access === 'shared') return { ...analysis, history: [] };
   const history = await database
     .select({
       ...SUMMARY_COLUMNS,

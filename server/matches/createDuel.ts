@@ -1,4 +1,5 @@
 import { duelChangedEvent } from '../../core/protocol/duels';
+import { assertNotBlocked } from '../auth/accessPolicy';
 import type { ServerContext } from '../context';
 import { emitToPlayers } from './duelEvents';
 import { getRoomDeadline } from './duelTransitions';
@@ -14,6 +15,8 @@ export async function createDuel(
   context: ServerContext,
   { invitedAccountId, ...settings }: DuelSettings,
 ): Promise<MatchRecord> {
+  if (invitedAccountId)
+    await assertNotBlocked(context.database, settings.hostId, invitedAccountId);
   const now = context.getNow();
   const createdAt = now.toISOString();
   const match = await insertMatch(context, {

@@ -11,6 +11,7 @@ import {
   submitArenaTurnEndpoint,
   withdrawFromMatchEndpoint,
 } from '../../core/protocol/matches';
+import { assertFound, hasLinkRole } from '../auth/accessPolicy';
 import type { Caller } from '../auth/authentication';
 import type { ServerContext } from '../context';
 import { registerEndpoint } from '../http/registerEndpoint';
@@ -85,8 +86,16 @@ export function registerMatchRoutes(serverContext: ServerContext): void {
   });
 
   registerEndpoint(app, createDuelEndpoint, async ({ caller, body }) => {
-    const settings = { ...body, hostId: caller.accountId };
-    return toView(await createDuel(context, settings), caller);
+    const { friendId, ...settings } = body;
+    const hostId = caller.accountId;
+    if (friendId)
+      assertFound(await hasLinkRole(database, hostId, 'friend', friendId));
+    const match = await createDuel(context, {
+      ...settings,
+      hostId,
+      invitedAccountId: friendId,
+    });
+    return toView(match, caller);
   });
 
   registerEndpoint(app, getArenaRatingEndpoint, ({ caller }) =>

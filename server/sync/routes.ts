@@ -1,19 +1,18 @@
 import { syncChangedEvent, syncEndpoint } from '../../core/protocol/sync';
+import { publishLiveState } from '../academy/liveState';
 import type { ServerContext } from '../context';
 import { registerEndpoint } from '../http/registerEndpoint';
 import { handleSyncRequest } from './handleSyncRequest';
 
-export function registerSyncRoutes({
-  app,
-  database,
-  realtime,
-}: ServerContext): void {
+export function registerSyncRoutes(context: ServerContext): void {
+  const { app, database, realtime } = context;
   registerEndpoint(app, syncEndpoint, async ({ caller, body }) => {
     const { accountId, sessionId } = caller;
     const response = await handleSyncRequest(database, accountId, body);
     if (response.results.some(result => result.code === 'ok')) {
       const options = { exceptSessionId: sessionId };
       realtime.emitToAccounts([accountId], syncChangedEvent, {}, options);
+      await publishLiveState(context, accountId);
     }
     return response;
   });
