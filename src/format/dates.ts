@@ -13,6 +13,14 @@ export function formatMonth(isoValue: string): string {
   return format(parseISO(isoValue), 'MMMM yyyy');
 }
 
+export function formatTime(timestamp: string): string {
+  return format(parseISO(timestamp), 'HH:mm');
+}
+
+export function formatWeekdayTime(timestamp: string): string {
+  return format(parseISO(timestamp), 'EEE HH:mm');
+}
+
 /** "Today", "Yesterday", "Tomorrow", a weekday within the last week, or the date. */
 export function formatRelativeDay(isoValue: string, now: Date): string {
   const date = parseISO(isoValue);

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { QueryContent } from '../components/QueryContent';
 import { ProfileContext, useAccount } from '../data/contexts';
 import { getLocalQueryOptions } from '../data/useLocalQuery';
+import { LinkEffects } from '../screens/academy/LinkEffects';
 import { FirstSyncScreen } from '../screens/auth/FirstSyncScreen';
 import { OnboardingScreen } from '../screens/profile/OnboardingScreen';
 import { PlanEffects } from '../screens/training/plans/PlanEffects';
@@ -37,7 +38,9 @@ export function AccountNavigator() {
         profile ? (
           <ProfileContext value={profile}>
             <PlanEffects />
-            <NavigationRoot routes={MAIN_ROUTES} />
+            <NavigationRoot routes={MAIN_ROUTES}>
+              <LinkEffects />
+            </NavigationRoot>
           </ProfileContext>
         ) : (
           <NavigationRoot

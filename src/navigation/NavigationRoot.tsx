@@ -1,11 +1,14 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, PropsWithChildren } from 'react';
 import { DialogProvider } from '../components/overlays/DialogProvider';
 import { useTheme } from '../theme';
 import { RouteStack } from './RouteStack';
 
 /** A navigation tree with its own state. Sign-in, onboarding and the tabs each have one. */
-export function NavigationRoot({ routes }: ComponentProps<typeof RouteStack>) {
+export function NavigationRoot({
+  routes,
+  children,
+}: PropsWithChildren<ComponentProps<typeof RouteStack>>) {
   const { name, colors } = useTheme();
   const navigationTheme = {
     ...DefaultTheme,
@@ -27,6 +30,7 @@ export function NavigationRoot({ routes }: ComponentProps<typeof RouteStack>) {
     >
       <DialogProvider>
         <RouteStack routes={routes} />
+        {children}
       </DialogProvider>
     </NavigationContainer>
   );

@@ -1,5 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import {
+  academyRoutes,
+  type AcademyParamList,
+} from '../screens/academy/routes';
+import { chatRoutes, type ChatParamList } from '../screens/chat/routes';
+import {
   dashboardRoutes,
   type DashboardParamList,
 } from '../screens/dashboard/routes';
@@ -7,7 +12,12 @@ import {
   formAnalysisRoutes,
   type FormAnalysisParamList,
 } from '../screens/formAnalysis/routes';
+import {
+  friendsRoutes,
+  type FriendsParamList,
+} from '../screens/friends/routes';
 import { garageRoutes, type GarageParamList } from '../screens/garage/routes';
+import { linksRoutes, type LinksParamList } from '../screens/links/routes';
 import {
   matchesRoutes,
   type MatchesParamList,
@@ -29,9 +39,13 @@ export type TabName =
 
 type AreaParamList = RoundParamList &
   ProfileParamList &
+  AcademyParamList &
+  ChatParamList &
   DashboardParamList &
   FormAnalysisParamList &
+  FriendsParamList &
   GarageParamList &
+  LinksParamList &
   MatchesParamList &
   MentalParamList &
   TrainingParamList;
@@ -46,9 +60,13 @@ export type AppParamList = AreaParamList & {
 export const ROUTES: RouteDefinitions<AreaParamList> = {
   ...roundRoutes,
   ...profileRoutes,
+  ...academyRoutes,
+  ...chatRoutes,
   ...dashboardRoutes,
   ...formAnalysisRoutes,
+  ...friendsRoutes,
   ...garageRoutes,
+  ...linksRoutes,
   ...matchesRoutes,
   ...mentalRoutes,
   ...trainingRoutes,

@@ -1,6 +1,7 @@
 import type { ErrorCode } from '../../../core/protocol/errors';
 import { formAnalysisErrors } from './formAnalysis';
 import { importExportErrors } from './importExport';
+import { linksErrors } from './links';
 import { matchesErrors } from './matches';
 import { mentalErrors } from './mental';
 import { premiumErrors } from './premium';
@@ -41,6 +42,7 @@ export const errors = {
   ...premiumErrors,
   ...formAnalysisErrors,
   ...importExportErrors,
+  ...linksErrors,
   ...matchesErrors,
   ...mentalErrors,
   ...trainingErrors,

@@ -1,12 +1,16 @@
+import { academy } from './academy';
 import { auth } from './auth';
+import { chat } from './chat';
 import { common } from './common';
 import { dashboard } from './dashboard';
 import { errors } from './errors';
 import { formAnalysis } from './formAnalysis';
 import { formNotes } from './formNotes';
+import { friends } from './friends';
 import { garage } from './garage';
 import { home } from './home';
 import { importExport } from './importExport';
+import { links } from './links';
 import { matches } from './matches';
 import { mental } from './mental';
 import { premium } from './premium';
@@ -18,15 +22,19 @@ import { train } from './train';
 import { training } from './training';
 
 export const en = {
+  academy,
   auth,
+  chat,
   common,
   dashboard,
   errors,
   formAnalysis,
   formNotes,
+  friends,
   garage,
   home,
   importExport,
+  links,
   matches,
   mental,
   premium,

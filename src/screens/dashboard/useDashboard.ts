@@ -9,6 +9,7 @@ import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAppNavigation } from '../../navigation/hooks';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useOpenRound } from '../rounds/useOpenRound';
+import { applyFilterChanges } from './applyFilterChanges';
 import type { DashboardActions } from './DashboardView';
 import { PLOTTED_ROUND_LIMITS } from './sections/PlotSections';
 import { useLogArrows } from './useLogArrows';
@@ -29,14 +30,8 @@ export function useDashboard() {
   const { data: setups = [] } = useLocalQuery(setupListQuery);
 
   const actions: DashboardActions = {
-    // The automatic selection is pinned, so that a new period does not switch the format.
     changeFilter: changes =>
-      setFilter({
-        ...filter,
-        roundType: filter.roundType ?? dashboard?.roundType ?? null,
-        formatKey: filter.formatKey ?? dashboard?.format?.formatKey ?? null,
-        ...changes,
-      }),
+      setFilter(applyFilterChanges(filter, dashboard, changes)),
     openRound: useOpenRound(),
     setPlottedRoundLimit,
     editGoal: round =>

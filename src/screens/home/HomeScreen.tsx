@@ -4,10 +4,14 @@ import { FaceThumbnail } from '../../components/face/FaceThumbnail';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SyncStatusLine } from '../../components/SyncStatusLine';
+import { AssignedDrills } from '../academy/assignments/AssignedDrills';
+import { LiveBanner } from '../academy/live/LiveBanner';
+import { StudentsCard } from '../academy/students/StudentsCard';
 import { DashboardCard } from '../dashboard/DashboardCard';
 import { MatchCards } from '../matches/MatchCards';
 import { StartRoundButtons } from '../rounds/StartRoundButtons';
 import { TodaySessionCard } from '../training/TodaySessionCard';
+import { HomeHeaderActions } from './HomeHeaderActions';
 import { LatestRoundCard } from './LatestRoundCard';
 import { OpenRoundCard } from './OpenRoundCard';
 import { useHome } from './useHome';
@@ -20,8 +24,14 @@ export function HomeScreen() {
   const { profile, summaryQuery, openRound } = useHome();
 
   return (
-    <Screen title={t('home.title')} footer={<StartRoundButtons />}>
+    <Screen
+      title={t('home.title')}
+      headerActions={<HomeHeaderActions />}
+      footer={<StartRoundButtons />}
+    >
       <SyncStatusLine />
+      <LiveBanner />
+      <StudentsCard />
       <QueryContent query={summaryQuery}>
         {({ openRounds, recentRounds: [latestRound] }) => (
           <>
@@ -42,6 +52,7 @@ export function HomeScreen() {
               />
             ))}
             <TodaySessionCard />
+            <AssignedDrills />
             {latestRound && (
               <LatestRoundCard
                 round={latestRound}

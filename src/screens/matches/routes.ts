@@ -10,7 +10,11 @@ import { MatchScreen } from './play/MatchScreen';
 export type MatchesParamList = {
   Arena: undefined;
   Duel: undefined;
-  MatchSetup: { opponentType: OpponentType; lastTarget?: MatchTarget };
+  MatchSetup: {
+    opponentType: OpponentType;
+    lastTarget?: MatchTarget;
+    friendId?: string;
+  };
   Match: { matchId: string };
 };
 

@@ -7,6 +7,7 @@ import {
 } from '../../../core/scoring';
 import { calculateFatigue } from '../../../core/statistics';
 import { Button } from '../../components/Button';
+import { EqualColumns } from '../../components/EqualColumns';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { RoundReport } from '../../components/scorecard/RoundReport';
@@ -14,6 +15,7 @@ import { Screen } from '../../components/Screen';
 import { SyncStatusLine } from '../../components/SyncStatusLine';
 import type { RoundWithEnds } from '../../data/rounds/roundQueries';
 import { formatRoundTitle } from '../../format/rounds';
+import { SendButton } from '../chat/SendButton';
 import { FindingCard } from '../dashboard/FindingCard';
 import { FatigueCard } from '../dashboard/sections/FatigueCard';
 import { RoundLoader } from './RoundLoader';
@@ -44,7 +46,10 @@ function RoundSummary({ round, ends }: RoundWithEnds) {
       footer={
         <>
           <SyncStatusLine />
-          <Button label={t('common.done')} onPress={closeSummary} />
+          <EqualColumns>
+            <SendButton attachment={{ type: 'round', id: round.id }} />
+            <Button label={t('common.done')} onPress={closeSummary} />
+          </EqualColumns>
         </>
       }
     >

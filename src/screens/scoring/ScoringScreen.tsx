@@ -10,6 +10,7 @@ import { TotalFigure } from '../../components/TotalFigure';
 import type { RoundWithEnds } from '../../data/rounds/roundQueries';
 import { formatArrowProgress, formatRoundTitle } from '../../format/rounds';
 import { MIN_TOUCH_SIZE } from '../../theme';
+import { LiveBanner } from '../academy/live/LiveBanner';
 import { RoundLoader } from '../rounds/RoundLoader';
 import { FaceInput } from './FaceInput';
 import { KeypadInput } from './KeypadInput';
@@ -49,6 +50,7 @@ function RoundScoring(props: RoundWithEnds) {
       }
       footer={<ScoringActions {...scoring} />}
     >
+      <LiveBanner />
       <View style={[styles.totals, sight.advice && styles.totalsWithAdvice]}>
         <TotalFigure value={round.total} suffix={formatArrowProgress(round)} />
         {sight.advice ? (

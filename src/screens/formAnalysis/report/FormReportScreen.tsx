@@ -11,6 +11,7 @@ import {
   type DisplayedSession,
 } from '../../../data/formAnalysis/useLocalUploads';
 import { useRouteParams } from '../../../navigation/hooks';
+import { SendButton } from '../../chat/SendButton';
 import { SessionContent } from './SessionContent';
 import { StatusActions } from './StatusActions';
 import { useOwnerActions } from './useOwnerActions';
@@ -62,7 +63,9 @@ function OwnSession({ session }: { session: DisplayedSession }) {
         </>
       }
       footer={
-        !hasReport && (
+        hasReport ? (
+          <SendButton attachment={{ type: 'formReport', id: session.id }} />
+        ) : (
           <StatusActions
             session={session}
             onRetry={actions.retrySession}

@@ -22,6 +22,7 @@ export function MatchSetupScreen() {
   const { t } = useTranslation();
   const {
     opponentType,
+    isChallenge,
     format,
     formats,
     target,
@@ -35,7 +36,11 @@ export function MatchSetupScreen() {
       title={t(`matches.setup.titles.${opponentType}`)}
       footer={
         <Button
-          label={t(`matches.setup.start.${opponentType}`)}
+          label={t(
+            isChallenge
+              ? 'friends.sendChallenge'
+              : `matches.setup.start.${opponentType}`,
+          )}
           onPress={startMatch}
         />
       }

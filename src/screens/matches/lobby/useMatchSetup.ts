@@ -21,7 +21,7 @@ interface Settings {
 }
 
 export function useMatchSetup() {
-  const { opponentType, lastTarget } = useRouteParams<'MatchSetup'>();
+  const { opponentType, lastTarget, friendId } = useRouteParams<'MatchSetup'>();
   const { api } = useAccount();
   const profile = useProfile();
   const navigation = useAppNavigation();
@@ -40,7 +40,7 @@ export function useMatchSetup() {
   function createMatch() {
     if (opponentType === 'friend' && format !== 'qualification') {
       return api.callEndpoint(createDuelEndpoint, {
-        body: { id, format, target },
+        body: { id, format, target, friendId },
       });
     }
     const mode = format === 'qualification' ? format : 'matchplay';
@@ -51,6 +51,7 @@ export function useMatchSetup() {
 
   return {
     opponentType,
+    isChallenge: friendId !== undefined,
     format,
     formats,
     target,

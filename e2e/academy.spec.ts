@@ -1,0 +1,159 @@
+import { linkAccounts } from '../dev/demo/linkAccounts';
+import { saveRounds } from '../dev/demo/saveRounds';
+import { simulateStudentRounds } from '../dev/demo/seedAcademy';
+import {
+  chooseDrill,
+  createCode,
+  enterCode,
+  expectText,
+  openAcademy,
+  sendMessage,
+} from './support/academy';
+import { expect, test } from './support/fixtures';
+
+test('acceptance 8: a code links once; the coach then assigns, chats, goes live and is unlinked', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const coach = await openPhone(await createAccount({ name: 'Helen Marsh' }));
+  const student = await openPhone(await createAccount({ name: 'Sam Reed' }));
+  student.expectConsoleError(/409/);
+  coach.expectConsoleError(/404/);
+
+  await test.step('link', async () => {
+    await openAcademy(coach);
+    await coach.getByRole('switch', 'I am a coach').click();
+    await coach.tapButton('Invite students');
+    const code = await createCode(coach);
+    await coach.tapButton('Back');
+
+    await openAcademy(student);
+    await student.tapButton(/^Enter a coach’s code/);
+    await enterCode(student, ` ${code.toLowerCase()} `);
+    await expect(student.getHeading('Helen Marsh')).toBeVisible();
+    await expectText(student, 'Your journal');
+    await student.tapButton('Link with coach');
+    await expect(student.getButton(/^Helen Marsh/)).toBeVisible();
+
+    await student.tapButton(/^Enter a coach’s code/);
+    await enterCode(student, code);
+    await expectText(student, 'That code has already been used');
+    await student.tapButton('Back');
+  });
+
+  await test.step('assign', async () => {
+    await coach.tapButton(/^Students/);
+    await coach.tapButton(/^Sam Reed/);
+    await coach.chooseOption('Drills');
+    await chooseDrill(coach, 'Blank bale');
+    await coach.fillField('Note (optional)', 'Eyes closed');
+    await coach.tapButton('Assign to 1 student');
+
+    await expectText(student, 'From Helen Marsh · Eyes closed');
+    await student.openTab('Home');
+    await student.tapButton(/^Blank bale/);
+    await student.tapButton('Mark as done');
+    await expectText(coach, 'Done: Today');
+    await student.tapButton('Back');
+  });
+
+  await test.step('go live and chat', async () => {
+    await coach.tapButton('Go live');
+    await student.tapDialogButton('Let them watch');
+    await student.startRound();
+    await expectText(student, 'Helen Marsh is watching');
+    await student.tapFace(0.35, 0);
+    await expect(coach.getByRole('group', '7, 1 / 60 arrows')).toBeVisible();
+    await student.tapFace(0.25, 0.05);
+    await expectText(coach, /Spread.*right/);
+
+    await sendMessage(coach, 'Two clicks right');
+    await expect(student.getByRole('img', '1 unread message')).toBeVisible();
+    await student.tapButton('Stop');
+    await expect(coach.getHeading('Sam Reed is not live')).toBeVisible();
+    await student.tapButton('Back');
+    await student.tapButton('Messages');
+    await student.tapButton(/^Helen Marsh.*Two clicks right/);
+    await sendMessage(student, 'Thanks');
+    await expect(coach.getByRole('group', 'Sam Reed: Thanks')).toBeVisible();
+  });
+
+  await test.step('unlink', async () => {
+    await coach.tapButton('Back');
+    await coach.chooseOption('Rounds');
+    await coach.tapButton(/^Indoor 18/);
+    await expectText(coach, 'Shot by Sam Reed');
+
+    await student.tapButton('More actions');
+    await student.tapDialogButton('Unlink');
+    await expect(student.getHeading('Unlink from Helen Marsh?')).toBeVisible();
+    await student.tapDialogButton('Unlink');
+    await expectText(coach, 'This is no longer available');
+    await expect(coach.getHeading('Round')).toBeVisible();
+    await coach.tapButton('Back');
+    await expect(coach.getHeading('You are no longer linked')).toBeVisible();
+  });
+});
+
+test('friends share a round, chat across a reconnect, duel and block', async ({
+  createAccount,
+  openPhone,
+  dependencies,
+}) => {
+  const anaAccount = await createAccount({ name: 'Ana' });
+  const benAccount = await createAccount({ name: 'Ben' });
+  const { accountId } = anaAccount;
+  await linkAccounts(dependencies, 'friend', accountId, benAccount.accountId);
+  await saveRounds(
+    dependencies.database,
+    accountId,
+    simulateStudentRounds(0, 1, new Date()),
+  );
+  const ana = await openPhone(anaAccount);
+  const ben = await openPhone(benAccount);
+  for (const phone of [ana, ben]) phone.expectConsoleError(/404/);
+
+  await ben.tapButton('Friends');
+  await expect(ben.getHeading('No shared rounds yet')).toBeVisible();
+  await ana.tapButton(/^Indoor 18/);
+  await ana.tapButton('Share to…');
+  await ana.tapDialogButton('Share to friends');
+  await ana.tapButton('Send');
+  await expect(ben.getButton(/^Ana Indoor 18/)).toBeVisible();
+
+  await ben.tapButton('Back');
+  await ben.tapButton('Messages');
+  await ben.tapButton(/^Ana/);
+  await ben.tapButton(/^Indoor 18/);
+  await expectText(ben, 'Shot by Ana');
+  await ben.tapButton('Back');
+  await ben.setOffline(true);
+  await expectText(ben, 'Needs connection');
+  await ana.tapButton('Back');
+  await ana.tapButton('Messages');
+  await ana.tapButton(/^Ben/);
+  await sendMessage(ana, 'First');
+  await sendMessage(ana, 'Second');
+  await ben.setOffline(false);
+  await sendMessage(ana, 'Third');
+  await expect(ben.getByRole('group', /^Ana:/)).toHaveText([
+    'Third',
+    'Second',
+    'First',
+  ]);
+
+  await ana.tapButton('Challenge to a duel');
+  await ana.tapButton('Send challenge');
+  await expect(ana.getHeading('Waiting for Ben')).toBeVisible();
+  await ben.tapButton(/^Ana challenges you/);
+  await ben.tapButton('Accept');
+  await expect(ana.getButton('Submit')).toBeVisible();
+
+  await ana.tapButton('Back');
+  await ana.tapButton('More actions');
+  await ana.tapDialogButton('Report');
+  await ana.chooseOption('Spam');
+  await ana.tapButton('Send report');
+  await ben.tapButton('Back');
+  await expect(ben.getHeading('You are no longer linked')).toBeVisible();
+});

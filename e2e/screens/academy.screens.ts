@@ -1,0 +1,142 @@
+import { DEMO_COACH } from '../../dev/demo/demoCoach';
+import { insertMessage, linkAccounts } from '../../dev/demo/linkAccounts';
+import { saveRounds } from '../../dev/demo/saveRounds';
+import { seedAcademy, simulateStudentRounds } from '../../dev/demo/seedAcademy';
+import {
+  chooseDrill,
+  createCode,
+  enterCode,
+  expectText,
+  openAcademy,
+  sendMessage,
+} from '../support/academy';
+import { captureScreen, test } from './fixtures';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
+
+test('Academy', async ({ openPhone, dependencies }) => {
+  await seedAcademy(dependencies);
+  const coach = await openPhone(DEMO_COACH);
+  await captureScreen(coach, 'academy-coach-home');
+  await coach.tapButton(/^Students/);
+  await captureScreen(coach, 'academy-students');
+  await coach.tapButton(/^Maya/);
+  await captureScreen(coach, 'academy-student-rounds');
+  for (const section of ['Dashboard', 'Form', 'Drills']) {
+    await coach.chooseOption(section);
+    await captureScreen(coach, `academy-student-${section.toLowerCase()}`);
+  }
+  await chooseDrill(coach, 'Blank bale');
+  await captureScreen(coach, 'academy-assign');
+  await coach.tapButton('Assign to 1 student');
+  await coach
+    .getButton(/^Blank bale/)
+    .first()
+    .click();
+  await captureScreen(coach, 'academy-assignment');
+
+  const student = await openPhone({ email: 'student7@demo.nockline.test' });
+  await captureScreen(student, 'academy-student-home');
+  await openAcademy(student);
+  await captureScreen(student, 'academy-hub');
+  await student.tapButton(/^Helen/);
+  await captureScreen(student, 'academy-coach');
+});
+
+test('Linking and live', async ({ createAccount, openPhone }) => {
+  const coach = await openPhone(
+    await createAccount({ name: LONG_NAME, role: 'coach' }),
+  );
+  const student = await openPhone(await createAccount({ name: 'Sam Reed' }));
+  await coach.tapButton(/^Students/);
+  await captureScreen(coach, 'academy-students-empty');
+  await coach.tapButton('Invite students');
+  const code = await createCode(coach);
+  await coach.chooseOption('5');
+  await coach.tapButton('Make 5 codes');
+  await captureScreen(coach, 'academy-codes');
+  await coach.tapButton('Back');
+
+  await student.tapButton('Messages');
+  await student.tapButton('Enter a code');
+  await captureScreen(student, 'academy-enter-code');
+  await enterCode(student, code);
+  await captureScreen(student, 'academy-consent');
+  await student.tapButton('Link with coach');
+  await expectText(student, 'No messages yet');
+  await student.tapButton('Back');
+
+  await coach.tapButton('Go live');
+  await coach.tapDialogButton(/^Sam Reed/);
+  await captureScreen(coach, 'academy-live-waiting');
+  await captureScreen(student, 'academy-live-invitation');
+  await student.tapDialogButton('Let them watch');
+  await student.startRound();
+  for (const x of [0.05, 0.3, -0.1, 0.22, 0.34, 0.12]) {
+    await student.tapFace(x, Math.sin(x * 40) / 5);
+  }
+  await sendMessage(coach, 'Drifting right. Check your string picture.');
+  await captureScreen(coach, 'academy-live');
+  await captureScreen(student, 'academy-live-student');
+});
+
+test('Friends and chat', async ({ createAccount, openPhone, dependencies }) => {
+  const account = await createAccount();
+  await saveRounds(
+    dependencies.database,
+    account.accountId,
+    simulateStudentRounds(2, 1, new Date()),
+  );
+  const phone = await openPhone(account);
+  await phone.tapButton('Friends');
+  await captureScreen(phone, 'friends-empty');
+
+  for (const [index, name] of [LONG_NAME, 'Tom Okafor'].entries()) {
+    const { accountId } = await createAccount({ name });
+    const link = await linkAccounts(
+      dependencies,
+      'friend',
+      accountId,
+      account.accountId,
+    );
+    const [round] = simulateStudentRounds(index, 1, new Date());
+    await saveRounds(dependencies.database, accountId, [round]);
+    await insertMessage(dependencies, accountId, {
+      linkId: link.id,
+      body: 'From club night. Beat that!',
+      attachment: { type: 'round', id: round.id },
+    });
+  }
+  await phone.page.reload();
+  await phone.tapButton(/^Indoor 18/);
+  await captureScreen(phone, 'friends-round-summary');
+  await phone.tapButton('Share to…');
+  await phone.tapDialogButton('Share to friends');
+  await phone.tapButton('Select all');
+  await captureScreen(phone, 'friends-share');
+  await phone.tapButton('Send to 2 people');
+  await phone.tapButton('Done');
+
+  await phone.tapButton('Friends');
+  await captureScreen(phone, 'friends-feed');
+  await phone.tapButton(/^Tom Okafor/);
+  await captureScreen(phone, 'friends-round');
+  await phone.tapButton('Back');
+  await phone.chooseOption('Your friends');
+  await phone.tapButton(/^Tom Okafor/);
+  await captureScreen(phone, 'friends-menu');
+  await phone.tapDialogButton('Chat');
+  await sendMessage(phone, 'Rematch on Thursday?');
+  await captureScreen(phone, 'friends-chat');
+  await phone.tapButton('More actions');
+  await phone.tapDialogButton('Report');
+  await phone.chooseOption('Spam');
+  await captureScreen(phone, 'friends-report');
+  await phone.tapButton('Send report');
+  await phone.tapButton('Done');
+  await phone.tapButton('Back');
+  await phone.tapButton('Messages');
+  await captureScreen(phone, 'friends-messages');
+  await phone.tapButton('Removed and blocked');
+  await captureScreen(phone, 'friends-blocked');
+});

@@ -1,0 +1,36 @@
+import { expect } from './fixtures';
+
+/** On a codes screen that lists none: makes one code and resolves to it. */
+export async function createCode(phone) {
+  await phone.tapButton('Make a code');
+  return phone.getText(/^[A-Z\d]{6}$/).textContent();
+}
+
+export async function enterCode(phone, code) {
+  await phone.fillField('Code', code);
+  await phone.tapButton('Continue');
+}
+
+export async function openAcademy(phone) {
+  await phone.openTab('Train');
+  await phone.tapButton(/^Academy/);
+}
+
+export async function sendMessage(phone, text) {
+  await phone.fillField('Message', text);
+  await phone.tapButton('Send');
+  await expect(phone.getByRole('textbox', 'Message')).toHaveValue('');
+}
+
+export async function chooseDrill(phone, title) {
+  await phone.tapButton('Assign a drill');
+  await phone.getByRole('textbox', /^Search/).fill(title);
+  await phone
+    .getButton(new RegExp(`^${title}`))
+    .first()
+    .click();
+}
+
+export async function expectText(phone, text) {
+  await expect(phone.getText(text).first()).toBeVisible();
+}

@@ -1,0 +1,49 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import {
+  listLinkAssignmentsEndpoint,
+  type Assignment,
+} from '../../../../core/protocol/academy';
+import { EmptyState } from '../../../components/EmptyState';
+import {
+  QueryContent,
+  type QueryResult,
+} from '../../../components/QueryContent';
+import { LIST_CONTENT_STYLE } from '../../../components/Screen';
+import { useApiQuery } from '../../../data/useApiQuery';
+import type { LinkProps } from '../../links/LinkLoader';
+import { AssignmentCard } from './AssignmentCard';
+
+interface Props {
+  query: QueryResult<{ assignments: Assignment[] }>;
+}
+
+export function AssignmentList({ query }: Props) {
+  const { t } = useTranslation();
+  return (
+    <QueryContent query={query}>
+      {({ assignments }) => (
+        <FlatList
+          data={assignments}
+          contentContainerStyle={LIST_CONTENT_STYLE}
+          renderItem={({ item }) => <AssignmentCard assignment={item} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon={ClipboardList}
+              title={t('academy.assignments.emptyTitle')}
+              message={t('academy.assignments.emptyMessage')}
+            />
+          }
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+export function LinkAssignments({ link }: LinkProps) {
+  const query = useApiQuery(listLinkAssignmentsEndpoint, {
+    params: { linkId: link.id },
+  });
+  return <AssignmentList query={query} />;
+}

@@ -1,0 +1,76 @@
+import ClipboardX from 'lucide-react-native/icons/clipboard-x';
+import { useTranslation } from 'react-i18next';
+import { getDrill } from '../../../../core/training';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryContent } from '../../../components/QueryContent';
+import { Screen } from '../../../components/Screen';
+import { Avatar } from '../../links/Avatar';
+import { LinkLoader, type LinkProps } from '../../links/LinkLoader';
+import { DrillDetails } from '../../training/drills/DrillDetails';
+import { ShotTimerButton } from '../../training/timer/ShotTimerButton';
+import { AssignmentStatus } from './AssignmentStatus';
+import { useAssignment } from './useAssignment';
+
+export function AssignmentScreen() {
+  const { t } = useTranslation();
+  return (
+    <LinkLoader
+      title={t('academy.assignments.detailsTitle')}
+      component={AssignmentDetails}
+    />
+  );
+}
+
+function AssignmentDetails({ link }: LinkProps) {
+  const { t } = useTranslation();
+  const { query, assignment, toggleStatus, deleteAssignment } =
+    useAssignment(link);
+  const { name } = link.peer;
+  const isStudent = link.peerRole === 'coach';
+  const isDone = Boolean(assignment?.doneAt);
+  const action = isStudent ? (
+    <Button
+      variant={isDone ? 'secondary' : 'primary'}
+      label={t(`academy.assignments.${isDone ? 'markOpen' : 'markDone'}`)}
+      onPress={toggleStatus}
+    />
+  ) : (
+    <Button
+      variant="secondary"
+      label={t('academy.assignments.remove')}
+      onPress={deleteAssignment}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('academy.assignments.detailsTitle')}
+      headerActions={isStudent && <ShotTimerButton />}
+      footer={assignment && action}
+    >
+      <QueryContent query={query}>
+        {() =>
+          assignment ? (
+            <>
+              <Card
+                title={t(`academy.assignments.${isStudent ? 'from' : 'for'}`, {
+                  name,
+                })}
+                leading={<Avatar name={name} />}
+              >
+                {assignment.note !== '' && <AppText>{assignment.note}</AppText>}
+                <AssignmentStatus {...assignment} />
+              </Card>
+              <DrillDetails drill={getDrill(assignment.drillId)} />
+            </>
+          ) : (
+            <EmptyState icon={ClipboardX} title={t('errors.not_found')} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

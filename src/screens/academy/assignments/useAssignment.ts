@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import {
+  deleteAssignmentEndpoint,
+  listLinkAssignmentsEndpoint,
+  setAssignmentStatusEndpoint,
+} from '../../../../core/protocol/academy';
+import type { Link } from '../../../../core/protocol/links';
+import { useDialogs } from '../../../components/overlays/DialogProvider';
+import { useAccount } from '../../../data/contexts';
+import { useApiQuery } from '../../../data/useApiQuery';
+import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
+
+export function useAssignment({ id: linkId, peer: { name } }: Link) {
+  const { t } = useTranslation();
+  const { api } = useAccount();
+  const { requestConfirmation } = useDialogs();
+  const navigation = useAppNavigation();
+  const { assignmentId } = useRouteParams<'Assignment'>();
+  const query = useApiQuery(listLinkAssignmentsEndpoint, {
+    params: { linkId },
+  });
+  const assignment = query.data?.assignments.find(
+    ({ id }) => id === assignmentId,
+  );
+  const params = { assignmentId };
+
+  return {
+    query,
+    assignment,
+
+    async toggleStatus() {
+      await api.callEndpoint(setAssignmentStatusEndpoint, {
+        params,
+        body: { status: assignment?.doneAt ? 'open' : 'done' },
+      });
+      await query.refetch();
+    },
+
+    async deleteAssignment() {
+      const isConfirmed = await requestConfirmation({
+        title: t('academy.assignments.removeTitle'),
+        message: t('academy.assignments.removeMessage', { name }),
+        confirmLabel: t('academy.assignments.remove'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      await api.callEndpoint(deleteAssignmentEndpoint, { params });
+      navigation.goBack();
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ScoredRound } from '../../../../core/protocol/archers';
+import {
+  buildScorecard,
+  calculateGrouping,
+  hasPosition,
+  sumCoordinates,
+} from '../../../../core/scoring';
+import { calculateBiasEvidence } from '../../../../core/statistics';
+import { AppText } from '../../../components/AppText';
+import { ArrowLayer } from '../../../components/face/ArrowLayer';
+import { createFittedViewport } from '../../../components/face/faceViewport';
+import { GroupLayer } from '../../../components/face/GroupLayer';
+import { TargetFace } from '../../../components/face/TargetFace';
+import { PicturePanel } from '../../../components/PicturePanel';
+import { EndArrows } from '../../../components/scorecard/EndArrows';
+import { StatsLine } from '../../../components/StatsLine';
+import { TotalFigure } from '../../../components/TotalFigure';
+import { useProfile } from '../../../data/contexts';
+import { formatGrouping } from '../../../format/groups';
+import { formatArrowProgress } from '../../../format/rounds';
+
+/** The student's latest end on the face, over the earlier ends of its distance. */
+export function LiveRound({ round, ends }: ScoredRound) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const { rows } = buildScorecard(round.stages, ends);
+  const row = rows.filter(({ arrows }) => arrows.length > 0).at(-1) ?? rows[0];
+  if (!row) return null;
+
+  const { stage, stageIndex, arrows } = row;
+  const { scoringSystem } = stage;
+  const stageArrows = rows
+    .filter(other => other.stageIndex === stageIndex)
+    .flatMap(other => other.arrows);
+  const grouping = calculateGrouping(arrows);
+  const evidence = calculateBiasEvidence(
+    sumCoordinates(stageArrows.filter(hasPosition)),
+  );
+  const groupText = grouping
+    ? formatGrouping(grouping, stage, {
+        units,
+        isBiasSignificant: evidence?.isSignificant ?? false,
+      })
+    : t(
+        `academy.live.${arrows.every(hasPosition) ? 'needsArrows' : 'notPlotted'}`,
+      );
+
+  return (
+    <>
+      <View style={styles.totals}>
+        <TotalFigure value={round.total} suffix={formatArrowProgress(round)} />
+        <AppText variant="stats" color="mutedText">
+          {t('academy.live.endTotal', { end: row.endNumber, total: row.total })}
+        </AppText>
+      </View>
+      <PicturePanel label={t('academy.live.face')}>
+        {size => (
+          <TargetFace
+            scoringSystem={scoringSystem}
+            viewport={createFittedViewport(size, {
+              scoringSystem,
+              arrows: stageArrows,
+              isZoomed: true,
+            })}
+          >
+            <ArrowLayer arrows={stageArrows} variant="faded" />
+            {grouping && <GroupLayer grouping={grouping} />}
+            <ArrowLayer arrows={arrows} />
+          </TargetFace>
+        )}
+      </PicturePanel>
+      <View style={styles.arrows}>
+        <EndArrows row={row} badgeSize={34} />
+      </View>
+      <StatsLine parts={[groupText]} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  arrows: { flexDirection: 'row', justifyContent: 'center' },
+});

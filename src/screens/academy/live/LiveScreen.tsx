@@ -1,0 +1,100 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { stopLiveEvent } from '../../../../core/protocol/academy';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/Screen';
+import { useLinks } from '../../../data/links/linkQueries';
+import { joinParts } from '../../../format/text';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { useKeepAwake } from '../../../platform/useKeepAwake';
+import { createThemedStyles, SPACING } from '../../../theme';
+import { ChatComposer } from '../../chat/ChatComposer';
+import { MessageList } from '../../chat/MessageList';
+import { LinkLoader, type LinkProps } from '../../links/LinkLoader';
+import { GoLiveSheet } from './GoLiveSheet';
+import { LiveSession } from './LiveSession';
+import { useLiveEvent } from './useLiveEvent';
+
+export function LiveScreen() {
+  const { t } = useTranslation();
+  useKeepAwake();
+  return <LinkLoader title={t('academy.live.title')} component={LiveView} />;
+}
+
+function LiveView({ link }: LinkProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const sendLiveEvent = useLiveEvent();
+  const [isChoosingStudent, setIsChoosingStudent] = useState(false);
+  const liveLinks = useLinks('student').filter(
+    ({ id, liveStatus }) => liveStatus || id === link.id,
+  );
+
+  return (
+    <Screen
+      title={t('academy.live.title')}
+      layout="fixed"
+      headerActions={
+        <>
+          <IconButton
+            icon={UserPlus}
+            label={t('academy.live.inviteAnother')}
+            onPress={() => setIsChoosingStudent(true)}
+          />
+          <IconButton
+            icon={CircleStop}
+            color="error"
+            label={t('academy.live.end')}
+            isDisabled={!link.liveStatus}
+            onPress={() => sendLiveEvent(stopLiveEvent, link.id)}
+          />
+        </>
+      }
+      footer={<ChatComposer link={link} />}
+    >
+      <View>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <ChipRow role="radiogroup" aria-label={t('academy.students.title')}>
+            {liveLinks.map(({ id, peer, unreadCount: count }) => (
+              <Chip
+                key={id}
+                role="radio"
+                label={joinParts(
+                  peer.name,
+                  count > 0 && id !== link.id && t('chat.unread', { count }),
+                )}
+                isSelected={id === link.id}
+                onPress={() => navigation.setParams({ linkId: id })}
+              />
+            ))}
+          </ChipRow>
+        </ScrollView>
+      </View>
+      <View style={styles.session}>
+        <LiveSession link={link} />
+      </View>
+      <View style={styles.chat}>
+        <MessageList key={link.id} link={link} />
+      </View>
+      {isChoosingStudent && (
+        <GoLiveSheet onClose={() => setIsChoosingStudent(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  session: { flex: 3, gap: SPACING.xs, overflow: 'hidden' },
+  chat: {
+    flex: 1,
+    marginTop: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

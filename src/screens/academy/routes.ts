@@ -1,0 +1,31 @@
+import type { RouteDefinitions } from '../../navigation/routeDefinition';
+import { AcademyScreen } from './AcademyScreen';
+import { AssignDrillScreen } from './assignments/AssignDrillScreen';
+import { AssignmentScreen } from './assignments/AssignmentScreen';
+import { AssignmentsScreen } from './assignments/AssignmentsScreen';
+import { CoachScreen } from './CoachScreen';
+import { LiveScreen } from './live/LiveScreen';
+import { StudentScreen } from './students/StudentScreen';
+import { StudentsScreen } from './students/StudentsScreen';
+
+export type AcademyParamList = {
+  Academy: undefined;
+  Coach: { linkId: string };
+  Students: undefined;
+  Student: { linkId: string };
+  AssignDrill: { linkId?: string };
+  Assignments: undefined;
+  Assignment: { linkId: string; assignmentId: string };
+  Live: { linkId: string };
+};
+
+export const academyRoutes: RouteDefinitions<AcademyParamList> = {
+  Academy: { component: AcademyScreen },
+  Coach: { component: CoachScreen },
+  Students: { component: StudentsScreen },
+  Student: { component: StudentScreen, isFullScreen: true },
+  AssignDrill: { component: AssignDrillScreen, isFullScreen: true },
+  Assignments: { component: AssignmentsScreen },
+  Assignment: { component: AssignmentScreen },
+  Live: { component: LiveScreen, isFullScreen: true },
+};

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Student } from '../../../../core/protocol/academy';
+import { AppText } from '../../../components/AppText';
+import { formatRelativeDay } from '../../../format/dates';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { usePlatform } from '../../../platform/PlatformContext';
+import {
+  formatTrendVerdict,
+  TREND_COLORS,
+} from '../../dashboard/dashboardText';
+import { TrendChart } from '../../dashboard/TrendChart';
+import { PeerRow } from '../../links/PeerRow';
+
+export function StudentRow({
+  link,
+  lastActivityAt,
+  trend,
+  overdueCount,
+  attentionReasons,
+}: Student) {
+  const { t } = useTranslation();
+  const { clock } = usePlatform();
+  const navigation = useAppNavigation();
+  const reasonTexts = {
+    unread: t('chat.unread', { count: link.unreadCount }),
+    overdue: t('academy.students.overdue', { count: overdueCount }),
+    declining: t('academy.students.declining'),
+    inactive: t('academy.students.inactive'),
+  };
+
+  return (
+    <PeerRow
+      name={link.peer.name}
+      subtitle={
+        lastActivityAt
+          ? t('academy.students.lastActivity', {
+              day: formatRelativeDay(lastActivityAt, clock.getNow()),
+            })
+          : t('academy.students.noActivity')
+      }
+      trailing={
+        trend && (
+          <>
+            <View aria-hidden style={styles.sparkline}>
+              <TrendChart
+                label={formatTrendVerdict(trend)}
+                trend={trend}
+                height={28}
+                hasAxes={false}
+              />
+            </View>
+            <AppText variant="chip" color={TREND_COLORS[trend.direction]}>
+              {t(`academy.students.trends.${trend.direction}`)}
+            </AppText>
+          </>
+        )
+      }
+      onPress={() => navigation.navigate('Student', { linkId: link.id })}
+    >
+      {link.liveStatus && (
+        <AppText variant="chip" color="success">
+          {t(`academy.live.statuses.${link.liveStatus}`)}
+        </AppText>
+      )}
+      {attentionReasons.map(reason => (
+        <AppText
+          key={reason}
+          variant="chip"
+          color={reason === 'unread' ? 'accent' : 'warning'}
+        >
+          {reasonTexts[reason]}
+        </AppText>
+      ))}
+    </PeerRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  sparkline: { width: 72 },
+});

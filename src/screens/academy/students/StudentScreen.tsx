@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { ChoiceChips } from '../../../components/ChipRow';
+import { EqualColumns } from '../../../components/EqualColumns';
+import { Screen } from '../../../components/Screen';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { ChatButton } from '../../chat/ChatButton';
+import { FormSessionList } from '../../formAnalysis/list/FormSessionList';
+import { LinkLoader, type LinkProps } from '../../links/LinkLoader';
+import { LinkMenuButton } from '../../links/LinkMenuButton';
+import { LinkAssignments } from '../assignments/AssignmentList';
+import { useGoLive } from '../live/useGoLive';
+import { StudentDashboard } from './StudentDashboard';
+import { StudentRounds } from './StudentRounds';
+
+const SECTIONS = ['rounds', 'dashboard', 'form', 'drills'] as const;
+
+export function StudentScreen() {
+  const { t } = useTranslation();
+  return <LinkLoader title={t('links.roles.student')} component={Student} />;
+}
+
+function Student({ link }: LinkProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openLiveView = useGoLive();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('rounds');
+
+  return (
+    <Screen
+      title={link.peer.name}
+      layout="fixed"
+      headerActions={
+        <>
+          <ChatButton link={link} />
+          <LinkMenuButton link={link} />
+        </>
+      }
+      footer={
+        <EqualColumns>
+          <Button
+            variant="secondary"
+            label={t(
+              link.liveStatus ? 'academy.live.watch' : 'academy.live.start',
+            )}
+            onPress={() => openLiveView(link.id)}
+          />
+          <Button
+            label={t('academy.assignments.assign')}
+            onPress={() =>
+              navigation.navigate('AssignDrill', { linkId: link.id })
+            }
+          />
+        </EqualColumns>
+      }
+    >
+      <ChoiceChips
+        label={link.peer.name}
+        options={SECTIONS}
+        value={section}
+        getOptionLabel={option => t(`academy.student.sections.${option}`)}
+        isCentered
+        onChange={setSection}
+      />
+      {section === 'rounds' && <StudentRounds link={link} />}
+      {section === 'dashboard' && <StudentDashboard link={link} />}
+      {section === 'form' && <FormSessionList archerId={link.peer.id} />}
+      {section === 'drills' && <LinkAssignments link={link} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { EqualColumns } from '../../../components/EqualColumns';
+import { IconButton } from '../../../components/IconButton';
+import { QueryContent } from '../../../components/QueryContent';
+import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { GoLiveSheet } from '../live/GoLiveSheet';
+import { StudentRow } from './StudentRow';
+import { useStudents } from './useStudents';
+
+export function StudentsScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { query, flaggedStudents, otherStudents } = useStudents();
+  const [isChoosingStudent, setIsChoosingStudent] = useState(false);
+  const sections = [
+    { key: 'attentionCount' as const, data: flaggedStudents },
+    { key: 'onTrackCount' as const, data: otherStudents },
+  ].filter(section => section.data.length > 0);
+  const inviteProps = {
+    label: t('links.codes.coach.title'),
+    onPress: () => navigation.navigate('LinkCodes', { kind: 'coach' }),
+  };
+
+  return (
+    <Screen
+      title={t('academy.students.title')}
+      layout="fixed"
+      headerActions={
+        sections.length > 0 && <IconButton {...inviteProps} icon={UserPlus} />
+      }
+      footer={
+        sections.length > 0 && (
+          <EqualColumns>
+            <Button
+              variant="secondary"
+              label={t('academy.live.start')}
+              onPress={() => setIsChoosingStudent(true)}
+            />
+            <Button
+              label={t('academy.assignments.assign')}
+              onPress={() => navigation.navigate('AssignDrill', {})}
+            />
+          </EqualColumns>
+        )
+      }
+    >
+      <QueryContent query={query}>
+        {() => (
+          <SectionList
+            sections={sections}
+            keyExtractor={student => student.link.id}
+            stickySectionHeadersEnabled={false}
+            contentContainerStyle={LIST_CONTENT_STYLE}
+            renderSectionHeader={({ section: { key, data } }) => (
+              <SectionHeader
+                title={t(`academy.students.${key}`, { count: data.length })}
+              />
+            )}
+            renderItem={({ item }) => <StudentRow {...item} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon={GraduationCap}
+                title={t('academy.students.count', { count: 0 })}
+                message={t('academy.students.emptyMessage')}
+              >
+                <Button {...inviteProps} />
+              </EmptyState>
+            }
+          />
+        )}
+      </QueryContent>
+      {isChoosingStudent && (
+        <GoLiveSheet onClose={() => setIsChoosingStudent(false)} />
+      )}
+    </Screen>
+  );
+}

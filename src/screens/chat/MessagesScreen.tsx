@@ -1,0 +1,49 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ShieldBan from 'lucide-react-native/icons/shield-ban';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { QueryContent } from '../../components/QueryContent';
+import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { useLinksQuery } from '../../data/links/linkQueries';
+import { useAppNavigation } from '../../navigation/hooks';
+import { EnterCodeButton } from '../links/EnterCodeButton';
+import { ConversationRow } from './ConversationRow';
+
+export function MessagesScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Screen
+      title={t('chat.title')}
+      layout="fixed"
+      headerActions={
+        <IconButton
+          icon={ShieldBan}
+          label={t('links.revoked.title')}
+          onPress={() => navigation.navigate('RevokedLinks')}
+        />
+      }
+    >
+      <QueryContent query={useLinksQuery()}>
+        {links => (
+          <FlatList
+            data={links}
+            contentContainerStyle={LIST_CONTENT_STYLE}
+            renderItem={({ item }) => <ConversationRow link={item} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon={MessageCircle}
+                title={t('chat.empty.title')}
+                message={t('chat.empty.message')}
+              >
+                <EnterCodeButton />
+              </EmptyState>
+            }
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import {
+  cancelLinkCodeEndpoint,
+  createLinkCodesEndpoint,
+  listLinkCodesEndpoint,
+  type LinkCode,
+  type LinkKind,
+} from '../../../core/protocol/links';
+import { useDialogs } from '../../components/overlays/DialogProvider';
+import { useAccount, useProfile } from '../../data/contexts';
+import { useRefreshEndpoints } from '../../data/links/useRefreshEndpoints';
+import { useApiQuery } from '../../data/useApiQuery';
+import { usePlatform } from '../../platform/PlatformContext';
+
+export function useLinkCodes(kind: LinkKind) {
+  const { t } = useTranslation();
+  const { api, syncScheduler } = useAccount();
+  const { name } = useProfile();
+  const { shareText } = usePlatform();
+  const { requestConfirmation } = useDialogs();
+  const refreshEndpoints = useRefreshEndpoints();
+
+  return {
+    query: useApiQuery(listLinkCodesEndpoint, { query: { kind } }),
+
+    async createCodes(count: number) {
+      // The server must hold the profile's role and name first.
+      await syncScheduler.syncNow();
+      await api.callEndpoint(createLinkCodesEndpoint, {
+        body: { kind, count },
+      });
+      await refreshEndpoints(listLinkCodesEndpoint);
+    },
+
+    shareCodes(linkCodes: LinkCode[]) {
+      const codes = linkCodes.map(({ code }) => code).join('\n');
+      return shareText(t(`links.codes.${kind}.shareMessage`, { name, codes }));
+    },
+
+    async cancelCode({ code }: LinkCode) {
+      const isConfirmed = await requestConfirmation({
+        title: t('links.codes.cancelTitle'),
+        message: t('links.codes.cancelMessage', { code }),
+        confirmLabel: t('links.codes.cancelConfirm'),
+        cancelLabel: t('links.codes.keep'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      await api.callEndpoint(cancelLinkCodeEndpoint, { body: { code } });
+      await refreshEndpoints(listLinkCodesEndpoint);
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import { intersection } from 'es-toolkit';
+import { useState } from 'react';
+import type { Link } from '../../../core/protocol/links';
+
+/** The state of a `PeerPicker`. A single link starts selected, and a revoked one drops out. */
+export function useLinkSelection(links: Link[], initialLinkId?: string) {
+  const linkIds = links.map(link => link.id);
+  const [selectedIds, setSelectedIds] = useState(
+    linkIds.filter(id => id === initialLinkId || links.length === 1),
+  );
+  return {
+    links,
+    value: intersection(selectedIds, linkIds),
+    onChange: setSelectedIds,
+  };
+}
