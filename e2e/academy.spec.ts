@@ -49,6 +49,7 @@ test('acceptance 8: a code links once; the coach then assigns, chats, goes live 
     await coach.fillField('Note (optional)', 'Eyes closed');
     await coach.tapButton('Assign to 1 student');
 
+    await student.tapButton('Back');
     await expectText(student, 'From Helen Marsh · Eyes closed');
     await student.openTab('Home');
     await student.tapButton(/^Blank bale/);

@@ -1,0 +1,35 @@
+import { addCalendarDays, getDateAtOffset } from '../../../../../core/training';
+import { SIGNED_IN } from '../scenario';
+
+const TIME_ZONE = { utcOffsetMin: 0 };
+const PLAN_REQUEST = {
+  ...TIME_ZONE,
+  bowType: 'recurve',
+  level: 'club',
+  weekdays: [1, 4],
+  eventDate: addCalendarDays(getDateAtOffset(new Date(), 0), 14),
+};
+
+export const rows = [
+  {
+    name: 'POST /plans',
+    allowed: SIGNED_IN,
+    arrange: () => ({ body: PLAN_REQUEST }),
+  },
+  {
+    name: 'POST /plans/:planId/regeneration',
+    allowed: ['owner'],
+    arrange: async ({ sendAsOwner }) => ({
+      params: await sendAsOwner('POST /plans', PLAN_REQUEST),
+      body: TIME_ZONE,
+    }),
+  },
+  {
+    name: 'POST /coach-reports',
+    allowed: ['owner'],
+    arrange: async ({ sendAsOwner }) => ({
+      body: TIME_ZONE,
+      secret: (await sendAsOwner('POST /coach-reports', TIME_ZONE)).id,
+    }),
+  },
+];
