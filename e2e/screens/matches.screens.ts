@@ -52,6 +52,7 @@ test('Duel room', async ({ createAccount, openPhone, dependencies }) => {
   const host = await openPhone(account);
   const guest = await openPhone(await createAccount({ name: LONG_NAME }));
   for (const phone of [host, guest]) await phone.tapButton(/^Duel/);
+  await captureScreen(host, 'duel-empty');
   await joinRoom(guest, 'nope00');
   await captureScreen(guest, 'duel-wrong-code');
   await host.tapButton('Create a room');
@@ -84,7 +85,7 @@ test('Duel shoot-off', async ({ createAccount, openPhone, dependencies }) => {
   const [host, guest] = phones;
   for (const phone of phones) await openLiveMatch(phone, 'Duel');
   await guest.tapFace(-0.1, -0.13);
-  await expect(host.getText('is away')).toBeHidden();
+  await expect(host.getText('Opponent away')).toBeHidden();
   await host.tapFace(0.12, 0.05);
   await captureScreen(host, 'duel-measurement');
   for (const phone of phones) await phone.tapButton('Submit');

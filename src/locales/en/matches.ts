@@ -30,6 +30,9 @@ export const matches = {
       'Set by your level. Complete {{count}} more rounds on a ten-zone face and it will match your average.',
   },
   lobby: {
+    versus: 'VS',
+    friend: 'Your friend',
+    tagline: 'Live scores',
     code: 'Room code',
     codeHint: 'The code from your friend',
     join: 'Join room',
@@ -52,6 +55,7 @@ export const matches = {
     invited: 'Challenge',
     live: 'Live',
     abandoned: 'Abandoned',
+    resumeRequested: 'Wants to resume',
     won: 'Won',
     lost: 'Lost',
     conceded: 'Conceded',
@@ -106,7 +110,13 @@ export const matches = {
     faceLegend: 'Your arrow is the large green mark.',
   },
   commentary: {
-    goals: { set: 'win the set', lead: 'lead', match: 'win the match' },
+    goals: {
+      set: 'win the set',
+      lead: 'lead',
+      match: 'win the match',
+      tiedSet: 'tie the set',
+      tiedTotal: 'draw level',
+    },
     youNeed: 'You need {{total}} to {{goal}}',
     youNeedMore: 'You need {{total}} more to {{goal}}',
     opponentNeeds: '{{name}} needs {{total}} to {{goal}}',
@@ -114,6 +124,7 @@ export const matches = {
     onForm: 'If {{name}} shoots their usual {{total}}',
     ahead: 'You are on course to {{goal}}',
     behind: 'Keep the pressure on',
+    usualTotal: '{{name}} usually shoots {{total}}',
     shoot: 'Shoot {{count}} arrows',
     shootOff: 'One-arrow shoot-off',
     shootOffRule: 'The arrow closest to the centre wins.',
@@ -180,9 +191,9 @@ export const matches = {
   },
   wrongPosition: 'That spot does not score {{value}}. Tap where your arrow is.',
   presence: {
-    disconnected: 'Needs connection. Your arrows are kept on this phone.',
-    opponentAway: '{{name}} is away. The duel is abandoned in {{time}}.',
-    notificationTitle: 'Your duel is still live',
+    disconnected: 'Needs connection · arrows kept',
+    opponentAway: 'Opponent away · {{time}} to return',
+    notificationTitle: 'Your duel is live',
     returnWarning: 'Come back within 3 minutes, or the duel is abandoned.',
   },
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/form/TextField';
+import { DuelIntro } from './DuelIntro';
 import { LobbyScreen } from './LobbyScreen';
 import { useJoinForm } from './useJoinForm';
 
@@ -10,6 +11,7 @@ export function DuelScreen() {
 
   return (
     <LobbyScreen opponentType="friend">
+      <DuelIntro />
       <TextField
         {...form.bindField('roomCode')}
         label={t('matches.lobby.code')}

@@ -9,7 +9,6 @@ import { SPACING } from '../../../theme';
 import { formatMatchSettings } from '../matchText';
 import type { OwnMatch } from '../ownMatch';
 import { describePlay } from './commentary';
-import { ConnectionNotice } from './ConnectionNotice';
 import { MatchStats } from './MatchStats';
 import { PlayControls } from './PlayControls';
 import { Scoreboard } from './Scoreboard';
@@ -45,7 +44,6 @@ export function MatchPlayScreen({ match }: Props) {
       }
       footer={<PlayControls {...play} />}
     >
-      <ConnectionNotice match={match} />
       <Scoreboard {...view} />
       <View aria-live="polite" style={styles.commentary}>
         <AppText

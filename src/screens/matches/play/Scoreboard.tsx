@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { createThemedStyles, RADIUS, SPACING } from '../../../theme';
 import { formatMeasurement, formatOpponentName } from '../matchText';
 import { ArrowRow } from './ArrowRow';
+import { ScoreboardStatus } from './ScoreboardStatus';
 import type { PlayView } from './useMatchPlay';
 
 const BADGE_SIZES = { sets: 36, cumulative: 36, qualification: 28 };
@@ -37,9 +38,7 @@ export function Scoreboard({ match, turnIndex, arrows }: PlayView) {
                 endCount,
               })}
         </AppText>
-        <AppText variant="chip" color="mutedText">
-          {t(`matches.board.${format === 'sets' ? 'setPoints' : 'total'}`)}
-        </AppText>
+        <ScoreboardStatus match={match} />
       </View>
       {SIDES.map(side => (
         <View key={side} style={styles.sideRow}>
@@ -105,6 +104,7 @@ const useStyles = createThemedStyles(colors => ({
   header: {
     flexDirection: 'row',
     justifyContent: 'space-between',
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },

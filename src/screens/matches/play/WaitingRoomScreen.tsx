@@ -1,17 +1,19 @@
 import Swords from 'lucide-react-native/icons/swords';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { EqualColumns } from '../../../components/EqualColumns';
+import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { StatsLine } from '../../../components/StatsLine';
+import { useAccount } from '../../../data/contexts';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { createThemedStyles, RADIUS, SPACING } from '../../../theme';
 import { formatMatchSettings } from '../matchText';
 import type { OwnMatch } from '../ownMatch';
-import { ConnectionNotice } from './ConnectionNotice';
 import { useMatchActions } from './useMatchActions';
 
 interface Props {
@@ -22,6 +24,7 @@ export function WaitingRoomScreen({ match }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { shareText } = usePlatform();
+  const { isConnected } = useStore(useAccount().socket.state);
   const { closeRoom, acceptInvitation } = useMatchActions(match);
   const {
     roomCode: code,
@@ -59,7 +62,9 @@ export function WaitingRoomScreen({ match }: Props) {
         </EqualColumns>
       }
     >
-      <ConnectionNotice match={match} />
+      {!isConnected && (
+        <Notice tone="warning" message={t('common.needsConnection')} />
+      )}
       {name ? (
         <EmptyState
           icon={Swords}
