@@ -135,11 +135,12 @@ test.each([
   ['sets', [WON, WON], 'match', 28],
   ['sets', [WON, WON, TIED], 'match', 27],
   ['cumulative', [LOST, LOST], 'lead', 30],
+  ['cumulative', [LOST, LOST, LOST], 'tiedTotal', 30],
   ['cumulative', [WON, WON, WON, TIED], 'match', 25],
 ])(
   'the total required against 27 in %s, case %#',
   (format, turns, goal, total) => {
-    expect(calculateRequiredTotal({ format, turns }, 'a', 27)).toEqual({
+    expect(calculateRequiredTotal({ format, turns }, 'a', 27, 30)).toEqual({
       goal,
       total,
     });
@@ -164,6 +165,13 @@ test('a qualification is a WA 720 only at a WA 720 target', () => {
     roundType: 'wa720',
     formatId: 'wa720_70',
   });
+  expect(
+    getQualificationRoundFormat({
+      ...TARGET,
+      distanceM: 50,
+      faceDiameterCm: 80,
+    }).formatId,
+  ).toBe('wa720_50_c');
   expect(
     getQualificationRoundFormat({ ...TARGET, distanceM: 30 }),
   ).toMatchObject({

@@ -23,20 +23,24 @@ export interface Commentary {
 
 const t = i18n.getFixedT(null, null, 'matches.commentary');
 
-/** What `side` still needs from its remaining arrows, if the other side's end totals `otherTotal`. */
+/**
+ * What `side` still needs from its remaining arrows, if the other side's end totals `otherTotal`.
+ * The goal is a tie if a tie is the best reachable result.
+ */
 function calculateMissingPoints(
   { match, arrows }: PlayView,
   side: Side,
   otherTotal: number,
 ) {
-  const required = calculateRequiredTotal(match, side, otherTotal);
-  const total = required.total - sumArrowValues(arrows[side]);
+  const currentTotal = sumArrowValues(arrows[side]);
   const remainingArrowCount =
     MATCH_LENGTHS[match.format].arrowsPerEnd - arrows[side].length;
+  const maxTotal = currentTotal + remainingArrowCount * MAX_MATCH_ARROW_VALUE;
+  const required = calculateRequiredTotal(match, side, otherTotal, maxTotal);
   return {
-    total,
+    total: required.total - currentTotal,
     goal: t(`goals.${required.goal}`),
-    isReachable: total <= remainingArrowCount * MAX_MATCH_ARROW_VALUE,
+    isReachable: required.total <= maxTotal,
   };
 }
 
@@ -72,7 +76,10 @@ function describeEntry(view: PlayView, name: string): Commentary {
     'a',
     expectedTotal,
   );
-  const detail = t('onForm', { name, total: expectedTotal });
+  const detail = t(isReachable ? 'onForm' : 'usualTotal', {
+    name,
+    total: expectedTotal,
+  });
   if (!isReachable) return { headline: t('behind'), detail };
   if (total <= 0) return { headline: t('ahead', { goal }), detail };
   return {
