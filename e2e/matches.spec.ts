@@ -22,6 +22,21 @@ function setVisibility({ page }, visibilityState) {
   }, visibilityState);
 }
 
+function stubNotifications({ page }) {
+  return page.evaluate(() => {
+    window.Notification = function recordNotification(title) {
+      window.notificationTitle = title;
+    };
+    window.Notification.requestPermission = async () => 'granted';
+  });
+}
+
+function expectAwayNotification({ page }) {
+  return expect
+    .poll(() => page.evaluate(() => window.notificationTitle))
+    .toBe('Your duel is live');
+}
+
 test('acceptance 7: a recurve match at 5–5 starts a one-arrow shoot-off', async ({
   createAccount,
   openPhone,
@@ -86,7 +101,12 @@ test('two phones play a whole duel through a dropped connection and a restart', 
   await host.tapButton('Create room');
   await joinRoom(guest, 'nope00');
   await expect(guest.getText('No room has that code')).toBeVisible();
-  await joinRoom(guest, (await readRoomCode(host)).toLowerCase());
+  const roomCode = await readRoomCode(host);
+  await stubNotifications(host);
+  await setVisibility(host, 'hidden');
+  await joinRoom(guest, roomCode.toLowerCase());
+  await expectAwayNotification(host);
+  await setVisibility(host, 'visible');
 
   await submitEnd(host, 'X 10 9');
   await expectHeading(host, 'Waiting for Ben');
@@ -99,12 +119,15 @@ test('two phones play a whole duel through a dropped connection and a restart', 
   await guest.setOffline(true);
   await guest.pressKeys(['9', '8']);
   await expect(guest.getText('Needs connection')).toBeVisible();
-  await expect(host.getText(/Ben is away.* 2:5\d/)).toBeVisible({
+  await expect(host.getText(/Opponent away.* 2:5\d/)).toBeVisible({
     timeout: 40_000,
+  });
+  await expect(host.getHeading(/^You need \d+ to/)).toBeInViewport({
+    ratio: 1,
   });
   await submitEnd(host, '10 9 9');
   await guest.setOffline(false);
-  await expect(host.getText('Ben is away')).toBeHidden();
+  await expect(host.getText('Opponent away')).toBeHidden();
 
   await guest.page.reload();
   await openLiveMatch(guest, 'Duel');
@@ -139,25 +162,24 @@ test('a duel warns in the background, resumes after abandonment and ends on dist
   const [host, guest] = phones;
   for (const phone of phones) await openLiveMatch(phone, 'Duel');
   await expectHeading(guest, 'One-arrow shoot-off');
-  await expect(host.getText('Ben is away')).toBeHidden();
+  await expect(host.getText('Opponent away')).toBeHidden();
 
-  await guest.page.evaluate(() => {
-    window.Notification = function recordNotification(title) {
-      window.notificationTitle = title;
-    };
-    window.Notification.requestPermission = async () => 'granted';
-  });
+  await stubNotifications(guest);
   await setVisibility(guest, 'hidden');
-  await expect
-    .poll(() => guest.page.evaluate(() => window.notificationTitle))
-    .toBe('Your duel is still live');
-  await expect(host.getText('Ben is away')).toBeVisible();
+  await expectAwayNotification(guest);
+  await expect(host.getText('Opponent away')).toBeVisible();
   await expireDuelDeadline(dependencies, hostId);
   await expectHeading(host, 'Duel abandoned');
+  await host.tapButton('Back');
   await setVisibility(guest, 'visible');
   await guest.tapButton('Resume duel');
+  await guest.tapButton('Back');
+  await expect(guest.getButton(/Abandoned$/)).toBeVisible();
+  await host.tapButton(/Wants to resume$/);
   await expect(host.getText('Ben wants to resume')).toBeVisible();
   await host.tapButton('Resume duel');
+  await expect(guest.getButton(/Abandoned$/)).toBeHidden();
+  await guest.tapButton(/Live$/);
 
   for (const phone of phones) await submitEnd(phone, '9');
   for (const phone of phones) await phone.tapButton('Mark your arrow');

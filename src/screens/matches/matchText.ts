@@ -35,6 +35,8 @@ export function formatMatchScore(match: OwnMatch): string {
 export function formatMatchStatus(match: OwnMatch): string {
   const { status, winner } = match;
   if (isInvitation(match)) return i18n.t('matches.statuses.invited');
+  if (match.resumeRequestedBy === 'b')
+    return i18n.t('matches.statuses.resumeRequested');
   if (status !== 'finished') return i18n.t(`matches.statuses.${status}`);
   if (!winner) return i18n.t('matches.statuses.noResult');
   if (winner === 'a') return i18n.t('matches.statuses.won');

@@ -28,8 +28,7 @@ export function useMatchList(opponentType: OpponentType) {
     subscribed: useIsFocused(),
   });
 
-  useSocketEvent(duelChangedEvent, ({ status }) => {
-    if (status !== 'finished' && status !== 'abandoned') return;
+  useSocketEvent(duelChangedEvent, () => {
     historyQuery.refetch();
     recordQuery.refetch();
   });

@@ -24,7 +24,7 @@ export function MatchScreen() {
   const isDuel = match?.opponentType === 'friend';
   useKeepAwake();
   useDuelPresence(matchId, isDuel && match.status !== 'finished');
-  useAwayWarning(isDuel && match.status === 'live');
+  useAwayWarning(isDuel ? match.status : null);
 
   if (!match) {
     return (
