@@ -5,7 +5,11 @@ import { z } from 'zod';
 export const SHORT_CODE_ALPHABET = 'ACDEFHJKMNPRTWXY3479';
 export const SHORT_CODE_LENGTH = 6;
 
-const MAX_TYPED_LENGTH = 40;
+const MAX_TYPED_LENGTH = 300;
+const EMBEDDED_CODE_PATTERN = new RegExp(
+  `\\b[${SHORT_CODE_ALPHABET}]{${SHORT_CODE_LENGTH}}\\b`,
+  'g',
+);
 
 /** `getRandomInteger` returns an integer in [0, `limit`), as `crypto.randomInt` does. */
 export function generateShortCode(
@@ -18,8 +22,13 @@ export function generateShortCode(
     .join('');
 }
 
-/** Ignores case and character width, and the spaces and punctuation of a pasted code. */
+/**
+ * Ignores case, character width, spaces and punctuation. If `text` is a pasted message
+ * that contains exactly one code, it returns that code.
+ */
 export function normalizeShortCode(text: string): string {
+  const embeddedCodes = text.match(EMBEDDED_CODE_PATTERN);
+  if (embeddedCodes?.length === 1) return embeddedCodes[0];
   return text
     .normalize('NFKC')
     .toUpperCase()
