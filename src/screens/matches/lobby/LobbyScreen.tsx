@@ -9,9 +9,11 @@ import { QueryContent } from '../../../components/QueryContent';
 import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StatTiles } from '../../../components/StatTiles';
+import { useProfile } from '../../../data/contexts';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { SPACING } from '../../../theme';
 import { MatchRow } from './MatchRow';
+import { findSelectableTarget } from './targetPresets';
 import { useMatchList } from './useMatchList';
 
 interface Props extends PropsWithChildren {
@@ -21,12 +23,16 @@ interface Props extends PropsWithChildren {
 /** The win record, open matches and history, below `children`. */
 export function LobbyScreen({ opponentType, children }: Props) {
   const { t } = useTranslation();
+  const profile = useProfile();
   const navigation = useAppNavigation();
   const { historyQuery, record, sections, loadNextPage } =
     useMatchList(opponentType);
   const { winCount = 0, lossCount = 0 } = record ?? {};
   const resultCount = winCount + lossCount;
-  const lastTarget = sections[0]?.data[0]?.target;
+  const lastTarget = findSelectableTarget(
+    sections.flatMap(section => section.data.map(match => match.target)),
+    profile,
+  );
 
   return (
     <Screen
