@@ -10,7 +10,7 @@ export const MAX_MUTATIONS_PER_REQUEST = 500;
 export const MAX_SYNC_REQUEST_BYTES = 1_000_000;
 export const MAX_CHANGES_PER_PAGE = 2000;
 
-const mutationSchema = z.object({
+export const mutationSchema = z.object({
   id: idSchema,
   /** Not an enum: an unknown entity rejects its own mutation, not the whole request. */
   entity: z.string().max(40),

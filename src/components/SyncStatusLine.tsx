@@ -19,6 +19,8 @@ export const SYNC_STATUS_ICONS = {
   downloading: { icon: CloudDownload, color: 'accent' },
   waitingForConnection: { icon: CloudOff, color: 'warning' },
   retrying: { icon: CloudOff, color: 'warning' },
+  repairing: { icon: CloudDownload, color: 'warning' },
+  dataLoss: { icon: CloudAlert, color: 'error' },
   rejected: { icon: CloudAlert, color: 'error' },
 } as const;
 

@@ -29,7 +29,8 @@ export class SimulatedPhone {
       if (this.remainingWriteCount < 0)
         throw new Error('Simulated write failure');
     });
-    this.store = await LocalStore.openStore(await openJsonStorage(storage));
+    this.storage = await openJsonStorage(storage);
+    this.store = await LocalStore.openStore(this.storage);
   }
 
   /** `onTransit` runs before the request arrives and before the response does; it may throw. */

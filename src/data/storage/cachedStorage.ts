@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader';
 import QuickLRU from 'quick-lru';
-import type { JsonStorage } from './jsonStorage';
+import type { BatchReader, JsonStorage } from './jsonStorage';
 
 const MAX_CACHED_KEY_COUNT = 400;
 
@@ -15,16 +15,14 @@ export class CachedStorage implements ValueReader {
     maxSize: MAX_CACHED_KEY_COUNT,
   });
   /** Joins concurrent reads, such as every month of the history, into one storage call. */
-  private readonly loader = new DataLoader<string, unknown>(
-    keys => this.storage.readValues([...keys]),
-    {
+  private readonly loader: DataLoader<string, unknown>;
+
+  constructor(storage: JsonStorage, readValues: BatchReader) {
+    this.storage = storage;
+    this.loader = new DataLoader(keys => readValues([...keys]), {
       cache: false,
       batchScheduleFn: dispatch => Promise.resolve().then(dispatch),
-    },
-  );
-
-  constructor(storage: JsonStorage) {
-    this.storage = storage;
+    });
   }
 
   readValue<Value>(key: string): Promise<Value | null> {

@@ -73,6 +73,13 @@ async function stageMonth(batch: WriteBatch, change: Change): Promise<void> {
   const pointerKey = getMonthPointerKey(entity, recordId);
   const previousMonth = await batch.readValue<string>(pointerKey);
   const month = record ? change.partition : null;
+  const months = await readMonths(batch, entity);
+  if (month && !months.includes(month)) {
+    batch.stageValue(
+      getMonthListKey(entity),
+      [...months, month].sort().reverse(),
+    );
+  }
   if (month === previousMonth) return;
 
   batch.stageValue(pointerKey, month);
@@ -82,13 +89,6 @@ async function stageMonth(batch: WriteBatch, change: Change): Promise<void> {
       partition: previousMonth,
       record: null,
     });
-  }
-  const months = await readMonths(batch, entity);
-  if (month && !months.includes(month)) {
-    batch.stageValue(
-      getMonthListKey(entity),
-      [...months, month].sort().reverse(),
-    );
   }
 }
 

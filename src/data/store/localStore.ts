@@ -19,10 +19,8 @@ import {
   type Mutation,
   type SyncResponse,
 } from '../../../core/protocol/sync';
-import { CachedStorage } from '../storage/cachedStorage';
 import type { JsonStorage } from '../storage/jsonStorage';
-import { WriteBatch } from '../storage/writeBatch';
-import { stageChanges } from './confirmedRecords';
+import { ConfirmedStorage } from './confirmedStorage';
 import { Outbox, type OutboxEntry } from './outbox';
 import { RecordView, type RecordReader } from './recordView';
 import {
@@ -30,13 +28,14 @@ import {
   isPermanentlyRejected,
   isRejectedDelete,
 } from './rejections';
-import { stageRoundSummaries } from './roundSummaries';
 
 export type MutationDraft = Omit<Mutation, 'id'>;
 
 export interface LocalStoreState {
-  /** Null until the first page has been pulled. */
+  /** Null if the next pull starts from the beginning. */
   cursor: string | null;
+  /** A confirmed value was corrupt, and the pull that replaces it has not finished. */
+  isRepairing: boolean;
   /** The number of mutations that the server has not confirmed. */
   pendingCount: number;
   rejectedEntries: OutboxEntry[];
@@ -48,11 +47,12 @@ type ChangeListener = (entities: ReadonlySet<EntityName>) => void;
 export class LocalStore {
   readonly state = createStore<LocalStoreState>(() => ({
     cursor: null,
+    isRepairing: false,
     pendingCount: 0,
     rejectedEntries: [],
   }));
   private readonly storage: JsonStorage;
-  private readonly cachedStorage: CachedStorage;
+  private readonly confirmedStorage: ConfirmedStorage;
   private readonly outbox: Outbox;
   private readonly writeMutex = new Mutex();
   private readonly changeListeners = new Set<ChangeListener>();
@@ -60,15 +60,17 @@ export class LocalStore {
 
   private constructor(storage: JsonStorage) {
     this.storage = storage;
-    this.cachedStorage = new CachedStorage(storage);
+    this.confirmedStorage = new ConfirmedStorage(storage, () =>
+      this.state.setState({ cursor: null, isRepairing: true }),
+    );
     this.outbox = new Outbox(storage);
-    this.view = new RecordView(this.cachedStorage);
+    this.view = new RecordView(this.confirmedStorage);
   }
 
   static async openStore(storage: JsonStorage): Promise<LocalStore> {
     const store = new LocalStore(storage);
     const [cursor] = await Promise.all([
-      storage.readValue<string>('cursor'),
+      store.confirmedStorage.readCursor(),
       store.outbox.loadEntries(),
     ]);
     await store.rebuildView(cursor);
@@ -81,7 +83,7 @@ export class LocalStore {
 
   /** The records as the server last sent them, without pending mutations. */
   get confirmedRecords(): RecordReader {
-    return new RecordView(this.storage);
+    return new RecordView(this.confirmedStorage);
   }
 
   get outboxEntries(): readonly OutboxEntry[] {
@@ -172,27 +174,29 @@ export class LocalStore {
   }
 
   /** Stores a page, its cursor and the mutation results in one atomic write. */
-  applySyncResponse(response: SyncResponse, nowMs: number): Promise<void> {
+  applySyncResponse(
+    requestCursor: string | null,
+    response: SyncResponse,
+    nowMs: number,
+  ): Promise<void> {
     return this.runExclusively(async () => {
       const { changes, cursor, results } = response;
       const previousEntries = this.outbox.entries;
       const entries = applyResults(previousEntries, response, nowMs);
       const isUnchanged =
-        cursor === this.state.getState().cursor &&
+        cursor === requestCursor &&
         results.length === 0 &&
         entries.length === previousEntries.length;
       if (isUnchanged) return;
 
-      const batch = new WriteBatch(this.storage);
-      await stageChanges(batch, changes);
-      await stageRoundSummaries(batch, changes);
-      await this.outbox.replaceEntries(entries, values =>
-        this.cachedStorage.writeValues({
-          ...batch.stagedValues,
-          ...values,
-          cursor,
-        }),
+      const writePage = await this.confirmedStorage.stagePage(
+        requestCursor,
+        response,
       );
+      if (!writePage) return;
+      await this.outbox.replaceEntries(entries, writePage);
+      if (!response.hasMore)
+        this.state.setState({ isRepairing: this.confirmedStorage.isCorrupt });
       await this.rebuildView(cursor);
       this.notifyListeners([
         ...changes,
@@ -204,7 +208,7 @@ export class LocalStore {
   /** Makes the next sync pull every record again. */
   resetCursor(): Promise<void> {
     return this.runExclusively(async () => {
-      await this.storage.removeValues(['cursor']);
+      await this.confirmedStorage.removeCursor();
       this.state.setState({ cursor: null });
     });
   }
@@ -222,7 +226,7 @@ export class LocalStore {
 
   private async rebuildView(cursor: string | null): Promise<void> {
     const { entries } = this.outbox;
-    const view = new RecordView(this.cachedStorage);
+    const view = new RecordView(this.confirmedStorage);
     await view.applyMutations(
       entries
         .filter(entry => !isRejectedDelete(entry))
@@ -230,7 +234,7 @@ export class LocalStore {
     );
     this.view = view;
     this.state.setState({
-      cursor,
+      cursor: this.confirmedStorage.isCorrupt ? null : cursor,
       pendingCount: entries.length,
       rejectedEntries: entries.filter(isPermanentlyRejected),
     });

@@ -1,6 +1,8 @@
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
+import { z } from 'zod';
+import { ENTITY_NAMES } from '../../../core/protocol/entities/registry';
 import type { ServerErrorCode } from '../../../core/protocol/errors';
-import type { Mutation } from '../../../core/protocol/sync';
+import { mutationSchema, type Mutation } from '../../../core/protocol/sync';
 import type { JsonStorage } from '../storage/jsonStorage';
 
 export interface Rejection {
@@ -26,10 +28,19 @@ interface OutboxIndex {
   entries: Omit<OutboxEntry, 'mutation'>[];
 }
 
+const indexSchema = z.object({
+  nextSequence: z.int(),
+  entries: z.array(z.object({ sequence: z.int() })),
+});
+const storedMutationSchema = mutationSchema.extend({
+  entity: z.enum(ENTITY_NAMES),
+});
+
 const INDEX_KEY = 'outboxIndex';
+const ENTRY_KEY_PREFIX = 'outbox:';
 const FIRST_PROBE_SIZE = 4;
 
-const getEntryKey = (sequence: number) => `outbox:${sequence}`;
+const getEntryKey = (sequence: number) => `${ENTRY_KEY_PREFIX}${sequence}`;
 
 /** The durable queue of mutations that the server has not confirmed, oldest first. */
 export class Outbox {
@@ -45,18 +56,26 @@ export class Outbox {
     return this.pendingEntries;
   }
 
+  /** A corrupt index is rebuilt from the keys. A corrupt entry is dropped, and recorded as lost. */
   async loadEntries(): Promise<void> {
-    const index = await this.storage.readValue<OutboxIndex>(INDEX_KEY);
-    await this.readMutations(index?.entries ?? []);
-    this.nextSequence = index?.nextSequence ?? 0;
+    const index = await this.readIndex();
+    await this.readMutations(index.entries);
+    this.nextSequence = index.nextSequence;
 
     for (let probeSize = FIRST_PROBE_SIZE; ; probeSize *= 4) {
       const sequences = range(this.nextSequence, this.nextSequence + probeSize);
-      const foundCount = await this.readMutations(
+      const storedCount = await this.readMutations(
         sequences.map(sequence => ({ sequence })),
       );
-      this.nextSequence += foundCount;
-      if (foundCount < probeSize) return;
+      this.nextSequence += storedCount;
+      if (storedCount < probeSize) break;
+    }
+
+    const appendedCount = this.nextSequence - index.nextSequence;
+    if (this.pendingEntries.length < index.entries.length + appendedCount) {
+      await this.storage.recordDataLoss({
+        [INDEX_KEY]: this.createIndex(this.pendingEntries),
+      });
     }
   }
 
@@ -75,11 +94,7 @@ export class Outbox {
     entries: OutboxEntry[],
     writeValues: (values: Record<string, unknown>) => Promise<void>,
   ): Promise<void> {
-    const index: OutboxIndex = {
-      nextSequence: this.nextSequence,
-      entries: entries.map(({ mutation, ...entry }) => entry),
-    };
-    await writeValues({ [INDEX_KEY]: index });
+    await writeValues({ [INDEX_KEY]: this.createIndex(entries) });
 
     const keptSequences = new Set(entries.map(entry => entry.sequence));
     const removedKeys = this.pendingEntries
@@ -89,17 +104,45 @@ export class Outbox {
     await this.storage.removeValues(removedKeys);
   }
 
-  /** Adds each of `entries` that has a stored mutation, and returns how many had one. */
+  private createIndex(entries: OutboxEntry[]): OutboxIndex {
+    return {
+      nextSequence: this.nextSequence,
+      entries: entries.map(({ mutation, ...entry }) => entry),
+    };
+  }
+
+  private async readIndex(): Promise<OutboxIndex> {
+    const index = await this.storage.readValue(INDEX_KEY, noop);
+    if (indexSchema.safeParse(index).success) return index as OutboxIndex;
+
+    // The index is corrupt, or absent because nothing has been pulled yet.
+    const sequences = (await this.storage.listKeys())
+      .filter(key => key.startsWith(ENTRY_KEY_PREFIX))
+      .map(key => Number(key.slice(ENTRY_KEY_PREFIX.length)))
+      .sort((left, right) => left - right);
+    return {
+      nextSequence: (sequences.at(-1) ?? -1) + 1,
+      entries: sequences.map(sequence => ({ sequence })),
+    };
+  }
+
+  /** Adds each of `entries` whose mutation is valid. Returns how many have a stored value, valid or not. */
   private async readMutations(
     entries: OutboxIndex['entries'],
   ): Promise<number> {
+    let corruptCount = 0;
     const mutations = await this.storage.readValues<Mutation>(
       entries.map(entry => getEntryKey(entry.sequence)),
+      () => (corruptCount += 1),
     );
     entries.forEach((entry, index) => {
       const mutation = mutations[index];
-      if (mutation) this.pendingEntries.push({ ...entry, mutation });
+      // One invalid mutation would make the server refuse every request that holds it.
+      if (mutation && storedMutationSchema.safeParse(mutation).success)
+        this.pendingEntries.push({ ...entry, mutation });
     });
-    return mutations.filter(Boolean).length;
+    return (
+      corruptCount + mutations.filter(mutation => mutation !== null).length
+    );
   }
 }

@@ -47,12 +47,11 @@ export class SyncScheduler {
       connectivity.subscribe(() => this.scheduleSync()),
       appState.subscribe(() => this.scheduleSync()),
       store.state.subscribe((state, previous) => {
-        if (
-          state.pendingCount > previous.pendingCount &&
-          this.failureCount === 0
-        ) {
+        const hasNewWork =
+          state.pendingCount > previous.pendingCount ||
+          (state.isRepairing && !previous.isRepairing);
+        if (hasNewWork && this.failureCount === 0)
           this.scheduleSync(WRITE_DEBOUNCE_MS);
-        }
       }),
     ];
     this.isStarted = true;

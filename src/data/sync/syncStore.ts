@@ -46,11 +46,11 @@ export async function syncStore({
   let hasMore = true;
   for (;;) {
     const mutations = selectDueMutations(store.outboxEntries, startedAtMs);
-    if (!hasMore && mutations.length === 0) return;
+    const { cursor } = store.state.getState();
+    if (!hasMore && cursor !== null && mutations.length === 0) return;
     try {
-      const { cursor } = store.state.getState();
       const response = await sendMutations(mutations, cursor, pageSize);
-      await store.applySyncResponse(response, startedAtMs);
+      await store.applySyncResponse(cursor, response, startedAtMs);
       onResponse?.(response);
       ({ hasMore } = response);
     } catch (error) {

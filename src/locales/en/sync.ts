@@ -12,6 +12,8 @@ export const sync = {
     downloading: 'Downloading your history',
     waitingForConnection: 'Saved on this phone, waiting for a signal',
     retrying: 'Saved on this phone, not yet to your account',
+    repairing: 'Some records need downloading again',
+    dataLoss: 'Something saved on this phone was damaged',
     rejected: 'A change could not be saved to your account',
   },
   details: {
@@ -21,6 +23,10 @@ export const sync = {
     waitingForConnection:
       'Keep shooting. Nockline syncs by itself when you are back online.',
     retrying: 'Nothing is lost. Nockline keeps trying by itself.',
+    repairing:
+      'Their copy on this phone was damaged. They are safe in your account, and come back by themselves while you are online.',
+    dataLoss:
+      'It had not reached your account, so an arrow, an edit, a draft or a clip may be missing. Check what you added last.',
     rejected: 'See why below. Your other changes are not affected.',
   },
   pendingCount_one: '{{count}} change waiting',
@@ -28,6 +34,7 @@ export const sync = {
   downloadedCount_one: '{{count}} round so far',
   downloadedCount_other: '{{count, number}} rounds so far',
   syncNow: 'Sync now',
+  acknowledgeDataLoss: 'Got it',
   rejectedEdit: 'A change to {{subject}}',
   rejectedDelete: 'Deleting {{subject}}',
   subjects: {

@@ -19,6 +19,7 @@ export function SyncScreen() {
     rejectedEntries,
     syncNow,
     confirmDiscard,
+    acknowledgeDataLoss,
   } = useSyncDetails();
 
   return (
@@ -44,6 +45,13 @@ export function SyncScreen() {
             )}
             {errorCode && (
               <Notice tone="warning" message={t(`errors.${errorCode}`)} />
+            )}
+            {status === 'dataLoss' && (
+              <Button
+                variant="secondary"
+                label={t('sync.acknowledgeDataLoss')}
+                onPress={acknowledgeDataLoss}
+              />
             )}
           </EmptyState>
         }

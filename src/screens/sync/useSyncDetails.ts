@@ -6,7 +6,7 @@ import { useSyncStatus } from '../../data/sync/useSyncStatus';
 
 export function useSyncDetails() {
   const { t } = useTranslation();
-  const { store, syncScheduler } = useAccount();
+  const { storage, store, syncScheduler } = useAccount();
   const { requestConfirmation } = useDialogs();
   const { pendingCount, rejectedEntries } = useStore(store.state);
 
@@ -28,5 +28,6 @@ export function useSyncDetails() {
     rejectedEntries,
     syncNow: () => syncScheduler.syncNow(),
     confirmDiscard,
+    acknowledgeDataLoss: () => storage.acknowledgeDataLoss(),
   };
 }
