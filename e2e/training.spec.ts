@@ -63,7 +63,8 @@ test('a deep-dive leads to a plan that holds its drills and adapts after an offl
   const account = await createAccount({ isPremium: true });
   await saveDailyRounds(dependencies, account, { fault: { sigmaY: 0.24 } });
   const phone = await openPhone(account);
-  await openTrainingScreen(phone, 'AI coach');
+  await phone.tapButton(/^Dashboard/);
+  await phone.tapButton('Deep-dive');
   await expect(phone.getHeading('Up-and-down spread')).toBeVisible();
   await expect(phone.getButton(/^Flat line/)).toBeVisible();
 
@@ -98,6 +99,31 @@ test('a deep-dive leads to a plan that holds its drills and adapts after an offl
       rescheduledFrom: formatDayOffset(0),
     });
 });
+
+// At every instant, at least one of these two zones has another date than UTC.
+for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test('a plan starts on the local date', async ({
+      dependencies,
+      createAccount,
+      openPhone,
+    }) => {
+      const account = await createAccount({ isPremium: true });
+      const phone = await openPhone(account);
+      await openTrainingScreen(phone, 'Training plan');
+      await phone.tapButton('Build a plan');
+      await submitPlanWizard(phone);
+
+      await expect(phone.getButton(/^Today/)).toBeVisible();
+      const [firstSession] = await selectSessions(dependencies, account);
+      expect(firstSession.date).toBe(
+        new Date().toLocaleDateString('sv', { timeZone: timezoneId }),
+      );
+    });
+  });
+}
 
 test('drills and the shot timer work offline without premium', async ({
   phone,

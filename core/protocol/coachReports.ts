@@ -37,7 +37,9 @@ const chartSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('matches'),
     practiceMean: z.number(),
+    practiceArrowCount: z.int(),
     matchMean: z.number(),
+    matchArrowCount: z.int(),
   }),
 ]);
 

@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit';
 import { DEMO_ARCHERS } from '../../dev/demo/demoArchers';
 import { saveRounds } from '../../dev/demo/saveRounds';
 import { simulateHistory } from '../../dev/demo/seedDemoAccounts';
 import { seedTraining } from '../../dev/demo/seedTraining';
+import { saveFormScores } from '../../server/coachReports/__tests__/saveFormScores';
+import { matches } from '../../server/db/schema/matches';
 import {
   formatDayOffset,
   openTrainingScreen,
@@ -78,6 +82,50 @@ test('a new account', async ({ createAccount, openPhone }) => {
   await phone.getByRole('switch', 'Session reminders').click();
   await phone.getButton(/^Remind me at/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'plan-year');
+});
+
+test('deep-dive: form, then match pressure', async ({
+  dependencies,
+  createAccount,
+  openPhone,
+}) => {
+  const account = await createAccount({ isPremium: true });
+  await saveFormScores(dependencies, account.accountId, {
+    stance: 88,
+    anchor: 52,
+    bowArm: null,
+    release: 61,
+    followThrough: 90,
+  });
+  const phone = await openPhone(account);
+  await openTrainingScreen(phone, 'AI coach');
+  await expect(phone.getHeading('Anchor')).toBeVisible();
+  await captureScreen(phone, 'deep-dive-form');
+
+  const createArrows = values => values.map(value => ({ value, isX: false }));
+  await saveDailyRounds(dependencies, account, {});
+  await dependencies.database.insert(matches).values(
+    range(5).map(() => ({
+      id: randomUUID(),
+      opponentType: 'ai',
+      format: 'sets',
+      target: { distanceM: 70, distanceUnit: 'm', faceDiameterCm: 122 },
+      hostId: account.accountId,
+      createdAt: new Date().toISOString(),
+      status: 'finished',
+      turns: range(3).map(() => ({
+        kind: 'end',
+        a: createArrows([9, 8, 7]),
+        b: createArrows([10, 9, 9]),
+      })),
+    })),
+  );
+  await phone.tapButton('Back');
+  await phone.tapButton(/^AI coach/);
+  await expect(
+    phone.getText('From 45 match arrows and 360 practice arrows'),
+  ).toBeVisible();
+  await captureScreen(phone, 'deep-dive-pressure');
 });
 
 const ROUND_OPTIONS = {

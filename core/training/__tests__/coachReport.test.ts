@@ -1,37 +1,20 @@
-import {
-  createEvidence,
-  simulateDailyRounds,
-} from '../../../dev/demo/simulateEvidence';
+import { createEvidence } from '../../../dev/demo/simulateEvidence';
 import { createCoachReportEndpoint } from '../../protocol/coachReports';
-import { createRandomGenerator } from '../../random';
 import {
   create3dFormat,
   createCustomFormat,
   STANDARD_FORMATS,
 } from '../../scoring';
 import { buildCoachReport } from '../coach/coachReport';
+import {
+  buildReport,
+  listPriorities,
+  REPORT_TIME,
+  simulateRounds,
+} from './coachFixtures';
 
-const REPORT_TIME = '2027-02-01T12:00:00.000Z';
 const LATER_REPORT_TIME = '2027-03-01T12:00:00.000Z';
 const OFFSET = { offset: { x: 0.15, y: 0 } };
-
-function simulateRounds(options = {}, seed = 1) {
-  return simulateDailyRounds(createRandomGenerator(seed), {
-    lastStartedAt: new Date('2027-01-30'),
-    ...options,
-  });
-}
-
-function buildReport(rounds, otherEvidence = {}) {
-  return buildCoachReport(
-    { ...createEvidence(rounds), ...otherEvidence },
-    null,
-    REPORT_TIME,
-  );
-}
-
-const listPriorities = report =>
-  report.findings.map(finding => finding.priority);
 
 test.each([
   ['offCentre', 'face', OFFSET],
@@ -131,23 +114,51 @@ test.each([
   ).toEqual(expected);
 });
 
-test('compares match arrows only with practice at the same distance', () => {
-  const [{ ends, fields }] = simulateRounds(
-    { fault: { sigmaX: 0.22, sigmaY: 0.22 }, roundCount: 1 },
-    2,
-  );
-  const match = {
-    ...fields.stages[0],
-    startedAt: fields.startedAt,
-    arrows: ends.flatMap(end => end.arrows),
-  };
-  const rankWithMatch = changes =>
-    listPriorities(
-      buildReport(simulateRounds(), { matches: [{ ...match, ...changes }] }),
+describe('successive form reports', () => {
+  /** Builds a coach report after each form report, and returns the last. */
+  function buildLastReport(anchorScores, releaseScore) {
+    const evidence = createEvidence([]);
+    let report = null;
+    for (const [index, anchor] of anchorScores.entries()) {
+      const date = `2027-02-0${index + 1}`;
+      evidence.formReports.push({
+        createdAt: `${date}T10:00:00.000Z`,
+        scores: {
+          stance: 90,
+          anchor,
+          bowArm: null,
+          release: releaseScore,
+          followThrough: 90,
+        },
+      });
+      report = buildCoachReport(evidence, report, `${date}T12:00:00.000Z`);
+      expect(buildCoachReport(evidence, report, LATER_REPORT_TIME)).toEqual(
+        report,
+      );
+    }
+    return report;
+  }
+
+  test('the chart omits the scores that precede a reached target', () => {
+    expect(buildLastReport([52, 84], 60)).toMatchObject({
+      followUp: { outcome: 'reached', currentValue: 84 },
+      findings: [{ priority: 'release', chart: { scores: { anchor: 84 } } }],
+    });
+  });
+
+  test.each([
+    ['no longer supported', 90],
+    ['outranked', 66],
+  ])('a target that is %s is still evaluated', (_name, releaseScore) => {
+    expect(buildLastReport([62, 78], releaseScore).followUp.outcome).toBe(
+      'improved',
     );
-  expect(rankWithMatch({})).toEqual(['pressure']);
-  expect(rankWithMatch({ distanceM: 90 })).toEqual([]);
-  expect(rankWithMatch({ arrows: match.arrows.slice(0, 15) })).toEqual([]);
+    expect(buildLastReport([62, 78, 88], releaseScore).followUp).toMatchObject({
+      outcome: 'reached',
+      currentValue: 83,
+      target: { priority: 'anchor' },
+    });
+  });
 });
 
 test.each([

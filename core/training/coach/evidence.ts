@@ -1,6 +1,6 @@
-import { meanBy, sumBy } from 'es-toolkit';
-import type { CheckpointScores } from '../../formAnalysis';
-import type { CoachChart } from '../../protocol/coachReports';
+import { mapValues, meanBy, sumBy } from 'es-toolkit';
+import { CHECKPOINTS, type CheckpointScores } from '../../formAnalysis';
+import type { CoachChart, CoachReportBody } from '../../protocol/coachReports';
 import type { Round, Stage, StageTally } from '../../protocol/entities/round';
 import {
   getMaxArrowValue,
@@ -9,6 +9,7 @@ import {
 } from '../../scoring';
 import { calculateArrowMoments } from '../../statistics';
 import type { ArcherCategory } from '../drills/drillLibrary';
+import type { Priority } from '../topics';
 
 export interface EvidenceRound extends Pick<
   Round,
@@ -68,6 +69,28 @@ export function filterEvidenceAfter(
     formReports: evidence.formReports.filter(
       report => report.createdAt > timestamp,
     ),
+  };
+}
+
+/** The evidence for `priority`, without the records that precede a reached target. */
+export function applyCutoffs(
+  evidence: Evidence,
+  cutoffs: CoachReportBody['cutoffs'],
+  priority: Priority,
+): Evidence {
+  if (!CHECKPOINTS.some(checkpoint => checkpoint === priority)) {
+    const cutoff = cutoffs[priority];
+    return cutoff ? filterEvidenceAfter(evidence, cutoff) : evidence;
+  }
+  // A form chart shows every checkpoint, so each one's cutoff applies to its own scores.
+  return {
+    ...evidence,
+    formReports: evidence.formReports.map(({ createdAt, scores }) => ({
+      createdAt,
+      scores: mapValues(scores, (score, checkpoint) =>
+        createdAt > (cutoffs[checkpoint] ?? '') ? score : null,
+      ),
+    })),
   };
 }
 

@@ -29,3 +29,13 @@ export function evaluateTarget(
   const isReached = direction * (currentValue - target.targetValue) >= 0;
   return { target, outcome: isReached ? 'reached' : 'improved', currentValue };
 }
+
+/** Evaluates the target of `followUp` again, unless it was reached or its records have expired. */
+export function refreshFollowUp(
+  evidence: Evidence,
+  followUp: FollowUp,
+): FollowUp {
+  if (followUp.outcome === 'reached') return followUp;
+  const refreshed = evaluateTarget(evidence, followUp.target);
+  return refreshed.outcome === 'unmeasured' ? followUp : refreshed;
+}

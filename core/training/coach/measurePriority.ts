@@ -7,11 +7,8 @@ import {
   measureLowVolume,
   measureRisingVolume,
 } from './guidelineMeasurements';
-import {
-  measureFatigue,
-  measurePressure,
-  measureSlowStart,
-} from './scoreMeasurements';
+import { measurePressure } from './pressureMeasurement';
+import { measureFatigue, measureSlowStart } from './scoreMeasurements';
 
 /** Null if `evidence` lacks the records that `priority` is measured from. */
 export function measurePriority(

@@ -5,9 +5,9 @@ import { getDateAtOffset } from '../../../core/training';
 import { saveRounds } from '../../../dev/demo/saveRounds';
 import { simulateDailyRounds } from '../../../dev/demo/simulateEvidence';
 import { startTestBackend } from '../../../dev/testing/testBackend';
-import { formReports, formSessions } from '../../db/schema/formAnalysis';
 import { deleteRecord, upsertRecord } from '../../sync/recordOperations';
 import { writeRecords } from '../../sync/writeRecords';
+import { saveFormScores } from './saveFormScores';
 
 let backend;
 beforeAll(async () => {
@@ -90,10 +90,7 @@ test('logged arrows count toward volume', async () => {
 });
 
 test('a weak checkpoint in a stored form report becomes the priority', async () => {
-  const { database, getNow } = backend.dependencies;
   const client = await createClient([]);
-  const sessionId = randomUUID();
-  const createdAt = getNow().toISOString();
   const scores = {
     stance: 88,
     anchor: 52,
@@ -101,26 +98,7 @@ test('a weak checkpoint in a stored form report becomes the priority', async () 
     release: 79,
     followThrough: 90,
   };
-  await database.insert(formSessions).values({
-    id: sessionId,
-    ownerId: client.accountId,
-    createdAt,
-    angle: 'side',
-    handedness: 'right',
-    bowType: 'recurve',
-    status: 'ready',
-    sizeBytes: 1,
-  });
-  await database.insert(formReports).values({
-    sessionId,
-    analysedAt: createdAt,
-    scores,
-    video: {},
-    shots: [],
-    notes: [],
-    keypoints: {},
-    anchorPose: {},
-  });
+  await saveFormScores(backend.dependencies, client.accountId, scores);
   expect(await client.requestReport()).toMatchObject({
     priority: 'anchor',
     body: { findings: [{ observed: 52, chart: { scores } }] },

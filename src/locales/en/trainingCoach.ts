@@ -2,7 +2,7 @@ const formTexts = {
   evidence:
     'It scores {{observed}} out of 100 in your latest form reports. A sound shot scores {{reference}} or more.',
   target:
-    'Raise its score from {{initial}} to {{target}} in a new form report.',
+    'Raise your {{topic}} score from {{initial}} to an average of {{target}} in new form reports.',
   measure: 'Score in your form reports',
 };
 
@@ -19,10 +19,13 @@ export const trainingCoach = {
   sampleSize_one: 'From one round',
   sampleSize_other:
     'From the {{arrowCount}} arrows of your last {{count}} rounds',
+  matchSampleSize:
+    'From {{matchArrowCount}} match arrows and {{practiceArrowCount}} practice arrows',
   averageArrow: 'Average arrow',
   consistency: 'Consistency',
   whatToDo: 'What to do',
-  otherFindings: 'After that, in points a round',
+  otherFindings: 'After that',
+  otherFindingsWithGain: 'After that, in points a round',
   units: {
     rings: '{{value}}\u00a0rings',
     ratio: '{{value}}×',
@@ -172,7 +175,6 @@ export const trainingCoach = {
     weeksAgo_one: 'A week earlier',
     weeksAgo_other: '{{count}} weeks earlier',
     form: 'Your latest form reports',
-
     matches: 'Average arrow',
     practice: 'In practice',
     match: 'In matches',
@@ -190,7 +192,7 @@ export const trainingCoach = {
       unchanged: 'No clear change yet: the difference so far could be chance.',
       worse:
         'It has got worse. Check for a change in your equipment or routine.',
-      unmeasured: 'You had recorded nothing new to measure it by.',
+      unmeasured: 'You have recorded nothing new to measure it by.',
     },
     values: { initial: 'Then', current: 'Since', target: 'Target' },
   },

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { CoachReportBody } from '../../../../core/protocol/coachReports';
+import type {
+  CoachReportBody,
+  Finding,
+} from '../../../../core/protocol/coachReports';
 import { getDrill } from '../../../../core/training';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -18,6 +21,10 @@ interface Props {
   report: CoachReportBody;
 }
 
+function hasGain({ pointsPerRound }: Finding): boolean {
+  return pointsPerRound >= 1;
+}
+
 export function CoachReportView({ report }: Props) {
   const { t } = useTranslation();
   const profile = useProfile();
@@ -34,7 +41,9 @@ export function CoachReportView({ report }: Props) {
   const chart = finding?.chart ?? report.overviewChart;
   const sampleSize = roundCount > 0 && (
     <AppText variant="caption" color="mutedText">
-      {t('training.coach.sampleSize', { count: roundCount, arrowCount })}
+      {chart?.kind === 'matches'
+        ? t('training.coach.matchSampleSize', chart)
+        : t('training.coach.sampleSize', { count: roundCount, arrowCount })}
     </AppText>
   );
 
@@ -94,7 +103,13 @@ export function CoachReportView({ report }: Props) {
       {target && <TargetCard target={target} />}
       {followUp && <FollowUpCard followUp={followUp} />}
       {otherFindings.length > 0 && (
-        <SectionHeader title={t('training.coach.otherFindings')} />
+        <SectionHeader
+          title={t(
+            otherFindings.some(hasGain)
+              ? 'training.coach.otherFindingsWithGain'
+              : 'training.coach.otherFindings',
+          )}
+        />
       )}
       {otherFindings.map(other => (
         <ListRow
@@ -102,7 +117,7 @@ export function CoachReportView({ report }: Props) {
           title={t(`training.topics.${other.priority}`)}
           subtitle={formatEvidence(other, profile)}
           trailing={
-            other.pointsPerRound >= 1 && (
+            hasGain(other) && (
               <AppText variant="number">
                 {t('training.coach.shortGain', {
                   points: Math.round(other.pointsPerRound),

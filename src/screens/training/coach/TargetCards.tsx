@@ -27,6 +27,7 @@ export function TargetCard({ target }: { target: CoachTarget }) {
       <Card>
         <AppText variant="heading">
           {t(`training.coach.priorities.${priority}.target`, {
+            topic: t(`training.topics.${priority}`).toLowerCase(),
             initial: formatMeasure(priority, initialValue),
             target: formatMeasure(priority, targetValue),
           })}
