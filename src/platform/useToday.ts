@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect, useReducer } from 'react';
 import { useStore } from 'zustand';
 import { parseCalendarDate, toCalendarDate } from '../../core/calendarDate';
@@ -15,7 +16,8 @@ export function useToday(): string {
   const today = toCalendarDate(clock.getNow());
 
   useEffect(() => {
-    const midnight = addDays(parseCalendarDate(today), 1);
+    // Where daylight saving time skips midnight, `today` starts at 01:00.
+    const midnight = startOfDay(addDays(parseCalendarDate(today), 1));
     const timeout = setTimeout(
       countTimeout,
       midnight.getTime() - clock.getNow().getTime(),
