@@ -8,6 +8,12 @@ import {
   unlockStaleAnalyses,
 } from './formAnalysis/analysisQueue';
 import { deleteAbandonedUploads } from './formAnalysis/sessionActions';
+import { discardAbandonedImports } from './importExport/importing/importActions';
+import {
+  failStaleImports,
+  IMPORT_TASK,
+} from './importExport/importing/importQueue';
+import { createImportRunner } from './importExport/importing/importRunner';
 import { createJobLogger } from './jobs/jobLogger';
 import { deleteExpiredLinkCodes } from './links/issueCodes';
 
@@ -21,12 +27,13 @@ export async function startWorker(
 ): Promise<Worker> {
   const { database, logger } = dependencies;
   const analyser = createAnalyser({ logger });
+  const importRunner = createImportRunner(dependencies);
   const runnerOptions = {
     pgPool: database.$client,
     logger: createJobLogger(logger),
     noHandleSignals: true,
   };
-  // Analyses have their own runner, so that a queue of clips delays no other job.
+  // Analyses and imports have their own runners, so that their queues delay no other job.
   const runners = [
     await run({
       ...runnerOptions,
@@ -39,23 +46,34 @@ export async function startWorker(
     await run({
       ...runnerOptions,
       taskList: {
+        [IMPORT_TASK]: (_payload, { job }) => importRunner.runJob(job.id),
+      },
+      parsedCronItems: [],
+    }),
+    await run({
+      ...runnerOptions,
+      taskList: {
         deleteExpiredAuthRows: () => deleteExpiredAuthRows(dependencies),
         deleteExpiredLinkCodes: () => deleteExpiredLinkCodes(dependencies),
         deleteAbandonedUploads: () => deleteAbandonedUploads(dependencies),
         unlockStaleAnalyses: () => unlockStaleAnalyses(database),
+        discardAbandonedImports: () => discardAbandonedImports(dependencies),
+        failStaleImports: () => failStaleImports(database),
       },
       crontab: [
         '17 * * * * deleteExpiredAuthRows',
         '27 3 * * * deleteExpiredLinkCodes',
         '37 * * * * deleteAbandonedUploads',
         '* * * * * unlockStaleAnalyses',
+        '52 * * * * discardAbandonedImports',
+        '* * * * * failStaleImports',
       ].join('\n'),
     }),
   ];
   return {
     async stop() {
       await Promise.all(runners.map(runner => runner.stop()));
-      await analyser.stop();
+      await Promise.all([analyser.stop(), importRunner.stop()]);
     },
   };
 }

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { SERVER_ERROR_CODES } from './errors';
 
+/** The `maxBodyBytes` of a chunked upload. */
+export const MAX_CHUNK_BYTES = 8 * 1024 * 1024;
+
 /** One HTTP route, declared once for the server, the app and the OpenAPI document. */
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

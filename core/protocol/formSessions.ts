@@ -9,7 +9,7 @@ import {
   formAnalysisSchema,
 } from '../formAnalysis';
 import { visiblePoseSchema } from '../formReplay';
-import { defineEndpoint } from './endpoint';
+import { defineEndpoint, MAX_CHUNK_BYTES } from './endpoint';
 import { BOW_TYPES, HANDEDNESS_VALUES } from './entities/profile';
 import { emptySchema, idSchema, timestampSchema } from './primitives';
 
@@ -27,8 +27,6 @@ export const FORM_SESSION_STATUSES = [
   'ready',
   'failed',
 ] as const;
-
-const MAX_CHUNK_BYTES = 8 * 1024 * 1024;
 
 const newFormSessionSchema = z.object({
   /** Chosen by the phone, so that a repeated request creates nothing. */

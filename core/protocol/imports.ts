@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEndpoint } from './endpoint';
+import { defineEndpoint, MAX_CHUNK_BYTES } from './endpoint';
 import { ENTITY_NAMES } from './entities/registry';
 import { roundFieldsSchema } from './entities/round';
 import {
@@ -10,7 +10,6 @@ import {
 } from './primitives';
 
 const MEGABYTE = 1024 * 1024;
-const MAX_CHUNK_BYTES = 8 * MEGABYTE;
 
 export const IMPORT_LIMITS = {
   maxSizeBytes: 50 * MEGABYTE,

@@ -5,9 +5,10 @@ import {
   MAX_COORDINATE,
   type EndFields,
 } from '../../core/protocol/entities/end';
-import type {
-  InputMode,
-  RoundFields,
+import {
+  MAX_INDOOR_DISTANCE_M,
+  type InputMode,
+  type RoundFields,
 } from '../../core/protocol/entities/round';
 import { sampleNormal, type RandomGenerator } from '../../core/random';
 import {
@@ -18,7 +19,6 @@ import {
 
 const FLYER_SPREAD_FACTOR = 3;
 const OPEN_PRACTICE_END_COUNT = 10;
-const MAX_INDOOR_DISTANCE_M = 25;
 const END_DURATION_MS = 5 * MINUTE_MS;
 
 /** A normal distribution of arrows, in face radii, with optional faults. */

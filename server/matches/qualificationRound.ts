@@ -3,13 +3,14 @@ import {
   buildMatchScorecard,
   getQualificationRoundFormat,
 } from '../../core/matches';
-import type { RoundFields } from '../../core/protocol/entities/round';
+import {
+  MAX_INDOOR_DISTANCE_M,
+  type RoundFields,
+} from '../../core/protocol/entities/round';
 import type { Queryable } from '../db/database';
 import { upsertRecord } from '../sync/recordOperations';
 import { writeRecords } from '../sync/writeRecords';
 import type { MatchRecord } from './matchRecord';
-
-const MAX_INDOOR_DISTANCE_M = 25;
 
 /** Saves the host's arrows as a closed round, which has the id of `match`. */
 export function saveQualificationRound(

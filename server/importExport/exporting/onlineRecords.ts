@@ -13,6 +13,7 @@ import {
   messages,
 } from '../../db/schema/links';
 import { matches } from '../../db/schema/matches';
+import { mentalConversations } from '../../db/schema/mental';
 import { coachReports } from '../../db/schema/training';
 import { hasPlayer, selectMatches } from '../../matches/matchQueries';
 import { toMatchView } from '../../matches/matchView';
@@ -117,6 +118,11 @@ export const ONLINE_SOURCES: Record<string, OnlineSource> = {
   ),
   coachReport: defineSource(coachReports, ({ accountId }) =>
     eq(coachReports.ownerId, accountId),
+  ),
+  conversation: defineSource(
+    mentalConversations,
+    ({ accountId }) => eq(mentalConversations.ownerId, accountId),
+    { omittedFields: ['state'], pageSize: 20 },
   ),
   match: matchSource,
   link: defineSource(links, isLinkMember, {

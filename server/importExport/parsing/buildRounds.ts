@@ -10,22 +10,13 @@ import {
 import { hasPosition, sumArrowValues } from '../../../core/scoring';
 import { toTimestamp } from './dates';
 import { inferFormat } from './inferFormat';
+import { createOccurrenceCounter } from './occurrenceCounter';
 import type { ParsedRound } from './parsedFile';
 import type { DraftEnd, RoundDraft } from './roundDraft';
 import { truncateText } from './text';
 
 /** A round without a time starts at noon, so that it keeps its date in nearby time zones. */
 const NOON_MS = 12 * HOUR_MS;
-
-/** Returns a function that counts the earlier calls with the same key. */
-function createOccurrenceCounter(): (key: string) => number {
-  const countsByKey = new Map<string, number>();
-  return key => {
-    const count = countsByKey.get(key) ?? 0;
-    countsByKey.set(key, count + 1);
-    return count;
-  };
-}
 
 function splitLongEnd({ target, arrows }: DraftEnd): DraftEnd[] {
   const partCount = Math.ceil(arrows.length / ARROWS_PER_END_RANGE.max);
@@ -63,13 +54,14 @@ function buildRound(
   const isShortRange = format.stages.every(
     stage => (stage.distanceM ?? Infinity) <= MAX_INDOOR_DISTANCE_M,
   );
+  const name = draft.name.replace(/[\s\p{Cc}]+/gu, ' ');
   const notes = uniq(draft.notes.filter(Boolean)).join('\n');
   return {
     sourceId,
     setupName: draft.setupName,
     fields: {
       ...format,
-      name: truncateText(draft.name, MAX_ROUND_NAME_LENGTH) || format.name,
+      name: truncateText(name, MAX_ROUND_NAME_LENGTH) || format.name,
       isIndoor: draft.isIndoor ?? format.isIndoor ?? isShortRange,
       setupId: null,
       input: isPlotted ? 'face' : 'keypad',

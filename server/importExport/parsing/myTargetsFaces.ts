@@ -29,7 +29,7 @@ const FACE_PATTERNS: [RegExp, MyTargetsFace][] = [
     { spotRadius: 0.3, scoringSystems: FIVE_RING_SYSTEMS },
   ],
   [
-    /verti[ck]|вертикал|fuggoleges|pionowa|dikey|^dutchtarget|^vegas/,
+    /verti[ck]|вертикал|fuggoleges|svisle|pionowa|dikey|^dutchtarget|^vegas/,
     { spotRadius: 0.5, scoringSystems: FIVE_RING_SYSTEMS },
   ],
   [/^wa5|五环/, { spotRadius: 0.5, scoringSystems: FIVE_RING_SYSTEMS }],

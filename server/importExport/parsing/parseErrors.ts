@@ -12,7 +12,8 @@ const FAILURE_MESSAGES: Record<ImportFailure['cause'], string> = {
   tooLarge: 'The file is too large: the limit is 50 MB, or 500 MB unzipped',
   tooManyLines: `The file has more than ${IMPORT_LIMITS.maxLineCount} lines`,
   undecodable: 'The file is not UTF-8 text. Save it as "CSV UTF-8"',
-  unknownColumns: 'No header row names date, distance and arrow columns',
+  unknownColumns:
+    "No header row names date, distance and arrow columns, or has MyTargets' columns in their order",
   unclosedQuote: 'A quoted field is never closed',
   noScores: 'The file is empty, or has no rows below its header',
   ambiguousDates:

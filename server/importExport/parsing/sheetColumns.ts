@@ -1,5 +1,6 @@
-import { mapValues, range } from 'es-toolkit';
+import { mapValues, range, sortBy } from 'es-toolkit';
 import { findLengthUnit } from './cellValues';
+import { createOccurrenceCounter } from './occurrenceCounter';
 
 /** Each pattern matches a header's `normalizeLabel`. */
 const COLUMN_PATTERNS = {
@@ -20,14 +21,28 @@ const ARROW_LIST_PATTERNS = [
   /^(arrows|shots)$/,
 ];
 
-/** The columns headed 1, 2, 3 and so on. A later "10", which counts tens, breaks the sequence. */
+/**
+ * The columns headed 1, 2, 3 and so on, in shooting order; the numbers may start again.
+ * A bare "10" without a "9" counts tens, and is not an arrow.
+ */
 function findNumberedColumns(labels: string[]): number[] {
-  const columns: number[] = [];
-  labels.forEach((label, index) => {
-    const arrowNumber = Number(NUMBERED_ARROW_PATTERN.exec(label)?.[3]);
-    if (arrowNumber === columns.length + 1) columns.push(index);
-  });
-  return columns;
+  const numbers = labels.map(label =>
+    Number(NUMBERED_ARROW_PATTERN.exec(label)?.[3]),
+  );
+  const countOccurrence = createOccurrenceCounter();
+  const columns = numbers.flatMap((number, index) =>
+    number > 0 ? { index, number, repeatIndex: countOccurrence(number) } : [],
+  );
+  const keys = new Set(
+    columns.map(({ repeatIndex, number }) => `${repeatIndex}/${number}`),
+  );
+  return sortBy(columns, ['repeatIndex', 'number'])
+    .filter(
+      ({ index, number, repeatIndex }) =>
+        labels[index] !== String(number) ||
+        range(1, number).every(other => keys.has(`${repeatIndex}/${other}`)),
+    )
+    .map(column => column.index);
 }
 
 /** An "Arrows" column, and the unlabelled ones that follow it. */

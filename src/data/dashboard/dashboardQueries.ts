@@ -1,6 +1,10 @@
 import { orderBy } from 'es-toolkit';
 import { toCalendarDate } from '../../../core/calendarDate';
-import type { ArrowLog, Goal } from '../../../core/protocol/entities/dashboard';
+import {
+  getGoalId,
+  type ArrowLog,
+  type Goal,
+} from '../../../core/protocol/entities/dashboard';
 import type {
   EntityName,
   RecordOf,
@@ -20,7 +24,6 @@ import {
 } from '../../../core/statistics';
 import type { RecordReader } from '../store/recordView';
 import type { LocalQuery } from '../useLocalQuery';
-import { getGoalId } from './goalActions';
 
 const RECENT_ARROW_LOG_COUNT = 20;
 

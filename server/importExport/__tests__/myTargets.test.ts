@@ -1,0 +1,171 @@
+import { range, without } from 'es-toolkit';
+import {
+  createMyTargetsCsv,
+  MY_TARGETS_COLUMNS,
+} from '../../../dev/testing/scoreFiles';
+import { listEndLabels, parseText } from './parseHelpers';
+
+const parseRows = (rows, options = undefined) =>
+  parseText(createMyTargetsCsv(rows), options);
+
+const createEnds = (labels, cells = {}) =>
+  labels.flatMap((end, index) =>
+    end.split(' ').map(Points => ({ End: index + 1, Points, ...cells })),
+  );
+
+test('reads a training with its target, local time and equipment', () => {
+  const cells = { Distance: '20yd', Bow: 'Blue bow', Timestamp: '19:46:10.12' };
+  const { format, rounds, lineErrors } = parseRows(
+    createEnds(['X 9 8', '10 7 M'], cells),
+    { timeZone: 'America/New_York' },
+  );
+
+  expect([format, lineErrors]).toEqual(['myTargets', []]);
+  expect(rounds.map(listEndLabels)).toEqual([['X 9 8', '10 7 M']]);
+  expect(rounds[0]).toMatchObject({
+    total: 44,
+    setupName: 'Blue bow',
+    fields: {
+      name: 'Club night',
+      isIndoor: true,
+      input: 'keypad',
+      startedAt: '2024-03-14T23:46:10.120Z',
+      stages: [
+        {
+          distanceM: 18.288,
+          distanceUnit: 'yd',
+          faceDiameterCm: 40,
+          arrowsPerEnd: 3,
+          endCount: 2,
+        },
+      ],
+    },
+  });
+});
+
+test('keeps a line cutter, turns y upward and gives a keypad arrow no position', () => {
+  const { rounds } = parseRows([
+    { Points: 8, x: '9.3E-4', y: '0.314' },
+    { Points: 10 },
+  ]);
+  expect(rounds[0].ends[0].arrows).toEqual([
+    { value: 8, isX: false, x: 0.00093, y: -0.314 },
+    { value: 10, isX: false, x: null, y: null },
+  ]);
+});
+
+test.each([
+  ['WA Vollauflage (80cm)', 0.5],
+  ['WA 6 Anneaux (80cm)', 0.3],
+  ['WA 5 Ring (80cm)', 0.25],
+  ['WA 3 Centros Vertical (40cm)', 0.25],
+  ['Vegas 3 Spot (40cm)', 0.25],
+  ['WA 3 Ring 3 Spot (40cm)', 0.15],
+  ['WA Danage 6 Spot (40cm)', 0.15],
+  ['WA Field 3 Spot (20cm)', null],
+])('scales a position on %s to the full face', (Target, expectedX) => {
+  const { rounds } = parseRows([{ Target, x: 0.5 }]);
+  expect(rounds[0].ends[0].arrows[0].x).toBe(expectedX);
+});
+
+test.each([[['Arrow numbers']], [['Arrow numbers', 'Timestamp']]])(
+  'reads an older file without %s',
+  missingColumns => {
+    const rows = createEnds(['X 9 8', '7 6 5'], { x: 0.1, y: 0.2 });
+    const columns = without(MY_TARGETS_COLUMNS, ...missingColumns);
+    expect(parseText(createMyTargetsCsv(rows, columns))).toEqual(
+      parseRows(rows),
+    );
+  },
+);
+
+test('reads translated headers and labels by position', () => {
+  const text = createMyTargetsCsv([
+    { Indoor: 'Halle' },
+    { Indoor: 'Im Freien', Distance: 'Unbekannt' },
+  ]).replace('"Date";"Standard round";"Indoor"', '"Datum";"Runde";"Halle"');
+  expect(
+    parseText(text).rounds.map(({ fields }) => [
+      fields.isIndoor,
+      fields.stages[0].distanceM,
+    ]),
+  ).toEqual([
+    [true, 18],
+    [false, null],
+  ]);
+});
+
+test.each(['Hoyt 25"', 'The "big"; one', 'Two\nlines'])(
+  'reads the bow name %j',
+  Bow => {
+    const { rounds, lineErrors } = parseRows(createEnds(['9 9 9'], { Bow }));
+    expect(lineErrors).toEqual([]);
+    expect(rounds).toMatchObject([{ setupName: Bow, total: 27 }]);
+  },
+);
+
+test('splits trainings where the end number falls, and ends where the time changes', () => {
+  const { rounds } = parseRows([
+    { End: 1, Points: 1 },
+    { End: 2, Points: 2, Timestamp: '10:00' },
+    { End: 2, Points: 3, Timestamp: '10:05' },
+    { End: 1, Points: 4, Round: 2, Distance: '25m' },
+    { End: 1, Points: 5 },
+  ]);
+  expect(rounds.map(listEndLabels)).toEqual([['1', '2', '3', '4'], ['5']]);
+  expect(rounds[0].fields.stages.map(stage => stage.distanceM)).toEqual([
+    18, 25,
+  ]);
+});
+
+test.each([
+  ['wa18', '9 9 8', {}],
+  ['wa18_triple', '9 9 8', { Target: 'WA Vertical 3 Spot (40cm)' }],
+  ['wa18_compound', '9 9 9', { x: 0.08 }],
+  ['portsmouth', '9 9 8', { Distance: '20yd', Target: 'WA Full (60cm)' }],
+  [null, '9 9 8', { Distance: '20yd', 'Standard round': 'Portsmouth' }],
+])('infers the format %s from the rows', (formatId, labels, cells) => {
+  const { rounds } = parseRows(
+    createEnds(
+      range(20).map(() => labels),
+      cells,
+    ),
+  );
+  expect(rounds[0].fields.formatId).toBe(formatId);
+});
+
+test('does not count an X on a field face as 10', () => {
+  const { rounds } = parseRows(
+    createEnds(['X 5 4'], { Target: 'NFAA Indoor 5 Spot (40cm)' }),
+  );
+  expect(rounds[0].total).toBe(14);
+});
+
+test('drops the unshot ends of a plotted training', () => {
+  const { rounds } = parseRows([
+    { End: 1, Points: 9, x: 0.15 },
+    { End: 2, Points: 'M', x: 1.2 },
+    { End: 3, Points: 'M' },
+  ]);
+  expect(listEndLabels(rounds[0])).toEqual(['9', 'M']);
+});
+
+test('names the line and the cause of each unreadable row', () => {
+  const text = createMyTargetsCsv([
+    {},
+    { Points: 14 },
+    { x: 'left' },
+    { Date: 'soon' },
+    {},
+  ]);
+  const { rounds, lineErrors } = parseText(
+    text.slice(0, text.lastIndexOf(';"0.0";"0.0"')),
+  );
+  expect(rounds[0].total).toBe(9);
+  expect(lineErrors).toEqual([
+    { line: 3, cause: 'score', value: '14' },
+    { line: 4, cause: 'position', value: 'left' },
+    { line: 5, cause: 'date', value: 'soon' },
+    { line: 6, cause: 'columnCount', value: '' },
+  ]);
+});
