@@ -6,6 +6,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { playBuzzer } from './buzzer';
 import { browserCamera } from './camera';
 import { connectivity } from './connectivity';
+import { pickDocument } from './documentPicker';
 import { browserFiles, shareFile } from './files';
 import { setKeepAwake } from './keepAwake';
 import { browserNotifications } from './notifications';
@@ -45,6 +46,7 @@ export function createBrowserServices(
     camera: browserCamera,
     files: browserFiles,
     pickVideo,
+    pickDocument,
     shareFile,
     shareText: text => navigator.clipboard.writeText(text),
     playBuzzer,

@@ -8,10 +8,28 @@ export function createTemporaryFile(blob: Blob): TemporaryFile {
   return { uri: URL.createObjectURL(blob), sizeBytes: blob.size };
 }
 
+export function pickFile(accept = ''): Promise<File | null> {
+  return new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = accept;
+    input.onchange = input.oncancel = () => resolve(input.files?.[0] ?? null);
+    input.click();
+  });
+}
+
 async function fetchBlob(url: string): Promise<Blob> {
   const response = await fetch(url);
   if (!response.ok) throw new Error(`Download status ${response.status}`);
   return response.blob();
+}
+
+const sharedUris: string[] = [];
+
+async function fetchSharedFile(url: string): Promise<TemporaryFile> {
+  const file = createTemporaryFile(await fetchBlob(url));
+  sharedUris.push(file.uri);
+  return file;
 }
 
 async function getFileHandle(name: string, options?: { create: boolean }) {
@@ -37,7 +55,12 @@ export const browserFiles: Files = {
     });
   },
   deleteTemporaryFile: async file => URL.revokeObjectURL(file.uri),
-  downloadFile: async url => createTemporaryFile(await fetchBlob(url)),
+  downloadFile: fetchSharedFile,
+  writeSharedFile: base64 =>
+    fetchSharedFile(`data:application/octet-stream;base64,${base64}`),
+  async deleteSharedFiles() {
+    for (const uri of sharedUris.splice(0)) URL.revokeObjectURL(uri);
+  },
 };
 
 /** Saves the file to the browser's downloads. */

@@ -1,15 +1,5 @@
 import type { VideoFile } from '../../src/platform/camera';
-import { createTemporaryFile } from './files';
-
-function pickFile(accept: string): Promise<File | null> {
-  return new Promise(resolve => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = accept;
-    input.onchange = input.oncancel = () => resolve(input.files?.[0] ?? null);
-    input.click();
-  });
-}
+import { createTemporaryFile, pickFile } from './files';
 
 /** Resolves to no properties for a format that the browser cannot read, such as HEVC. */
 function readVideoMetadata(uri: string): Promise<Partial<VideoFile>> {

@@ -8,6 +8,7 @@ import type { ApiClient } from './api/httpClient';
 import { SocketClient } from './api/socketClient';
 import { ClipUploader } from './formAnalysis/clipUploader';
 import { cacheSessionChange } from './formAnalysis/sessionCache';
+import { getAccountStorageName } from './storage/accountStorageName';
 import { openJsonStorage, type JsonStorage } from './storage/jsonStorage';
 import { LocalStore } from './store/localStore';
 import { submitReceipt } from './submitReceipt';
@@ -63,7 +64,7 @@ export async function openAccount({
   reportError,
 }: AccountOptions): Promise<Account> {
   const storage = await openJsonStorage(
-    platform.openStorage(`account-${accountId}`),
+    platform.openStorage(getAccountStorageName(accountId)),
   );
   const store = await LocalStore.openStore(storage);
   const api = authSession.createAccountApi(accountId);

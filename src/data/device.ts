@@ -4,6 +4,7 @@ import type {
   PlatformServices,
   ReadonlyStore,
 } from '../platform/platformServices';
+import { eraseAccount, repeatErasures } from './accountErasure';
 import { AuthSession } from './api/authSession';
 import { createRequestSender } from './api/httpClient';
 import { openJsonStorage } from './storage/jsonStorage';
@@ -31,14 +32,18 @@ export interface Device {
 }
 
 export async function openDevice(platform: PlatformServices): Promise<Device> {
-  const authSession = new AuthSession(platform, createRequestSender(platform));
-  const [storage] = await Promise.all([
-    openJsonStorage(platform.openStorage('device')),
+  const storage = await openJsonStorage(platform.openStorage('device'));
+  const authSession = new AuthSession(
+    platform,
+    createRequestSender(platform),
+    accountId => eraseAccount(platform, storage, accountId),
+  );
+  const [storedSettings] = await Promise.all([
+    storage.readValue<Partial<DeviceSettings>>('settings'),
+    repeatErasures(platform, storage).catch(reportUnexpectedError),
     // Unreadable tokens lead to sign-in, which replaces them and keeps the account's records.
     authSession.loadCredentials().catch(reportUnexpectedError),
   ]);
-  const storedSettings =
-    await storage.readValue<Partial<DeviceSettings>>('settings');
   const settings = createStore(() => ({
     ...DEFAULT_SETTINGS,
     ...storedSettings,

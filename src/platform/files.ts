@@ -17,6 +17,14 @@ export interface Files {
   deleteTemporaryFile(file: TemporaryFile): Promise<void>;
   /** Replaces an earlier download of `fileName`. Rejects unless the status is 200. */
   downloadFile(url: string, fileName: string): Promise<TemporaryFile>;
+  /** Like `downloadFile`, for content that the app made itself. */
+  writeSharedFile(base64: string, fileName: string): Promise<TemporaryFile>;
+  /** Deletes every file that `downloadFile` and `writeSharedFile` made. */
+  deleteSharedFiles(): Promise<void>;
+}
+
+export interface PickedDocument extends TemporaryFile {
+  fileName: string;
 }
 
 export interface SharedFile extends TemporaryFile {

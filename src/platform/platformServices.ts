@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Billing } from './billing';
 import type { Camera, VideoFile } from './camera';
-import type { Files, SharedFile } from './files';
+import type { Files, PickedDocument, SharedFile } from './files';
 import type { Notifications } from './notifications';
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
@@ -48,6 +48,8 @@ export interface PlatformServices {
   files: Files;
   /** Resolves to null if the archer cancels. */
   pickVideo(): Promise<VideoFile | null>;
+  /** Resolves to null if the archer cancels. */
+  pickDocument(): Promise<PickedDocument | null>;
   /** Opens the share sheet, from which the file can also be saved. */
   shareFile(file: SharedFile): Promise<void>;
   shareText(text: string): Promise<void>;

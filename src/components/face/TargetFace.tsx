@@ -16,10 +16,19 @@ interface Props extends PropsWithChildren {
 }
 
 /** Draws any face from its rings. `children` are SVG layers, which call `useFaceViewport`. */
-export function TargetFace({ scoringSystem, viewport, children }: Props) {
+export function TargetFace(props: Props) {
+  return (
+    <Svg width={props.viewport.width} height={props.viewport.height}>
+      <FaceShapes {...props} />
+    </Svg>
+  );
+}
+
+/** The content of `TargetFace`, for use inside a larger SVG. */
+export function FaceShapes({ scoringSystem, viewport, children }: Props) {
   const center = toViewPoint(viewport, { x: 0, y: 0 });
   return (
-    <Svg width={viewport.width} height={viewport.height}>
+    <>
       {[...SCORING_RINGS[scoringSystem]]
         .reverse()
         .map(({ outerRadius, color }) => (
@@ -39,6 +48,6 @@ export function TargetFace({ scoringSystem, viewport, children }: Props) {
           />
         ))}
       <FaceViewportContext value={viewport}>{children}</FaceViewportContext>
-    </Svg>
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { deleteAccountEndpoint } from '../../../core/protocol/account';
 import {
   createSessionEndpoint,
   credentialsSchema,
@@ -27,7 +28,9 @@ export interface AuthState {
 
 type SessionPlatform = Pick<PlatformServices, 'tokenStore' | 'deviceName'>;
 
-/** Holds the tokens. Ending a session never touches the account's records on the phone. */
+type AccountEraser = (accountId: string) => Promise<void>;
+
+/** Holds the tokens. Only the account's deletion touches its records on the phone. */
 export class AuthSession {
   readonly state = createStore<AuthState>(() => ({
     credentials: null,
@@ -36,9 +39,15 @@ export class AuthSession {
   private readonly platform: SessionPlatform;
   private readonly sendRequest: RequestSender;
   private readonly publicApi: ApiClient;
+  private readonly eraseAccount: AccountEraser;
   private pendingRefresh: Promise<void> | null = null;
 
-  constructor(platform: SessionPlatform, sendRequest: RequestSender) {
+  constructor(
+    platform: SessionPlatform,
+    sendRequest: RequestSender,
+    eraseAccount: AccountEraser,
+  ) {
+    this.eraseAccount = eraseAccount;
     this.platform = platform;
     this.sendRequest = sendRequest;
     this.publicApi = createApiClient(sendRequest);
@@ -72,6 +81,20 @@ export class AuthSession {
     await Promise.allSettled([
       this.publicApi.callEndpoint(signOutEndpoint, { body }),
     ]);
+  }
+
+  /** Deletes the account on the server, and then on this phone. */
+  async deleteAccount(accountId: string): Promise<void> {
+    try {
+      await this.createAccountApi(accountId).callEndpoint(
+        deleteAccountEndpoint,
+        {},
+      );
+    } catch (error) {
+      // The response to an earlier attempt was lost.
+      if (getErrorCode(error) !== 'account_deleted') throw error;
+    }
+    await this.closeDeletedAccount(accountId);
   }
 
   /** Throws unless `accountId` is signed in, so one account's request never carries another's token. */
@@ -129,11 +152,23 @@ export class AuthSession {
       if (isStillSignedIn()) await this.storeCredentials(rotated);
     } catch (error) {
       const code = getErrorCode(error);
-      if (code === 'session_expired' && isStillSignedIn()) {
+      if (code === 'account_deleted') {
+        await this.closeDeletedAccount(accountId);
+      } else if (code === 'session_expired' && isStillSignedIn()) {
         await this.clearCredentials({ code, email: credentials.email });
       }
       throw error;
     }
+  }
+
+  private async closeDeletedAccount(accountId: string): Promise<void> {
+    const isSignedIn =
+      this.state.getState().credentials?.accountId === accountId;
+    const termination = { code: 'account_deleted', email: '' } as const;
+    // This stops the account's services. The tokens go last, so a crash leads here again.
+    if (isSignedIn) this.state.setState({ credentials: null, termination });
+    await this.eraseAccount(accountId);
+    if (isSignedIn) await this.platform.tokenStore.clearTokens();
   }
 
   private async storeCredentials(credentials: Credentials): Promise<void> {

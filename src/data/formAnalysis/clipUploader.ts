@@ -64,6 +64,15 @@ interface UploaderOptions extends Pick<
 
 const getFileName = (id: string) => `clip-${id}`;
 
+export async function deletePendingClips(
+  storage: JsonStorage,
+  files: UploaderOptions['files'],
+): Promise<void> {
+  const uploads = await storage.readValue<PendingUpload[]>(STORAGE_KEY);
+  for (const { id } of uploads ?? [])
+    await files.deleteStoredFile(getFileName(id));
+}
+
 /** Keeps clips on the phone until the server holds them, and uploads one at a time. */
 export class ClipUploader {
   readonly state: StoreApi<UploaderState>;

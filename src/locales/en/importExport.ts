@@ -40,7 +40,7 @@ export const importExport = {
     undone: 'Undone',
     failed: 'Nothing was imported',
   },
-  canLeave: 'You can leave this screen. It carries on without you.',
+  canLeave: 'You can leave this screen. It carries on in the background.',
   roundCount_one: '{{count, number}} round',
   roundCount_other: '{{count, number}} rounds',
   number: '{{value, number}}',
@@ -106,7 +106,7 @@ export const importExport = {
       'That file has over two million lines. Split it and import each part.',
     undecodable: `The text in that file cannot be read. ${SAVE_AS_CSV}`,
     unknownColumns:
-      'No header row was found. A spreadsheet needs columns named Date and Distance, then 1, 2, 3 and so on for the arrows.',
+      'No header row was found. A spreadsheet needs columns named Date and Distance, then 1, 2, 3 and so on for the arrows. A MyTargets file must keep its columns in order.',
     unclosedQuote:
       'A quotation mark on line {{line, number}} is never closed. Remove it and try again.',
     noScores: 'There are no scores in that file.',
@@ -170,7 +170,6 @@ export const importExport = {
     open: 'Share scorecard',
     action: 'Share picture',
     label: 'Scorecard of {{title}}, total {{total}}',
-    average: 'Average arrow {{average}}',
     fileName: 'Nockline-scorecard-{{date}}.png',
   },
 };

@@ -10,6 +10,7 @@ import type { PlatformServices } from '../platformServices';
 import { playBuzzer } from './buzzer';
 import { nativeCamera } from './camera';
 import { createConnectivity } from './connectivity';
+import { pickDocument } from './documentPicker';
 import { nativeFiles } from './files';
 import { triggerHaptic } from './haptics';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -37,6 +38,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     camera: nativeCamera,
     files: nativeFiles,
     pickVideo,
+    pickDocument,
     shareFile,
     shareText,
     playBuzzer,

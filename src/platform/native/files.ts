@@ -8,10 +8,13 @@ import {
   read,
   stat,
   unlink,
+  writeFile,
 } from '@dr.pogodin/react-native-fs';
 import type { Files, TemporaryFile } from '../files';
 
 const STORAGE_DIRECTORY = `${DocumentDirectoryPath}/files`;
+/** On Android, react-native-share can share only from the cache directory. */
+const SHARING_DIRECTORY = `${CachesDirectoryPath}/shared`;
 
 const getStoredPath = (name: string) => `${STORAGE_DIRECTORY}/${name}`;
 
@@ -20,6 +23,11 @@ const getTemporaryPath = (file: TemporaryFile) => decodeURIComponent(file.uri);
 
 async function deleteIfPresent(path: string): Promise<void> {
   if (await exists(path)) await unlink(path);
+}
+
+async function prepareSharedPath(fileName: string): Promise<string> {
+  await mkdir(SHARING_DIRECTORY);
+  return `${SHARING_DIRECTORY}/${fileName}`;
 }
 
 export async function describeFile(path: string): Promise<TemporaryFile> {
@@ -42,10 +50,16 @@ export const nativeFiles: Files = {
   deleteStoredFile: name => deleteIfPresent(getStoredPath(name)),
   deleteTemporaryFile: file => deleteIfPresent(getTemporaryPath(file)),
   async downloadFile(url, fileName) {
-    // On Android, react-native-share can share only from the cache directory.
-    const toFile = `${CachesDirectoryPath}/${fileName}`;
+    const toFile = await prepareSharedPath(fileName);
     const { statusCode } = await downloadFile({ fromUrl: url, toFile }).promise;
     if (statusCode !== 200) throw new Error(`Download status ${statusCode}`);
     return describeFile(toFile);
   },
+  async writeSharedFile(base64, fileName) {
+    const path = await prepareSharedPath(fileName);
+    await deleteIfPresent(path);
+    await writeFile(path, base64, 'base64');
+    return describeFile(path);
+  },
+  deleteSharedFiles: () => deleteIfPresent(SHARING_DIRECTORY),
 };

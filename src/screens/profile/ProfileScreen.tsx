@@ -1,73 +1,77 @@
+import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Scale from 'lucide-react-native/icons/scale';
+import Share from 'lucide-react-native/icons/share';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { ChoiceField } from '../../components/form/ChoiceField';
-import { SwitchField } from '../../components/form/SwitchField';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
 import { SyncStatusLine } from '../../components/SyncStatusLine';
-import { THEME_PREFERENCES } from '../../data/device';
-import { joinParts } from '../../format/text';
-import { useProfileSettings } from './useProfileSettings';
+import { useAppNavigation } from '../../navigation/hooks';
+import { usePremiumStatusText } from '../premium/usePremiumStatusText';
+import { ArcherCard } from './ArcherCard';
+import { SettingsFields } from './SettingsFields';
+import { useSignOut } from './useSignOut';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
-  const {
-    profile,
-    email,
-    settings,
-    updateSettings,
-    openEditor,
-    premiumStatusText,
-    openPaywall,
-    confirmSignOut,
-  } = useProfileSettings();
+  const { navigate } = useAppNavigation();
+  const premiumStatusText = usePremiumStatusText();
+  const confirmSignOut = useSignOut();
 
   return (
     <Screen title={t('profile.title')}>
-      <Card title={profile.name} onPress={openEditor}>
-        <AppText variant="stats" color="mutedText">
-          {joinParts(
-            t(`common.bowTypes.${profile.bowType}`),
-            t(`common.levels.${profile.level}`),
-            t(`common.handedness.${profile.handedness}`),
-          )}
-        </AppText>
-        <AppText variant="stats" color="mutedText">
-          {email}
-        </AppText>
-      </Card>
+      <ArcherCard onPress={() => navigate('EditProfile')} />
       <SyncStatusLine />
       <ListRow
         icon={Sparkles}
         title={t('premium.title')}
         subtitle={premiumStatusText ?? t('premium.notSubscribed')}
-        onPress={openPaywall}
+        onPress={() => navigate('Paywall')}
       />
-      <ChoiceField
-        label={t('profile.theme')}
-        options={THEME_PREFERENCES}
-        value={settings.theme}
-        getOptionLabel={theme => t(`profile.themes.${theme}`)}
-        onChange={theme => updateSettings({ theme })}
+      <SettingsFields />
+
+      <SectionHeader title={t('profile.sections.data')} />
+      <ListRow
+        icon={Download}
+        title={t('importExport.title')}
+        subtitle={t('importExport.subtitle')}
+        onPress={() => navigate('Import')}
       />
-      <SwitchField
-        label={t('profile.sound')}
-        value={settings.isSoundEnabled}
-        onChange={isSoundEnabled => updateSettings({ isSoundEnabled })}
+      <ListRow
+        icon={Share}
+        title={t('importExport.export.title')}
+        subtitle={t('importExport.export.subtitle')}
+        onPress={() => navigate('Export')}
       />
-      <SwitchField
-        label={t('profile.haptics')}
-        value={settings.isHapticsEnabled}
-        onChange={isHapticsEnabled => updateSettings({ isHapticsEnabled })}
+
+      <SectionHeader title={t('profile.sections.account')} />
+      <ListRow
+        icon={Smartphone}
+        title={t('profile.devices.title')}
+        onPress={() => navigate('Devices')}
       />
       <ListRow
         icon={LogOut}
         title={t('profile.signOut.action')}
         hasChevron={false}
         onPress={confirmSignOut}
+      />
+      <ListRow
+        icon={Trash}
+        title={t('profile.deletion.title')}
+        isDestructive
+        onPress={() => navigate('DeleteAccount')}
+      />
+
+      <SectionHeader title={t('profile.sections.about')} />
+      <ListRow
+        icon={Scale}
+        title={t('profile.licences.title')}
+        onPress={() => navigate('Licences')}
       />
     </Screen>
   );

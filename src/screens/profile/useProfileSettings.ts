@@ -1,23 +1,17 @@
 import { useStore } from 'zustand';
-import { useDevice, useProfile } from '../../data/contexts';
-import { useAppNavigation } from '../../navigation/hooks';
-import { usePremiumStatusText } from '../premium/usePremiumStatusText';
-import { useSignOut } from './useSignOut';
+import type { UnitSystem } from '../../../core/protocol/entities/profile';
+import { useAccount, useDevice, useProfile } from '../../data/contexts';
 
+/** Units belong to the account and sync; the other settings belong to this phone. */
 export function useProfileSettings() {
-  const device = useDevice();
-  const navigation = useAppNavigation();
+  const { settings, updateSettings } = useDevice();
+  const { store } = useAccount();
+  const profile = useProfile();
   return {
-    profile: useProfile(),
-    email: useStore(
-      device.authSession.state,
-      state => state.credentials?.email,
-    ),
-    settings: useStore(device.settings),
-    updateSettings: device.updateSettings,
-    openEditor: () => navigation.navigate('EditProfile'),
-    premiumStatusText: usePremiumStatusText(),
-    openPaywall: () => navigation.navigate('Paywall'),
-    confirmSignOut: useSignOut(),
+    units: profile.units,
+    saveUnits: (units: UnitSystem) =>
+      store.updateRecord('profile', profile, { units }),
+    settings: useStore(settings),
+    updateSettings,
   };
 }

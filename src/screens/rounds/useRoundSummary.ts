@@ -1,6 +1,7 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import type { Round } from '../../../core/protocol/entities/round';
 import { useDialogs } from '../../components/overlays/DialogProvider';
@@ -34,6 +35,11 @@ export function useRoundSummary(round: Round) {
 
   function openMenu() {
     showMenu(formatRoundTitle(round), [
+      {
+        label: t('importExport.scorecard.open'),
+        icon: Share,
+        onPress: () => navigation.navigate('Scorecard', { roundId: round.id }),
+      },
       {
         label: t('rounds.summary.editDetails'),
         icon: NotebookPen,

@@ -1,0 +1,3 @@
+export function getAccountStorageName(accountId: string): string {
+  return `account-${accountId}`;
+}

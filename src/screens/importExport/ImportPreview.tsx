@@ -1,0 +1,150 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { FileImport, ImportSummary } from '../../../core/protocol/imports';
+import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { LIST_CONTENT_STYLE } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { StatsLine } from '../../components/StatsLine';
+import { StatTiles } from '../../components/StatTiles';
+import { formatDate } from '../../format/dates';
+import { formatRoundTitle, formatStageDistances } from '../../format/rounds';
+import { joinParts } from '../../format/text';
+import { SPACING } from '../../theme';
+import {
+  formatCount,
+  formatDateRange,
+  formatLineCause,
+  getImportNotice,
+} from './importText';
+
+interface Props {
+  fileImport: FileImport;
+  summary: ImportSummary;
+}
+
+/** What a file adds, and each line that it leaves out. */
+export function ImportPreview({ fileImport, summary }: Props) {
+  const { t } = useTranslation();
+  const { lineErrors } = fileImport;
+  const unlistedCount = summary.lineErrorCount - lineErrors.length;
+  return (
+    <FlatList
+      data={lineErrors}
+      contentContainerStyle={LIST_CONTENT_STYLE}
+      ListHeaderComponent={
+        <View style={styles.section}>
+          <Totals fileImport={fileImport} summary={summary} />
+          <NewRecords summary={summary} />
+          {lineErrors.length > 0 && (
+            <SectionHeader title={t('importExport.lineErrors.title')} />
+          )}
+        </View>
+      }
+      renderItem={({ item }) => (
+        <ListRow
+          title={joinParts(
+            item.entryName,
+            t('importExport.lineErrors.line', { line: item.line }),
+          )}
+          subtitle={formatLineCause(item)}
+        />
+      )}
+      ListFooterComponent={
+        unlistedCount > 0 ? (
+          <StatsLine
+            parts={[
+              t('importExport.lineErrors.unlisted', { count: unlistedCount }),
+            ]}
+          />
+        ) : undefined
+      }
+    />
+  );
+}
+
+function Totals({ fileImport, summary }: Props) {
+  const { t } = useTranslation();
+  const { roundCount, arrowCount, total, existingRoundCount } = summary;
+  const notice = getImportNotice(fileImport, summary);
+  return (
+    <>
+      <AppText variant="heading" numberOfLines={2} isCentered>
+        {fileImport.fileName}
+      </AppText>
+      <StatsLine
+        parts={[
+          t(`importExport.formats.${summary.format}`),
+          formatDateRange(summary),
+        ]}
+      />
+      {roundCount > 0 && (
+        <StatTiles
+          stats={[
+            {
+              label: t('importExport.preview.rounds'),
+              value: formatCount(roundCount),
+            },
+            {
+              label: t('importExport.preview.arrows'),
+              value: formatCount(arrowCount),
+            },
+            {
+              label: t('importExport.preview.points'),
+              value: formatCount(total),
+            },
+          ]}
+        />
+      )}
+      {notice && <Notice {...notice} />}
+      {existingRoundCount > 0 && (
+        <StatsLine
+          parts={[
+            t('importExport.preview.existingRounds', {
+              count: existingRoundCount,
+            }),
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+function NewRecords({ summary }: Pick<Props, 'summary'>) {
+  const { t } = useTranslation();
+  const { latestRounds, recordCounts } = summary;
+  return (
+    <>
+      {latestRounds.length > 0 && (
+        <SectionHeader title={t('importExport.preview.latestRounds')} />
+      )}
+      {latestRounds.map(round => (
+        <ListRow
+          key={round.id}
+          title={formatRoundTitle(round)}
+          subtitle={joinParts(
+            formatDate(round.startedAt),
+            formatStageDistances(round.stages),
+            t('rounds.arrowCount', { count: round.arrowCount }),
+          )}
+          trailing={<AppText variant="figure">{round.total}</AppText>}
+        />
+      ))}
+      {recordCounts.length > 0 && (
+        <SectionHeader title={t('importExport.preview.otherRecords')} />
+      )}
+      {recordCounts.map(({ entity, count }) => (
+        <ListRow
+          key={entity}
+          title={t(`importExport.entities.${entity}`)}
+          trailing={<AppText variant="number">{formatCount(count)}</AppText>}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+});
