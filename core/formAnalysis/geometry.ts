@@ -4,6 +4,12 @@ export interface Vector {
   y: number;
 }
 
+/** In pixels. */
+export interface FrameSize {
+  width: number;
+  height: number;
+}
+
 export function subtractVectors(end: Vector, start: Vector): Vector {
   return { x: end.x - start.x, y: end.y - start.y };
 }
@@ -13,7 +19,7 @@ export function calculateLength({ x, y }: Vector): number {
 }
 
 export function calculateDistance(first: Vector, second: Vector): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
+  return calculateLength(subtractVectors(first, second));
 }
 
 export function calculateMidpoint(first: Vector, second: Vector): Vector {

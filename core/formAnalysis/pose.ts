@@ -61,11 +61,11 @@ export function comparePoses(first: Pose, second: Pose): number {
 }
 
 export function calculateMedianPose(poses: readonly [Pose, ...Pose[]]): Pose {
-  return mapValues(poses[0], ({ isInFrame }, name) => ({
+  return mapValues(poses[0], (_landmark, name) => ({
     x: medianBy(poses, pose => pose[name].x),
     y: medianBy(poses, pose => pose[name].y),
     confidence: medianBy(poses, pose => pose[name].confidence),
-    isInFrame,
+    isInFrame: poses.every(pose => pose[name].isInFrame),
   }));
 }
 

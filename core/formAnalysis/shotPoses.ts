@@ -96,6 +96,10 @@ export function calculateDrawArmShift(
   };
 }
 
+export function isSeenAcrossArrow({ view }: FullDraw): boolean {
+  return view !== 'axial';
+}
+
 export function isDrawHandHidden({
   view,
   pose,

@@ -1,9 +1,11 @@
-import { maxBy, sortBy, uniqBy } from 'es-toolkit';
+import { inRange, maxBy, partition, sortBy, uniqBy } from 'es-toolkit';
+import { calculateElevation, type FrameSize } from '../geometry';
 import {
   calculateTorsoLength,
   comparePoses,
   findNearestSample,
   getHeadCentre,
+  getHipCentre,
   getShoulderCentre,
   type Pose,
   type PoseSample,
@@ -14,19 +16,15 @@ import { isUpperBodyInFrame } from './verifyRelease';
 
 /** In torso lengths. Two people cannot stand this close together. */
 const SAME_POSITION_DISTANCE = 0.4;
-/** The model sees people in scenery, but not for this share of a clip. */
+/** The model sees people in scenery, but not upright for this share of a clip. */
 const MIN_PRESENCE_FRACTION = 0.25;
-/** A head nearer to the side or top than this fraction of the frame leaves the archer cut off. */
-const EDGE_FRACTION = 0.1;
+const MIN_TRUNK_ELEVATION_DEGREES = 45;
+/** A head nearer to a side than this fraction of the frame leaves an arm cut off. */
+const EDGE_FRACTION = 0.15;
 
 export interface TrackedPerson<Sample extends PoseSample> {
   track: Sample[];
   releases: DetectedRelease[];
-}
-
-interface FrameSize {
-  width: number;
-  height: number;
 }
 
 function calculateProminence(pose: Pose, { width }: FrameSize): number {
@@ -73,18 +71,22 @@ export function mergeTracks(tracks: readonly PoseSample[][]): PoseSample[] {
 export function explainMissingShot(
   tracks: readonly PoseSample[][],
   sampleCount: number,
-  { width, height }: FrameSize,
+  { width }: FrameSize,
 ): FailureReason {
   const samples = mergeTracks(tracks.filter(track => track.length > 2));
-  if (samples.length < MIN_PRESENCE_FRACTION * sampleCount) return 'noArcher';
-  const framedSamples = samples.filter(({ pose }) => {
-    const { x, y } = getHeadCentre(pose);
-    return (
-      isUpperBodyInFrame(pose) &&
-      Math.min(x / width, 1 - x / width, y / height) > EDGE_FRACTION
-    );
-  });
-  return framedSamples.length < samples.length / 2
-    ? 'archerOutOfFrame'
+  const [cutOff, framed] = partition(
+    samples,
+    ({ pose }) =>
+      !isUpperBodyInFrame(pose) ||
+      !inRange(getHeadCentre(pose).x / width, EDGE_FRACTION, 1 - EDGE_FRACTION),
+  );
+  const uprightCount = framed.filter(
+    ({ pose }) =>
+      calculateElevation(getHipCentre(pose), getShoulderCentre(pose)) >
+      MIN_TRUNK_ELEVATION_DEGREES,
+  ).length;
+  if (cutOff.length > uprightCount) return 'archerOutOfFrame';
+  return uprightCount < MIN_PRESENCE_FRACTION * sampleCount
+    ? 'noArcher'
     : 'noShot';
 }

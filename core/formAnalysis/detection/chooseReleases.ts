@@ -1,4 +1,5 @@
 import { uniqWith } from 'es-toolkit';
+import { isSeenAcrossArrow } from '../shotPoses';
 import { isSharpOnset, type ReleaseCandidate } from './releaseCandidates';
 import {
   sampleFinish,
@@ -29,9 +30,12 @@ async function judgeCandidate(
   sampler: PoseSampler,
   candidate: ReleaseCandidate,
 ): Promise<ReleaseVerdict> {
-  const fullDraw = await sampleFullDraw(sampler, candidate);
-  if (!fullDraw || (candidate.followsHold && !isAtFullDraw(fullDraw)))
-    return 'rejected';
+  const fullDraw = await sampleFullDraw(
+    sampler,
+    candidate,
+    candidate.followsHold ? isAtFullDraw : isSeenAcrossArrow,
+  );
+  if (!fullDraw) return 'rejected';
   return verifyRelease(
     candidate,
     fullDraw,

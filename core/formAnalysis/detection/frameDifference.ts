@@ -1,4 +1,4 @@
-import type { Vector } from '../geometry';
+import type { FrameSize, Vector } from '../geometry';
 
 /** Luma levels. Sensor noise and compression artefacts stay below it. */
 const MIN_LUMA_CHANGE = 10;
@@ -7,9 +7,7 @@ const SHIFT_GRID_STEP_PIXELS = 7;
 const MARGIN_PIXELS = MAX_CAMERA_SHIFT_PIXELS + 2;
 
 /** `planes` starts with the luma plane. */
-export interface LumaFrame {
-  width: number;
-  height: number;
+export interface LumaFrame extends FrameSize {
   planes: Uint8Array;
 }
 

@@ -11,7 +11,6 @@ import {
 import type { DetectedRelease } from './chooseReleases';
 
 import { sampleFinish, sampleHold, type PoseSampler } from './sampleShot';
-import { isAtFullDraw } from './verifyRelease';
 
 const MAX_FOLLOW_THROUGH_SECONDS = 1.5;
 /** Between the start of the draw and the anchor. */
@@ -55,10 +54,7 @@ export async function observeShot(
   );
 
   const hold = await sampleHold(sampler, release);
-  const isDrawn = hold !== null && isAtFullDraw(hold.fullDraw);
-  const isMeasurable =
-    hold !== null && (isDrawn || hold.fullDraw.view !== 'axial');
-  const anchorTimeSeconds = isDrawn ? hold.anchorTimeSeconds : null;
+  const anchorTimeSeconds = hold?.anchorTimeSeconds ?? null;
   const drawnSeconds = anchorTimeSeconds ?? timeSeconds;
   const drawSamples = track.filter(
     sample =>
@@ -79,13 +75,11 @@ export async function observeShot(
       ),
       isReleaseCertain: release.isCertain,
     },
-    poses: isMeasurable
-      ? {
-          ...hold.fullDraw,
-          holdPoses: isDrawn ? hold.holdPoses : [],
-          finishPoses: await sampleFinish(sampler, release, hold.fullDraw),
-        }
-      : null,
+    poses: hold && {
+      ...hold.fullDraw,
+      holdPoses: hold.holdPoses,
+      finishPoses: await sampleFinish(sampler, release, hold.fullDraw),
+    },
     isCutShort: finishSeconds > durationSeconds,
   };
 }

@@ -1,18 +1,18 @@
-import { compact, mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import type { Handedness } from '../../protocol/entities/profile';
 import type { CameraAngle } from '../clip';
 import { comparePoses, type Pose } from '../pose';
 import {
   describeFullDraw,
   FINISH_OFFSETS,
+  isSeenAcrossArrow,
   type FinishPoses,
   type FullDraw,
 } from '../shotPoses';
-import { isAtAnchor } from './verifyRelease';
+import { isAtAnchor, isAtFullDraw } from './verifyRelease';
 
 // Seconds before the release.
-const LAST_HOLD_OFFSET = 0.07;
-const EARLIER_HOLD_OFFSETS = [0.17, 0.3];
+const FULL_DRAW_OFFSETS = [0.07, 0.17];
 const MIN_HOLD_SECONDS = 0.3;
 const MEASURED_HOLD_SECONDS = 1;
 const ANCHOR_SEARCH_STEP_SECONDS = 0.5;
@@ -50,12 +50,18 @@ function samplePose(
   );
 }
 
+/** The latest pose before the release that `isExpected`, since the model can misread one frame. */
 export async function sampleFullDraw(
   sampler: PoseSampler,
   release: ReleaseMoment,
+  isExpected = isAtFullDraw,
 ): Promise<FullDraw | null> {
-  const pose = await samplePose(sampler, release, -LAST_HOLD_OFFSET);
-  return pose && describeFullDraw([pose], sampler);
+  for (const offset of FULL_DRAW_OFFSETS) {
+    const pose = await samplePose(sampler, release, -offset);
+    const fullDraw = pose && describeFullDraw([pose], sampler);
+    if (fullDraw && isExpected(fullDraw)) return fullDraw;
+  }
+  return null;
 }
 
 export async function sampleFinish(
@@ -77,20 +83,32 @@ export async function sampleHold(
   sampler: PoseSampler,
   release: ReleaseMoment,
 ): Promise<Hold | null> {
-  const lastDraw = await sampleFullDraw(sampler, release);
-  if (!lastDraw) return null;
-  const earlierPoses = [];
-  for (const offset of EARLIER_HOLD_OFFSETS)
-    earlierPoses.push(await samplePose(sampler, release, -offset));
-  const poses: [Pose, ...Pose[]] = [lastDraw.pose, ...compact(earlierPoses)];
-  const fullDraw = describeFullDraw(poses, sampler);
-  const holdPoses = poses.filter(pose => isAtAnchor(fullDraw, pose));
-  if (holdPoses.length < 2)
-    return { fullDraw: lastDraw, holdPoses: [], anchorTimeSeconds: null };
+  const drawnPoses = [];
+  for (const offset of [...FULL_DRAW_OFFSETS, MIN_HOLD_SECONDS]) {
+    const pose = await samplePose(sampler, release, -offset);
+    if (pose && isAtFullDraw(describeFullDraw([pose], sampler)))
+      drawnPoses.push(pose);
+  }
+  const [lastPose, ...earlierPoses] = drawnPoses;
+  const fullDraw =
+    lastPose && describeFullDraw([lastPose, ...earlierPoses], sampler);
+  const holdPoses = drawnPoses.filter(
+    pose => fullDraw && isAtAnchor(fullDraw, pose),
+  );
+  if (!fullDraw || holdPoses.length < 2) {
+    const lastDraw = await sampleFullDraw(
+      sampler,
+      release,
+      each => isSeenAcrossArrow(each) || isAtFullDraw(each),
+    );
+    return (
+      lastDraw && { fullDraw: lastDraw, holdPoses: [], anchorTimeSeconds: null }
+    );
+  }
 
   const maxSeconds = release.timeSeconds / release.timeScale;
   let holdSeconds = Math.min(MIN_HOLD_SECONDS, maxSeconds);
-  async function extendHold(stepSeconds: number): Promise<boolean> {
+  const extendHold = async (stepSeconds: number): Promise<boolean> => {
     const offset = holdSeconds + stepSeconds;
     const pose =
       offset <= maxSeconds ? await samplePose(sampler, release, -offset) : null;
@@ -98,7 +116,7 @@ export async function sampleHold(
     if (offset <= MEASURED_HOLD_SECONDS) holdPoses.push(pose);
     holdSeconds = offset;
     return true;
-  }
+  };
   while (await extendHold(ANCHOR_SEARCH_STEP_SECONDS));
   await extendHold(ANCHOR_SEARCH_STEP_SECONDS / 2);
   return {

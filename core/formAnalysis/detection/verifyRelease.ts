@@ -1,6 +1,5 @@
 import {
   getArms,
-  getBodyPosition,
   isBowArmExtended,
   isDrawArmAtFace,
   isRaised,
@@ -24,6 +23,7 @@ const MAX_ANCHOR_SHIFT = 0.1;
 const MIN_RECOIL = 0.06;
 export const MIN_CLEAR_RECOIL = 0.12;
 const MIN_SNAP_TRAVEL = 0.3;
+const MIN_SNAP_FINISH_TO_NOSE = 0.45;
 const MIN_LET_DOWN_ADVANCE = 0.25;
 
 /** `confirmed`: the draw arm recoiled. `plausible`: it did not, as in a dead release. */
@@ -32,6 +32,15 @@ export type ReleaseVerdict = 'confirmed' | 'plausible' | 'rejected';
 export function isUpperBodyInFrame(pose: Pose): boolean {
   return [pose.nose, pose.leftShoulder, pose.rightShoulder].every(
     isClearlyVisible,
+  );
+}
+
+function isBehindNose(
+  { handedness, targetDirection }: FullDraw,
+  pose: Pose,
+): boolean {
+  return (
+    (getArms(pose, handedness).draw.wrist.x - pose.nose.x) * targetDirection < 0
   );
 }
 
@@ -51,10 +60,9 @@ export function isAtFullDraw(fullDraw: FullDraw): boolean {
   if (pose.nose.y - draw.wrist.y > MAX_HAND_ABOVE_NOSE * torsoLength)
     return false;
   if (isAxial) return isRaised(pose, bow.wrist) || !isClearlyVisible(bow.wrist);
-  const isBehindNose =
-    (draw.wrist.x - pose.nose.x) * fullDraw.targetDirection < 0;
+
   return (
-    isBehindNose &&
+    isBehindNose(fullDraw, pose) &&
     calculateDistance(draw.wrist, pose.nose) < MAX_HAND_TO_NOSE * torsoLength
   );
 }
@@ -77,9 +85,9 @@ function isSnapShot(fullDraw: FullDraw, recoil: Pose | null): boolean {
     ) &&
     isRaised(pose, draw.wrist) &&
     calculateDrawArmShift(fullDraw, recoil, 'wrist').x < -MIN_SNAP_TRAVEL &&
-    getBodyPosition(recoil, getArms(recoil, handedness).draw.wrist).x *
-      fullDraw.targetDirection <
-      0
+    calculateDistance(getArms(recoil, handedness).draw.wrist, recoil.nose) >
+      MIN_SNAP_FINISH_TO_NOSE * fullDraw.torsoLength &&
+    isBehindNose(fullDraw, recoil)
   );
 }
 
@@ -116,7 +124,7 @@ export function verifyRelease(
     return [recoil, finish].some(pose => isSnapShot(fullDraw, pose))
       ? 'confirmed'
       : 'rejected';
-  if (!isAtFullDraw(fullDraw)) return 'rejected';
+
   if (!isSharpOnset(candidate) || candidate.timeScale > 1) {
     // The landmarks must make up for what the pixels lack.
     const isClear =

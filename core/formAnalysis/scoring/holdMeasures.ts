@@ -42,11 +42,14 @@ function isAnchorSeen(shot: ShotPoses): boolean {
   );
 }
 
+/** One foot may hide the other, but the frame may cut off neither. */
 export function findVisibleAnkles({
   pose,
   torsoLength,
 }: ShotPoses): Landmark[] {
-  return [pose.leftAnkle, pose.rightAnkle].filter(
+  const ankles = [pose.leftAnkle, pose.rightAnkle];
+  if (!ankles.every(ankle => ankle.isInFrame)) return [];
+  return ankles.filter(
     ankle =>
       isVisible(ankle) &&
       ankle.y - getHipCentre(pose).y > MIN_LEG_LENGTH * torsoLength,

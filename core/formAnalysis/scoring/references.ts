@@ -19,7 +19,7 @@ const RECURVE_REFERENCES: Record<MeasureName, Reference> = {
   shoulderTilt: { min: -10, max: 7 },
   bowHandDrift: { min: null, max: 0.15 },
   drawHandTravel: { min: 0.4, max: null },
-  drawElbowTravel: { min: 0.2, max: null },
+  drawElbowTravel: { min: 0.35, max: null },
   headMovement: { min: null, max: 0.1 },
   bowArmDrop: { min: -4, max: 5 },
   postureChange: { min: null, max: 4 },
@@ -31,7 +31,7 @@ const REFERENCES: Record<BowType, Record<MeasureName, Reference>> = {
   barebow: {
     ...RECURVE_REFERENCES,
     drawHandTravel: { min: 0.25, max: null },
-    drawElbowTravel: { min: 0.15, max: null },
+    drawElbowTravel: { min: 0.28, max: null },
   },
   compound: {
     ...RECURVE_REFERENCES,
@@ -39,7 +39,7 @@ const REFERENCES: Record<BowType, Record<MeasureName, Reference>> = {
     drawElbowHeight: { min: -10, max: 25 },
     bowElbowAngle: { min: 160, max: null },
     drawHandTravel: { min: 0.1, max: null },
-    drawElbowTravel: { min: 0.06, max: null },
+    drawElbowTravel: { min: 0.1, max: null },
   },
 };
 

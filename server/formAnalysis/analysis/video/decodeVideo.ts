@@ -3,9 +3,12 @@ import { closeSync, fstatSync, openSync, readSync, unlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { delay, noop } from 'es-toolkit';
-import { findExceededLimit } from '../../../../core/formAnalysis';
+import {
+  findExceededLimit,
+  type FrameSize,
+} from '../../../../core/formAnalysis';
 import { AnalysisError } from '../analysisError';
-import type { FrameSize, VideoSource } from './probeVideo';
+import type { VideoSource } from './probeVideo';
 import { runFfmpeg } from './runFfmpeg';
 import {
   createVideoArguments,

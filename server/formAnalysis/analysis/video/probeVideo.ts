@@ -1,5 +1,8 @@
 import { z } from 'zod';
-import { findExceededLimit } from '../../../../core/formAnalysis';
+import {
+  findExceededLimit,
+  type FrameSize,
+} from '../../../../core/formAnalysis';
 import { AnalysisError } from '../analysisError';
 import { runFfmpeg } from './runFfmpeg';
 
@@ -39,11 +42,6 @@ const probeSchema = z.object({
     duration: z.coerce.number().optional(),
   }),
 });
-
-export interface FrameSize {
-  width: number;
-  height: number;
-}
 
 /** `width` and `height` are those of the upright frame, in square pixels. */
 export interface VideoSource extends FrameSize {

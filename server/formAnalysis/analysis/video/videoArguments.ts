@@ -1,5 +1,5 @@
-import { CLIP_LIMITS } from '../../../../core/formAnalysis';
-import type { FrameSize, VideoSource } from './probeVideo';
+import { CLIP_LIMITS, type FrameSize } from '../../../../core/formAnalysis';
+import type { VideoSource } from './probeVideo';
 
 const TONE_MAPPING_FILTERS = [
   'zscale=transfer=linear:npl=203',
