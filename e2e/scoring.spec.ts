@@ -8,6 +8,17 @@ async function expectEnd(phone, endNumber, values) {
   ).toHaveText(values);
 }
 
+/** Presses every button in one task, so that no save finishes between the presses. */
+async function pressInBurst(phone, labels) {
+  const buttons = await Promise.all(
+    labels.map(label => phone.getButton(label).elementHandle()),
+  );
+  await phone.page.evaluate(
+    elements => elements.forEach(element => element.click()),
+    buttons,
+  );
+}
+
 test('acceptance 2: taps at r = 0.03, 0.25 and 1.2 score X, 8 and M', async ({
   phone,
 }) => {
@@ -53,6 +64,22 @@ test('acceptance 4: a WA 720 with 70 arrows closes only by ending early', async 
   await phone.tapButton('Done');
   await phone.openTab('Score');
   await expect(phone.getButton(/WA 720.*630.*Incomplete/)).toBeVisible();
+});
+
+test('Undo and Close wait for the taps that are still being saved', async ({
+  phone,
+}) => {
+  await phone.startRound('WA 720', 'Keypad');
+  await phone.pressKeys(['10']);
+  await expectEnd(phone, 1, ['10']);
+  await pressInBurst(phone, ['9', '8', 'Undo', '7', 'Close round']);
+  await expect(phone.getHeading('69 arrows still to shoot')).toBeVisible();
+  await phone.tapDialogButton('Keep scoring');
+  await expectEnd(phone, 1, ['10', '9', '7']);
+
+  await expect(phone.getButton('Close round')).toBeEnabled();
+  await pressInBurst(phone, [...repeatKey('9', 69), 'Close round']);
+  await expect(phone.getByRole('group', '647, / 720')).toBeVisible();
 });
 
 test('72 nines total 648, and the screen takes no 73rd arrow', async ({

@@ -21,14 +21,17 @@ export function useDeleteRoundItem(round: Round): MenuItem {
     icon: Trash,
     isDestructive: true,
     async onPress() {
+      // `round` can be a render behind the saved arrows.
+      const savedRound = await store.records.getRecord('round', round.id);
+      if (!savedRound) return;
       const isConfirmed = await requestConfirmation({
         title: t('rounds.delete.title'),
-        message: t('rounds.delete.message', { count: round.arrowCount }),
+        message: t('rounds.delete.message', { count: savedRound.arrowCount }),
         confirmLabel: t('common.delete'),
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      await deleteRound(store, round);
+      await deleteRound(store, savedRound);
       navigation.goBack();
     },
   };

@@ -1,3 +1,4 @@
+import { asyncNoop, limitAsync } from 'es-toolkit';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Arrow } from '../../../core/protocol/entities/end';
@@ -42,12 +43,18 @@ function replaceArrowId(
   }));
 }
 
+/** Runs edits one at a time, so that each sees the history that the earlier ones leave. */
+function createEditQueue() {
+  return limitAsync((runEdit: () => Promise<void>) => runEdit(), 1);
+}
+
 /** The selection, the end in view and the undo history of a round being scored. */
 export function useArrowEditor(roundId: string, scorecard: Scorecard) {
   const { t } = useTranslation();
   const { store } = useAccount();
   const showToast = useToast();
   const triggerHaptic = useHaptics();
+  const [enqueueEdit] = useState(createEditQueue);
   const historyRef = useRef<ArrowChange[]>([]);
   const [selectedArrowId, setSelectedArrowId] = useState<string | null>(null);
   const [focus, setFocus] = useState<{
@@ -91,11 +98,15 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
     showChange(change);
   }
 
-  async function enterShot(shot: Shot) {
-    recordChange(
+  function enqueueChange(saveChange: () => Promise<ArrowChange | null>) {
+    return enqueueEdit(async () => recordChange(await saveChange()));
+  }
+
+  function enterShot(shot: Shot) {
+    return enqueueChange(() =>
       selection
-        ? await updateArrow(store, roundId, selection.arrow.id, shot)
-        : await addArrow(store, roundId, shot),
+        ? updateArrow(store, roundId, selection.arrow.id, shot)
+        : addArrow(store, roundId, shot),
     );
   }
 
@@ -151,21 +162,17 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
       focusedArrow &&
       lineCutterValue &&
       !isSameArrowValue(focusedArrow, lineCutterValue)
-        ? async () =>
-            recordChange(
-              await updateArrow(
-                store,
-                roundId,
-                focusedArrow.id,
-                lineCutterValue,
-              ),
+        ? () =>
+            enqueueChange(() =>
+              updateArrow(store, roundId, focusedArrow.id, lineCutterValue),
             )
         : null,
-    removeSelectedArrow: async () =>
-      recordChange(
-        selection && (await removeArrow(store, roundId, selection.arrow.id)),
-      ),
-    undoChange,
+    removeSelectedArrow: () =>
+      selection &&
+      enqueueChange(() => removeArrow(store, roundId, selection.arrow.id)),
+    undoChange: () => enqueueEdit(undoChange),
+    /** Resolves once every earlier tap is saved, which can be before it is rendered. */
+    waitForEdits: () => enqueueEdit(asyncNoop),
     /** Removes a duplicate end, or keeps it as the end with `newEndIndex`. */
     async resolveDuplicate(row: ScorecardRow, newEndIndex: number | null) {
       await (newEndIndex === null

@@ -43,7 +43,10 @@ export function useScoring({ round, ends }: RoundWithEnds) {
   }, [navigation, round.id, round.status]);
 
   async function requestClose() {
-    const missingCount = countMissingArrows(round);
+    await editor.waitForEdits();
+    const savedRound = await store.records.getRecord('round', round.id);
+    if (!savedRound) return;
+    const missingCount = countMissingArrows(savedRound);
     const isConfirmed =
       missingCount === 0 ||
       (await requestConfirmation({
@@ -53,10 +56,11 @@ export function useScoring({ round, ends }: RoundWithEnds) {
         cancelLabel: t('scoring.endEarly.cancel'),
         isDestructive: true,
       }));
-    if (isConfirmed) await closeRound(store, round, clock.getNow());
+    if (isConfirmed) await closeRound(store, savedRound, clock.getNow());
   }
 
-  function openMenu() {
+  async function openMenu() {
+    await editor.waitForEdits();
     showMenu(formatRoundTitle(round), [
       {
         label: t('scoring.shotTimer'),
