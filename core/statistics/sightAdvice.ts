@@ -1,4 +1,4 @@
-import { dropRightWhile, takeRightWhile } from 'es-toolkit';
+import { dropRightWhile, sumBy, takeRightWhile } from 'es-toolkit';
 import {
   hasPosition,
   sumCoordinates,
@@ -53,4 +53,24 @@ export function getSightAdvice(
         offsetCm: scalePoint(evidence.centroid, faceDiameterCm / 2),
       }
     : null;
+}
+
+/**
+ * Whether the last of `rows` lies on the side of the advice that stood when it was
+ * finished. Later sight moves are ignored.
+ */
+export function isEndBiasSignificant(
+  rows: readonly ScorecardRow[],
+  sightMoveArrowCounts: readonly number[],
+): boolean {
+  const arrowCount = sumBy(rows, row => row.arrows.length);
+  const advice = getSightAdvice(
+    rows,
+    sightMoveArrowCounts.filter(count => count < arrowCount),
+  );
+  if (!advice) return false;
+  const { x, y } = sumCoordinates(
+    rows.at(-1)?.arrows.filter(hasPosition) ?? [],
+  );
+  return x * advice.offsetCm.x + y * advice.offsetCm.y > 0;
 }

@@ -11,7 +11,11 @@ import {
   STANDARD_FORMATS,
   sumCoordinates,
 } from '../../scoring';
-import { calculateBiasEvidence, getSightAdvice } from '..';
+import {
+  calculateBiasEvidence,
+  getSightAdvice,
+  isEndBiasSignificant,
+} from '..';
 
 const [STAGE] = STANDARD_FORMATS.wa18.stages;
 const END = [
@@ -68,6 +72,21 @@ test('a change of distance restarts the count, and a change of face does not', (
       stages: [firstStage, { ...STAGE, faceDiameterCm: 80 }],
     }).offsetCm.x,
   ).toBeCloseTo(6);
+});
+
+test("an end's bias is significant only on the side of the advice", () => {
+  function isLastEndSignificant(shotsByEnd, moves = []) {
+    const { ends } = createScoredRound(shotsByEnd);
+    const { rows } = buildScorecard([STAGE], ends);
+    return isEndBiasSignificant(rows.slice(0, ends.length), moves);
+  }
+  const oppositeEnd = END.map(({ x, y }) => ({ x: x - 0.45, y }));
+  expect(
+    getAdvice([END, END, END, END, oppositeEnd]).offsetCm.x,
+  ).toBeGreaterThan(0);
+  expect(isLastEndSignificant([END, END, END, END, oppositeEnd])).toBe(false);
+  expect(isLastEndSignificant([END])).toBe(false);
+  expect(isLastEndSignificant([END, END], [6])).toBe(true);
 });
 
 test('keypad arrows and unmarked targets give no advice', () => {

@@ -43,7 +43,7 @@ export function FaceInput(scoring: Scoring) {
   const statusText = grouping
     ? formatGrouping(grouping, stage, {
         units,
-        isBiasSignificant: sight.isBiasSignificant(viewedRow.endNumber),
+        isBiasSignificant: sight.isBiasSignificant(viewedRow),
       })
     : t(
         scorecard.nextRow && !editor.isReviewing

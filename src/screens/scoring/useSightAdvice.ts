@@ -1,8 +1,15 @@
-import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { Round } from '../../../core/protocol/entities/round';
-import { getDirection, type Scorecard } from '../../../core/scoring';
-import { getSightAdvice, type SightAdvice } from '../../../core/statistics';
+import {
+  getDirection,
+  type Scorecard,
+  type ScorecardRow,
+} from '../../../core/scoring';
+import {
+  getSightAdvice,
+  isEndBiasSignificant,
+  type SightAdvice,
+} from '../../../core/statistics';
 import { useDialogs } from '../../components/overlays/DialogProvider';
 import { useToast } from '../../components/overlays/ToastContext';
 import { useAccount, useProfile } from '../../data/contexts';
@@ -17,7 +24,9 @@ export function useSightAdvice(round: Round, { rows, nextRow }: Scorecard) {
   const showToast = useToast();
 
   async function recordMove() {
-    const undoMove = await recordSightMove(store, round);
+    const savedRound = await store.records.getRecord('round', round.id);
+    if (!savedRound) return;
+    const undoMove = await recordSightMove(store, savedRound);
     showToast({
       message: t('scoring.sight.recorded'),
       action: { label: t('common.undo'), onPress: undoMove },
@@ -39,23 +48,17 @@ export function useSightAdvice(round: Round, { rows, nextRow }: Scorecard) {
     if (hasMoved) await recordMove();
   }
 
-  /** Whether there was advice when the end was finished, before any later sight move. */
-  function isBiasSignificant(endNumber: number): boolean {
-    const shotRows = rows.slice(0, endNumber);
-    const arrowCount = sumBy(shotRows, row => row.arrows.length);
-    const earlierMoves = round.sightMoveArrowCounts.filter(
-      count => count < arrowCount,
-    );
-    return getSightAdvice(shotRows, earlierMoves) !== null;
-  }
-
   return {
     /** For the end about to be shot, so it lapses when the distance changes. */
     advice: getSightAdvice(
       rows.slice(0, nextRow?.endNumber),
       round.sightMoveArrowCounts,
     ),
-    isBiasSignificant,
+    isBiasSignificant: (row: ScorecardRow) =>
+      isEndBiasSignificant(
+        rows.slice(0, row.position + 1),
+        round.sightMoveArrowCounts,
+      ),
     explainAdvice,
     recordMove,
   };
