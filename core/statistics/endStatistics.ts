@@ -65,12 +65,21 @@ export function sumColumns(rows: readonly (readonly number[])[]): number[] {
   return sums;
 }
 
-/** The average arrow of each end of one stage, over `rounds` of one format. */
+/**
+ * The average arrow of each end of one stage. `rounds` are of one format and oldest first.
+ * A format can be shot in ends of any size, so only those sized as in the latest round count.
+ */
 export function calculateAverageByEnd(
   rounds: readonly TalliedRound[],
   stageIndex: number,
 ): number[] {
-  const tallies = rounds.flatMap(round => round.stageTallies[stageIndex] ?? []);
+  const stageTallies = rounds.flatMap(
+    round => round.stageTallies[stageIndex] ?? [],
+  );
+  const arrowsPerEnd = stageTallies.at(-1)?.endArrowCounts[0];
+  const tallies = stageTallies.filter(
+    tally => tally.endArrowCounts[0] === arrowsPerEnd,
+  );
   return zipWith(
     sumColumns(tallies.map(tally => tally.endTotals)),
     sumColumns(tallies.map(tally => tally.endArrowCounts)),

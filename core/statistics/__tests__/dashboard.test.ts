@@ -152,3 +152,19 @@ test('a long history is drawn with at most 100 points', () => {
   expect(averageArrow.roundCount).toBe(250);
   expect(averageArrow.points.length).toBeLessThanOrEqual(100);
 });
+
+test('the average by end does not mix ends of different sizes', () => {
+  const { round: sixArrowEndRound } = createScoredRound(
+    Array(10).fill(Array(6).fill(10)),
+    {
+      stages: [{ ...wa18.stages[0], arrowsPerEnd: 6, endCount: 10 }],
+    },
+  );
+  const { format, roundCount } = getDashboard([
+    sixArrowEndRound,
+    createRound(1),
+    createRound(0),
+  ]);
+  expect(roundCount).toBe(3);
+  expect(format.averagesByEnd).toEqual([Array(20).fill(8)]);
+});
