@@ -10,6 +10,27 @@ import { i18n } from '../../i18n';
 
 const MIN_FUZZY_TERM_LENGTH = 5;
 
+/** What archers also type for an indexed term, by field. */
+const SYNONYMS: Record<string, Record<string, string[]>> = {
+  name: {
+    i: ['1'],
+    ii: ['2'],
+    iii: ['3'],
+    iv: ['4'],
+    v: ['5'],
+    doz: ['dozen'],
+    st: ['saint'],
+    wa: ['fita'],
+    triple: ['3', 'three', 'spot'],
+  },
+  details: {
+    m: ['metres', 'meters'],
+    yd: ['yards', 'yds', 'imperial'],
+    five: ['5'],
+  },
+};
+
+const normalizeTerm = (term: string) => term.toLowerCase();
 const isWord = (term: string) => Number.isNaN(Number(term));
 
 const getSearchIndex = once(() => {
@@ -17,7 +38,12 @@ const getSearchIndex = once(() => {
     fields: ['name', 'details'],
     // Digits and letters are separate terms, so that "wa720" and "WA 720" are one query.
     tokenize: text => text.match(/\d+|[a-z]+/gi) ?? [],
+    processTerm: (term, fieldName = '') => [
+      normalizeTerm(term),
+      ...(SYNONYMS[fieldName]?.[normalizeTerm(term)] ?? []),
+    ],
     searchOptions: {
+      processTerm: normalizeTerm,
       combineWith: 'AND',
       boost: { name: 5 },
       prefix: (term, termIndex, terms) =>
