@@ -3,6 +3,7 @@ import { DEMO_ARCHERS } from '../dev/demo/demoArchers';
 import { saveRounds } from '../dev/demo/saveRounds';
 import { simulateHistory } from '../dev/demo/seedDemoAccounts';
 import { expect, test } from './support/fixtures';
+import { submitForm } from './support/garage';
 
 function saveHistory({ database }, { accountId }, overrides) {
   const archer = {
@@ -67,6 +68,51 @@ test('the dashboard, its filters and a goal work offline', async ({
   ).toBeVisible();
   await phone.tapButton('Deep-dive');
   await expect(phone.getHeading(/Premium/).first()).toBeVisible();
+});
+
+test('equal scores get a readable axis, and every round type fits the screen', async ({
+  dependencies,
+  account,
+  openPhone,
+}) => {
+  const { wa18, wa720_70, wa1440_70 } = STANDARD_FORMATS;
+  await saveHistory(dependencies, account, {
+    roundCount: 11,
+    formats: [
+      { ...wa18, roundType: 'custom' },
+      wa18,
+      { ...wa720_70, roundType: 'outdoor70' },
+      wa720_70,
+      wa1440_70,
+    ],
+    model: { sigmaX: 0.001, sigmaY: 0.001 },
+  });
+  const phone = await openPhone(account);
+  await phone.waitUntilSynced();
+  await phone.tapButton(/^Dashboard/);
+  await expect(phone.getByRole('radio', 'Custom')).toBeInViewport({ ratio: 1 });
+  await expect(
+    phone.getByRole('img', /^Average arrow/).getByText('10.0', { exact: true }),
+  ).toBeVisible();
+});
+
+test('deleting the selected setup clears its filter', async ({ phone }) => {
+  await phone.openTab('Garage');
+  await submitForm(phone, 'Add a setup', { Name: 'Outdoor' });
+  await phone.openTab('Score');
+  await phone.tapButton('Dashboard');
+  await phone.tapButton(/^Period and setup/);
+  await phone.chooseOption('Outdoor');
+  await phone.tapDialogButton('Done');
+  await expect(phone.getText('No complete round matches')).toBeVisible();
+
+  await phone.openTab('Garage');
+  await phone.tapButton(/^Outdoor/);
+  await phone.tapButton('More actions');
+  await phone.tapDialogButton('Delete setup');
+  await phone.tapDialogButton('Delete');
+  await phone.openTab('Score');
+  await expect(phone.getText('Complete 3 more rounds')).toBeVisible();
 });
 
 test('unscored arrows count toward the week before any round exists', async ({

@@ -36,6 +36,11 @@ interface Props extends ChartFrameProps {
   children(scales: ChartScales): ReactNode;
 }
 
+/** A domain of zero length has no tick step, so its label would have six decimals. */
+function widenEmptyDomain([start, end]: Axis['domain']): Axis['domain'] {
+  return start === end ? [start - 1, end + 1] : [start, end];
+}
+
 /** The grid, tick labels and scales that every chart shares. It takes the available width. */
 export function ChartFrame({
   label,
@@ -50,7 +55,10 @@ export function ChartFrame({
   const width = size?.width ?? 0;
   const { top, right, bottom, left } = hasAxes ? AXIS_MARGINS : BARE_MARGINS;
   const scaleX = scaleLinear(xAxis.domain, [left, width - right]);
-  const scaleY = scaleLinear(yAxis.domain, [height - bottom, top]);
+  const scaleY = scaleLinear(widenEmptyDomain(yAxis.domain), [
+    height - bottom,
+    top,
+  ]);
   if (hasAxes && !yAxis.ticks) scaleY.nice(TICK_COUNT);
   const {
     ticks: xTicks = scaleX.ticks(TICK_COUNT),

@@ -54,17 +54,19 @@ export function HeatMapLayer({ arrows, fit, scoringSystem }: Props) {
         width={width}
         height={height}
         fill={OVERLAY_COLORS.outline}
-        opacity={0.6}
+        opacity={0.5}
       />
-      {contours.map((contour, index) => (
-        <Path
-          key={contour.value}
-          d={buildContourPath(contour)}
-          fill={getHeatColor((index + 1) / contours.length)}
-          fillOpacity={0.6}
-        />
-      ))}
-      <G fill="none" stroke={OVERLAY_COLORS.markerStroke} strokeOpacity={0.35}>
+      <G opacity={0.7}>
+        {contours.map((contour, index) => (
+          <Path
+            key={contour.value}
+            d={buildContourPath(contour)}
+            fill={getHeatColor((index + 1) / contours.length)}
+            fillOpacity={0.6}
+          />
+        ))}
+      </G>
+      <G fill="none" stroke={OVERLAY_COLORS.markerStroke} strokeOpacity={0.55}>
         {SCORING_RINGS[scoringSystem].map(({ outerRadius }) => (
           <Circle
             key={outerRadius}

@@ -1,7 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { BowSetup } from '../../../../core/protocol/entities/garage';
 import {
   PERIODS,
@@ -12,6 +12,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ChoiceChips, type ChoiceProps } from '../../../components/ChipRow';
 import { ChoiceField } from '../../../components/form/ChoiceField';
+import { SelectField } from '../../../components/form/SelectField';
 import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Tappable } from '../../../components/Tappable';
@@ -20,6 +21,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../theme';
 import { listFormatLabels } from '../dashboardText';
 
 const ALL_SETUPS = 'all';
+const MAX_FORMAT_CHIP_COUNT = 4;
 
 export type SetupOption = Pick<BowSetup, 'id' | 'name'>;
 
@@ -41,6 +43,13 @@ export function FilterBar({ dashboard, filter, setups, onChange }: Props) {
   const formatLabels = listFormatLabels(
     formats.map(option => option.latestRound),
   );
+  const formatChoice: ChoiceProps<string> = {
+    label: t('dashboard.filters.format'),
+    options: formatKeys,
+    value: format?.formatKey ?? null,
+    getOptionLabel: key => formatLabels[formatKeys.indexOf(key)] ?? '',
+    onChange: formatKey => onChange({ formatKey }),
+  };
   const getSetupLabel = (setupId: string | null) =>
     setups.find(setup => setup.id === setupId)?.name ??
     t('dashboard.filters.allSetups');
@@ -50,9 +59,16 @@ export function FilterBar({ dashboard, filter, setups, onChange }: Props) {
   );
   const closeSheet = () => setIsSheetOpen(false);
 
+  const isSetupDeleted =
+    filter.setupId !== null &&
+    !setups.some(setup => setup.id === filter.setupId);
+  useEffect(() => {
+    if (isSetupDeleted) onChange({ setupId: null });
+  }, [isSetupDeleted, onChange]);
+
   return (
     <View>
-      <ScrollingChips<Dashboard['roundType']>
+      <ChoiceChips<Dashboard['roundType']>
         label={t('dashboard.filters.roundType')}
         options={['all', ...roundTypes]}
         value={roundType}
@@ -61,16 +77,15 @@ export function FilterBar({ dashboard, filter, setups, onChange }: Props) {
             ? t('dashboard.filters.allTypes')
             : t(`rounds.types.${type}`)
         }
+        isCentered
         onChange={type => onChange({ roundType: type, formatKey: null })}
       />
-      {(formats.length > 1 || roundType === 'custom') && (
-        <ScrollingChips
-          label={t('dashboard.filters.format')}
-          options={formatKeys}
-          value={format?.formatKey ?? null}
-          getOptionLabel={key => formatLabels[formatKeys.indexOf(key)] ?? ''}
-          onChange={formatKey => onChange({ formatKey })}
-        />
+      {formats.length > MAX_FORMAT_CHIP_COUNT ? (
+        <SelectField {...formatChoice} />
+      ) : (
+        (formats.length > 1 || roundType === 'custom') && (
+          <ChoiceChips {...formatChoice} isCentered />
+        )
       )}
       <Tappable
         aria-label={`${t('dashboard.filters.title')}: ${summary}`}
@@ -112,20 +127,7 @@ export function FilterBar({ dashboard, filter, setups, onChange }: Props) {
   );
 }
 
-function ScrollingChips<Value extends string>(props: ChoiceProps<Value>) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
-    >
-      <ChoiceChips {...props} />
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
-  chips: { flexGrow: 1, justifyContent: 'center' },
   summary: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
