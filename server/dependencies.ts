@@ -21,4 +21,6 @@ export interface ServerDependencies extends BaseDependencies {
   allowedOrigins: (string | RegExp)[];
   /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` is trusted. */
   trustedProxies: string[];
+  /** Applies to each process, and separately to HTTP requests and to socket events. */
+  maxAccountRequestsPerMinute: number;
 }

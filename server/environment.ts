@@ -27,6 +27,7 @@ export const serverEnvironmentSchema = workerEnvironmentSchema.extend({
   MAIL_FROM: z.string().min(1),
   ALLOWED_ORIGINS: listSchema,
   TRUSTED_PROXIES: listSchema,
+  ACCOUNT_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(3000),
 });
 
 export function parseEnvironment<Environment>(

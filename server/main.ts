@@ -20,11 +20,13 @@ runCommand(async () => {
     tokenSecret: environment.TOKEN_SECRET,
     allowedOrigins: environment.ALLOWED_ORIGINS,
     trustedProxies: environment.TRUSTED_PROXIES,
+    maxAccountRequestsPerMinute: environment.ACCOUNT_REQUESTS_PER_MINUTE,
   });
 
   const { HOST: host, PORT: port } = environment;
   await explainBusyPort(server.listen({ host, port }), port, 'PORT');
   await waitForShutdownSignal();
+  logger.info('Shutting down once the work in flight has finished');
   await server.close();
   await database.$client.end();
 });

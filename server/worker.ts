@@ -16,6 +16,7 @@ runCommand(async () => {
   });
 
   await waitForShutdownSignal();
+  logger.info('Shutting down once the work in flight has finished');
   await worker.stop();
   await database.$client.end();
 });

@@ -24,6 +24,8 @@ export const credentialsSchema = z.object({
   refreshToken: z.string(),
   accountId: idSchema,
   email: z.string(),
+  /** Sent with the next sign-in, so that an account that a database restore lost keeps its id. */
+  accountProof: z.string(),
 });
 
 export type Credentials = z.infer<typeof credentialsSchema>;
@@ -48,6 +50,7 @@ export const createSessionEndpoint = defineEndpoint({
     email: emailSchema,
     code: signInCodeSchema,
     deviceName: createTextSchema(80).optional(),
+    accountProof: z.string().max(200).optional(),
   }),
   response: credentialsSchema,
 });

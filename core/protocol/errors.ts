@@ -16,6 +16,7 @@ export const ERROR_STATUSES = {
   rate_limited: 429,
   internal_error: 500,
   server_unavailable: 503,
+  media_unavailable: 503,
 
   wrong_code: 400,
   code_expired: 400,

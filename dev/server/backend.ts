@@ -64,6 +64,8 @@ export async function startBackend(
     tokenSecret: 'development-only-token-secret',
     allowedOrigins: [LOOPBACK_ORIGIN],
     trustedProxies: [],
+    // Benchmarks and simulations send far more requests than a phone.
+    maxAccountRequestsPerMinute: Infinity,
     ...overrides,
   };
   const app = await createServer(dependencies);
@@ -84,7 +86,7 @@ export async function startBackend(
       issueCredentials(
         app,
         dependencies,
-        await createSession(dependencies, email, deviceName),
+        await createSession(dependencies, { email, deviceName }),
       ),
     async stop() {
       await Promise.all([app.close(), worker?.stop(), inbox.stop()]);

@@ -4,7 +4,9 @@ import type { Credentials } from '../../core/protocol/auth';
 import { ServiceError } from '../../core/protocol/errors';
 import { assertPremium } from '../billing/premiumStatus';
 import type { ServerDependencies } from '../dependencies';
+import { createAccountProof } from './accountProof';
 import { calculateHmac } from './hmac';
+import { createRequestLimiter } from './requestLimiter';
 import { assertSessionActive, type Session } from './sessions';
 
 /** The signed-in sender of a request or a socket event. */
@@ -28,14 +30,15 @@ const ACCESS_TOKEN_LIFETIME = '15m';
 
 export function issueCredentials(
   app: FastifyInstance,
-  { getNow }: ServerDependencies,
+  { tokenSecret, getNow }: ServerDependencies,
   { sessionId, accountId, email, refreshToken }: Session,
 ): Credentials {
   const accessToken = app.jwt.sign(
     { accountId, sessionId },
     { expiresIn: ACCESS_TOKEN_LIFETIME, clockTimestamp: getNow().getTime() },
   );
-  return { accessToken, refreshToken, accountId, email };
+  const accountProof = createAccountProof(tokenSecret, accountId, email);
+  return { accessToken, refreshToken, accountId, email, accountProof };
 }
 
 function verifyAccessToken(
@@ -77,6 +80,7 @@ export async function registerAuthentication(
   await app.register(jwt, {
     secret: calculateHmac(dependencies.tokenSecret, 'key', 'accessToken'),
   });
+  const countRequest = createRequestLimiter(dependencies);
   app.decorateRequest('caller');
   app.addHook('onRequest', async request => {
     const { isPublic, isPremium } = request.routeOptions.config;
@@ -84,6 +88,7 @@ export async function registerAuthentication(
     const { authorization = '' } = request.headers;
     const accessToken = authorization.replace(/^Bearer /i, '');
     request.caller = await authenticateCaller(app, dependencies, accessToken);
+    countRequest(request.caller.accountId);
     if (isPremium) await assertPremium(dependencies, request.caller.accountId);
   });
 }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { getOffsetTimestamp } from '../../core/durations';
 import { ServiceError } from '../../core/protocol/errors';
 import { getOnlyRow } from '../db/database';
@@ -10,6 +10,14 @@ export interface RateLimit {
   name: string;
   maxRequestCount: number;
   windowMs: number;
+}
+
+function getCounterKey(
+  tokenSecret: string,
+  name: string,
+  subject: string,
+): string {
+  return calculateHmac(tokenSecret, `rateLimit.${name}`, subject);
 }
 
 /**
@@ -26,7 +34,7 @@ export async function enforceRateLimit(
   const { requestCount } = await database
     .insert(rateLimits)
     .values({
-      key: calculateHmac(tokenSecret, `rateLimit.${name}`, subject),
+      key: getCounterKey(tokenSecret, name, subject),
       requestCount: 1,
       windowEndsAt: getOffsetTimestamp(now, windowMs),
     })
@@ -46,4 +54,16 @@ export async function enforceRateLimit(
       `Rate limit ${name} allows ${maxRequestCount} requests in ${windowMs} ms`,
     );
   }
+}
+
+/** Reverts one call of `enforceRateLimit`, for a request that the server failed to serve. */
+export async function refundRequest(
+  { database, tokenSecret }: ServerDependencies,
+  { name }: RateLimit,
+  subject: string,
+): Promise<void> {
+  await database
+    .update(rateLimits)
+    .set({ requestCount: sql`greatest(${rateLimits.requestCount} - 1, 0)` })
+    .where(eq(rateLimits.key, getCounterKey(tokenSecret, name, subject)));
 }

@@ -9,7 +9,7 @@ import type { ServerContext } from '../context';
 import { getClientNetwork } from '../http/clientNetwork';
 import { registerEndpoint } from '../http/registerEndpoint';
 import { issueCredentials } from './authentication';
-import { enforceRateLimit, type RateLimit } from './rateLimit';
+import { enforceRateLimit, refundRequest, type RateLimit } from './rateLimit';
 import { createSession, revokeSession, rotateRefreshToken } from './sessions';
 import { redeemSignInCode, sendSignInCode } from './signInCodes';
 
@@ -40,16 +40,24 @@ export function registerAuthRoutes(context: ServerContext): void {
 
   registerEndpoint(app, requestCodeEndpoint, async ({ body, ip }) => {
     await enforceRateLimit(context, CODES_PER_NETWORK, getClientNetwork(ip));
-    await enforceRateLimit(context, CODES_PER_EMAIL, body.email);
-    await enforceRateLimit(context, DAILY_CODES_PER_EMAIL, body.email);
-    await sendSignInCode(context, body.email);
+    const emailLimits = [CODES_PER_EMAIL, DAILY_CODES_PER_EMAIL];
+    for (const limit of emailLimits)
+      await enforceRateLimit(context, limit, body.email);
+    try {
+      await sendSignInCode(context, body.email);
+    } catch (error) {
+      // Retries during an SMTP outage must not lock the archer out after it.
+      for (const limit of emailLimits)
+        await refundRequest(context, limit, body.email);
+      throw error;
+    }
     return {};
   });
 
   registerEndpoint(app, createSessionEndpoint, async ({ body, ip }) => {
     await enforceRateLimit(context, ATTEMPTS_PER_NETWORK, getClientNetwork(ip));
     await redeemSignInCode(context, body.email, body.code);
-    const session = await createSession(context, body.email, body.deviceName);
+    const session = await createSession(context, body);
     return issueCredentials(app, context, session);
   });
 

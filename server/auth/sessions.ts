@@ -1,5 +1,4 @@
-import { randomBytes } from 'node:crypto';
-import { and, eq, gt, or } from 'drizzle-orm';
+import { and, eq, gt, or, type SQL } from 'drizzle-orm';
 import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
 import { ServiceError } from '../../core/protocol/errors';
 import { equalsAny, getOnlyRow, type Queryable } from '../db/database';
@@ -9,7 +8,13 @@ import {
   sessions,
 } from '../db/schema/accounts';
 import type { BaseDependencies, ServerDependencies } from '../dependencies';
-import { calculateHmac } from './hmac';
+import { verifyAccountProof } from './accountProof';
+import {
+  createRefreshToken,
+  getSuccessor,
+  hashRefreshToken,
+  listPredecessorHashes,
+} from './refreshTokens';
 
 export const REFRESH_TOKEN_LIFETIME_MS = 180 * DAY_MS;
 
@@ -20,8 +25,10 @@ export interface Session {
   refreshToken: string;
 }
 
-function hashRefreshToken(tokenSecret: string, refreshToken: string): string {
-  return calculateHmac(tokenSecret, 'refreshToken', refreshToken);
+interface SignIn {
+  email: string;
+  deviceName?: string;
+  accountProof?: string;
 }
 
 function matchRefreshTokenHash(hash: string) {
@@ -31,14 +38,15 @@ function matchRefreshTokenHash(hash: string) {
   );
 }
 
-/** Returns the id of the account of `email`, creating it if needed. */
+/** Returns the id of the account of `email`, creating it if needed, with `newId` or a random id. */
 export async function upsertAccount(
   { database, getNow }: BaseDependencies,
   email: string,
+  newId?: string,
 ): Promise<string> {
   const account = await database
     .insert(accounts)
-    .values({ email, createdAt: getNow().toISOString() })
+    .values({ id: newId, email, createdAt: getNow().toISOString() })
     .onConflictDoUpdate({ target: accounts.email, set: { email } })
     .returning({ id: accounts.id })
     .then(getOnlyRow);
@@ -47,12 +55,15 @@ export async function upsertAccount(
 
 export async function createSession(
   dependencies: ServerDependencies,
-  email: string,
-  deviceName?: string,
+  { email, deviceName, accountProof = '' }: SignIn,
 ): Promise<Session> {
   const { database, tokenSecret, getNow } = dependencies;
-  const accountId = await upsertAccount(dependencies, email);
-  const refreshToken = randomBytes(32).toString('base64url');
+  const accountId = await upsertAccount(
+    dependencies,
+    email,
+    verifyAccountProof(tokenSecret, accountProof, email),
+  );
+  const refreshToken = createRefreshToken(tokenSecret);
   const now = getNow().toISOString();
   const { sessionId } = await database
     .insert(sessions)
@@ -78,28 +89,39 @@ export async function rotateRefreshToken(
 ): Promise<Session> {
   const now = getNow();
   const hash = hashRefreshToken(tokenSecret, refreshToken);
-  const successor = calculateHmac(tokenSecret, 'successor', refreshToken);
+  const successor = getSuccessor(tokenSecret, refreshToken);
   const expiryCutoff = getOffsetTimestamp(now, -REFRESH_TOKEN_LIFETIME_MS);
-  const [session] = await database
-    .update(sessions)
-    .set({
-      refreshTokenHash: hashRefreshToken(tokenSecret, successor),
-      previousRefreshTokenHash: hash,
-      lastUsedAt: now.toISOString(),
-    })
-    .from(accounts)
-    .where(
-      and(
-        matchRefreshTokenHash(hash),
-        gt(sessions.lastUsedAt, expiryCutoff),
-        eq(accounts.id, sessions.accountId),
+  const updateSession = (isMatch: SQL | undefined) =>
+    database
+      .update(sessions)
+      .set({
+        refreshTokenHash: hashRefreshToken(tokenSecret, successor),
+        previousRefreshTokenHash: hash,
+        lastUsedAt: now.toISOString(),
+      })
+      .from(accounts)
+      .where(
+        and(
+          isMatch,
+          gt(sessions.lastUsedAt, expiryCutoff),
+          eq(accounts.id, sessions.accountId),
+        ),
+      )
+      .returning({
+        sessionId: sessions.id,
+        accountId: sessions.accountId,
+        email: accounts.email,
+      })
+      .then(rows => rows.at(0));
+  const session =
+    (await updateSession(matchRefreshTokenHash(hash))) ??
+    // A restored database holds an earlier token of the session.
+    (await updateSession(
+      equalsAny(
+        sessions.refreshTokenHash,
+        listPredecessorHashes(tokenSecret, refreshToken),
       ),
-    )
-    .returning({
-      sessionId: sessions.id,
-      accountId: sessions.accountId,
-      email: accounts.email,
-    });
+    ));
   if (session) return { ...session, refreshToken: successor };
 
   const isDeletedToken = eq(deletedAccountTokens.refreshTokenHash, hash);

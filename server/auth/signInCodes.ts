@@ -16,7 +16,7 @@ function hashCode(tokenSecret: string, email: string, code: string): string {
   return calculateHmac(tokenSecret, 'signInCode', `${email}:${code}`);
 }
 
-/** Mails a new code to `email`. It replaces any earlier one. */
+/** Mails a new code to `email`. Once sent, it replaces any earlier one. */
 export async function sendSignInCode(
   { database, mailer, logger, tokenSecret, getNow }: ServerDependencies,
   email: string,
@@ -24,18 +24,6 @@ export async function sendSignInCode(
   const code = randomInt(10 ** SIGN_IN_CODE_LENGTH)
     .toString()
     .padStart(SIGN_IN_CODE_LENGTH, '0');
-  const lifetimeMs = SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS;
-  const row = {
-    email,
-    codeHash: hashCode(tokenSecret, email, code),
-    attemptCount: 0,
-    expiresAt: getOffsetTimestamp(getNow(), lifetimeMs),
-  };
-  await database
-    .insert(signInCodes)
-    .values(row)
-    .onConflictDoUpdate({ target: signInCodes.email, set: row });
-
   try {
     await mailer.sendMail({
       to: email,
@@ -51,6 +39,18 @@ export async function sendSignInCode(
     logger.error({ errorCode }, 'SMTP delivery failed');
     throw new ServiceError('mail_unavailable', 'SMTP delivery failed');
   }
+
+  const lifetimeMs = SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS;
+  const row = {
+    email,
+    codeHash: hashCode(tokenSecret, email, code),
+    attemptCount: 0,
+    expiresAt: getOffsetTimestamp(getNow(), lifetimeMs),
+  };
+  await database
+    .insert(signInCodes)
+    .values(row)
+    .onConflictDoUpdate({ target: signInCodes.email, set: row });
 }
 
 /** Throws unless `code` is the current code of `email`; a code is redeemed at most once. */

@@ -5,28 +5,14 @@ import {
   type NodePgQueryResultHKT,
 } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool, type PoolConfig } from 'pg';
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import { createPool } from './pool';
 
 export type Database = NodePgDatabase & { $client: Pool };
 
 /** The database or a transaction on it. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
-
-const CONNECTION_TIMEOUT_MS = 10_000;
-
-export function createPool(config: PoolConfig, logger: Logger): Pool {
-  const pool = new Pool({
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    ...config,
-  });
-  // Without listeners, a dropped connection, idle or checked out, ends the process.
-  const logConnectionError = (error: Error) =>
-    logger.warn({ error }, 'PostgreSQL connection failed');
-  pool.on('error', logConnectionError);
-  pool.on('connect', client => client.on('error', logConnectionError));
-  return pool;
-}
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   return drizzle({

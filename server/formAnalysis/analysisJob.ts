@@ -14,6 +14,7 @@ import {
   type FormSessionRow,
 } from '../db/schema/formAnalysis';
 import type { BaseDependencies } from '../dependencies';
+import { isMediaWritable } from '../mediaAvailability';
 import type { Analyser } from './analysis/analyser';
 import { AnalysisError } from './analysis/analysisError';
 import { createReplayCopy } from './analysis/replayCopy';
@@ -24,6 +25,7 @@ import { getClipPaths } from './clipPaths';
 const MAX_ATTEMPT_COUNT = 3;
 /** The share of the progress bar that precedes the replay copy. */
 const ANALYSIS_FRACTION = 0.8;
+const MEDIA_CHECK_INTERVAL_MS = 2000;
 
 interface JobDependencies extends BaseDependencies {
   analyser: Analyser;
@@ -79,6 +81,24 @@ async function processClip(
     const failureReason =
       error instanceof AnalysisError ? error.reason : 'crashed';
     return { status: 'failed', failureReason };
+  }
+}
+
+/** A failure during an outage of the media directory is not the clip's, so the clip is processed again after it. */
+async function processClipWithRetry(
+  dependencies: JobDependencies,
+  session: FormSessionRow,
+  options: RunOptions,
+): Promise<AnalysisResult> {
+  const { mediaDirectory, logger } = dependencies;
+  const isBlocked = async () =>
+    !options.signal.aborted && !(await isMediaWritable(mediaDirectory));
+  for (;;) {
+    const result = await processClip(dependencies, session, options);
+    if (result.status === 'ready' || !(await isBlocked())) return result;
+    logger.error('MEDIA_DIRECTORY is not writable; analyses wait for it');
+    options.onProgress({ stage: 'queued', fraction: 0 });
+    while (await isBlocked()) await delay(MEDIA_CHECK_INTERVAL_MS);
   }
 }
 
@@ -146,7 +166,7 @@ export async function runAnalysisJob(
   }
 
   const controller = new AbortController();
-  const processing = processClip(dependencies, session, {
+  const processing = processClipWithRetry(dependencies, session, {
     signal: controller.signal,
     onProgress: latestProgress => (progress = latestProgress),
   });

@@ -57,6 +57,9 @@ export async function appendChunk(
 
   const file = await open(filePath, 'a');
   try {
+    // Media restored from an older backup can be shorter than `receivedBytes`; the client resumes from `size`.
+    const { size } = await file.stat();
+    if (size < receivedBytes) return size;
     // Discards the bytes of a write whose count was never committed.
     await file.truncate(receivedBytes);
     await file.appendFile(newBytes);

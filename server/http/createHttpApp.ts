@@ -15,12 +15,15 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { MINUTE_MS } from '../../core/durations';
 import { ERROR_STATUSES, ServiceError } from '../../core/protocol/errors';
 import { version } from '../../package.json';
 import type { ServerDependencies } from '../dependencies';
 import { toErrorBody } from './errorBody';
 
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 3 * MINUTE_MS;
+const IDLE_CHECK_INTERVAL_MS = 100;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 function sendError(
@@ -38,6 +41,9 @@ export async function createHttpApp(
   const app = fastify({
     loggerInstance: dependencies.logger as FastifyBaseLogger,
     bodyLimit: DEFAULT_MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // The built-in refusal lacks the API's error shape.
+    return503OnClosing: false,
     trustProxy: dependencies.trustedProxies,
     frameworkErrors: sendError,
   });
@@ -46,6 +52,15 @@ export async function createHttpApp(
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(request => {
     throw new ServiceError('not_found', `No such ${request.method} route`);
+  });
+
+  // A keep-alive connection that becomes idle during shutdown would delay it until its timeout.
+  app.addHook('preClose', async () => {
+    const timer = setInterval(
+      () => app.server.closeIdleConnections(),
+      IDLE_CHECK_INTERVAL_MS,
+    ).unref();
+    app.server.once('close', () => clearInterval(timer));
   });
 
   app.addContentTypeParser(

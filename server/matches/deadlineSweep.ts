@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../../core/durations';
+import { startPeriodicTask } from '../jobs/periodicTask';
 import { enforceDeadline } from './duelTransitions';
 import type { MatchContext } from './matchContext';
 import { listOverdueMatchIds } from './matchQueries';
@@ -13,9 +14,6 @@ export function registerDeadlineSweep({
   commitTransition,
   getNow,
 }: MatchContext): void {
-  let timer: NodeJS.Timeout | undefined;
-  let runningSweep: Promise<unknown> | null = null;
-
   async function sweepOverdueDuels() {
     const matchIds = await listOverdueMatchIds(database, getNow());
     await Promise.all(
@@ -23,17 +21,10 @@ export function registerDeadlineSweep({
     );
   }
 
-  app.addHook('onReady', async () => {
-    timer = setInterval(() => {
-      runningSweep ??= sweepOverdueDuels()
-        .catch((error: unknown) =>
-          logger.warn({ error }, 'Duel deadline sweep failed'),
-        )
-        .finally(() => (runningSweep = null));
-    }, SWEEP_INTERVAL_MS).unref();
-  });
-  app.addHook('preClose', async () => {
-    clearInterval(timer);
-    await runningSweep;
-  });
+  const stopSweep = startPeriodicTask(
+    sweepOverdueDuels,
+    SWEEP_INTERVAL_MS,
+    error => logger.warn({ error }, 'Duel deadline sweep failed'),
+  );
+  app.addHook('preClose', stopSweep);
 }

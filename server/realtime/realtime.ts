@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyInstance } from 'fastify';
 import { Server, type DefaultEventsMap } from 'socket.io';
@@ -8,10 +9,11 @@ import type {
   ServerEvent,
 } from '../../core/protocol/socketEvent';
 import { authenticateCaller, type Caller } from '../auth/authentication';
+import { createRequestLimiter } from '../auth/requestLimiter';
 import { checkSessions } from '../auth/sessions';
-import { createPool } from '../db/database';
 import type { ServerDependencies } from '../dependencies';
 import { toErrorBody } from '../http/errorBody';
+import { createAdapterPool } from './adapterPool';
 import { createBatcher } from './batcher';
 import { createFanOut } from './fanOut';
 
@@ -63,11 +65,8 @@ export function createRealtime(
 ): Realtime {
   const { database, logger } = dependencies;
   const handlers = new Map<string, EventHandler>();
-  // One connection listens and one notifies; with more, events would reorder.
-  const adapterPool = createPool(
-    { connectionString: database.$client.options.connectionString, max: 2 },
-    logger,
-  );
+  // A client that reconnects reads again whatever the missed broadcasts announced.
+  const adapterPool = createAdapterPool(dependencies, closeTransports);
   const io = new Server<Events, Events, Events, Caller>(app.server, {
     // Without long polling, several API processes need no sticky sessions.
     transports: ['websocket'],
@@ -82,15 +81,23 @@ export function createRealtime(
   const assertSessionActive = createBatcher<string, null>(sessionIds =>
     checkSessions(database, sessionIds),
   );
-  const runningDisconnectHandlers = new Set<Promise<unknown>>();
+  const countRequest = createRequestLimiter(dependencies);
+  const runningHandlers = new Set<Promise<unknown>>();
+  let isClosing = false;
 
-  function runDisconnectHandler(handleDisconnect: DisconnectHandler) {
-    const completion = handleDisconnect()
+  /** Shutdown waits for `runHandler`. */
+  function trackHandler(runHandler: () => Promise<unknown>) {
+    const completion = runHandler()
       .catch((error: unknown) =>
-        logger.warn({ error }, 'Socket disconnect handler failed'),
+        logger.warn({ error }, 'Socket handler failed'),
       )
-      .finally(() => runningDisconnectHandlers.delete(completion));
-    runningDisconnectHandlers.add(completion);
+      .finally(() => runningHandlers.delete(completion));
+    runningHandlers.add(completion);
+  }
+
+  /** Closing the transports, not the sockets, makes clients reconnect on their own. */
+  function closeTransports() {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
   }
 
   async function dispatchEvent(
@@ -99,6 +106,12 @@ export function createRealtime(
     caller: SocketCaller,
   ): Promise<Acknowledgement> {
     try {
+      if (isClosing)
+        throw new ServiceError(
+          'server_unavailable',
+          'The server is shutting down',
+        );
+      countRequest(caller.accountId);
       const handleEvent = handlers.get(eventName);
       if (!handleEvent) throw new ServiceError('not_found', 'No such event');
       await assertSessionActive(caller.sessionId);
@@ -127,29 +140,38 @@ export function createRealtime(
       socketId: socket.id,
       setDisconnectHandler(key, handleDisconnect) {
         if (socket.connected) disconnectHandlers.set(key, handleDisconnect);
-        else runDisconnectHandler(handleDisconnect);
+        else trackHandler(handleDisconnect);
       },
     };
-    socket.on('disconnect', () =>
-      disconnectHandlers.forEach(runDisconnectHandler),
-    );
+    socket.on('disconnect', () => disconnectHandlers.forEach(trackHandler));
     socket.join([
       getAccountRoom(caller.accountId),
       getSessionRoom(caller.sessionId),
     ]);
-    socket.onAny(async (eventName: string, ...eventArguments: unknown[]) => {
-      const result = await dispatchEvent(eventName, eventArguments[0], caller);
-      const sendAcknowledgement = eventArguments.at(-1);
-      if (typeof sendAcknowledgement === 'function')
-        sendAcknowledgement(result);
-    });
+    socket.onAny((eventName: string, ...eventArguments: unknown[]) =>
+      trackHandler(async () => {
+        const result = await dispatchEvent(
+          eventName,
+          eventArguments[0],
+          caller,
+        );
+        const sendAcknowledgement = eventArguments.at(-1);
+        if (typeof sendAcknowledgement === 'function')
+          sendAcknowledgement(result);
+      }),
+    );
   });
 
   app.decorate('listSocketEventNames', () => [...handlers.keys()]);
-  // Closing the transports, not the sockets, makes clients reconnect on their own.
-  app.addHook('preClose', async () => void io.engine.close());
+  app.addHook('preClose', async () => {
+    isClosing = true;
+    await Promise.all(runningHandlers);
+    // Closing discards buffered packets, so the last acknowledgements are flushed first.
+    await setImmediate();
+    io.engine.close();
+  });
   app.addHook('onClose', async () => {
-    await Promise.all(runningDisconnectHandlers);
+    await Promise.all(runningHandlers);
     await io.sockets.adapter.close();
     await adapterPool.end();
   });

@@ -1,8 +1,14 @@
+import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../core/durations';
 import { generateEmail } from '../../../dev/testing/testAccount';
 import { startTestBackend } from '../../../dev/testing/testBackend';
-import { rateLimits, sessions, signInCodes } from '../../db/schema/accounts';
+import {
+  accounts,
+  rateLimits,
+  sessions,
+  signInCodes,
+} from '../../db/schema/accounts';
 import { deleteExpiredAuthRows } from '../deleteExpiredAuthRows';
 
 let backend;
@@ -147,6 +153,36 @@ describe('tokens', () => {
 
     expect(await refreshTokens(second)).toHaveProperty('accessToken');
     expect((await refreshTokens(first)).code).toBe('session_expired');
+  });
+
+  test('a refresh token with an edited generation is refused', async () => {
+    const { refreshToken } = await signIn(generateEmail());
+    for (const generation of ['1', '1e99', '-1', 'x']) {
+      const editedToken = refreshToken.replace('.0.', `.${generation}.`);
+      expect((await refreshTokens({ refreshToken: editedToken })).code).toBe(
+        'session_expired',
+      );
+    }
+  });
+
+  test("an account proof restores a lost account's id only for its own email", async () => {
+    const { email, accountId, accountProof } = await signIn(generateEmail());
+    await backend.dependencies.database
+      .delete(accounts)
+      .where(eq(accounts.id, accountId));
+    async function signInWithProof(address) {
+      const request = {
+        email: address,
+        code: await requestCode(address),
+        accountProof,
+      };
+      return (await backend.sendRequest('POST /auth/session', request)).body;
+    }
+
+    const otherAccount = await signInWithProof(generateEmail());
+    expect(otherAccount).toHaveProperty('accessToken');
+    expect(otherAccount.accountId).not.toBe(accountId);
+    expect((await signInWithProof(email)).accountId).toBe(accountId);
   });
 
   test('sign-out revokes both tokens of that device only', async () => {

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { appendFile, readFile } from 'node:fs/promises';
+import { appendFile, readFile, truncate } from 'node:fs/promises';
 import { countBy, range } from 'es-toolkit';
 import fc from 'fast-check';
 import { DAY_MS } from '../../../core/durations';
@@ -39,6 +39,18 @@ const failOwnSessions = () =>
   runQuery(`update form_sessions set status = 'failed' where owner_id = $1`, [
     account.accountId,
   ]);
+
+test('an upload whose file is shorter than receivedBytes resumes from the end of the file', async () => {
+  const { body: session } = await createSession(account, FILE.length);
+  const { originalPath } = getPaths(session);
+  await sendRange(account, session.id, FILE, 0, 60);
+  await truncate(originalPath, 20);
+
+  const { body } = await sendRange(account, session.id, FILE, 60);
+  expect(body).toMatchObject({ status: 'uploading', receivedBytes: 20 });
+  await sendRange(account, session.id, FILE, 20);
+  expect(await readFile(originalPath)).toEqual(FILE);
+});
 
 test('repeated, overlapping, early and concurrent chunks give the same file and one job', async () => {
   const offset = fc.integer({ min: 0, max: FILE.length - 1 });

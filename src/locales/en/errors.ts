@@ -11,6 +11,8 @@ export const errors = {
   offline: 'You are offline. Try again when you have a signal.',
   server_unavailable:
     'Nockline cannot be reached right now. Check your connection and try again.',
+  media_unavailable:
+    'Nockline cannot store files right now. Nothing is lost. Try again later.',
   internal_error: 'That did not work. Your scores are safe. Please try again.',
   storage_failed:
     'This phone could not save that. Free up some space and try again.',
