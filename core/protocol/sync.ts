@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint, type EndpointRequest } from './endpoint';
 import { ENTITY_NAMES, type EntityName } from './entities/registry';
 import { SERVER_ERROR_CODES } from './errors';
-import { emptySchema, idSchema } from './primitives';
+import { emptySchema, idSchema, timestampSchema } from './primitives';
 import { defineServerEvent } from './socketEvent';
 
 export const PROTOCOL_VERSION = 1;
@@ -51,6 +51,7 @@ const syncResponseSchema = z.object({
   changes: z.array(changeSchema),
   cursor: z.string(),
   hasMore: z.boolean(),
+  serverTime: timestampSchema,
 });
 
 export const syncEndpoint = defineEndpoint({

@@ -13,7 +13,7 @@ export async function handleSyncRequest(
   database: Queryable,
   accountId: string,
   { protocolVersion, cursor, limit, mutations }: SyncRequest,
-): Promise<SyncResponse> {
+): Promise<Omit<SyncResponse, 'serverTime'>> {
   if (protocolVersion !== PROTOCOL_VERSION) {
     throw new ServiceError(
       'unsupported_protocol',

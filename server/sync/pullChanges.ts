@@ -8,7 +8,7 @@ import { formatCursor, type Cursor } from './cursor';
 import type { SyncedRow } from './recordWriter';
 import { selectRows, selectRowsAfterVersion } from './rowQueries';
 
-type Page = Omit<SyncResponse, 'results'>;
+type Page = Pick<SyncResponse, 'changes' | 'cursor' | 'hasMore'>;
 
 function toChange(entity: EntityName, row: SyncedRow): Change {
   const { isDeleted, recoveredVersion, ...record } = row;

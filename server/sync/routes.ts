@@ -5,7 +5,7 @@ import { registerEndpoint } from '../http/registerEndpoint';
 import { handleSyncRequest } from './handleSyncRequest';
 
 export function registerSyncRoutes(context: ServerContext): void {
-  const { app, database, realtime } = context;
+  const { app, database, realtime, getNow } = context;
   registerEndpoint(app, syncEndpoint, async ({ caller, body }) => {
     const { accountId, sessionId } = caller;
     const response = await handleSyncRequest(database, accountId, body);
@@ -14,6 +14,6 @@ export function registerSyncRoutes(context: ServerContext): void {
       realtime.emitToAccounts([accountId], syncChangedEvent, {}, options);
       await publishLiveState(context, accountId);
     }
-    return response;
+    return { ...response, serverTime: getNow().toISOString() };
   });
 }

@@ -1,11 +1,12 @@
+import { useStore } from 'zustand';
 import { isPremiumActive } from '../../core/protocol/billing';
-import { usePlatform } from '../platform/PlatformContext';
-import { useProfile } from './contexts';
+import { useAccount, useProfile } from './contexts';
 
 /** Decides only what the app shows. The server checks every premium request itself. */
 export function useIsPremium(): boolean {
-  return isPremiumActive(
-    useProfile().premiumUntil,
-    usePlatform().clock.getNow(),
+  const { serverClock } = useAccount().syncScheduler;
+  const { premiumUntil } = useProfile();
+  return useStore(serverClock.state, () =>
+    isPremiumActive(premiumUntil, serverClock.getNow()),
   );
 }

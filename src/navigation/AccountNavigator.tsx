@@ -18,7 +18,7 @@ const ONBOARDING_ROUTES = { Onboarding: { component: OnboardingScreen } };
 
 export function AccountNavigator() {
   const { accountId, store } = useAccount();
-  // Before the first pull, a missing profile may exist on the server.
+  // Before the first pull and during a repair, a missing profile may exist on the server.
   const hasPulled = useStore(store.state, state => state.cursor !== null);
   const query = useQuery({
     ...getLocalQueryOptions(store, {
@@ -26,7 +26,7 @@ export function AccountNavigator() {
       entities: ['profile'],
       readData: async records => ({
         profile: await records.getRecord('profile', accountId),
-        isConclusive: hasPulled,
+        isConclusive: hasPulled && !store.state.getState().isRepairing,
       }),
     }),
     placeholderData: previous => previous,

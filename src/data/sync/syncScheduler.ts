@@ -5,6 +5,7 @@ import type { PlatformServices } from '../../platform/platformServices';
 import { isRejectedDelete } from '../store/rejections';
 import { getBackoffDelayMs } from './backoff';
 import { getRetryDelayMs } from './mutationBatch';
+import { ServerClock } from './serverClock';
 import { syncStore, type SyncOptions } from './syncStore';
 
 /** Lets the arrows of one end share a request. */
@@ -29,6 +30,7 @@ export class SyncScheduler {
     downloadedRoundCount: null,
     errorCode: null,
   }));
+  readonly serverClock: ServerClock;
   private readonly options: SchedulerOptions;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private lastSync: Promise<unknown> = Promise.resolve();
@@ -38,6 +40,7 @@ export class SyncScheduler {
 
   constructor(options: SchedulerOptions) {
     this.options = options;
+    this.serverClock = new ServerClock(options.clock);
   }
 
   /** Returns the function that stops the scheduler. */
@@ -91,7 +94,8 @@ export class SyncScheduler {
     try {
       await syncStore({
         ...this.options,
-        onResponse: ({ changes, hasMore }) => {
+        onResponse: ({ changes, hasMore, serverTime }) => {
+          this.serverClock.setTime(serverTime);
           roundCount += changes.filter(
             ({ entity, record }) => entity === 'round' && record,
           ).length;

@@ -12,7 +12,7 @@ import { usePlatform } from '../../platform/PlatformContext';
 export function usePaywall() {
   const { t } = useTranslation();
   const account = useAccount();
-  const { billing, clock } = usePlatform();
+  const { billing } = usePlatform();
   const [selectedProductId, selectProduct] = useState<string | null>(null);
   const statusQuery = useQuery({
     queryKey: ['billingStatus'],
@@ -27,7 +27,7 @@ export function usePaywall() {
       await account.syncScheduler.syncNow();
       return isPremiumActive(
         await submitReceipt(account, await askStore()),
-        clock.getNow(),
+        account.syncScheduler.serverClock.getNow(),
       );
     },
   });
