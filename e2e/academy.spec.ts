@@ -62,7 +62,7 @@ test('acceptance 8: a code links once; the coach then assigns, chats, goes live 
     await coach.tapButton('Go live');
     await student.tapDialogButton('Let them watch');
     await student.startRound();
-    await expectText(student, 'Helen Marsh is watching');
+    await expectText(student, 'Watching you live');
     await student.tapFace(0.35, 0);
     await expect(coach.getByRole('group', '7, 1 / 60 arrows')).toBeVisible();
     await student.tapFace(0.25, 0.05);

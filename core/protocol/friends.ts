@@ -4,7 +4,6 @@ import { defineEndpoint } from './endpoint';
 import { idSchema, timestampSchema } from './primitives';
 
 const feedItemSchema = scoredRoundSchema.extend({
-  linkId: idSchema,
   archerId: idSchema,
   name: z.string(),
   comment: z.string(),

@@ -2,6 +2,8 @@ import { DEMO_COACH } from '../../dev/demo/demoCoach';
 import { insertMessage, linkAccounts } from '../../dev/demo/linkAccounts';
 import { saveRounds } from '../../dev/demo/saveRounds';
 import { seedAcademy, simulateStudentRounds } from '../../dev/demo/seedAcademy';
+import { renderArcherClip } from '../../dev/testing/archerClip';
+import { revokeLink } from '../../server/links/revokeLinks';
 import {
   chooseDrill,
   createCode,
@@ -10,7 +12,12 @@ import {
   openAcademy,
   sendMessage,
 } from '../support/academy';
-import { captureScreen, test } from './fixtures';
+import {
+  chooseVideo,
+  openCapture,
+  waitForReport,
+} from '../support/formAnalysis';
+import { captureScreen, expect, test } from './fixtures';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
 
@@ -41,6 +48,17 @@ test('Academy', async ({ openPhone, dependencies }) => {
   await captureScreen(student, 'academy-hub');
   await student.tapButton(/^Helen/);
   await captureScreen(student, 'academy-coach');
+
+  await coach.tapButton('Back');
+  await coach.tapButton('Go live');
+  await coach.tapButton('Invite another student');
+  await captureScreen(coach, 'academy-live-picker');
+  await coach.tapDialogButton(/^Hugo/);
+  await student.tapDialogButton('Let them watch');
+  await expect(coach.getHeading('Hugo Marchand is live')).toBeVisible();
+  await coach.chooseOption(/^Maya/);
+  await expect(coach.getHeading('Waiting for Maya Lindqvist')).toBeVisible();
+  await captureScreen(coach, 'academy-live-switch');
 });
 
 test('Linking and live', async ({ createAccount, openPhone }) => {
@@ -78,6 +96,55 @@ test('Linking and live', async ({ createAccount, openPhone }) => {
   await sendMessage(coach, 'Drifting right. Check your string picture.');
   await captureScreen(coach, 'academy-live');
   await captureScreen(student, 'academy-live-student');
+});
+
+test('Shared form report', async ({
+  createAccount,
+  openPhone,
+  dependencies,
+}, testInfo) => {
+  const coachAccount = await createAccount({
+    name: 'Helen Marsh',
+    role: 'coach',
+  });
+  const studentAccount = await createAccount({
+    name: 'Sam Reed',
+    isPremium: true,
+  });
+  const link = await linkAccounts(
+    dependencies,
+    'coach',
+    coachAccount.accountId,
+    studentAccount.accountId,
+  );
+  const clipPath = testInfo.outputPath('shot.mp4');
+  await renderArcherClip(clipPath);
+  const student = await openPhone(studentAccount);
+  await openCapture(student);
+  await chooseVideo(student, clipPath);
+  await waitForReport(student);
+  await captureScreen(student, 'academy-own-report');
+  await student.tapButton('Share to…');
+  await student.tapDialogButton('Share to coach');
+  await student.fillField('Message (optional)', 'Is my elbow too high?');
+  await student.tapButton('Send');
+
+  const coach = await openPhone(coachAccount);
+  await coach.tapButton('Messages');
+  await coach.tapButton(/^Sam Reed/);
+  await captureScreen(coach, 'academy-chat');
+  await coach.tapButton(/^Form report/);
+  await expect(coach.getButton('Play')).toBeEnabled();
+  await captureScreen(coach, 'academy-student-report');
+
+  coach.expectConsoleError(/404/);
+  await coach.setOffline(true);
+  await revokeLink(dependencies, link);
+  await coach.setOffline(false);
+  await expect(coach.page.locator('video')).toHaveCount(0);
+  await captureScreen(coach, 'academy-revoked-report');
+  await coach.tapButton('Back');
+  await captureScreen(coach, 'academy-unlinked');
 });
 
 test('Friends and chat', async ({ createAccount, openPhone, dependencies }) => {

@@ -44,7 +44,6 @@ export async function listFeed(
   const rows = await database
     .select({
       ...SCORED_ROUND_COLUMNS,
-      linkId: links.id,
       archerId: messages.senderId,
       name: profiles.name,
       comment: messages.body,

@@ -1,24 +1,33 @@
 import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { MINUTE_MS } from '../../../core/durations';
 import {
   listLinksEndpoint,
   type Link,
   type LinkRole,
 } from '../../../core/protocol/links';
-import { MINUTE_MS } from '../../../core/durations';
 import { useAccount } from '../contexts';
 import { getApiQueryKey } from '../useApiQuery';
 
+function selectLinks(links: Link[], peerRole: LinkRole): Link[] {
+  return links
+    .filter(link => link.peerRole === peerRole)
+    .sort((a, b) => a.peer.name.localeCompare(b.peer.name));
+}
+
 /**
- * The active links whose peer has `peerRole`; by default, all. Socket events keep them
- * current, and a failed refetch leaves them in place.
+ * The active links whose peer has `peerRole`, by name; without it, all, latest message first.
+ * Socket events keep them current, and a failed refetch leaves them in place.
  */
 export function useLinksQuery(peerRole?: LinkRole) {
   const { api } = useAccount();
   const { data, error, refetch } = useQuery({
     queryKey: getApiQueryKey(listLinksEndpoint),
     queryFn: async () => (await api.callEndpoint(listLinksEndpoint, {})).links,
-    select: links =>
-      links.filter(link => !peerRole || link.peerRole === peerRole),
+    select: useCallback(
+      (links: Link[]) => (peerRole ? selectLinks(links, peerRole) : links),
+      [peerRole],
+    ),
     staleTime: MINUTE_MS,
     // No event announces that an invitation or a live session has expired.
     refetchInterval: ({ state }) =>

@@ -26,7 +26,6 @@ export const academy = {
     noActivity: 'No activity yet',
     overdue_one: '{{count}} overdue drill',
     overdue_other: '{{count}} overdue drills',
-    declining: 'Scores falling',
     inactive: 'Not shooting lately',
     trends: {
       improving: 'Improving',
@@ -35,6 +34,7 @@ export const academy = {
     },
   },
   student: {
+    open: 'Their rounds and drills',
     sections: {
       rounds: 'Rounds',
       dashboard: 'Dashboard',
@@ -75,7 +75,6 @@ export const academy = {
     start: 'Go live',
     watch: 'Watch live',
     end: 'End live session',
-    withdraw: 'Cancel invitation',
     inviteAnother: 'Invite another student',
     inviteAgain: 'Invite again',
     statuses: { invited: 'Invited to go live', live: 'Live now' },
@@ -94,7 +93,7 @@ export const academy = {
       'They will see each arrow as you score it. Your camera and microphone are not used, and you can stop at any time.',
     accept: 'Let them watch',
     decline: 'Not now',
-    watching: '{{name}} is watching',
+    watching: 'Watching you live',
     stop: 'Stop',
   },
 };

@@ -1,3 +1,4 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Swords from 'lucide-react-native/icons/swords';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
@@ -32,6 +33,19 @@ function Chat({ link }: LinkProps) {
                   opponentType: 'friend',
                   friendId: link.peer.id,
                 })
+              }
+            />
+          )}
+          {link.peerRole === 'student' && (
+            <IconButton
+              icon={ChartLine}
+              label={t('academy.student.open')}
+              onPress={() =>
+                navigation.navigate(
+                  'Student',
+                  { linkId: link.id },
+                  { pop: true },
+                )
               }
             />
           )}

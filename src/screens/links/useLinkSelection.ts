@@ -1,4 +1,4 @@
-import { intersection } from 'es-toolkit';
+import { intersection, sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import type { Link } from '../../../core/protocol/links';
 
@@ -9,7 +9,7 @@ export function useLinkSelection(links: Link[], initialLinkId?: string) {
     linkIds.filter(id => id === initialLinkId || links.length === 1),
   );
   return {
-    links,
+    links: sortBy(links, [link => link.id !== initialLinkId]),
     value: intersection(selectedIds, linkIds),
     onChange: setSelectedIds,
   };

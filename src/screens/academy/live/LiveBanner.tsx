@@ -21,9 +21,14 @@ export function LiveBanner() {
     .map(link => (
       <View key={link.id} style={styles.banner}>
         <Icon icon={Radio} color="error" />
-        <AppText variant="chip" style={styles.text}>
-          {t('academy.live.watching', { name: link.peer.name })}
-        </AppText>
+        <View accessible style={styles.texts}>
+          <AppText variant="chip" numberOfLines={1}>
+            {link.peer.name}
+          </AppText>
+          <AppText variant="caption" color="mutedText">
+            {t('academy.live.watching')}
+          </AppText>
+        </View>
         <ChatButton link={link} />
         <Button
           variant="text"
@@ -46,5 +51,5 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.error,
     backgroundColor: colors.surface,
   },
-  text: { flex: 1 },
+  texts: { flex: 1 },
 }));

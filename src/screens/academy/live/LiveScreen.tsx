@@ -77,7 +77,9 @@ function LiveView({ link }: LinkProps) {
         </ScrollView>
       </View>
       <View style={styles.session}>
-        <LiveSession link={link} />
+        <ScrollView contentContainerStyle={styles.sessionContent}>
+          <LiveSession link={link} />
+        </ScrollView>
       </View>
       <View style={styles.chat}>
         <MessageList key={link.id} link={link} />
@@ -90,7 +92,9 @@ function LiveView({ link }: LinkProps) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  session: { flex: 3, gap: SPACING.xs, overflow: 'hidden' },
+  session: { flex: 3 },
+  // Keeps the face readable with the keyboard open; the session then scrolls.
+  sessionContent: { flexGrow: 1, minHeight: 280, gap: SPACING.xs },
   chat: {
     flex: 1,
     marginTop: SPACING.xs,

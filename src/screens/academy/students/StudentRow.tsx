@@ -25,7 +25,6 @@ export function StudentRow({
   const reasonTexts = {
     unread: t('chat.unread', { count: link.unreadCount }),
     overdue: t('academy.students.overdue', { count: overdueCount }),
-    declining: t('academy.students.declining'),
     inactive: t('academy.students.inactive'),
   };
 
@@ -63,15 +62,17 @@ export function StudentRow({
           {t(`academy.live.statuses.${link.liveStatus}`)}
         </AppText>
       )}
-      {attentionReasons.map(reason => (
-        <AppText
-          key={reason}
-          variant="chip"
-          color={reason === 'unread' ? 'accent' : 'warning'}
-        >
-          {reasonTexts[reason]}
-        </AppText>
-      ))}
+      {attentionReasons
+        .filter(reason => reason !== 'declining')
+        .map(reason => (
+          <AppText
+            key={reason}
+            variant="chip"
+            color={reason === 'unread' ? 'accent' : 'warning'}
+          >
+            {reasonTexts[reason]}
+          </AppText>
+        ))}
     </PeerRow>
   );
 }
