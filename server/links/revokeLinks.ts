@@ -20,22 +20,23 @@ export async function getOwnLink(
   return link;
 }
 
-/** Also ends their live sessions and deletes their open assignments. */
+/** Also ends their live sessions and deletes their open assignments. Returns the links. */
 async function revokeMatchingLinks(
   transaction: Queryable,
   condition: SQL | undefined,
-): Promise<void> {
+): Promise<LinkRow[]> {
   const revokedLinks = await transaction
     .update(links)
     .set({ status: 'revoked', liveStatus: null })
-    .where(condition)
-    .returning({ id: links.id });
+    .where(and(eq(links.status, 'active'), condition))
+    .returning();
   const linkIds = revokedLinks.map(link => link.id);
   await transaction
     .delete(assignments)
     .where(
       and(inArray(assignments.linkId, linkIds), isNull(assignments.doneAt)),
     );
+  return revokedLinks;
 }
 
 /** The deadline sweep cancels the expired challenges and notifies both players. */
@@ -67,11 +68,12 @@ export function revokeLink(
   });
 }
 
+/** Returns the links that the block revoked. */
 export function blockPeer(
   { database, getNow }: BaseDependencies,
   blockerId: string,
   link: LinkRow,
-): Promise<void> {
+): Promise<LinkRow[]> {
   const blockedId = getPeerId(link, blockerId);
   return database.transaction(async transaction => {
     await lockAccounts(transaction, listMemberIds(link));
@@ -79,11 +81,11 @@ export function blockPeer(
       .insert(blocks)
       .values({ blockerId, blockedId })
       .onConflictDoNothing();
-    await revokeMatchingLinks(
+    await expireChallenges(transaction, link, getNow());
+    return revokeMatchingLinks(
       transaction,
       and(isLinkOf(blockerId), isLinkOf(blockedId)),
     );
-    await expireChallenges(transaction, link, getNow());
   });
 }
 

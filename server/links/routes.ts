@@ -114,8 +114,8 @@ export function registerLinkRoutes(context: ServerContext): void {
 
   registerEndpoint(app, blockPeerEndpoint, async ({ caller, params }) => {
     const link = await getOwnLink(database, caller.accountId, params.linkId);
-    await blockPeer(context, caller.accountId, link);
-    publishLinkChange(realtime, link);
+    const revokedLinks = await blockPeer(context, caller.accountId, link);
+    if (revokedLinks.length > 0) publishLinkChange(realtime, link);
     return {};
   });
 
