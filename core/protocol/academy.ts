@@ -119,6 +119,7 @@ function defineLiveEvent(name: string) {
   });
 }
 
+/** Changes nothing if the student is already invited or live. */
 export const inviteLiveEvent = defineLiveEvent('academy:live_invite');
 export const acceptLiveEvent = defineLiveEvent('academy:live_accept');
 /** Also declines or withdraws an invitation. */

@@ -53,7 +53,7 @@ test('Academy', async ({ openPhone, dependencies }) => {
   await coach.tapButton('Go live');
   await coach.tapButton('Invite another student');
   await captureScreen(coach, 'academy-live-picker');
-  await coach.tapDialogButton(/^Hugo/);
+  await coach.tapButton(/^Hugo/);
   await student.tapDialogButton('Let them watch');
   await expect(coach.getHeading('Hugo Marchand is live')).toBeVisible();
   await coach.chooseOption(/^Maya/);
@@ -85,7 +85,7 @@ test('Linking and live', async ({ createAccount, openPhone }) => {
   await student.tapButton('Back');
 
   await coach.tapButton('Go live');
-  await coach.tapDialogButton(/^Sam Reed/);
+  await coach.tapButton(/^Sam Reed/);
   await captureScreen(coach, 'academy-live-waiting');
   await captureScreen(student, 'academy-live-invitation');
   await student.tapDialogButton('Let them watch');

@@ -4,6 +4,7 @@ import { AssignDrillScreen } from './assignments/AssignDrillScreen';
 import { AssignmentScreen } from './assignments/AssignmentScreen';
 import { AssignmentsScreen } from './assignments/AssignmentsScreen';
 import { CoachScreen } from './CoachScreen';
+import { GoLiveScreen } from './live/GoLiveScreen';
 import { LiveScreen } from './live/LiveScreen';
 import { StudentScreen } from './students/StudentScreen';
 import { StudentsScreen } from './students/StudentsScreen';
@@ -16,6 +17,7 @@ export type AcademyParamList = {
   AssignDrill: { linkId?: string };
   Assignments: undefined;
   Assignment: { linkId: string; assignmentId: string };
+  GoLive: undefined;
   Live: { linkId: string };
 };
 
@@ -27,5 +29,6 @@ export const academyRoutes: RouteDefinitions<AcademyParamList> = {
   AssignDrill: { component: AssignDrillScreen, isFullScreen: true },
   Assignments: { component: AssignmentsScreen },
   Assignment: { component: AssignmentScreen },
+  GoLive: { component: GoLiveScreen, isFullScreen: true },
   Live: { component: LiveScreen, isFullScreen: true },
 };

@@ -1,6 +1,5 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { stopLiveEvent } from '../../../../core/protocol/academy';
@@ -16,7 +15,6 @@ import { createThemedStyles, SPACING } from '../../../theme';
 import { ChatComposer } from '../../chat/ChatComposer';
 import { MessageList } from '../../chat/MessageList';
 import { LinkLoader, type LinkProps } from '../../links/LinkLoader';
-import { GoLiveSheet } from './GoLiveSheet';
 import { LiveSession } from './LiveSession';
 import { useLiveEvent } from './useLiveEvent';
 
@@ -31,7 +29,6 @@ function LiveView({ link }: LinkProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const sendLiveEvent = useLiveEvent();
-  const [isChoosingStudent, setIsChoosingStudent] = useState(false);
   const liveLinks = useLinks('student').filter(
     ({ id, liveStatus }) => liveStatus || id === link.id,
   );
@@ -45,7 +42,7 @@ function LiveView({ link }: LinkProps) {
           <IconButton
             icon={UserPlus}
             label={t('academy.live.inviteAnother')}
-            onPress={() => setIsChoosingStudent(true)}
+            onPress={() => navigation.navigate('GoLive')}
           />
           <IconButton
             icon={CircleStop}
@@ -84,9 +81,6 @@ function LiveView({ link }: LinkProps) {
       <View style={styles.chat}>
         <MessageList key={link.id} link={link} />
       </View>
-      {isChoosingStudent && (
-        <GoLiveSheet onClose={() => setIsChoosingStudent(false)} />
-      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { inviteLiveEvent } from '../../../../core/protocol/academy';
 import { Button } from '../../../components/Button';
 import { ChoiceChips } from '../../../components/ChipRow';
 import { EqualColumns } from '../../../components/EqualColumns';
@@ -10,7 +11,7 @@ import { FormSessionList } from '../../formAnalysis/list/FormSessionList';
 import { LinkLoader, type LinkProps } from '../../links/LinkLoader';
 import { LinkMenuButton } from '../../links/LinkMenuButton';
 import { LinkAssignments } from '../assignments/AssignmentList';
-import { useGoLive } from '../live/useGoLive';
+import { useLiveEvent } from '../live/useLiveEvent';
 import { StudentDashboard } from './StudentDashboard';
 import { StudentRounds } from './StudentRounds';
 
@@ -24,8 +25,13 @@ export function StudentScreen() {
 function Student({ link }: LinkProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const openLiveView = useGoLive();
+  const sendLiveEvent = useLiveEvent();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('rounds');
+
+  async function openLiveView() {
+    await sendLiveEvent(inviteLiveEvent, link.id);
+    navigation.navigate('Live', { linkId: link.id });
+  }
 
   return (
     <Screen
@@ -44,7 +50,7 @@ function Student({ link }: LinkProps) {
             label={t(
               link.liveStatus ? 'academy.live.watch' : 'academy.live.start',
             )}
-            onPress={() => openLiveView(link.id)}
+            onPress={openLiveView}
           />
           <Button
             label={t('academy.assignments.assign')}

@@ -1,6 +1,5 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -11,7 +10,6 @@ import { QueryContent } from '../../../components/QueryContent';
 import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { GoLiveSheet } from '../live/GoLiveSheet';
 import { StudentRow } from './StudentRow';
 import { useStudents } from './useStudents';
 
@@ -19,7 +17,6 @@ export function StudentsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { query, flaggedStudents, otherStudents } = useStudents();
-  const [isChoosingStudent, setIsChoosingStudent] = useState(false);
   const sections = [
     { key: 'attentionCount' as const, data: flaggedStudents },
     { key: 'onTrackCount' as const, data: otherStudents },
@@ -42,7 +39,7 @@ export function StudentsScreen() {
             <Button
               variant="secondary"
               label={t('academy.live.start')}
-              onPress={() => setIsChoosingStudent(true)}
+              onPress={() => navigation.navigate('GoLive')}
             />
             <Button
               label={t('academy.assignments.assign')}
@@ -77,9 +74,6 @@ export function StudentsScreen() {
           />
         )}
       </QueryContent>
-      {isChoosingStudent && (
-        <GoLiveSheet onClose={() => setIsChoosingStudent(false)} />
-      )}
     </Screen>
   );
 }
