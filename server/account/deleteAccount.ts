@@ -1,8 +1,9 @@
 import { rm } from 'node:fs/promises';
-import { eq, or, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import { linksChangedEvent } from '../../core/protocol/links';
 import { getAccountMediaDirectory } from '../accountMedia';
+import { isLinkOf } from '../auth/accessPolicy';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../db/database';
 import {
@@ -59,7 +60,7 @@ async function deleteLinks(
 ): Promise<string[]> {
   const rows = await transaction
     .delete(links)
-    .where(or(eq(links.issuerId, accountId), eq(links.redeemerId, accountId)))
+    .where(isLinkOf(accountId))
     .returning();
   return rows
     .filter(link => link.status === 'active')

@@ -1,6 +1,7 @@
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { omit } from 'es-toolkit';
+import { isLinkOf } from '../../auth/accessPolicy';
 import { equalsAny, type Queryable } from '../../db/database';
 import { entitlements } from '../../db/schema/billing';
 import { formReports, formSessions } from '../../db/schema/formAnalysis';
@@ -77,15 +78,11 @@ function selectFormSessionIds({ database, accountId }: ExportScope) {
     .where(eq(formSessions.ownerId, accountId));
 }
 
-function isLinkMember({ accountId }: ExportScope) {
-  return or(eq(links.issuerId, accountId), eq(links.redeemerId, accountId));
-}
-
 function selectActiveLinkIds(scope: ExportScope) {
   return scope.database
     .select({ id: links.id })
     .from(links)
-    .where(and(isLinkMember(scope), eq(links.status, 'active')));
+    .where(and(isLinkOf(scope.accountId), eq(links.status, 'active')));
 }
 
 /** The records outside the entity registry, by file name. They are exported but never imported. */
@@ -125,7 +122,7 @@ export const ONLINE_SOURCES: Record<string, OnlineSource> = {
     { omittedFields: ['state'], pageSize: 20 },
   ),
   match: matchSource,
-  link: defineSource(links, isLinkMember, {
+  link: defineSource(links, ({ accountId }) => isLinkOf(accountId), {
     omittedFields: [
       'issuerReadSequence',
       'redeemerReadSequence',

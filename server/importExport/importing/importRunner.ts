@@ -12,6 +12,7 @@ import type { ImportTask } from './importThread';
 const HEARTBEAT_INTERVAL_MS = 5 * SECOND_MS;
 /** The thread stays loaded from a preview to its confirmation, and then frees its memory. */
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
+const JOB_TIMEOUT_MS = 20 * MINUTE_MS;
 const MAX_HEAP_MEGABYTES = 3072;
 
 export interface ImportRunner {
@@ -56,7 +57,10 @@ export function createImportRunner({
         HEARTBEAT_INTERVAL_MS,
       );
       const failure = await pool
-        .run({ ...settings, jobId, fileImport })
+        .run(
+          { ...settings, jobId, fileImport },
+          { signal: AbortSignal.timeout(JOB_TIMEOUT_MS) },
+        )
         .catch(logFailure);
       clearInterval(timer);
       if (failure)

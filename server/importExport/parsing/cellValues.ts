@@ -18,6 +18,7 @@ import { LineRejection } from './parseErrors';
 import { normalizeLabel } from './text';
 
 const FEET_PER_YARD = 3;
+const MAX_NUMBER_LENGTH = 40;
 const QUANTITY_PATTERN = /^([\d.,]*)(.*)$/s;
 
 const UNIT_PATTERNS = {
@@ -45,6 +46,7 @@ export function findLengthUnit(text: string): LengthUnit | undefined {
 
 /** Like `parseDecimal`, with an optional exponent. Blank text is NaN. */
 export function parseNumber(text: string): number {
+  if (text.length > MAX_NUMBER_LENGTH) return NaN;
   const [, mantissa, exponent] = /^([^e]+)e([+-]?\d+)$/i.exec(text) ?? [];
   const value = parseDecimal(mantissa ?? text) ?? NaN;
   return exponent ? Number(`${value}e${exponent}`) : value;

@@ -8,6 +8,7 @@ import { normalizeLabel } from './text';
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_PREAMBLE_LINE_COUNT = 100;
 const MAX_HEADER_LENGTH = 20_000;
+const MAX_COLUMN_COUNT = 300;
 
 const PARSER_OPTIONS = {
   relax_quotes: true,
@@ -73,6 +74,7 @@ export function findHeader(lines: string[], layouts: CsvLayout[]): CsvHeader {
         }),
       );
       const cells = trimCells(records?.[0] ?? []);
+      if (cells.length > MAX_COLUMN_COUNT) continue;
       const labels = cells.map(normalizeLabel);
       const layout = layouts.find(other => other.matchesHeader(labels));
       if (layout) return { layout, lineIndex, delimiter, cells, labels };
