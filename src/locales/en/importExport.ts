@@ -77,7 +77,7 @@ export const importExport = {
     programmeSession: 'Target panic sessions',
     plan: 'Training plans',
     planSession: 'Plan sessions',
-  } satisfies Record<EntityName, string> & Record<string, string>,
+  } satisfies Record<EntityName, string>,
   lineErrors: {
     title: 'Lines that could not be read',
     count_one:
@@ -140,7 +140,6 @@ export const importExport = {
     subtitle: 'Everything in one zip file',
     action: 'Export and share',
     preparing: 'Packing your records',
-    ready: 'Your export is ready.',
     unsynced:
       'Some changes on this phone were not accepted by your account, and are not in the export.',
     fileName: 'Nockline-{{date}}.zip',

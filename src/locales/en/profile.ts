@@ -12,9 +12,8 @@ export const profile = {
   units: 'Units',
   unitSystems: { metric: 'Metric', imperial: 'Imperial' },
   unitHints: {
-    metric:
-      'Metres, centimetres and m/s. A round keeps the unit it was shot in.',
-    imperial: 'Yards, inches and mph. A round keeps the unit it was shot in.',
+    metric: 'Metres, centimetres and m/s. Rounds keep their unit.',
+    imperial: 'Yards, inches and mph. Rounds keep their unit.',
   },
   theme: 'Theme',
   themes: { dark: 'Dark', light: 'Sunlight', system: 'Match phone' },

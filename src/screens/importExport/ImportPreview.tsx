@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { FileImport, ImportSummary } from '../../../core/protocol/imports';
+import { calculateAverageArrow } from '../../../core/scoring';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -80,22 +81,32 @@ function Totals({ fileImport, summary }: Props) {
         ]}
       />
       {roundCount > 0 && (
-        <StatTiles
-          stats={[
-            {
-              label: t('importExport.preview.rounds'),
-              value: formatCount(roundCount),
-            },
-            {
-              label: t('importExport.preview.arrows'),
-              value: formatCount(arrowCount),
-            },
-            {
-              label: t('importExport.preview.points'),
-              value: formatCount(total),
-            },
-          ]}
-        />
+        <>
+          <StatTiles
+            stats={[
+              {
+                label: t('importExport.preview.rounds'),
+                value: formatCount(roundCount),
+              },
+              {
+                label: t('importExport.preview.arrows'),
+                value: formatCount(arrowCount),
+              },
+            ]}
+          />
+          <StatTiles
+            stats={[
+              {
+                label: t('importExport.preview.points'),
+                value: formatCount(total),
+              },
+              {
+                label: t('rounds.summary.average'),
+                value: (calculateAverageArrow(summary) ?? 0).toFixed(2),
+              },
+            ]}
+          />
+        </>
       )}
       {notice && <Notice {...notice} />}
       {existingRoundCount > 0 && (

@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import {
@@ -27,8 +28,14 @@ export function RoundSummaryScreen() {
 
 function RoundSummary({ round, ends }: RoundWithEnds) {
   const { t } = useTranslation();
-  const { setupName, bestMargin, editArrows, openMenu, closeSummary } =
-    useRoundSummary(round);
+  const {
+    setupName,
+    bestMargin,
+    editArrows,
+    openMenu,
+    openScorecard,
+    closeSummary,
+  } = useRoundSummary(round);
   const completion = getRoundCompletion(round);
   const fatigue = completion === 'complete' ? calculateFatigue([round]) : null;
 
@@ -37,11 +44,18 @@ function RoundSummary({ round, ends }: RoundWithEnds) {
       title={formatRoundTitle(round)}
       layout="fixed"
       headerActions={
-        <IconButton
-          icon={Ellipsis}
-          label={t('common.moreActions')}
-          onPress={openMenu}
-        />
+        <>
+          <IconButton
+            icon={Share}
+            label={t('importExport.scorecard.open')}
+            onPress={openScorecard}
+          />
+          <IconButton
+            icon={Ellipsis}
+            label={t('common.moreActions')}
+            onPress={openMenu}
+          />
+        </>
       }
       footer={
         <>

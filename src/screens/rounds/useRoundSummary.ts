@@ -1,7 +1,6 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import type { Round } from '../../../core/protocol/entities/round';
 import { useDialogs } from '../../components/overlays/DialogProvider';
@@ -36,11 +35,6 @@ export function useRoundSummary(round: Round) {
   function openMenu() {
     showMenu(formatRoundTitle(round), [
       {
-        label: t('importExport.scorecard.open'),
-        icon: Share,
-        onPress: () => navigation.navigate('Scorecard', { roundId: round.id }),
-      },
-      {
         label: t('rounds.summary.editDetails'),
         icon: NotebookPen,
         onPress: () =>
@@ -65,6 +59,8 @@ export function useRoundSummary(round: Round) {
     bestMargin,
     editArrows,
     openMenu,
+    openScorecard: () =>
+      navigation.navigate('Scorecard', { roundId: round.id }),
     closeSummary: navigation.goBack,
   };
 }

@@ -8,6 +8,8 @@ import { FaceShapes } from '../../../components/face/TargetFace';
 import type { Box } from './cardLayout';
 import { CardText } from './CardText';
 
+const MAX_SMALL_PLOT_HEIGHT = 200;
+
 interface Props {
   group: PlottedGroup;
   caption: string;
@@ -29,7 +31,10 @@ export function CardPlot({ group, caption, box }: Props) {
   return (
     <G transform={`translate(${x} ${y})`}>
       <FaceShapes scoringSystem={scoringSystem} viewport={viewport}>
-        <ArrowLayer arrows={arrows} variant="tiny" />
+        <ArrowLayer
+          arrows={arrows}
+          variant={size.height > MAX_SMALL_PLOT_HEIGHT ? 'small' : 'tiny'}
+        />
         {grouping && <GroupLayer grouping={grouping} />}
       </FaceShapes>
       <CardText x={size.width / 2} y={size.height + 12} textAnchor="middle">

@@ -4,16 +4,16 @@ import type { ScorecardRow } from '../../../../core/scoring';
 /** All lengths are in the units of the picture's view box. */
 export const CARD_WIDTH = 400;
 export const CARD_PADDING = 20;
-export const COLUMN_GAP = 16;
 export const TOTAL_COLUMN_WIDTH = 30;
 
+const COLUMN_GAP = 16;
 const CONTENT_WIDTH = CARD_WIDTH - 2 * CARD_PADDING;
 const HALF_WIDTH = (CONTENT_WIDTH - COLUMN_GAP) / 2;
 const HEADER_HEIGHT = 128;
 const FOOTER_HEIGHT = 52;
-const SINGLE_PLOT_HEIGHT = 230;
+const SINGLE_PLOT_HEIGHT = 320;
 const PLOT_CAPTION_HEIGHT = 30;
-const MAX_ARROW_PITCH = 25;
+const MAX_ARROW_PITCH = 27;
 const MAX_SINGLE_COLUMN_ROW_COUNT = 6;
 const MAX_HALF_WIDTH_ARROW_COUNT = 6;
 
@@ -52,18 +52,19 @@ export function layOutCard(rows: readonly ScorecardRow[], plotCount: number) {
       ? 2
       : 1;
   const rowCount = Math.max(1, Math.ceil(rows.length / columnCount));
-  const width = columnCount === 2 ? HALF_WIDTH : CONTENT_WIDTH;
+  const columnWidth = columnCount === 2 ? HALF_WIDTH : CONTENT_WIDTH;
   const height = Math.min(
     MAX_ARROW_PITCH,
-    (width - 2 * TOTAL_COLUMN_WIDTH) / arrowCount,
+    (columnWidth - 2 * TOTAL_COLUMN_WIDTH) / arrowCount,
   );
+  const width = arrowCount * height + 2 * TOTAL_COLUMN_WIDTH;
   return {
     cardHeight: tableY + rowCount * height + FOOTER_HEIGHT,
     ends: chunk(rows, rowCount).flatMap((column, columnIndex) =>
       column.map((row, rowIndex) => ({
         row,
         box: {
-          x: getColumnX(columnIndex),
+          x: getColumnX(columnIndex) + (columnWidth - width) / 2,
           y: tableY + rowIndex * height,
           width,
           height,
