@@ -1,5 +1,6 @@
 import axe from 'axe-core';
 import { expect, test as base } from '../support/fixtures';
+import { emulateFontScale } from './fontScale';
 
 export { expect };
 
@@ -8,6 +9,7 @@ const VIEWPORTS = [
   { width: 360, height: 640 },
 ];
 const LAYOUT_SETTLE_MS = 350;
+const LARGE_FONT_SCALE = 1.3;
 
 /** Stores the theme setting that follows the emulated colour scheme. */
 async function followSystemTheme(phone) {
@@ -43,7 +45,22 @@ async function listSeriousViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
-/** Saves the current screen at both sizes in both themes, and checks it with axe. */
+async function captureLargeText(page, name) {
+  const restoreHandle = await page.evaluateHandle(
+    emulateFontScale,
+    LARGE_FONT_SCALE,
+  );
+  await page.waitForTimeout(LAYOUT_SETTLE_MS);
+  await page.screenshot({
+    path: `screenshots/${name}.${page.viewportSize().width}.large-text.png`,
+  });
+  await restoreHandle.evaluate(restoreFontScale => restoreFontScale());
+}
+
+/**
+ * Saves the current screen at both sizes in both themes, then at the smaller size with
+ * 130% text, and checks it with axe.
+ */
 export async function captureScreen({ page }, name) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
@@ -57,4 +74,5 @@ export async function captureScreen({ page }, name) {
         expect.soft(await listSeriousViolations(page), name).toEqual([]);
     }
   }
+  await captureLargeText(page, name);
 }
