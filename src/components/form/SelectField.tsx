@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../theme';
 import { AppText } from '../AppText';
@@ -73,6 +73,8 @@ const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flex: 1 },
   list: {
+    // The library adds Android's status bar height, which edge-to-edge coordinates already include.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderRadius: RADIUS.default,
     borderWidth: 1,
