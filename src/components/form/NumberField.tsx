@@ -87,6 +87,8 @@ export function NumberField({
       error={error || !isValid ? rangeMessage : undefined}
       suffix={unitLabel}
       autoCorrect={false}
+      // The iOS number pads have no return key. This adds a Done button above them.
+      enterKeyHint="done"
       selectTextOnFocus
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}

@@ -46,6 +46,8 @@ export function TextField({
           {...inputProps}
           aria-label={label}
           keyboardAppearance={theme.name}
+          // iOS scrolls the screen to the caret only if the input itself does not scroll.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           placeholderTextColor={theme.colors.mutedText}
           style={[
             fieldStyles.text,
