@@ -40,21 +40,34 @@ async function applyMutation(
   }
 }
 
-async function selectAppliedIds(
+/** Records `mutationIds` as applied, and returns those that were not already. */
+async function insertAppliedIds(
   database: Queryable,
   accountId: string,
   mutationIds: string[],
 ): Promise<Set<string>> {
   const rows = await database
-    .select({ id: appliedMutations.id })
-    .from(appliedMutations)
+    .insert(appliedMutations)
+    .select(sql`select ${accountId}, unnest(${sql.param(mutationIds)}::uuid[])`)
+    .onConflictDoNothing()
+    .returning({ id: appliedMutations.id });
+  return new Set(rows.map(row => row.id));
+}
+
+async function deleteAppliedIds(
+  database: Queryable,
+  accountId: string,
+  mutationIds: string[],
+): Promise<void> {
+  if (mutationIds.length === 0) return;
+  await database
+    .delete(appliedMutations)
     .where(
       and(
         eq(appliedMutations.accountId, accountId),
         equalsAny(appliedMutations.id, mutationIds),
       ),
     );
-  return new Set(rows.map(row => row.id));
 }
 
 /** Applies `mutations` in order. A rejection holds back only later mutations of its record. */
@@ -65,7 +78,7 @@ export function pushMutations(
 ): Promise<MutationResult[]> {
   return writeRecords(database, accountId, async (writer, transaction) => {
     const mutationIds = mutations.map(mutation => mutation.id);
-    const appliedIds = await selectAppliedIds(
+    const unappliedIds = await insertAppliedIds(
       transaction,
       accountId,
       mutationIds,
@@ -82,22 +95,17 @@ export function pushMutations(
     for (const mutation of mutations) {
       const recordKey = getRecordKey(mutation);
       let code: MutationResult['code'] = 'ok';
-      if (!appliedIds.has(mutation.id)) {
+      if (unappliedIds.has(mutation.id)) {
         code = rejectedRecordKeys.has(recordKey)
           ? 'held_back'
           : await applyMutation(writer, mutation);
       }
-      if (code === 'ok') appliedIds.add(mutation.id);
+      if (code === 'ok') unappliedIds.delete(mutation.id);
       else rejectedRecordKeys.add(recordKey);
       results.push({ id: mutation.id, code });
     }
 
-    await transaction
-      .insert(appliedMutations)
-      .select(
-        sql`select ${accountId}, unnest(${sql.param([...appliedIds])}::uuid[])`,
-      )
-      .onConflictDoNothing();
+    await deleteAppliedIds(transaction, accountId, [...unappliedIds]);
     return results;
   });
 }

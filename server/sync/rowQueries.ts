@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { chunk, memoize } from 'es-toolkit';
 import type { Fields } from '../../core/protocol/entities/defineEntity';
@@ -19,10 +19,6 @@ const listRowColumns = memoize((entity: EntityName) =>
     .map(([field, column]) => ({ field, column, name: toSnakeCase(field) })),
 );
 
-function joinWithCommas(fragments: SQL[]): SQL {
-  return sql.join(fragments, sql`, `);
-}
-
 export async function selectRows(
   database: Queryable,
   accountId: string,
@@ -42,6 +38,21 @@ export async function selectRows(
   return rows as SyncedRow[];
 }
 
+/** Rendered once, since rendering a fragment per column costs more than running the statement. */
+const getUpsertFragments = memoize((entity: EntityName) => {
+  const columns = listRowColumns(entity);
+  const joinColumns = (
+    formatColumn: (column: (typeof columns)[number]) => string,
+  ) => sql.raw(columns.map(formatColumn).join(', '));
+  return {
+    names: joinColumns(({ name }) => `"${name}"`),
+    definitions: joinColumns(
+      ({ field, column }) => `"${field}" ${column.getSQLType()}`,
+    ),
+    assignments: joinColumns(({ name }) => `"${name}" = excluded."${name}"`),
+  };
+});
+
 /** Sends the rows as one JSON parameter, which costs far less than a parameter per value. */
 export async function upsertRows(
   database: Queryable,
@@ -49,23 +60,41 @@ export async function upsertRows(
   entity: EntityName,
   rows: readonly SyncedRow[],
 ): Promise<void> {
-  const { table } = getEntityStorage(entity);
-  const columns = listRowColumns(entity);
+  const { names, definitions, assignments } = getUpsertFragments(entity);
   for (const batch of chunk(rows, ROWS_PER_INSERT)) {
-    const names = columns.map(({ name }) => sql`${sql.identifier(name)}`);
-    const definitions = columns.map(
-      ({ field, column }) =>
-        sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
-    );
     await database.execute(sql`
-      insert into ${table} (owner_id, ${joinWithCommas(names)})
+      insert into ${getEntityStorage(entity).table} (owner_id, ${names})
       select ${accountId}, *
-      from json_to_recordset(${JSON.stringify(batch)}) as batch(${joinWithCommas(definitions)})
-      on conflict (owner_id, id) do update
-      set ${joinWithCommas(names.map(name => sql`${name} = excluded.${name}`))}
+      from json_to_recordset(${JSON.stringify(batch)}) as batch(${definitions})
+      on conflict (owner_id, id) do update set ${assignments}
     `);
   }
 }
+
+/** Prepared, since building and planning it costs more than running it for a small page. */
+function prepareChangesQuery(database: Queryable) {
+  // The subquery hides `limit` from the planner, which then reads the index in order. Otherwise,
+  // for an account larger than its estimate, it would sort every remaining row for each page.
+  const selects = ENTITY_NAMES.map(
+    entity => sql`(
+      select ${entity}::text as entity, version, to_json(source) as columns
+      from ${getEntityStorage(entity).table} as source
+      where owner_id = ${sql.placeholder('accountId')} and version > ${sql.placeholder('version')}
+      order by version limit (select ${sql.placeholder('limit')}::integer)
+    )`,
+  );
+  return database
+    .select({ entity: sql<EntityName>`entity`, columns: sql<Fields>`columns` })
+    .from(sql`(${sql.join(selects, sql` union all `)}) as changes`)
+    .orderBy(sql`version`)
+    .limit(sql.placeholder('limit'))
+    .prepare('select_changes');
+}
+
+const changesQueries = new WeakMap<
+  Queryable,
+  ReturnType<typeof prepareChangesQuery>
+>();
 
 /**
  * The account's first `limit` rows after `version`, tombstones included, in version
@@ -77,21 +106,9 @@ export async function selectRowsAfterVersion(
   version: number,
   limit: number,
 ): Promise<{ entity: EntityName; row: SyncedRow }[]> {
-  const selects = ENTITY_NAMES.map(
-    entity => sql`(
-      select ${entity}::text as entity, version, to_json(source) as columns
-      from ${getEntityStorage(entity).table} as source
-      where owner_id = ${accountId} and version > ${version}
-      order by version limit ${limit}
-    )`,
-  );
-  const { rows } = await database.execute<{
-    entity: EntityName;
-    columns: Fields;
-  }>(
-    sql`${sql.join(selects, sql` union all `)} order by version limit ${limit}`,
-  );
-
+  const query = changesQueries.get(database) ?? prepareChangesQuery(database);
+  changesQueries.set(database, query);
+  const rows = await query.execute({ accountId, version, limit });
   return rows.map(({ entity, columns }) => {
     const row: Fields = {};
     for (const { field, column, name } of listRowColumns(entity)) {
