@@ -5,7 +5,6 @@ import {
   getPartition,
   type EntityName,
   type RecordOf,
-  type SyncedRecord,
 } from '../../../core/protocol/entities/registry';
 import type { Mutation } from '../../../core/protocol/sync';
 import { tallyRound } from '../../../core/scoring';
@@ -13,14 +12,14 @@ import type { ValueReader } from '../storage/cachedStorage';
 import { readBestScores, type BestScores } from './bestScores';
 import { readCollection, readMonths, readRecord } from './confirmedRecords';
 import { readHomeSummary, type HomeSummary } from './homeSummary';
+import { RecordOverlay } from './recordOverlay';
 
 /** The confirmed records with pending mutations applied on top: what screens show. */
 export class RecordView {
   private readonly reader: ValueReader;
-  /** The records that pending mutations changed, by id; null marks a deleted one. */
-  private readonly getOverlay = memoize<
-    (entity: EntityName) => Map<string, SyncedRecord | null>
-  >(() => new Map());
+  private readonly getOverlay = memoize(
+    (entity: EntityName) => new RecordOverlay(entity),
+  );
 
   constructor(reader: ValueReader) {
     this.reader = reader;
@@ -32,9 +31,9 @@ export class RecordView {
     id: string,
     parentId: string | null = null,
   ): Promise<RecordOf<Name> | null> {
-    const overlay = this.getOverlay(entity);
-    const record = overlay.has(id)
-      ? overlay.get(id)
+    const { records } = this.getOverlay(entity);
+    const record = records.has(id)
+      ? records.get(id)
       : await readRecord(this.reader, entity, id, parentId);
     return record as RecordOf<Name> | null;
   }
@@ -48,19 +47,16 @@ export class RecordView {
     const overlay = this.getOverlay(entity);
     const { isEmpty } = getEntityDefinition(entity);
     return [
-      ...Object.values(collection).filter(record => !overlay.has(record.id)),
-      ...[...overlay.values()].filter(
-        record =>
-          record &&
-          getPartition(entity, record) === partition &&
-          !isEmpty?.(record),
+      ...Object.values(collection).filter(
+        record => !overlay.records.has(record.id),
       ),
+      ...overlay.listRecords(partition).filter(record => !isEmpty?.(record)),
     ] as RecordOf<Name>[];
   }
 
   /** The partitions of a monthly entity, newest first. A month may be empty. */
   async listMonths(entity: EntityName): Promise<string[]> {
-    const pendingMonths = [...this.getOverlay(entity).values()].flatMap(
+    const pendingMonths = [...this.getOverlay(entity).records.values()].flatMap(
       record => (record && getPartition(entity, record)) ?? [],
     );
     const confirmedMonths = await readMonths(this.reader, entity);
@@ -81,11 +77,11 @@ export class RecordView {
   }
 
   getHomeSummary(): Promise<HomeSummary> {
-    return readHomeSummary(this.reader, this.getOverlay('round'));
+    return readHomeSummary(this.reader, this.getOverlay('round').records);
   }
 
   getBestScores(): Promise<BestScores> {
-    return readBestScores(this.reader, this.getOverlay('round'));
+    return readBestScores(this.reader, this.getOverlay('round').records);
   }
 
   async applyMutations(mutations: readonly Mutation[]): Promise<void> {
@@ -93,7 +89,7 @@ export class RecordView {
     for (const { entity, recordId, operation, fields } of mutations) {
       const parentId = getPartition(entity, fields);
       const current = await this.getRecord(entity, recordId, parentId);
-      this.getOverlay(entity).set(
+      this.getOverlay(entity).setRecord(
         recordId,
         operation === 'delete'
           ? null
@@ -110,7 +106,7 @@ export class RecordView {
         round.stages,
         await this.listRecords('end', roundId),
       );
-      this.getOverlay('round').set(roundId, { ...round, ...tally });
+      this.getOverlay('round').setRecord(roundId, { ...round, ...tally });
     }
   }
 }
