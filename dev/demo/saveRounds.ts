@@ -13,6 +13,10 @@ export async function saveRounds(
 ): Promise<void> {
   for (const batch of chunk(rounds, ROUNDS_PER_TRANSACTION)) {
     await writeRecords(database, accountId, async writer => {
+      await writer.preloadRows(
+        'round',
+        batch.map(round => round.id),
+      );
       for (const round of batch) {
         await upsertRecord(writer, 'round', round.id, round.fields);
       }

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import { sql } from 'drizzle-orm';
 import { CommandError } from '../../server/command';
@@ -13,13 +13,21 @@ export function getDevDatabaseUrl(): string {
   );
 }
 
-function replaceDatabaseName(databaseUrl: string, name: string): string {
+function parseDatabaseUrl(databaseUrl: string): URL {
   if (!URL.canParse(databaseUrl)) {
     throw new CommandError(
       'Set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE.',
     );
   }
-  return Object.assign(new URL(databaseUrl), { pathname: name }).href;
+  return new URL(databaseUrl);
+}
+
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(parseDatabaseUrl(databaseUrl).pathname.slice(1));
+}
+
+function replaceDatabaseName(databaseUrl: string, name: string): string {
+  return Object.assign(parseDatabaseUrl(databaseUrl), { pathname: name }).href;
 }
 
 /** Runs `runStatements` on the maintenance database of the server at `databaseUrl`. */
@@ -32,10 +40,7 @@ async function administerDatabase(
     createLogger('silent'),
   );
   try {
-    await runStatements(
-      database,
-      decodeURIComponent(new URL(databaseUrl).pathname.slice(1)),
-    );
+    await runStatements(database, getDatabaseName(databaseUrl));
   } finally {
     await database.$client.end();
   }
@@ -63,10 +68,28 @@ export function dropDatabase(databaseUrl: string): Promise<void> {
   );
 }
 
+/** A hash keeps the name within PostgreSQL's 63 bytes. */
+function getTemporaryNamePrefix(devDatabaseUrl: string): string {
+  const digest = hash('sha256', getDatabaseName(devDatabaseUrl));
+  return `nockline_test_${digest.slice(0, 12)}_`;
+}
+
 /** The address of an unused database on the development server. */
 export function generateTemporaryDatabaseUrl(): string {
+  const devDatabaseUrl = getDevDatabaseUrl();
   return replaceDatabaseName(
-    getDevDatabaseUrl(),
-    `nockline_test_${randomBytes(6).toString('hex')}`,
+    devDatabaseUrl,
+    getTemporaryNamePrefix(devDatabaseUrl) + randomBytes(6).toString('hex'),
   );
+}
+
+/** Drops the temporary databases of the processes whose `DATABASE_URL` was `devDatabaseUrl`. */
+export function dropTemporaryDatabases(devDatabaseUrl: string): Promise<void> {
+  return administerDatabase(devDatabaseUrl, async database => {
+    const { rows } = await database.execute<{ datname: string }>(
+      sql`select datname from pg_database where starts_with(datname, ${getTemporaryNamePrefix(devDatabaseUrl)})`,
+    );
+    for (const { datname } of rows)
+      await dropDatabase(replaceDatabaseName(devDatabaseUrl, datname));
+  });
 }
