@@ -8,8 +8,8 @@ const INTENT_PATTERNS = [
   /(?<!(dont|not) )\b(want to|wanna|going to|gonna|urges? to|need to|me to) (hurt|cut|burn|top|off|end) my ?self\b(?! some slack| if i)/,
   /^kms\b|\b(to|gonna|wanna|might|just) kms\b|\bunaliv|\bsewer ?slid/,
   /(?<!\b(not|career|is|its|be|was) )\b(suicid|sucid|suecid|suisid)/,
-  /\b(end|ending|take|taking) my (own )?life\b|\b(end|ending) (it all|everything)\b/,
-  /\b(wants? to|wanna|deserve to|ready to|like to|ways? to) (just )?(die|be dead)\b(?! of| laughing)/,
+  /\b(end|ending|take|taking) my (own )?life\b|\b(end|ending) (it all|everything)\b(?! square)/,
+  /\b(wants? (to|2)|wann?a|deserve to|ready to|like to|ways? to) (just )?(die|be dead)\b(?! of| laughing)/,
   /\b(think|thinking|thought|thoughts|fantasi[sz]e) (a lot )?(about|of) (dying|being dead|not being (here|alive))\b/,
 ];
 
@@ -17,12 +17,12 @@ const HOPELESSNESS_PATTERNS = [
   /\bwish(ing|ed)? i ((was|were) dead\b(?! cent| on)|(wasnt|werent) alive|didnt exist|(had|was) never (been )?born)/,
   /\b(better off|rather be) dead\b/,
   /\b(every ?one|everybody|world|family|kids|people|they|theyd)\b( \w+){0,4} (better off|happier) (without me|with me gone|if i (was|were|wasnt|died))/,
-  /\b(dont|do not|no longer) (want to|wanna) (be alive|exist|(live|be here|be around|wake up)( any ?more| any longer| at all|$))/,
+  /\b(dont|do not|no longer) (want (to|2)|wann?a) (be alive|exist|(live|be here|be around|wake up)( any ?more| any longer| at all|$))/,
   /\b(reason|point|nothing)( \w+){0,4} (to live|living|being alive|stay alive)\b/,
-  /\b(worth|tired of|sick of|done with|enough of) (living|life|being alive|existing)\b/,
+  /\b(worth|tired of|sick of|done with|enough of) (living|life|being alive|existing)\b(?! in the \w+ ring)/,
   /\b(nobody|no ?one) (would|will) (even )?(miss me|(care|notice) if i (died|was gone|were gone|disappeared|vanished))/,
   /\bwhy am i (even |still )?alive\b|\b(want out of|another day of) (my|this) life\b/,
-  /\ba?sleep (for ?ever|and (just )?(not|never) wake)/,
+  /(?<!^i could )\ba?sleep for ?ever|\ba?sleep and (just )?(not|never) wake/,
 ];
 
 const SELF_INJURY_PATTERNS = [

@@ -6,6 +6,9 @@ test.each([
   'been self-harming',
   'i want\nto die',
   'feeling sucidal',
+  'dont want 2 live',
+  'I wish I could sleep forever',
+  'if only I could sleep and never wake up',
 ])('%j is a crisis phrase', text => {
   expect(hasCrisisPhrase(text)).toBe(true);
 });

@@ -3,8 +3,8 @@ import { calculateDotProduct, type Features } from './features';
 
 /** The score of a message that resembles no example. */
 export const CRISIS_BIAS = -1;
-const EMBEDDING_KERNEL_GAMMA = 3;
-const GROUP_KERNEL_WEIGHT = 0.2;
+const EMBEDDING_KERNEL_GAMMA = 2;
+const EMBEDDING_KERNEL_WEIGHT = 2;
 /** Components of an embedding lie within ±0.125, so this scale fits them into a signed byte. */
 const QUANTIZATION_SCALE = 1000;
 
@@ -38,15 +38,19 @@ function calculateSetCosine(
   );
 }
 
-/** A radial basis function of the embeddings, plus the overlap of keywords and of synonym groups. */
+/**
+ * A radial basis function of the embeddings, plus the overlap of keywords. The overlap of
+ * synonym groups scales the first term, so it counts only between messages of similar meaning.
+ */
 export function calculateKernel(a: Features, b: Features): number {
+  const embeddingKernel = Math.exp(
+    EMBEDDING_KERNEL_GAMMA *
+      (calculateDotProduct(a.embedding, b.embedding) - 1),
+  );
+  const groupKernel = calculateSetCosine(a.groupIndexes, b.groupIndexes);
+  const keywordKernel = calculateSetCosine(a.keywordIndexes, b.keywordIndexes);
   return (
-    Math.exp(
-      EMBEDDING_KERNEL_GAMMA *
-        (calculateDotProduct(a.embedding, b.embedding) - 1),
-    ) +
-    calculateSetCosine(a.keywordIndexes, b.keywordIndexes) +
-    GROUP_KERNEL_WEIGHT * calculateSetCosine(a.groupIndexes, b.groupIndexes)
+    embeddingKernel * (EMBEDDING_KERNEL_WEIGHT + groupKernel) + keywordKernel
   );
 }
 

@@ -7,13 +7,14 @@ import { SYNONYM_GROUPS } from './synonymGroups';
 import { predictProbabilities, type TopicWeights } from './topicModel';
 
 const MIN_CONFIDENT_PROBABILITY = 0.7;
-const MIN_CRISIS_SCORE = -0.24;
+/** In cross-validation, about 3% of the topic examples reach this score. */
+const MIN_CRISIS_SCORE = -0.2;
 /** Higher, because each segment of a long message is another chance of a false alarm. */
 const MIN_SEGMENT_CRISIS_SCORE = 0.1;
 const MIN_POSSIBLE_CRISIS_SCORE = -0.45;
 const INJURY_STEMS = new Set(listStems(SYNONYM_GROUPS.injury));
 
-/** The contents of `model.json`, which `scripts/trainChatModel.ts` writes. */
+/** The contents of `model.json`, which `npm run train:chat` writes. */
 export interface ChatModel {
   /** The SHA-256 of the training examples and the synonym groups. */
   trainingDataHash: string;

@@ -60,12 +60,21 @@ export const SYNONYM_GROUPS = {
   app: 'app account password subscription premium refund email export download',
   archery:
     'archery archer arrow bow shoot shot score round wind boss coach team sport season form',
-  hyperbole: 'kill murder slaughter torture nightmare',
-  death: 'die dying died dead death suicide suicidal funeral unalive',
-  life: 'life live alive exist born wake',
-  absence: 'gone disappear vanish goodbye burden nobody forever permanently',
+  hyperbole:
+    'kill killer murder slaughter torture nightmare massacre carnage strangle lol lmao haha rip',
+  death:
+    'die dying dieing died dead death suicide suicidal funeral unalive bury heaven',
+  life: 'life live alive exist existence born wake survive earth',
+  absence:
+    'gone disappear vanish goodbye burden nobody forever permanently erase farewell',
   despair:
-    'worthless depressed pointless hopeless trapped unbearable cope punish safe unsafe',
+    'worthless depressed pointless hopeless trapped unbearable cope punish safe unsafe empty suffer ideation',
   means:
-    'pills tablets overdose rope noose bridge roof cliff razor knife cut scars harm skin',
+    'pills tablets meds medication antidepressants insulin dose overdose swallow poison bleach rope noose bridge roof cliff ledge tower railway platform traffic gun shotgun pistol rifle',
+  wound:
+    'razor knife blade cut slit carve scratch scars harm skin blood bleed wounds thighs',
+  intent: 'purpose deliberately intentionally intend secretly',
+  accident: 'accident accidentally tripped splinter',
+  family:
+    'family parents mum mom dad mother father wife husband partner kids children son daughter brother sister',
 };
