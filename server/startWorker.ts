@@ -1,10 +1,10 @@
-import { run } from 'graphile-worker';
 import { deleteExpiredAuthRows } from './auth/deleteExpiredAuthRows';
 import type { BaseDependencies } from './dependencies';
 import { createAnalyser } from './formAnalysis/analysis/analyser';
 import { runAnalysisJob } from './formAnalysis/analysisJob';
 import {
   ANALYSIS_TASK,
+  UNLOCK_INTERVAL_MS,
   unlockStaleAnalyses,
 } from './formAnalysis/analysisQueue';
 import { deleteAbandonedUploads } from './formAnalysis/sessionActions';
@@ -14,7 +14,8 @@ import {
   IMPORT_TASK,
 } from './importExport/importing/importQueue';
 import { createImportRunner } from './importExport/importing/importRunner';
-import { createJobLogger } from './jobs/jobLogger';
+import { startPeriodicTask } from './jobs/periodicTask';
+import { startRunner } from './jobs/startRunner';
 import { deleteExpiredLinkCodes } from './links/issueCodes';
 
 export interface Worker {
@@ -28,35 +29,26 @@ export async function startWorker(
   const { database, logger } = dependencies;
   const analyser = createAnalyser({ logger });
   const importRunner = createImportRunner(dependencies);
-  const runnerOptions = {
-    pgPool: database.$client,
-    logger: createJobLogger(logger),
-    noHandleSignals: true,
-  };
   // Analyses and imports have their own runners, so that their queues delay no other job.
-  const runners = [
-    await run({
-      ...runnerOptions,
+  const stopFunctions = [
+    await startRunner(dependencies, {
       taskList: {
         [ANALYSIS_TASK]: (_payload, { job }) =>
           runAnalysisJob({ ...dependencies, analyser }, job),
       },
       parsedCronItems: [],
     }),
-    await run({
-      ...runnerOptions,
+    await startRunner(dependencies, {
       taskList: {
         [IMPORT_TASK]: (_payload, { job }) => importRunner.runJob(job.id),
       },
       parsedCronItems: [],
     }),
-    await run({
-      ...runnerOptions,
+    await startRunner(dependencies, {
       taskList: {
         deleteExpiredAuthRows: () => deleteExpiredAuthRows(dependencies),
         deleteExpiredLinkCodes: () => deleteExpiredLinkCodes(dependencies),
         deleteAbandonedUploads: () => deleteAbandonedUploads(dependencies),
-        unlockStaleAnalyses: () => unlockStaleAnalyses(database),
         discardAbandonedImports: () => discardAbandonedImports(dependencies),
         failStaleImports: () => failStaleImports(database),
       },
@@ -64,15 +56,19 @@ export async function startWorker(
         '17 * * * * deleteExpiredAuthRows',
         '27 3 * * * deleteExpiredLinkCodes',
         '37 * * * * deleteAbandonedUploads',
-        '* * * * * unlockStaleAnalyses',
         '52 * * * * discardAbandonedImports',
         '* * * * * failStaleImports',
       ].join('\n'),
     }),
+    startPeriodicTask(
+      () => unlockStaleAnalyses(database),
+      UNLOCK_INTERVAL_MS,
+      error => logger.warn({ error }, 'Unlocking stale analyses failed'),
+    ),
   ];
   return {
     async stop() {
-      await Promise.all(runners.map(runner => runner.stop()));
+      await Promise.all(stopFunctions.map(stopTask => stopTask()));
       await Promise.all([analyser.stop(), importRunner.stop()]);
     },
   };

@@ -1,11 +1,12 @@
 import { eq, sql } from 'drizzle-orm';
-import { MINUTE_MS, SECOND_MS } from '../../core/durations';
+import { SECOND_MS } from '../../core/durations';
 import { getOnlyRow, type Queryable } from '../db/database';
 import { formSessions, type FormSessionRow } from '../db/schema/formAnalysis';
 
 export const ANALYSIS_TASK = 'analyseClip';
 export const HEARTBEAT_INTERVAL_MS = SECOND_MS / 2;
-const HEARTBEAT_TIMEOUT_MS = MINUTE_MS;
+export const UNLOCK_INTERVAL_MS = 5 * SECOND_MS;
+const HEARTBEAT_TIMEOUT_MS = 20 * SECOND_MS;
 
 /** Adds the job and sets the status in one transaction. Returns the updated row. */
 export async function enqueueAnalysis(
