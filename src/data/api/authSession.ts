@@ -26,6 +26,12 @@ export interface AuthState {
   termination: { code: ErrorCode; email: string } | null;
 }
 
+/** What the token store holds after the server has ended the session. */
+const expiredSessionSchema = credentialsSchema.pick({
+  email: true,
+  accountProof: true,
+});
+
 type SessionPlatform = Pick<PlatformServices, 'tokenStore' | 'deviceName'>;
 
 type AccountEraser = (accountId: string) => Promise<void>;
@@ -41,6 +47,7 @@ export class AuthSession {
   private readonly publicApi: ApiClient;
   private readonly eraseAccount: AccountEraser;
   private pendingRefresh: Promise<void> | null = null;
+  private expiredAccountProof: string | undefined;
 
   constructor(
     platform: SessionPlatform,
@@ -56,9 +63,10 @@ export class AuthSession {
   async loadCredentials(): Promise<void> {
     const tokens = await this.platform.tokenStore.readTokens();
     if (tokens === null) return;
-    this.state.setState({
-      credentials: credentialsSchema.parse(JSON.parse(tokens)),
-    });
+    const storedValue: unknown = JSON.parse(tokens);
+    const { data: credentials } = credentialsSchema.safeParse(storedValue);
+    if (credentials) this.state.setState({ credentials });
+    else this.markSessionExpired(expiredSessionSchema.parse(storedValue));
   }
 
   async requestCode(email: string): Promise<void> {
@@ -66,7 +74,12 @@ export class AuthSession {
   }
 
   async signIn(email: string, code: string): Promise<void> {
-    const body = { email, code, deviceName: this.platform.deviceName };
+    const body = {
+      email,
+      code,
+      deviceName: this.platform.deviceName,
+      accountProof: this.expiredAccountProof,
+    };
     await this.storeCredentials(
       await this.publicApi.callEndpoint(createSessionEndpoint, { body }),
     );
@@ -75,7 +88,8 @@ export class AuthSession {
   async signOut(): Promise<void> {
     const { credentials } = this.state.getState();
     if (!credentials) return;
-    await this.clearCredentials(null);
+    await this.platform.tokenStore.clearTokens();
+    this.state.setState({ credentials: null, termination: null });
     // Signing out works offline; a session that is not revoked expires unused.
     const body = { refreshToken: credentials.refreshToken };
     await Promise.allSettled([
@@ -155,7 +169,11 @@ export class AuthSession {
       if (code === 'account_deleted') {
         await this.closeDeletedAccount(accountId);
       } else if (code === 'session_expired' && isStillSignedIn()) {
-        await this.clearCredentials({ code, email: credentials.email });
+        const expiredSession = expiredSessionSchema.parse(credentials);
+        await this.platform.tokenStore.writeTokens(
+          JSON.stringify(expiredSession),
+        );
+        this.markSessionExpired(expiredSession);
       }
       throw error;
     }
@@ -173,11 +191,16 @@ export class AuthSession {
 
   private async storeCredentials(credentials: Credentials): Promise<void> {
     await this.platform.tokenStore.writeTokens(JSON.stringify(credentials));
+    this.expiredAccountProof = undefined;
     this.state.setState({ credentials, termination: null });
   }
 
-  private async clearCredentials(termination: AuthState['termination']) {
-    await this.platform.tokenStore.clearTokens();
+  private markSessionExpired({
+    email,
+    accountProof,
+  }: Pick<Credentials, 'email' | 'accountProof'>): void {
+    const termination = { code: 'session_expired', email } as const;
+    this.expiredAccountProof = accountProof;
     this.state.setState({ credentials: null, termination });
   }
 }

@@ -26,6 +26,7 @@ const STORAGE_KEY = 'pendingUploads';
 const TRANSIENT_ERROR_CODES: ErrorCode[] = [
   'offline',
   'server_unavailable',
+  'media_unavailable',
   'rate_limited',
   'too_many_analyses',
   'upload_offset_mismatch',
