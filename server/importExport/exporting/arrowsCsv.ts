@@ -20,19 +20,15 @@ import { iteratePages } from './pagination';
 const ROUNDS_PER_PAGE = 20;
 
 const CSV_OPTIONS: Options = {
-  columns: ARROW_COLUMNS,
   record_delimiter: 'windows',
-  // Quotes keep a semicolon from starting a cell in a spreadsheet that splits on it.
-  cast: {
-    string: value => ({
-      value: value.replace(/[\r\n]+/g, ' '),
-      escape_formulas: true,
-      quoted: /[;\t]/.test(value),
-    }),
-  },
+  escape_formulas: true,
+  // A spreadsheet may start a cell at any of these, and so a formula.
+  quoted_match: /[;\t\r\n]/,
 };
 
-type ArrowRow = Record<ArrowColumn, string | number | null>;
+const COLUMN_NAMES = Object.keys(ARROW_COLUMNS) as ArrowColumn[];
+
+type Cell = string | number | null;
 
 function formatScore({ value, isX }: ArrowValue): string | number {
   return isX ? 'X' : value || 'M';
@@ -42,35 +38,37 @@ function listArrowRows(
   round: Round,
   roundEnds: ScoredEnd[],
   { timeZone, setupName }: { timeZone: string; setupName: string | null },
-): ArrowRow[] {
+): Cell[][] {
   const startedAt = new TZDate(round.startedAt, timeZone);
-  const roundCells = {
-    date: format(startedAt, 'yyyy-MM-dd'),
-    time: format(startedAt, 'HH:mm:ss'),
-    timeZone,
-    name: round.name,
-    formatId: round.formatId,
-    location: round.isIndoor ? 'Indoor' : 'Outdoor',
-    setupName,
-    roundId: round.id,
-  };
+  const date = format(startedAt, 'yyyy-MM-dd');
+  const time = format(startedAt, 'HH:mm:ss');
   return buildScorecard(round.stages, roundEnds).rows.flatMap(
     ({ stage, position, arrows }) =>
-      arrows.map((arrow, index) => ({
-        ...roundCells,
-        distance:
-          stage.distanceM &&
-          convertFromMetres(stage.distanceM, stage.distanceUnit),
-        distanceUnit: stage.distanceUnit,
-        faceDiameterCm: stage.faceDiameterCm,
-        scoringSystem: stage.scoringSystem,
-        endNumber: position + 1,
-        arrowNumber: index + 1,
-        score: formatScore(arrow),
-        points: arrow.value,
-        x: arrow.x,
-        y: arrow.y,
-      })),
+      arrows.map((arrow, index) => {
+        const cells: Record<ArrowColumn, Cell> = {
+          date,
+          time,
+          timeZone,
+          name: round.name,
+          formatId: round.formatId,
+          location: round.isIndoor ? 'Indoor' : 'Outdoor',
+          setupName,
+          distance:
+            stage.distanceM &&
+            convertFromMetres(stage.distanceM, stage.distanceUnit),
+          distanceUnit: stage.distanceUnit,
+          faceDiameterCm: stage.faceDiameterCm,
+          scoringSystem: stage.scoringSystem,
+          endNumber: position + 1,
+          arrowNumber: index + 1,
+          score: formatScore(arrow),
+          points: arrow.value,
+          x: arrow.x,
+          y: arrow.y,
+          roundId: round.id,
+        };
+        return COLUMN_NAMES.map(name => cells[name]);
+      }),
   );
 }
 
@@ -80,7 +78,10 @@ export async function* generateArrowsCsv(
   accountId: string,
   timeZone: string,
 ): AsyncGenerator<string> {
-  yield stringify([], { ...CSV_OPTIONS, header: true, bom: true });
+  yield stringify([Object.values(ARROW_COLUMNS)], {
+    ...CSV_OPTIONS,
+    bom: true,
+  });
   const setups = await selectSetupNames(database, accountId);
   const pages = iteratePages(database, {
     table: rounds,
