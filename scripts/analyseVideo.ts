@@ -56,6 +56,7 @@ function summariseResult(result: AnalysisResult): object {
   return {
     status: result.status,
     failureReason: null,
+    ...result.tags,
     shots,
     scores,
     notes: notes.map(note => ({ ...note, text: formatFormNote(note) })),

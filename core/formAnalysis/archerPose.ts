@@ -102,12 +102,16 @@ export function resemblesFullDraw(pose: Pose, handedness: Handedness): boolean {
   return !isLowered && !isDrawHandAtBow(pose, handedness);
 }
 
+export function reverseHandedness(handedness: Handedness): Handedness {
+  return handedness === 'right' ? 'left' : 'right';
+}
+
 /** The handedness that `poses` show. A selfie camera's mirrored clip reverses `declared`. */
 export function detectHandedness(
   poses: readonly Pose[],
   declared: Handedness,
 ): Handedness {
-  const opposite = declared === 'right' ? 'left' : 'right';
+  const opposite = reverseHandedness(declared);
   const countMatches = (handedness: Handedness) =>
     poses.filter(
       pose =>

@@ -1,9 +1,16 @@
 import { z } from 'zod';
+import type { Handedness } from '../protocol/entities/profile';
 
 /** The archer's tag. `front` looks from the target; `rear` looks towards it. */
 export const CAMERA_ANGLES = ['side', 'front', 'rear', 'other'] as const;
 export const cameraAngleSchema = z.enum(CAMERA_ANGLES);
 export type CameraAngle = z.infer<typeof cameraAngleSchema>;
+
+/** What the archer declares about a clip, and the analysis corrects. */
+export interface ClipTags {
+  angle: CameraAngle;
+  handedness: Handedness;
+}
 
 export const CLIP_LIMITS = {
   maxSizeBytes: 500 * 1024 * 1024,

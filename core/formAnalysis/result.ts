@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ClipTags } from './clip';
 import { keypointsSchema } from './keypoints';
 
 export const CHECKPOINTS = [
@@ -101,12 +102,20 @@ const measurementNoteSchema = z.object({
 const notVisibleNoteSchema = z.object({
   kind: z.literal('notVisible'),
   checkpoint: checkpointSchema,
-  cause: z.enum(['hiddenFromCamera', 'noHold', 'clipEndsEarly']),
+  cause: z.enum(['hiddenFromCamera', 'feetHidden', 'noHold', 'clipEndsEarly']),
+});
+
+/** The checkpoint has a score, but from fewer measures than the chest side gives. */
+const partlyVisibleNoteSchema = z.object({
+  kind: z.literal('partlyVisible'),
+  checkpoint: checkpointSchema,
+  missingMeasures: z.array(z.enum(MEASURE_NAMES)),
 });
 
 export const formNoteSchema = z.discriminatedUnion('kind', [
   measurementNoteSchema,
   notVisibleNoteSchema,
+  partlyVisibleNoteSchema,
 ]);
 export type MeasurementNote = z.infer<typeof measurementNoteSchema>;
 export type NotVisibleNote = z.infer<typeof notVisibleNoteSchema>;
@@ -129,6 +138,12 @@ export const formAnalysisSchema = z.object({
 });
 export type FormAnalysis = z.infer<typeof formAnalysisSchema>;
 
+export interface AnalysedClip {
+  analysis: FormAnalysis;
+  /** As the clip shows them. */
+  tags: ClipTags;
+}
+
 export type AnalysisResult =
-  | { status: 'ready'; analysis: FormAnalysis }
+  | ({ status: 'ready' } & AnalysedClip)
   | { status: 'failed'; failureReason: FailureReason };

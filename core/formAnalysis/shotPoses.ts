@@ -8,12 +8,17 @@ import {
   isDrawArmAtFace,
   type Arm,
 } from './archerPose';
-import type { CameraAngle } from './clip';
+import type { CameraAngle, ClipTags } from './clip';
 import { subtractVectors, type Vector } from './geometry';
 import { calculateMedianPose, calculateTorsoLength, type Pose } from './pose';
 
-/** In torso lengths. A shorter bow arm is foreshortened, whatever the clip's tag says. */
+// In torso lengths. Square on, the bow wrist is about 1.25 from the shoulder centre (its reach)
+// and 1.9 from the draw elbow (the span).
 const MIN_SIDE_VIEW_REACH = 1.05;
+/** About 35° off square. With a shorter span and reach, a `side` tag is wrong. */
+const MIN_SIDE_VIEW_SPAN = 1.55;
+/** About 20° off square. With a longer span, any other tag is wrong. */
+const MAX_OBLIQUE_VIEW_SPAN = 1.78;
 
 /** `axial` looks along the arrow, from the front or the rear. */
 export type View = 'chest' | 'back' | 'chestOblique' | 'backOblique' | 'axial';
@@ -52,16 +57,21 @@ export interface ShotPoses extends FullDraw {
 
 export function describeFullDraw(
   poses: readonly [Pose, ...Pose[]],
-  declared: { angle: CameraAngle; handedness: Handedness },
+  declared: ClipTags,
 ): FullDraw {
   const pose = calculateMedianPose(poses);
   const handedness = detectHandedness(poses, declared.handedness);
   const arms = getArms(pose, handedness);
   const reach = getBodyPosition(pose, arms.bow.wrist).x;
-  const isBowArmForeshortened = Math.abs(reach) < MIN_SIDE_VIEW_REACH;
+  const span = Math.abs(reach - getBodyPosition(pose, arms.draw.elbow).x);
+  const isBowArmForeshortened =
+    Math.abs(reach) < MIN_SIDE_VIEW_REACH && span < MIN_SIDE_VIEW_SPAN;
   // Seen from the chest, a right-handed archer shoots to the right.
   const side = reach > 0 === (handedness === 'right') ? 'chest' : 'back';
-  const isSquareOn = declared.angle === 'side' && !isBowArmForeshortened;
+  const isSquareOn =
+    declared.angle === 'side'
+      ? !isBowArmForeshortened
+      : span > MAX_OBLIQUE_VIEW_SPAN;
   const lateralView: View = isSquareOn ? side : `${side}Oblique`;
   return {
     ...arms,
@@ -75,6 +85,13 @@ export function describeFullDraw(
       ['front', 'other'].includes(declared.angle) &&
       isBowArmEndOn(pose, handedness),
   };
+}
+
+/** `declared`, unless `view` contradicts it. */
+export function correctAngle(declared: CameraAngle, view: View): CameraAngle {
+  if (view === 'chest') return 'side';
+  if (view === 'back') return declared === 'side' ? 'side' : 'other';
+  return declared === 'side' ? 'other' : declared;
 }
 
 /**

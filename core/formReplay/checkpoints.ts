@@ -3,12 +3,22 @@ import {
   CHECKPOINTS,
   type Checkpoint,
   type CheckpointScores,
+  type FormNote,
 } from '../formAnalysis';
 
 const MIN_GOOD_SCORE = 70;
 
 export function isWeakScore(score: number | null): boolean {
   return score !== null && score < MIN_GOOD_SCORE;
+}
+
+/** The checkpoints whose score lacks some of their measures. */
+export function listPartialCheckpoints(
+  notes: readonly FormNote[],
+): Checkpoint[] {
+  return notes
+    .filter(note => note.kind === 'partlyVisible')
+    .map(note => note.checkpoint);
 }
 
 /** The weak checkpoint with the lowest score; on a tie, the earliest in the shot. */

@@ -5,7 +5,7 @@ export interface FormNoteText {
   title: string;
   /** What was measured, or why nothing was. */
   finding: string;
-  /** `reference` and `reason` are null for a checkpoint that was not visible. */
+  /** `reference` and `reason` are null for a checkpoint that was not fully visible. */
   reference: string | null;
   reason: string | null;
   /** One thing to try, or how to film the checkpoint. */
@@ -40,6 +40,19 @@ export function formatFormNote(note: FormNote): FormNoteText {
       reference: null,
       reason: null,
       advice: i18n.t(`formNotes.notVisible.advice.${adviceKey}`),
+    };
+  }
+  if (note.kind === 'partlyVisible') {
+    const measures = note.missingMeasures
+      .map(measure => i18n.t(`formNotes.measures.${measure}.title`))
+      .join(', ')
+      .toLowerCase();
+    return {
+      title: i18n.t('formNotes.partlyVisible.title'),
+      finding: i18n.t('formNotes.partlyVisible.finding', { measures }),
+      reference: null,
+      reason: null,
+      advice: i18n.t(`formNotes.notVisible.advice.${note.checkpoint}`),
     };
   }
   const key = `formNotes.measures.${note.measure}` as const;

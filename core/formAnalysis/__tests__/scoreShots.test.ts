@@ -1,6 +1,7 @@
 import { mapKeys, mapValues } from 'es-toolkit';
 import fc from 'fast-check';
 import { scoreShots } from '../scoring/scoreShots';
+import { correctAngle } from '../shotPoses';
 import { createObservedShot, RECOIL } from './support/poses';
 
 const BENT_ELBOW = { leftElbow: [381, 214] };
@@ -10,6 +11,11 @@ const scoreShot = (options, bowType = 'recurve') =>
   scoreShots([createObservedShot(options)], bowType);
 const listUnscored = ({ scores }) =>
   Object.keys(scores).filter(name => scores[name] === null);
+const scaleWidth = widthScale => pose =>
+  mapValues(pose, point => ({
+    ...point,
+    x: 300 + (point.x - 300) * widthScale,
+  }));
 
 test('good form scores above 90 on every checkpoint, with no fault', () => {
   const { scores, notes } = scoreShot();
@@ -63,7 +69,7 @@ test('stance is not scored without the feet, but a lean is still noted', () => {
   expect(
     result.notes.filter(note => note.checkpoint === 'stance'),
   ).toMatchObject([
-    { kind: 'notVisible', cause: 'hiddenFromCamera' },
+    { kind: 'notVisible', cause: 'feetHidden' },
     { measure: 'trunkLean', value: 11, verdict: 'high' },
   ]);
 });
@@ -71,19 +77,60 @@ test('stance is not scored without the feet, but a lean is still noted', () => {
 test.each([
   ['back', 'side', -1, ['anchor']],
   ['oblique', 'other', 0.6, ['bowArm']],
+  ['oblique back', 'other', -0.6, ['anchor']],
   ['rear', 'rear', 0.1, ['bowArm']],
   ['front', 'front', 0.1, []],
 ])(
   'the %s view scores only what it shows',
   (_view, angle, widthScale, expected) => {
-    const transformPose = pose =>
-      mapValues(pose, point => ({
-        ...point,
-        x: 300 + (point.x - 300) * widthScale,
-      }));
+    const transformPose = scaleWidth(widthScale);
     expect(listUnscored(scoreShot({ angle, transformPose }))).toEqual(expected);
   },
 );
+
+test('an oblique view names the measures that each score lacks', () => {
+  const { notes } = scoreShot({
+    angle: 'other',
+    transformPose: scaleWidth(0.6),
+  });
+  expect(notes.filter(note => note.kind === 'partlyVisible')).toMatchObject([
+    { checkpoint: 'stance', missingMeasures: ['trunkLean', 'stanceWidth'] },
+    {
+      checkpoint: 'anchor',
+      missingMeasures: ['anchorDistance', 'drawElbowHeight'],
+    },
+    { checkpoint: 'release', missingMeasures: ['drawHandTravel'] },
+  ]);
+});
+
+test('a draw arm that the model rates as hidden is not scored', () => {
+  const transformPose = pose => ({
+    ...pose,
+    rightElbow: { ...pose.rightElbow, confidence: 0.05 },
+    rightWrist: { ...pose.rightWrist, confidence: 0.05 },
+  });
+  expect(listUnscored(scoreShot({ transformPose }))).toEqual([
+    'anchor',
+    'release',
+  ]);
+});
+
+test.each([
+  ['front', 1, 'side'],
+  ['other', 1, 'side'],
+  ['side', 0.8, 'side'],
+  ['other', 0.8, 'other'],
+  ['side', 0.6, 'other'],
+  ['side', 0.1, 'other'],
+  ['rear', 0.1, 'rear'],
+  ['rear', -1, 'other'],
+])('the tag %s at width scale %d becomes %s', (angle, widthScale, expected) => {
+  const { poses } = createObservedShot({
+    angle,
+    transformPose: scaleWidth(widthScale),
+  });
+  expect(correctAngle(angle, poses.view)).toBe(expected);
+});
 
 test('scores do not depend on position, size or mirroring', () => {
   const options = { held: BENT_ELBOW };

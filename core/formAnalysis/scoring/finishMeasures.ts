@@ -11,6 +11,7 @@ import {
   getHeadCentre,
   getHipCentre,
   isClearlyVisible,
+  isVisible,
   type Pose,
 } from '../pose';
 import { calculateDrawArmShift, type ShotPoses } from '../shotPoses';
@@ -41,10 +42,9 @@ function findRecoilShift(shot: ShotPoses, joint: keyof Arm): Vector | null {
   if (!recoil || shot.holdPoses.length === 0) return null;
   const isFollowed = [shot.pose, recoil].every(pose => {
     const landmark = getArms(pose, shot.handedness).draw[joint];
-    return (
-      landmark.isInFrame &&
-      (isRaised(pose, landmark) || isClearlyVisible(landmark))
-    );
+    return isRaised(pose, landmark)
+      ? isVisible(landmark)
+      : isClearlyVisible(landmark);
   });
   return isFollowed ? calculateDrawArmShift(shot, recoil, joint) : null;
 }

@@ -37,7 +37,7 @@ function areHipsInFrame({ pose }: ShotPoses): boolean {
 function isAnchorSeen(shot: ShotPoses): boolean {
   return (
     shot.holdPoses.length > 0 &&
-    shot.draw.wrist.isInFrame &&
+    isVisible(shot.draw.wrist) &&
     !isDrawHandHidden(shot)
   );
 }
@@ -130,9 +130,14 @@ export function measureBowElbowAngle({
   return calculateJointAngle(bow.shoulder, bow.elbow, bow.wrist);
 }
 
-/** From the front, where the bow arm's angles cannot be seen. */
+/** From the front or obliquely from the back, which show the bow hand but not the arm's angles. */
 export function measureBowHandDrift(shot: ShotPoses): number | null {
-  if (!shot.isBowTowardsCamera || shot.holdPoses.length === 0) return null;
+  const isApplicable =
+    shot.isBowTowardsCamera ||
+    (shot.view === 'backOblique' &&
+      shot.isBowArmForeshortened &&
+      isVisible(shot.bow.wrist));
+  if (!isApplicable || shot.holdPoses.length === 0) return null;
   const locateHand = (pose: Pose) =>
     getBodyPosition(pose, getArms(pose, shot.handedness).bow.wrist);
   const shifts = shot.holdPoses.map(pose =>

@@ -41,6 +41,13 @@ export const MEASURES: Record<MeasureName, Measure> = {
   postureChange: defineAngle('followThrough', 6, finish.measurePostureChange),
 };
 
+/** These replace a measure of the chest side in other views, and reveal fewer faults. */
+export const SUBSTITUTE_MEASURES: readonly MeasureName[] = [
+  'trunkTilt',
+  'bowHandDrift',
+  'drawElbowTravel',
+];
+
 /** These refine a checkpoint's score, but say too little to give one by themselves. */
 export const SUPPORTING_MEASURES: readonly MeasureName[] = [
   'bodySway',

@@ -1,4 +1,12 @@
-import { compact, mean, median, round, sortBy, zipObject } from 'es-toolkit';
+import {
+  compact,
+  difference,
+  mean,
+  median,
+  round,
+  sortBy,
+  zipObject,
+} from 'es-toolkit';
 import type { BowType } from '../../protocol/entities/profile';
 import type { ObservedShot } from '../detection/observeShot';
 import {
@@ -6,13 +14,14 @@ import {
   MEASURE_NAMES,
   type Checkpoint,
   type FormAnalysis,
+  type FormNote,
   type MeasurementNote,
   type MeasureName,
   type NotVisibleNote,
 } from '../result';
 import type { ShotPoses } from '../shotPoses';
 import { findVisibleAnkles } from './holdMeasures';
-import { MEASURES, SUPPORTING_MEASURES } from './measures';
+import { MEASURES, SUBSTITUTE_MEASURES, SUPPORTING_MEASURES } from './measures';
 import { getReference } from './references';
 
 /** The odds of the score at a reference's bound: 9 to 1 is a score of 90. */
@@ -101,6 +110,8 @@ function createNotVisibleNote(
   shots: readonly ObservedShot[],
 ): NotVisibleNote {
   const note = { kind: 'notVisible', checkpoint } as const;
+  if (checkpoint === 'stance' && shots.some(shot => shot.poses))
+    return { ...note, cause: 'feetHidden' };
   if (
     ['anchor', 'release'].includes(checkpoint) &&
     shots.every(({ shot }) => shot.anchorTimeSeconds === null)
@@ -112,6 +123,19 @@ function createNotVisibleNote(
   )
     return { ...note, cause: 'clipEndsEarly' };
   return { ...note, cause: 'hiddenFromCamera' };
+}
+
+function appendCoverageNote(
+  checkpoint: Checkpoint,
+  notes: MeasurementNote[],
+): FormNote[] {
+  const missingMeasures = difference(listMeasures(checkpoint), [
+    ...SUBSTITUTE_MEASURES,
+    ...notes.map(note => note.measure),
+  ]);
+  return missingMeasures.length === 0
+    ? notes
+    : [...notes, { kind: 'partlyVisible', checkpoint, missingMeasures }];
 }
 
 /** A checkpoint's score is the median over the shots that show it. */
@@ -132,7 +156,12 @@ export function scoreShots(
       ),
       [note => scoreMeasure(note.measure, note.value, bowType)],
     );
-    if (scores.length > 0) return { score: Math.round(median(scores)), notes };
+    if (scores.length > 0) {
+      return {
+        score: Math.round(median(scores)),
+        notes: appendCoverageNote(checkpoint, notes),
+      };
+    }
     // A fault in the part that was seen is still worth a note.
     const faultNotes = notes.filter(note => note.verdict !== 'good');
     return {

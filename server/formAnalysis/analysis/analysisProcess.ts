@@ -13,10 +13,10 @@ function sendMessage(message: AnalysisMessage): void {
 
 process.on('message', async (request: AnalysisRequest) => {
   try {
-    const analysis = await analyseClip(await models, request, progress =>
+    const clip = await analyseClip(await models, request, progress =>
       sendMessage({ type: 'progress', progress }),
     );
-    sendMessage({ type: 'result', result: { status: 'ready', analysis } });
+    sendMessage({ type: 'result', result: { status: 'ready', ...clip } });
   } catch (error) {
     if (!(error instanceof AnalysisError)) throw error;
     sendMessage({

@@ -1,18 +1,13 @@
 import type {
   AnalysisProgress,
   AnalysisResult,
-  CameraAngle,
+  ClipTags,
   Release,
 } from '../../../core/formAnalysis';
-import type {
-  BowType,
-  Handedness,
-} from '../../../core/protocol/entities/profile';
+import type { BowType } from '../../../core/protocol/entities/profile';
 
-export interface AnalysisRequest {
+export interface AnalysisRequest extends ClipTags {
   videoPath: string;
-  angle: CameraAngle;
-  handedness: Handedness;
   bowType: BowType;
   /** Scores the shots at these times, in place of the detected ones. */
   releases?: Release[];

@@ -49,3 +49,15 @@ test('says how to film a checkpoint that was not visible', () => {
     advice: expect.stringContaining('head and feet in the picture'),
   });
 });
+
+test('names what a partial score leaves out', () => {
+  const note = {
+    kind: 'partlyVisible',
+    checkpoint: 'anchor',
+    missingMeasures: ['anchorDistance', 'drawElbowHeight'],
+  };
+  expect(formatFormNote(note)).toMatchObject({
+    finding: expect.stringContaining('hand to face, draw elbow height.'),
+    advice: expect.stringContaining('Film facing your chest'),
+  });
+});

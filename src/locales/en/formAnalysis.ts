@@ -70,6 +70,7 @@ export const formAnalysis = {
     film: 'Film a shot',
     priority: 'Work on: {{checkpoint}} {{score}}',
     noPriority: 'No weak checkpoint',
+    partial: 'Only partly visible',
     failed: 'Could not be analysed',
   },
   status: {
@@ -127,7 +128,7 @@ export const formAnalysis = {
     noShot: {
       title: 'No shot found',
       message:
-        'Film from before the draw until two seconds after the release. A let-down is not a shot.',
+        'Film from before the draw until two seconds after the release, and choose the camera angle that you film from. A let-down is not a shot.',
     },
     ffmpegMissing: {
       title: 'Analysis is unavailable',
@@ -191,6 +192,12 @@ export const formAnalysis = {
     faults_zero: 'Within the reference',
     faults_one: '{{count}} thing to work on',
     faults_other: '{{count}} things to work on',
+    partialScore: '{{score}}*',
+    partialWarning:
+      '* Partly visible. The camera missed some of this, so even a high score can hide a fault. For a full check, film facing your chest, head to feet.',
+    partialFaults_zero: 'Partly visible · What was missed',
+    partialFaults_one: 'Partly visible · {{count}} thing to work on',
+    partialFaults_other: 'Partly visible · {{count}} things to work on',
     howToFilm: 'Not visible · How to film it',
     priority: 'Work on this first',
     advice: 'Try this: ',

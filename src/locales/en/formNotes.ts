@@ -10,6 +10,7 @@ export const formNotes = {
     causes: {
       hiddenFromCamera:
         'The camera could not see this clearly from where it stood.',
+      feetHidden: 'A stance score needs your feet, and they were not in view.',
       noHold: 'The clip shows no pause at full draw to measure.',
       clipEndsEarly: 'The clip ends too soon after the release.',
     },
@@ -28,6 +29,11 @@ export const formNotes = {
         'Start filming before you draw, and settle at your anchor for a second before you release.',
       clipEndsEarly: 'Keep filming for two seconds after the arrow has gone.',
     },
+  },
+  partlyVisible: {
+    title: 'Partly visible',
+    finding:
+      'This score leaves out what the camera could not see: {{measures}}.',
   },
   measures: {
     trunkLean: {

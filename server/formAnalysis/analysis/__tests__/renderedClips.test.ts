@@ -105,6 +105,16 @@ describeWithFfmpeg('the real model on a drawn archer', () => {
     expect(findKeypoint(analysis, 'rightWrist').x).toBeCloseTo(0.34, 1);
   });
 
+  test('a wrong angle and handedness are corrected, and change nothing', async () => {
+    expect(
+      await analyseFile('good.mp4', { angle: 'rear', handedness: 'left' }),
+    ).toEqual({
+      status: 'ready',
+      analysis: good,
+      tags: { angle: 'side', handedness: 'right' },
+    });
+  });
+
   test('a let-down is not a shot', async () => {
     expect(await analyseDrawing({ isLetDown: true })).toEqual({
       status: 'failed',

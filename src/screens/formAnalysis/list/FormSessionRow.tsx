@@ -26,8 +26,14 @@ function describeOutcome(session: DisplayedSession): [string, keyof Colors] {
   const { summary, status } = session;
   if (summary && status !== 'analysing') {
     const priority = findPriority(summary.scores);
-    if (!priority)
-      return [i18n.t('formAnalysis.reports.noPriority'), 'success'];
+    if (!priority) {
+      const isFullView =
+        session.angle === 'side' &&
+        !Object.values(summary.scores).includes(null);
+      return isFullView
+        ? [i18n.t('formAnalysis.reports.noPriority'), 'success']
+        : [i18n.t('formAnalysis.reports.partial'), 'mutedText'];
+    }
     const text = i18n.t('formAnalysis.reports.priority', {
       checkpoint: i18n.t(`formAnalysis.checkpoints.${priority}`),
       score: summary.scores[priority],

@@ -11,7 +11,10 @@ import type {
   FormAnalysis,
   FormNote,
 } from '../../../../core/formAnalysis';
-import { findPriority } from '../../../../core/formReplay';
+import {
+  findPriority,
+  listPartialCheckpoints,
+} from '../../../../core/formReplay';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
@@ -19,7 +22,7 @@ import { formatFormNote } from '../../../format/formNotes';
 import { createThemedStyles, RADIUS, SPACING } from '../../../theme';
 
 function getNoteIcon(note: FormNote) {
-  if (note.kind === 'notVisible')
+  if (note.kind !== 'measurement')
     return { icon: EyeOff, color: 'mutedText' } as const;
   return note.verdict === 'good'
     ? ({ icon: CircleCheck, color: 'success' } as const)
@@ -70,8 +73,10 @@ export function CheckpointNotes({ checkpoint, analysis, children }: Props) {
 
   function getSubtitle() {
     if (isPriority) return t('formAnalysis.report.priority');
-    return analysis.scores[checkpoint] === null
-      ? t('formAnalysis.report.howToFilm')
+    if (analysis.scores[checkpoint] === null)
+      return t('formAnalysis.report.howToFilm');
+    return listPartialCheckpoints(notes).includes(checkpoint)
+      ? t('formAnalysis.report.partialFaults', { count: faultCount })
       : t('formAnalysis.report.faults', { count: faultCount });
   }
 

@@ -1,7 +1,11 @@
 import { union } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { CHECKPOINTS } from '../../../../core/formAnalysis';
-import { findPriority, isWeakScore } from '../../../../core/formReplay';
+import {
+  findPriority,
+  isWeakScore,
+  listPartialCheckpoints,
+} from '../../../../core/formReplay';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { CheckpointBars } from '../../../components/charts/CheckpointBars';
@@ -25,6 +29,7 @@ export function ReportView({
   const { scores, shots } = report;
   const { progress, createdAt } = session;
   const priority = findPriority(scores);
+  const partialCheckpoints = listPartialCheckpoints(report.notes);
 
   return (
     <>
@@ -45,7 +50,15 @@ export function ReportView({
         <Notice tone="error" message={t('formAnalysis.status.rescoreFailed')} />
       )}
       <Card>
-        <CheckpointBars scores={scores} />
+        <CheckpointBars
+          scores={scores}
+          partialCheckpoints={partialCheckpoints}
+        />
+        {partialCheckpoints.length > 0 && (
+          <AppText variant="caption" color="warning">
+            {t('formAnalysis.report.partialWarning')}
+          </AppText>
+        )}
         <AppText variant="caption" color="mutedText">
           {joinParts(
             formatClipTime(createdAt, clock.getNow()),
