@@ -33,7 +33,9 @@ function formatReference({
 export function formatFormNote(note: FormNote): FormNoteText {
   if (note.kind === 'notVisible') {
     const adviceKey =
-      note.cause === 'hiddenFromCamera' ? note.checkpoint : note.cause;
+      note.cause === 'hiddenFromCamera' || note.cause === 'feetHidden'
+        ? note.checkpoint
+        : note.cause;
     return {
       title: i18n.t('formNotes.notVisible.title'),
       finding: i18n.t(`formNotes.notVisible.causes.${note.cause}`),

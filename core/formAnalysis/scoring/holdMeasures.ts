@@ -134,10 +134,13 @@ export function measureBowElbowAngle({
 export function measureBowHandDrift(shot: ShotPoses): number | null {
   const isApplicable =
     shot.isBowTowardsCamera ||
-    (shot.view === 'backOblique' &&
-      shot.isBowArmForeshortened &&
-      isVisible(shot.bow.wrist));
-  if (!isApplicable || shot.holdPoses.length === 0) return null;
+    (shot.view === 'backOblique' && shot.isBowArmForeshortened);
+  if (
+    !isApplicable ||
+    !isVisible(shot.bow.wrist) ||
+    shot.holdPoses.length === 0
+  )
+    return null;
   const locateHand = (pose: Pose) =>
     getBodyPosition(pose, getArms(pose, shot.handedness).bow.wrist);
   const shifts = shot.holdPoses.map(pose =>

@@ -42,7 +42,7 @@ test('says how to film a checkpoint that was not visible', () => {
     formatFormNote({
       kind: 'notVisible',
       checkpoint: 'stance',
-      cause: 'hiddenFromCamera',
+      cause: 'feetHidden',
     }),
   ).toMatchObject({
     title: 'Not visible',
