@@ -12,7 +12,7 @@ export const sync = {
     downloading: 'Downloading your history',
     waitingForConnection: 'Saved on this phone, waiting for a signal',
     retrying: 'Saved on this phone, not yet to your account',
-    repairing: 'Some records need downloading again',
+    repairing: 'Some records need repair',
     dataLoss: 'Something saved on this phone was damaged',
     rejected: 'A change could not be saved to your account',
   },
@@ -24,9 +24,9 @@ export const sync = {
       'Keep shooting. Nockline syncs by itself when you are back online.',
     retrying: 'Nothing is lost. Nockline keeps trying by itself.',
     repairing:
-      'Their copy on this phone was damaged. They are safe in your account, and come back by themselves while you are online.',
+      'Their copy on this phone was damaged. They are safe in your account, and download again by themselves.',
     dataLoss:
-      'It had not reached your account, so an arrow, an edit, a draft or a clip may be missing. Check what you added last.',
+      'It had not reached your account, so an arrow, a round, a note or a clip may be missing. Check what you added last.',
     rejected: 'See why below. Your other changes are not affected.',
   },
   pendingCount_one: '{{count}} change waiting',
