@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { io } from 'socket.io-client';
 import { startTestBackend } from '../../dev/testing/testBackend';
+import { createServer } from '../createServer';
 
 let backend;
 beforeAll(async () => {
@@ -34,6 +35,11 @@ test.each([
     status,
     body: { code, message: expect.any(String) },
   });
+});
+
+test('a server that is closed while its adapter connects finishes closing', async () => {
+  const app = await createServer(backend.dependencies);
+  await expect(app.close()).resolves.toBeUndefined();
 });
 
 test('a socket needs a valid token', async () => {

@@ -3,6 +3,8 @@ import type { Pool } from 'pg';
 import { createPool } from '../db/pool';
 import type { BaseDependencies } from '../dependencies';
 
+const CLOSE_RETRY_INTERVAL_MS = 250;
+
 /**
  * The connections of the Socket.IO adapter. `onReconnect` runs each time the adapter listens
  * again after a lost connection, during which it missed the other processes' broadcasts.
@@ -25,4 +27,14 @@ export function createAdapterPool(
     }),
   );
   return pool;
+}
+
+/** Repeats `closeAdapter`, since an adapter that is closed while connecting keeps that connection. */
+export async function closeAdapterPool(
+  pool: Pool,
+  closeAdapter: () => unknown,
+): Promise<void> {
+  await closeAdapter();
+  const timer = setInterval(closeAdapter, CLOSE_RETRY_INTERVAL_MS);
+  await pool.end().finally(() => clearInterval(timer));
 }

@@ -13,7 +13,7 @@ import { createRequestLimiter } from '../auth/requestLimiter';
 import { checkSessions } from '../auth/sessions';
 import type { ServerDependencies } from '../dependencies';
 import { toErrorBody } from '../http/errorBody';
-import { createAdapterPool } from './adapterPool';
+import { closeAdapterPool, createAdapterPool } from './adapterPool';
 import { createBatcher } from './batcher';
 import { createFanOut } from './fanOut';
 
@@ -172,8 +172,7 @@ export function createRealtime(
   });
   app.addHook('onClose', async () => {
     await Promise.all(runningHandlers);
-    await io.sockets.adapter.close();
-    await adapterPool.end();
+    await closeAdapterPool(adapterPool, () => io.sockets.adapter.close());
   });
 
   return {
