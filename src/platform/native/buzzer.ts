@@ -16,6 +16,11 @@ const loadBuzzer = memoize(
 export async function playBuzzer(blastCount: BlastCount): Promise<void> {
   // Playback sounds even with the ring switch on silent, and mixes with other audio.
   Sound.setCategory('Playback', true);
-  const sound = await loadBuzzer(blastCount);
+  const sound = await loadBuzzer(blastCount).catch((error: unknown) => {
+    loadBuzzer.cache.delete(blastCount);
+    throw new Error(
+      `Loading the sound for blastCount ${blastCount} failed: ${JSON.stringify(error)}`,
+    );
+  });
   sound.stop(() => sound.play());
 }

@@ -3,7 +3,6 @@ import { Linking, Platform, StyleSheet } from 'react-native';
 import {
   Camera as CameraView,
   CommonResolutions,
-  useCameraDevice,
   useMicrophonePermission,
   useVideoOutput,
   VisionCamera,
@@ -18,36 +17,45 @@ function CameraPreview({
   onReady,
   onError,
 }: CameraPreviewProps) {
-  const device = useCameraDevice(position);
   const recorderRef = useRef<Recorder>(null);
+  const isStopRequestedRef = useRef(false);
   const output = useVideoOutput({
     targetResolution: CommonResolutions.FHD_16_9,
     enableAudio: useMicrophonePermission().hasPermission,
     fileType: 'mp4',
   });
 
+  async function stopRecording() {
+    isStopRequestedRef.current = true;
+    if (recorderRef.current?.isRecording)
+      await recorderRef.current.stopRecording();
+  }
+
   useImperativeHandle(ref, () => ({
     async recordVideo(maxDuration) {
+      isStopRequestedRef.current = false;
       if (Platform.OS === 'ios')
         await output.setOutputSettings({ codec: 'h264' });
       const recorder = await output.createRecorder({ maxDuration });
       recorderRef.current = recorder;
       const path = await new Promise<string>((resolve, reject) => {
-        recorder.startRecording(resolve, reject).catch(reject);
+        recorder
+          .startRecording(resolve, reject)
+          // A recorder cannot be stopped while it is starting.
+          .then(() =>
+            isStopRequestedRef.current ? stopRecording() : undefined,
+          )
+          .catch(reject);
       });
       return describeFile(path);
     },
-    async stopRecording() {
-      if (recorderRef.current?.isRecording)
-        await recorderRef.current.stopRecording();
-    },
+    stopRecording,
   }));
 
-  if (!device) return null;
   return (
     <CameraView
       isActive
-      device={device}
+      device={position}
       outputs={[output]}
       mirrorMode="off"
       resizeMode="contain"

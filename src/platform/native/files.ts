@@ -52,7 +52,10 @@ export const nativeFiles: Files = {
   async downloadFile(url, fileName) {
     const toFile = await prepareSharedPath(fileName);
     const { statusCode } = await downloadFile({ fromUrl: url, toFile }).promise;
-    if (statusCode !== 200) throw new Error(`Download status ${statusCode}`);
+    if (statusCode !== 200)
+      throw new Error(
+        `Downloading ${fileName} failed with statusCode ${statusCode}`,
+      );
     return describeFile(toFile);
   },
   async writeSharedFile(base64, fileName) {

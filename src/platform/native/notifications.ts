@@ -1,4 +1,5 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AuthorizationStatus,
   TriggerType,
@@ -17,6 +18,8 @@ export const notifeeNotifications: Notifications = {
       id: channel,
       name: i18n.t(`common.notificationChannels.${channel}`),
       importance: AndroidImportance.HIGH,
+      // Notifee's default is silence, and a channel's sound cannot be changed later.
+      sound: 'default',
     });
     const notification = {
       id: `${channel}:${id}`,
@@ -26,6 +29,8 @@ export const notifeeNotifications: Notifications = {
         channelId,
         smallIcon: 'ic_notification',
         pressAction: { id: 'default' },
+        // Android 7 has no channels.
+        sound: 'default',
       },
       ios: { sound: 'default' },
     };
@@ -34,6 +39,8 @@ export const notifeeNotifications: Notifications = {
       ? notifee.createTriggerNotification(notification, {
           type: TriggerType.TIMESTAMP,
           timestamp,
+          // Doze defers the default WorkManager job, and an exact alarm needs a permission.
+          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
         })
       : notifee.displayNotification(notification));
   },
