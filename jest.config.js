@@ -10,6 +10,9 @@ const REACT_NATIVE_PACKAGES = [
   '[^/]*react-native[^/]*',
   '@react-navigation',
   '@gorhom',
+  '@notifee',
+  // Its build for React Native is ESM.
+  'uuid',
 ];
 
 function createIgnorePattern(transformedPackages) {
