@@ -7,6 +7,7 @@ import {
   DeviceContext,
   ProfileContext,
 } from '../../../data/contexts';
+import { ServerClock } from '../../../data/sync/serverClock';
 import { PlatformContext } from '../../../platform/PlatformContext';
 import { useReminderScheduling } from '../reminders/useReminderScheduling';
 
@@ -29,7 +30,8 @@ async function renderScheduling() {
     defaultOptions: { queries: { gcTime: Infinity } },
   });
   const storage = { readValue: async () => ({ isEnabled: true, hour: 7 }) };
-  const account = { accountId: 'archer', queryClient, storage };
+  const syncScheduler = { serverClock: new ServerClock(platform.clock) };
+  const account = { accountId: 'archer', queryClient, storage, syncScheduler };
   const device = { authSession: { state: authState } };
   const wrapper = ({ children }) => (
     <PlatformContext value={platform}>
