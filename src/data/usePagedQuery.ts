@@ -8,6 +8,7 @@ export function usePagedQuery<
 >(
   queryKey: QueryKey,
   fetchPage: (cursor: Cursor | undefined) => Promise<Page>,
+  getPollIntervalMs?: (pages: Page[]) => number | false,
 ) {
   const query = useInfiniteQuery({
     queryKey,
@@ -16,6 +17,8 @@ export function usePagedQuery<
     getNextPageParam: page => page.nextCursor,
     select: data => data.pages,
     subscribed: useIsFocused(),
+    refetchInterval: ({ state }) =>
+      getPollIntervalMs?.(state.data?.pages ?? []),
   });
 
   function loadNextPage() {

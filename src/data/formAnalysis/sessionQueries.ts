@@ -1,9 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-} from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { SECOND_MS } from '../../../core/durations';
 import {
   getFormReportEndpoint,
@@ -12,6 +8,7 @@ import {
   type FormSession,
 } from '../../../core/protocol/formSessions';
 import { useAccount } from '../contexts';
+import { usePagedQuery } from '../usePagedQuery';
 import { getSessionKey, SESSION_LIST_KEY } from './sessionCache';
 
 const SESSION_POLL_INTERVAL_MS = SECOND_MS / 2;
@@ -46,22 +43,18 @@ export function useFormSessionQuery(
 /** The sessions that the server holds for `archerId`, newest first. */
 export function useFormSessionsQuery(archerId: string) {
   const { api } = useAccount();
-  return useInfiniteQuery({
-    queryKey: [SESSION_LIST_KEY, archerId],
-    queryFn: ({ pageParam: cursor }) =>
+  return usePagedQuery(
+    [SESSION_LIST_KEY, archerId],
+    (cursor: number | undefined) =>
       api.callEndpoint(listFormSessionsEndpoint, {
         query: { archerId, cursor },
       }),
-    initialPageParam: undefined as number | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.sessions),
-    subscribed: useIsFocused(),
-    refetchInterval: ({ state: { data } }) =>
+    pages =>
       getPollInterval(
-        data?.pages.flatMap(page => page.sessions) ?? [],
+        pages.flatMap(page => page.sessions),
         LIST_POLL_INTERVAL_MS,
       ),
-  });
+  );
 }
 
 /** A rescore changes `analysedAt`. The previous report stays until the new one arrives. */

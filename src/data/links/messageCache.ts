@@ -4,7 +4,7 @@ import type {
   Message,
 } from '../../../core/protocol/chat';
 import type { EndpointResponse } from '../../../core/protocol/endpoint';
-import { refreshQueries } from './remoteCache';
+import { refreshQueries } from '../remoteCache';
 
 type MessagePages = InfiniteData<EndpointResponse<typeof listMessagesEndpoint>>;
 

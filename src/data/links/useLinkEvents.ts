@@ -17,11 +17,11 @@ import {
   listLinksEndpoint,
 } from '../../../core/protocol/links';
 import { useAccount } from '../contexts';
+import { purgeRemoteCache } from '../remoteCache';
+import { useRefreshEndpoints } from '../useRefreshEndpoints';
 import { useSocketEvent } from '../useSocketEvent';
 import { useLinksQuery } from './linkQueries';
 import { cacheMessage } from './messageCache';
-import { purgeRemoteCache } from './remoteCache';
-import { useRefreshEndpoints } from './useRefreshEndpoints';
 
 /** Keeps the cached links, chats and assignments current. Call it once per sign-in. */
 export function useLinkEvents(): void {

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { useDialogs } from '../../components/overlays/DialogProvider';
 import { useAccount } from '../../data/contexts';
 import { getMessagesKey } from '../../data/links/messageCache';
-import { refreshQueries } from '../../data/links/remoteCache';
+import { refreshQueries } from '../../data/remoteCache';
 import type { LinkProps } from '../links/LinkLoader';
 
 interface Props extends LinkProps {

@@ -9,7 +9,7 @@ import {
 import { useForm } from '../../components/form/useForm';
 import { useToast } from '../../components/overlays/ToastContext';
 import { useAccount } from '../../data/contexts';
-import { useRefreshEndpoints } from '../../data/links/useRefreshEndpoints';
+import { useRefreshEndpoints } from '../../data/useRefreshEndpoints';
 import { useAppNavigation } from '../../navigation/hooks';
 
 export interface CodePreview {

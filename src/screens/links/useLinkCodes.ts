@@ -8,8 +8,8 @@ import {
 } from '../../../core/protocol/links';
 import { useDialogs } from '../../components/overlays/DialogProvider';
 import { useAccount, useProfile } from '../../data/contexts';
-import { useRefreshEndpoints } from '../../data/links/useRefreshEndpoints';
 import { useApiQuery } from '../../data/useApiQuery';
+import { useRefreshEndpoints } from '../../data/useRefreshEndpoints';
 import { usePlatform } from '../../platform/PlatformContext';
 
 export function useLinkCodes(kind: LinkKind) {

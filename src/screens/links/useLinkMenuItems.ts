@@ -16,7 +16,7 @@ import {
   type MenuItem,
 } from '../../components/overlays/DialogProvider';
 import { useAccount } from '../../data/contexts';
-import { useRefreshEndpoints } from '../../data/links/useRefreshEndpoints';
+import { useRefreshEndpoints } from '../../data/useRefreshEndpoints';
 import { useAppNavigation } from '../../navigation/hooks';
 
 export function useLinkMenuItems({

@@ -10,7 +10,7 @@ import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useForm } from '../../components/form/useForm';
 import { useToast } from '../../components/overlays/ToastContext';
 import { useAccount } from '../../data/contexts';
-import { useRefreshEndpoints } from '../../data/links/useRefreshEndpoints';
+import { useRefreshEndpoints } from '../../data/useRefreshEndpoints';
 import { useAppNavigation } from '../../navigation/hooks';
 
 const schema = reportPeerEndpoint.body.extend({ shouldBlock: z.boolean() });

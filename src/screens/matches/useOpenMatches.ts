@@ -1,18 +1,18 @@
 import { duelChangedEvent } from '../../../core/protocol/duels';
 import { listOpenMatchesEndpoint } from '../../../core/protocol/matches';
 import { useAccount } from '../../data/contexts';
-import { getApiQueryKey, useApiQuery } from '../../data/useApiQuery';
+import { useApiQuery } from '../../data/useApiQuery';
+import { useRefreshEndpoints } from '../../data/useRefreshEndpoints';
 import { useSocketEvent } from '../../data/useSocketEvent';
 import { toOwnMatch, type OwnMatch } from './ownMatch';
 
 /** The archer's waiting and live matches; undefined until they have loaded. */
 export function useOpenMatches(): OwnMatch[] | undefined {
-  const { accountId, queryClient } = useAccount();
+  const { accountId } = useAccount();
+  const refreshEndpoints = useRefreshEndpoints();
   const { data } = useApiQuery(listOpenMatchesEndpoint, {});
   useSocketEvent(duelChangedEvent, () =>
-    queryClient.invalidateQueries({
-      queryKey: getApiQueryKey(listOpenMatchesEndpoint),
-    }),
+    refreshEndpoints(listOpenMatchesEndpoint),
   );
   return data?.matches.map(match => toOwnMatch(match, accountId));
 }

@@ -5,8 +5,8 @@ import {
 } from '@tanstack/react-query';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
+import { purgeRemoteCache } from '../../remoteCache';
 import { cacheMessage, getMessagesKey } from '../messageCache';
-import { purgeRemoteCache } from '../remoteCache';
 
 const MESSAGE_COUNT = 8;
 

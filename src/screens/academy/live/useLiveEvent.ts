@@ -1,7 +1,7 @@
 import type { stopLiveEvent } from '../../../../core/protocol/academy';
 import { listLinksEndpoint } from '../../../../core/protocol/links';
 import { useAccount } from '../../../data/contexts';
-import { useRefreshEndpoints } from '../../../data/links/useRefreshEndpoints';
+import { useRefreshEndpoints } from '../../../data/useRefreshEndpoints';
 
 /** Returns the function that invites, accepts or stops, and resolves once the links show it. */
 export function useLiveEvent() {

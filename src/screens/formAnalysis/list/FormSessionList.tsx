@@ -18,11 +18,11 @@ interface Props {
 export function FormSessionList({ archerId }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = useFormSessionsQuery(archerId);
+  const { query, loadNextPage } = useFormSessionsQuery(archerId);
   const localUploads = useLocalUploads();
   const sessions = unionBy(
     localUploads.sessions.filter(session => session.ownerId === archerId),
-    query.isSuccess ? query.data : [],
+    query.isSuccess ? query.data.flatMap(page => page.sessions) : [],
     session => session.id,
   ).filter(session => !localUploads.cancelledIds.includes(session.id));
 
@@ -39,7 +39,7 @@ export function FormSessionList({ archerId }: Props) {
         />
       )}
       onEndReached={() => {
-        if (query.isSuccess && query.hasNextPage) query.fetchNextPage();
+        if (query.isSuccess) loadNextPage();
       }}
       ListFooterComponentStyle={LIST_CONTENT_STYLE}
       ListFooterComponent={

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { duelChangedEvent } from '../../../../core/protocol/duels';
 import {
   getWinRecordEndpoint,
@@ -8,6 +6,7 @@ import {
 } from '../../../../core/protocol/matches';
 import { useAccount } from '../../../data/contexts';
 import { getApiQueryKey, useApiQuery } from '../../../data/useApiQuery';
+import { usePagedQuery } from '../../../data/usePagedQuery';
 import { useSocketEvent } from '../../../data/useSocketEvent';
 import { toOwnMatch } from '../ownMatch';
 import { useOpenMatches } from '../useOpenMatches';
@@ -17,23 +16,20 @@ export function useMatchList(opponentType: OpponentType) {
   const request = { query: { opponentType } };
   const openMatches = useOpenMatches() ?? [];
   const recordQuery = useApiQuery(getWinRecordEndpoint, request);
-  const historyQuery = useInfiniteQuery({
-    queryKey: getApiQueryKey(listMatchHistoryEndpoint, request),
-    queryFn: ({ pageParam: cursor }) =>
+  const { query: historyQuery, loadNextPage } = usePagedQuery(
+    getApiQueryKey(listMatchHistoryEndpoint, request),
+    (cursor: string | undefined) =>
       api.callEndpoint(listMatchHistoryEndpoint, {
         query: { opponentType, cursor },
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    subscribed: useIsFocused(),
-  });
+  );
 
   useSocketEvent(duelChangedEvent, () => {
     historyQuery.refetch();
     recordQuery.refetch();
   });
 
-  const history = historyQuery.data?.pages.flatMap(page => page.matches) ?? [];
+  const history = historyQuery.data?.flatMap(page => page.matches) ?? [];
   return {
     historyQuery,
     record: recordQuery.data,
@@ -47,9 +43,6 @@ export function useMatchList(opponentType: OpponentType) {
         data: history.map(match => toOwnMatch(match, accountId)),
       },
     ].filter(section => section.data.length > 0),
-    loadNextPage() {
-      if (historyQuery.hasNextPage && !historyQuery.isFetching)
-        historyQuery.fetchNextPage();
-    },
+    loadNextPage,
   };
 }

@@ -1,7 +1,7 @@
-import type { Endpoint } from '../../../core/protocol/endpoint';
-import { useAccount } from '../contexts';
-import { getApiQueryKey } from '../useApiQuery';
+import type { Endpoint } from '../../core/protocol/endpoint';
+import { useAccount } from './contexts';
 import { refreshQueries } from './remoteCache';
+import { getApiQueryKey } from './useApiQuery';
 
 /** Returns the function that reads every query of `endpoints` again. */
 export function useRefreshEndpoints() {
