@@ -1,18 +1,14 @@
-import { eq } from 'drizzle-orm';
 import { isPremiumActive } from '../../core/protocol/billing';
 import { ServiceError } from '../../core/protocol/errors';
+import { findProfile } from '../account/profileQueries';
 import type { Queryable } from '../db/database';
-import { profiles } from '../db/schema/profiles';
 import type { BaseDependencies } from '../dependencies';
 
 export async function getPremiumUntil(
   database: Queryable,
   accountId: string,
 ): Promise<string | null> {
-  const [profile] = await database
-    .select({ premiumUntil: profiles.premiumUntil })
-    .from(profiles)
-    .where(eq(profiles.ownerId, accountId));
+  const profile = await findProfile(database, accountId);
   return profile?.premiumUntil ?? null;
 }
 

@@ -1,9 +1,9 @@
 import { HOUR_MS } from '../../core/durations';
 import { submitPurchaseEndpoint } from '../../core/protocol/billing';
-import { syncChangedEvent } from '../../core/protocol/sync';
 import { enforceRateLimit, type RateLimit } from '../auth/rateLimit';
 import type { ServerContext } from '../context';
 import { registerEndpoint } from '../http/registerEndpoint';
+import { notifySyncChanged } from '../sync/notifySyncChanged';
 import { saveEntitlement } from './premium';
 
 const RECEIPTS_PER_ACCOUNT: RateLimit = {
@@ -26,7 +26,7 @@ export function registerBillingRoutes(context: ServerContext): void {
         accountId,
         entitlement,
       );
-      realtime.emitToAccounts([accountId], syncChangedEvent, {});
+      notifySyncChanged(realtime, accountId);
       return { premiumUntil };
     },
   );

@@ -1,15 +1,14 @@
 import { and, between, desc, eq, gte, lt, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
-import { ServiceError } from '../../core/protocol/errors';
 import { getRoundCompletion } from '../../core/scoring';
 import type {
   Evidence,
   EvidenceRound,
 } from '../../core/training/coach/evidence';
+import { getProfile } from '../account/profileQueries';
 import { equalsAny, type Queryable } from '../db/database';
 import { formReports, formSessions } from '../db/schema/formAnalysis';
-import { profiles } from '../db/schema/profiles';
 import { ends, rounds } from '../db/schema/rounds';
 import { listRecentMatchArrows } from '../matches/matchArrows';
 import { isLiveRecordOf } from '../sync/liveRecords';
@@ -125,15 +124,10 @@ export async function selectEvidence(
   context: ArcherContext,
 ): Promise<Evidence> {
   const { accountId, now } = context;
-  const [archer] = await database
-    .select({ level: profiles.level, bowType: profiles.bowType })
-    .from(profiles)
-    .where(eq(profiles.ownerId, accountId));
-  if (!archer)
-    throw new ServiceError('not_found', `Account ${accountId} has no profile`);
+  const { level, bowType } = await getProfile(database, accountId, 'not_found');
 
   return {
-    archer,
+    archer: { level, bowType },
     rounds: await selectRecentRounds(database, context),
     matches: await listRecentMatchArrows(
       database,

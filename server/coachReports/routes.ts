@@ -1,9 +1,9 @@
 import { HOUR_MS } from '../../core/durations';
 import { createCoachReportEndpoint } from '../../core/protocol/coachReports';
-import { syncChangedEvent } from '../../core/protocol/sync';
 import { enforceRateLimit, type RateLimit } from '../auth/rateLimit';
 import type { ServerContext } from '../context';
 import { registerEndpoint } from '../http/registerEndpoint';
+import { notifySyncChanged } from '../sync/notifySyncChanged';
 import { createCoachReport } from './createCoachReport';
 
 const REPORTS_PER_ACCOUNT: RateLimit = {
@@ -23,7 +23,7 @@ export function registerCoachReportRoutes(context: ServerContext): void {
         accountId,
         body.utcOffsetMin,
       );
-      context.realtime.emitToAccounts([accountId], syncChangedEvent, {});
+      notifySyncChanged(context.realtime, accountId);
       return report;
     },
   );

@@ -9,27 +9,13 @@ import {
   type LinkKind,
 } from '../../core/protocol/links';
 import { generateShortCode } from '../../core/shortCode';
-import type { Queryable } from '../db/database';
+import { getProfile } from '../account/profileQueries';
 import { linkCodes } from '../db/schema/links';
-import { profiles } from '../db/schema/profiles';
 import type { BaseDependencies } from '../dependencies';
 import { lockAccounts } from './linkRows';
 
 /** For this long after its expiry, a code is reported as used or expired instead of unknown. */
 const CODE_RETENTION_MS = 90 * DAY_MS;
-
-export async function getOnboardedProfile(
-  database: Queryable,
-  accountId: string,
-) {
-  const [profile] = await database
-    .select()
-    .from(profiles)
-    .where(eq(profiles.ownerId, accountId));
-  if (!profile)
-    throw new ServiceError('forbidden', 'The account has no profile');
-  return profile;
-}
 
 function isOpenCodeOf(issuerId: string, now: Date) {
   return and(
@@ -49,7 +35,7 @@ export function issueCodes(
   const expiresAt = getOffsetTimestamp(now, codeLifetimeHours * HOUR_MS);
   return database.transaction(async transaction => {
     await lockAccounts(transaction, [issuerId]);
-    const { role } = await getOnboardedProfile(transaction, issuerId);
+    const { role } = await getProfile(transaction, issuerId, 'forbidden');
     if (kind === 'coach' && role !== 'coach') {
       throw new ServiceError('forbidden', 'kind coach requires role coach');
     }

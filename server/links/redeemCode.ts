@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { ServiceError } from '../../core/protocol/errors';
 import { LINK_LIMITS, type LinkKind } from '../../core/protocol/links';
+import { getProfile } from '../account/profileQueries';
 import {
   hasLinkRole,
   isActiveLinkOf,
@@ -11,7 +12,6 @@ import { getOnlyRow, type Queryable } from '../db/database';
 import { linkCodes, links, type LinkRow } from '../db/schema/links';
 import { profiles } from '../db/schema/profiles';
 import type { BaseDependencies } from '../dependencies';
-import { getOnboardedProfile } from './issueCodes';
 import { lockAccounts } from './linkRows';
 
 type LinkMembers = Pick<LinkRow, 'kind' | 'issuerId' | 'redeemerId'>;
@@ -64,7 +64,7 @@ export async function previewCode(
   code: string,
   now: Date,
 ): Promise<{ kind: LinkKind; name: string }> {
-  await getOnboardedProfile(database, redeemerId);
+  await getProfile(database, redeemerId, 'forbidden');
   const { kind, issuerId, issuer, usedAt, expiresAt } = await getIssuedCode(
     database,
     code,

@@ -2,8 +2,8 @@ import { randomInt } from 'node:crypto';
 import { sample } from 'es-toolkit';
 import { generateAiSubmission, MATCH_LENGTHS } from '../../core/matches';
 import type { Submission } from '../../core/protocol/matches';
-import { syncChangedEvent } from '../../core/protocol/sync';
 import type { ServerContext } from '../context';
+import { notifySyncChanged } from '../sync/notifySyncChanged';
 import { getArenaRating } from './arenaRating';
 import { insertMatch, type MatchSettings } from './insertMatch';
 import { createMatchNotFoundError, type MatchRecord } from './matchRecord';
@@ -81,7 +81,6 @@ export async function submitArenaTurn(
     }
     return after;
   });
-  if (isFullQualification(updatedMatch))
-    realtime.emitToAccounts([accountId], syncChangedEvent, {});
+  if (isFullQualification(updatedMatch)) notifySyncChanged(realtime, accountId);
   return updatedMatch;
 }

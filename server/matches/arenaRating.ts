@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns } from 'drizzle-orm';
+import { desc, getTableColumns } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import {
   calculateRating,
@@ -9,6 +9,7 @@ import {
 } from '../../core/matches';
 import type { Queryable } from '../db/database';
 import { rounds } from '../db/schema/rounds';
+import { isLiveRecordOf } from '../sync/liveRecords';
 import { getPlayer } from './matchQueries';
 
 const FIRST_PAGE_SIZE = 20;
@@ -33,7 +34,7 @@ async function listRatedRounds(
         ]),
       )
       .from(rounds)
-      .where(and(eq(rounds.ownerId, accountId), eq(rounds.isDeleted, false)))
+      .where(isLiveRecordOf(rounds, accountId))
       .orderBy(desc(rounds.startedAt), desc(rounds.id))
       .offset(offset)
       .limit(pageSize);

@@ -14,6 +14,7 @@ import {
 } from 'drizzle-orm';
 import { ServiceError } from '../../core/protocol/errors';
 import type { OpponentType } from '../../core/protocol/matches';
+import { getProfile } from '../account/profileQueries';
 import { getOnlyRow, type Queryable } from '../db/database';
 import { matches } from '../db/schema/matches';
 import { profiles } from '../db/schema/profiles';
@@ -162,19 +163,10 @@ export function countWinsAndLosses(
 }
 
 export async function getPlayer(database: Queryable, accountId: string) {
-  const [profile] = await database
-    .select({
-      name: profiles.name,
-      bowType: profiles.bowType,
-      level: profiles.level,
-    })
-    .from(profiles)
-    .where(eq(profiles.ownerId, accountId));
-  if (!profile) {
-    throw new ServiceError(
-      'missing_record',
-      `Account ${accountId} has no profile`,
-    );
-  }
-  return { accountId, ...profile };
+  const { name, bowType, level } = await getProfile(
+    database,
+    accountId,
+    'missing_record',
+  );
+  return { accountId, name, bowType, level };
 }

@@ -1,14 +1,14 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 import { groupComparableRounds } from '../../core/mental/comparableRounds';
 import { calculateProgrammeProgress } from '../../core/mental/programme';
 import { getMaxScore } from '../../core/scoring';
 import { countDaysBetween } from '../../core/training';
+import { findProfile } from '../account/profileQueries';
 import type { Queryable } from '../db/database';
 import { programmeSessions } from '../db/schema/mental';
-import { profiles } from '../db/schema/profiles';
 import { rounds } from '../db/schema/rounds';
 import { plans } from '../db/schema/training';
-import type { SyncedTable } from '../sync/entityStorage';
+import { isLiveRecordOf } from '../sync/liveRecords';
 import type { ArcherContext } from './dialogues/dialogue';
 
 const SCANNED_ROUND_COUNT = 20;
@@ -19,26 +19,21 @@ export async function readArcherContext(
   accountId: string,
   today: string,
 ): Promise<ArcherContext> {
-  const matchLiveRows = (table: SyncedTable) =>
-    and(eq(table.ownerId, accountId), eq(table.isDeleted, false));
-  const [profile] = await database
-    .select({ bowType: profiles.bowType })
-    .from(profiles)
-    .where(matchLiveRows(profiles));
+  const profile = await findProfile(database, accountId);
   const latestRounds = await database
     .select()
     .from(rounds)
-    .where(matchLiveRows(rounds))
+    .where(isLiveRecordOf(rounds, accountId))
     .orderBy(desc(rounds.startedAt))
     .limit(SCANNED_ROUND_COUNT);
   const sessions = await database
     .select()
     .from(programmeSessions)
-    .where(matchLiveRows(programmeSessions));
+    .where(isLiveRecordOf(programmeSessions, accountId));
   const [plan] = await database
     .select({ eventDate: plans.eventDate })
     .from(plans)
-    .where(matchLiveRows(plans))
+    .where(isLiveRecordOf(plans, accountId))
     .orderBy(desc(plans.createdAt))
     .limit(1);
   // Open practice has no fixed length, so its totals are not comparable.

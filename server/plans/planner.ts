@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
 import { differenceBy, isEqual, keyBy, mean } from 'es-toolkit';
 import { pickClientFields } from '../../core/protocol/entities/applyPatch';
 import type { PlanFields } from '../../core/protocol/entities/training';
@@ -22,6 +21,7 @@ import { selectWeeklyArrowCounts } from '../coachReports/volumeQueries';
 import type { Queryable } from '../db/database';
 import { plans } from '../db/schema/training';
 import type { BaseDependencies } from '../dependencies';
+import { isLiveRecordOf } from '../sync/liveRecords';
 import { deleteRecord, upsertRecord } from '../sync/recordOperations';
 import type { RecordWriter, RowOf } from '../sync/recordWriter';
 import { writeRecords } from '../sync/writeRecords';
@@ -41,7 +41,7 @@ function selectCurrentPlans(transaction: Queryable, accountId: string) {
   return transaction
     .select()
     .from(plans)
-    .where(and(eq(plans.ownerId, accountId), eq(plans.isDeleted, false)));
+    .where(isLiveRecordOf(plans, accountId));
 }
 
 async function listScheduledSessions(

@@ -3,10 +3,10 @@ import {
   createPlanEndpoint,
   regeneratePlanEndpoint,
 } from '../../core/protocol/plans';
-import { syncChangedEvent } from '../../core/protocol/sync';
 import { enforceRateLimit, type RateLimit } from '../auth/rateLimit';
 import type { ServerContext } from '../context';
 import { registerEndpoint } from '../http/registerEndpoint';
+import { notifySyncChanged } from '../sync/notifySyncChanged';
 import { createPlan, regeneratePlan } from './planner';
 
 const PLANS_PER_ACCOUNT: RateLimit = {
@@ -29,7 +29,7 @@ export function registerPlanRoutes(context: ServerContext): void {
     async ({ caller: { accountId }, body }) => {
       await enforceRateLimit(context, PLANS_PER_ACCOUNT, accountId);
       const planId = await createPlan(context, accountId, body);
-      realtime.emitToAccounts([accountId], syncChangedEvent, {});
+      notifySyncChanged(realtime, accountId);
       return { planId };
     },
   );
@@ -40,7 +40,7 @@ export function registerPlanRoutes(context: ServerContext): void {
     async ({ caller: { accountId }, params, body }) => {
       await enforceRateLimit(context, REGENERATIONS_PER_ACCOUNT, accountId);
       await regeneratePlan(context, accountId, { ...params, ...body });
-      realtime.emitToAccounts([accountId], syncChangedEvent, {});
+      notifySyncChanged(realtime, accountId);
       return {};
     },
   );

@@ -1,8 +1,9 @@
-import { syncChangedEvent, syncEndpoint } from '../../core/protocol/sync';
+import { syncEndpoint } from '../../core/protocol/sync';
 import { publishLiveState } from '../academy/liveState';
 import type { ServerContext } from '../context';
 import { registerEndpoint } from '../http/registerEndpoint';
 import { handleSyncRequest } from './handleSyncRequest';
+import { notifySyncChanged } from './notifySyncChanged';
 
 export function registerSyncRoutes(context: ServerContext): void {
   const { app, database, realtime, getNow } = context;
@@ -10,8 +11,7 @@ export function registerSyncRoutes(context: ServerContext): void {
     const { accountId, sessionId } = caller;
     const response = await handleSyncRequest(database, accountId, body);
     if (response.results.some(result => result.code === 'ok')) {
-      const options = { exceptSessionId: sessionId };
-      realtime.emitToAccounts([accountId], syncChangedEvent, {}, options);
+      notifySyncChanged(realtime, accountId, { exceptSessionId: sessionId });
       await publishLiveState(context, accountId);
     }
     return { ...response, serverTime: getNow().toISOString() };

@@ -2,6 +2,7 @@ import { readFile, rm } from 'node:fs/promises';
 import { eq, sql } from 'drizzle-orm';
 import type { JobStatus } from '../../../core/protocol/imports';
 import { getDisplayUnit } from '../../../core/units';
+import { findProfile } from '../../account/profileQueries';
 import { getOnlyRow, type Queryable } from '../../db/database';
 import { accounts } from '../../db/schema/accounts';
 import {
@@ -9,7 +10,6 @@ import {
   importUndoLogs,
   type ImportRow,
 } from '../../db/schema/imports';
-import { profiles } from '../../db/schema/profiles';
 import type { BaseDependencies } from '../../dependencies';
 import { writeRecords } from '../../sync/writeRecords';
 import { ImportError } from '../parsing/parseErrors';
@@ -42,10 +42,7 @@ async function updateOwnImport(
 async function parseUpload(context: StepContext) {
   const { database, mediaDirectory, fileImport } = context;
   const { ownerId, dateOrder, timeZone } = fileImport;
-  const [profile] = await database
-    .select({ units: profiles.units })
-    .from(profiles)
-    .where(eq(profiles.ownerId, ownerId));
+  const profile = await findProfile(database, ownerId);
   const distanceUnit = getDisplayUnit('m', profile?.units ?? 'metric');
   const bytes = await readFile(getImportFilePath(mediaDirectory, fileImport));
   return parseScoreFile(bytes, { dateOrder, timeZone, distanceUnit });

@@ -11,12 +11,12 @@ import {
   type ImportStatus,
   type JobStatus,
 } from '../../../core/protocol/imports';
-import { syncChangedEvent } from '../../../core/protocol/sync';
 import type { Caller } from '../../auth/authentication';
 import { enforceRateLimit, type RateLimit } from '../../auth/rateLimit';
 import type { ServerContext } from '../../context';
 import { parseChunk } from '../../http/chunkedUpload';
 import { registerEndpoint } from '../../http/registerEndpoint';
+import { notifySyncChanged } from '../../sync/notifySyncChanged';
 import {
   createImport,
   discardImport,
@@ -84,7 +84,7 @@ export function registerImportRoutes(context: ServerContext): void {
     const fileImport = await getImport(database, getImportKey(request));
     // The worker has no sockets, so the poll that sees its result tells the account's phones.
     if (fileImport.status === 'imported' || fileImport.status === 'undone')
-      realtime.emitToAccounts([fileImport.ownerId], syncChangedEvent, {});
+      notifySyncChanged(realtime, fileImport.ownerId);
     return fileImport;
   });
 
