@@ -8,7 +8,7 @@ import type { Account } from '../account';
 
 type Connection = Pick<Account, 'api' | 'syncScheduler'>;
 
-function getTimeZone(now: Date) {
+function getUtcOffset(now: Date) {
   return { utcOffsetMin: -now.getTimezoneOffset() };
 }
 
@@ -20,7 +20,7 @@ export async function requestPlan(
 ): Promise<void> {
   await syncScheduler.syncNow();
   await api.callEndpoint(createPlanEndpoint, {
-    body: { ...inputs, ...getTimeZone(now) },
+    body: { ...inputs, ...getUtcOffset(now) },
   });
   await syncScheduler.syncNow();
 }
@@ -32,7 +32,7 @@ export async function requestRegeneration(
 ) {
   const response = await api.callEndpoint(regeneratePlanEndpoint, {
     params: { planId },
-    body: getTimeZone(now),
+    body: getUtcOffset(now),
   });
   await syncScheduler.syncNow();
   return response;
@@ -45,6 +45,6 @@ export async function requestCoachReport(
 ) {
   await syncScheduler.syncNow();
   return api.callEndpoint(createCoachReportEndpoint, {
-    body: getTimeZone(now),
+    body: getUtcOffset(now),
   });
 }

@@ -1,13 +1,13 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { DisplayedSession } from '../../data/formAnalysis/useLocalUploads';
-import { formatRelativeDay } from '../../format/dates';
+import { formatRelativeDay, formatTime } from '../../format/dates';
 import { i18n } from '../../i18n';
 
 export function formatClipTime(createdAt: string, now: Date): string {
   return i18n.t('formAnalysis.dayAndTime', {
     day: formatRelativeDay(createdAt, now),
-    time: format(parseISO(createdAt), 'HH:mm'),
+    time: formatTime(createdAt),
   });
 }
 

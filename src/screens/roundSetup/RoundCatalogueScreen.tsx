@@ -10,7 +10,7 @@ import { predictScore } from '../../../core/statistics';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { TextField } from '../../components/form/TextField';
+import { SearchField } from '../../components/form/SearchField';
 import { ListRow } from '../../components/ListRow';
 import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -25,7 +25,7 @@ export function RoundCatalogueScreen() {
 
   return (
     <Screen title={t('rounds.catalogue.title')} layout="fixed">
-      <TextField
+      <SearchField
         label={t('rounds.catalogue.search')}
         placeholder={t('rounds.catalogue.searchPlaceholder')}
         hint={
@@ -34,9 +34,6 @@ export function RoundCatalogueScreen() {
             : t('rounds.catalogue.predictionHint', { handicap })
         }
         value={query}
-        autoCorrect={false}
-        maxLength={80}
-        enterKeyHint="search"
         onChange={setQuery}
       />
       <SectionList

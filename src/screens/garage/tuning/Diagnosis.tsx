@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { TuningFinding } from '../../../../core/equipment';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
-import { SPACING } from '../../../theme';
+import { NumberedSteps } from '../../../components/NumberedSteps';
 
 export function Diagnosis({ findings }: { findings: TuningFinding[] }) {
   const { t } = useTranslation();
@@ -25,16 +24,11 @@ export function Diagnosis({ findings }: { findings: TuningFinding[] }) {
           <AppText role="heading" variant="heading">
             {t(`garage.tuning.causes.${cause}`)}
           </AppText>
-          {adjustments.map((adjustment, index) => (
-            <View key={adjustment} style={styles.row}>
-              <AppText variant="number" color="mutedText">
-                {index + 1}
-              </AppText>
-              <AppText style={styles.text}>
-                {t(`garage.tuning.adjustments.${adjustment}`)}
-              </AppText>
-            </View>
-          ))}
+          <NumberedSteps
+            steps={adjustments.map(adjustment =>
+              t(`garage.tuning.adjustments.${adjustment}`),
+            )}
+          />
         </Card>
       ))}
       <AppText variant="caption" color="mutedText" isCentered>
@@ -43,8 +37,3 @@ export function Diagnosis({ findings }: { findings: TuningFinding[] }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
-  text: { flex: 1 },
-});

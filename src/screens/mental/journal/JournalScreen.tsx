@@ -7,7 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { TextField } from '../../../components/form/TextField';
+import { SearchField } from '../../../components/form/SearchField';
 import { Icon } from '../../../components/Icon';
 import { QueryContent } from '../../../components/QueryContent';
 import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
@@ -68,12 +68,10 @@ export function JournalScreen() {
       layout="fixed"
       footer={<Button label={t('mental.journal.new')} onPress={startEntry} />}
     >
-      <TextField
+      <SearchField
         label={t('mental.journal.search')}
         placeholder={t('mental.journal.searchPlaceholder')}
         value={searchText}
-        autoCapitalize="none"
-        enterKeyHint="search"
         onChange={changeSearchText}
       />
       <QueryContent query={query}>

@@ -7,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
+import { NumberedSteps } from '../../../components/NumberedSteps';
 import { useAccount } from '../../../data/contexts';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useConfirmedDelete } from '../useConfirmedDelete';
@@ -43,14 +44,7 @@ export function RoutineCard({ routine }: Props) {
           }
         />
       </View>
-      {steps.map((step, index) => (
-        <View key={index} style={styles.step}>
-          <AppText variant="number" color="accent" style={styles.number}>
-            {index + 1}
-          </AppText>
-          <AppText style={styles.fill}>{step}</AppText>
-        </View>
-      ))}
+      <NumberedSteps steps={steps} />
       <Button
         variant="secondary"
         label={t('mental.routines.rehearse')}
@@ -62,7 +56,5 @@ export function RoutineCard({ routine }: Props) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
-  step: { flexDirection: 'row', alignItems: 'baseline' },
-  number: { minWidth: 26 },
   fill: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
+import { NumberedSteps } from '../../../components/NumberedSteps';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StatsLine } from '../../../components/StatsLine';
 import { joinParts } from '../../../format/text';
@@ -52,14 +53,7 @@ export function DrillDetails({ drill }: Props) {
       </Card>
       <SectionHeader title={t('training.drill.steps')} />
       <Card>
-        {steps.map((step, index) => (
-          <View key={step} style={styles.step}>
-            <AppText variant="number" color="accent">
-              {index + 1}
-            </AppText>
-            <AppText style={styles.text}>{step}</AppText>
-          </View>
-        ))}
+        <NumberedSteps steps={steps} />
       </Card>
       <SectionHeader title={t('training.drill.success')} />
       <Notice tone="success" message={success} />
@@ -69,6 +63,5 @@ export function DrillDetails({ drill }: Props) {
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  step: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   text: { flex: 1 },
 });

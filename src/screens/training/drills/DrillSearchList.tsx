@@ -6,14 +6,12 @@ import { SKILLS, type Drill } from '../../../../core/training';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { EqualColumns } from '../../../components/EqualColumns';
+import { SearchField } from '../../../components/form/SearchField';
 import { SelectField } from '../../../components/form/SelectField';
-import { TextField } from '../../../components/form/TextField';
 import { LIST_CONTENT_STYLE } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { DrillRow } from './DrillRow';
 import { useDrillFilters } from './useDrillFilters';
-
-const MAX_QUERY_LENGTH = 100;
 
 interface Props {
   /** By default, opens the drill. */
@@ -27,14 +25,10 @@ export function DrillSearchList({ onPressDrill }: Props) {
 
   return (
     <>
-      <TextField
+      <SearchField
         label={t('training.drills.search')}
         placeholder={t('training.drills.searchPlaceholder')}
         value={filters.query}
-        maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
         onChange={query => changeFilters({ query })}
       />
       <FlatList
