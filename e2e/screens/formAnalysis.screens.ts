@@ -89,3 +89,21 @@ test('report', async ({ openPhone, createAccount }, testInfo) => {
   await scrollToTop(phone.getText('Progress from this angle'));
   await captureScreen(phone, 'form-report-history');
 });
+
+test('partial report', async ({ openPhone, createAccount }, testInfo) => {
+  const phone = await openPhone(await createAccount({ isPremium: true }));
+  const clipPath = testInfo.outputPath('shot.mp4');
+  const obliquePath = testInfo.outputPath('oblique.mp4');
+  await renderArcherClip(clipPath);
+  await runTrustedFfmpeg(
+    ['-i', clipPath, '-vf', 'scale=448:ih,setsar=1'],
+    obliquePath,
+  );
+  await openCapture(phone);
+  await phone.chooseOption('Other');
+  await chooseVideo(phone, obliquePath);
+  await waitForReport(phone);
+  await phone.tapButton(/^Stance.*Partly visible/);
+  await scrollToTop(phone.getButton('Move release'));
+  await captureScreen(phone, 'form-report-partial');
+});

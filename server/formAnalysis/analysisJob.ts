@@ -125,6 +125,7 @@ function saveResult(
     const [session] = await transaction
       .update(formSessions)
       .set({
+        ...(result.status === 'ready' && result.tags),
         status: result.status,
         failureReason: result.status === 'failed' ? result.failureReason : null,
         progress: null,

@@ -206,9 +206,19 @@ describeWithFfmpeg(FFMPEG_SKIP_REASON ?? 'the analysis job', () => {
     },
   );
 
+  test('the session takes the angle and handedness that the clip shows', async () => {
+    const id = await createReport({ angle: 'front', handedness: 'left' });
+    expect(await getSession(account, id)).toMatchObject({
+      angle: 'side',
+      handedness: 'right',
+    });
+  });
+
   test('history holds the earlier clips from the same angle, also after premium ends', async () => {
     const firstId = await createReport();
-    await createReport({ angle: 'rear' });
+    const rearTags = { angle: 'rear', handedness: 'right' };
+    await uploadClip(account, clip, rearTags);
+    await runQueuedJobs(async () => ({ ...readyResult, tags: rearTags }));
     const lastId = await createReport();
     backend.advanceClock(366 * DAY_MS);
 
