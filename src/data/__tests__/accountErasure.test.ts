@@ -30,6 +30,7 @@ async function openPhone(account) {
     },
     tokenStore: {
       readTokens: async () => tokens,
+      writeTokens: async value => void (tokens = value),
       clearTokens: async () => void (tokens = null),
     },
   };
