@@ -96,10 +96,10 @@ export async function startBackend(
 }
 
 /** A backend whose database and media directory are deleted when it stops. */
-export async function startTemporaryBackend(
-  options?: BackendOptions,
-): Promise<Backend> {
-  const databaseUrl = generateTemporaryDatabaseUrl();
+export async function startTemporaryBackend({
+  databaseUrl = generateTemporaryDatabaseUrl(),
+  ...options
+}: BackendOptions & { databaseUrl?: string } = {}): Promise<Backend> {
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'nockline-media-'));
   const backend = await startBackend(databaseUrl, mediaDirectory, options);
   return {

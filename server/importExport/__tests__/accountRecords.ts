@@ -49,7 +49,7 @@ export async function describeRecords(backend, account) {
 }
 
 /** A premium account with at least one record of every entity. */
-export async function createFullAccount(backend) {
+export async function createFullAccount(backend, history = { roundCount: 22 }) {
   const account = await backend.createAccount({
     isPremium: true,
     name: `Archer ${randomUUID()}`,
@@ -58,7 +58,7 @@ export async function createFullAccount(backend) {
   const { database, getNow } = backend.dependencies;
   const setupId = randomUUID();
   const rounds = simulateHistory(
-    { ...DEMO_ARCHERS[0], roundCount: 22 },
+    { ...DEMO_ARCHERS[0], ...history },
     getNow(),
     setupId,
   );
