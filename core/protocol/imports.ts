@@ -85,6 +85,7 @@ const importFailureSchema = z.object({
     'unknownColumns',
     'unclosedQuote',
     'noScores',
+    'severalArchers',
     'ambiguousDates',
     'unknownArchive',
     'damagedArchive',

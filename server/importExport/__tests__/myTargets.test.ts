@@ -119,6 +119,56 @@ test('splits trainings where the end number falls, and ends where the time chang
 });
 
 test.each([
+  [
+    'wa18',
+    'two nines in the ten ring',
+    [
+      [2, 9, 0.09],
+      [3, 10, 0.03],
+      [55, 8, 0.25],
+    ],
+  ],
+  [
+    'wa18_compound',
+    'three nines in the ten ring',
+    [
+      [3, 9, 0.09],
+      [57, 8, 0.25],
+    ],
+  ],
+  [
+    'wa18_compound',
+    'more line cutters than nines',
+    [
+      [6, 9, 0.08],
+      [14, 10, 0.06],
+      [40, 10, 0.03],
+    ],
+  ],
+  [
+    'wa18_compound',
+    'its only nine in the ten ring',
+    [
+      [1, 9, 0.08],
+      [59, 10, 0.03],
+    ],
+  ],
+  [
+    'wa18',
+    'more tens than nines at the edge of the ten ring',
+    [
+      [3, 9, 0.09],
+      [57, 10, 0.09],
+    ],
+  ],
+])('infers %s for a round with %s', (formatId, _description, groups) => {
+  const rows = groups
+    .flatMap(([arrowCount, Points, x]) => Array(arrowCount).fill({ Points, x }))
+    .map((row, index) => ({ ...row, End: Math.floor(index / 3) + 1 }));
+  expect(parseRows(rows).rounds[0].fields.formatId).toBe(formatId);
+});
+
+test.each([
   ['wa18', '9 9 8', {}],
   ['wa18_triple', '9 9 8', { Target: 'WA Vertical 3 Spot (40cm)' }],
   ['wa18_compound', '9 9 9', { x: 0.08 }],

@@ -99,7 +99,57 @@ test("takes a distance's unit from its cell, then its header, then the account",
       .rounds[0].ends[0].distanceM;
   expect(getDistanceM('Distance (yd)', '20m', 'yd')).toBe(20);
   expect(getDistanceM('Distance in yards', '20', 'm')).toBe(18.288);
+  expect(getDistanceM('Yards', '20', 'm')).toBe(18.288);
   expect(getDistanceM('Distance', '20', 'yd')).toBe(18.288);
+});
+
+test('a bare distance takes the unit that the sheet writes after the same number', () => {
+  const { rounds } = parseText(
+    'Date,Distance,1\n2024-03-14,20yd,9\n,20,9\n,18,9',
+  );
+  expect(rounds[0].ends.map(end => end.distanceM)).toEqual([
+    18.288, 18.288, 18,
+  ]);
+});
+
+test('does not score a row whose End cell is a label', () => {
+  const { rounds, lineErrors } = parseText(`Date,Distance,End,1,2
+2024-03-14,18,Sighters,7,7
+2024-03-14,18,End 1,5,3
+2024-03-14,18,End 2,4,3
+2024-03-14,18,Total,9,6
+2024-03-14,18,End 1,9,9`);
+  expect(rounds.map(round => round.total)).toEqual([15, 18]);
+  expect(lineErrors).toEqual([
+    { line: 2, cause: 'endNumber', value: 'Sighters' },
+  ]);
+});
+
+test('starts a new round where the bow changes', () => {
+  const { rounds } = parseText(
+    'Date,Distance,Bow,1\n2024-03-14,18,Recurve,9\n,,,8\n,,Longbow,3',
+  );
+  expect(rounds).toMatchObject([
+    { setupName: 'Recurve', total: 17 },
+    { setupName: 'Longbow', total: 3 },
+  ]);
+});
+
+test('reports a dash that does not separate two arrows', () => {
+  const { rounds, lineErrors } = parseText(
+    'Date,Distance,Arrows\n2024-03-14,18,X - 9-8\n,,9 8 -',
+  );
+  expect(rounds.map(listEndLabels)).toEqual([['X 9 8']]);
+  expect(lineErrors).toEqual([{ line: 3, cause: 'score', value: '-' }]);
+});
+
+test("refuses a sheet that holds a second archer's scores", () => {
+  const sheet = 'Date,Archer,Distance,1\n2024-03-14,Ann,18,9\n,,,8\n,ANN,,7';
+  expect(parseText(sheet).rounds).toMatchObject([{ total: 24 }]);
+  expect(getFailure(`${sheet}\n,Bob,,5`)).toEqual({
+    cause: 'severalArchers',
+    line: 5,
+  });
 });
 
 test('splits a day where the name changes or the end number restarts, and ignores tallies', () => {

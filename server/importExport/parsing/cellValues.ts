@@ -52,13 +52,18 @@ export function parseNumber(text: string): number {
   return exponent ? Number(`${value}e${exponent}`) : value;
 }
 
-/** Feet become yards. An unknown unit gives NaN. */
-function parseLength(text: string, defaultUnit: LengthUnit) {
+/** The number and the unit of text such as "20 yd". */
+export function splitLength(text: string): [number, LengthUnit | undefined] {
   const [, digits = '', suffix = ''] =
     QUANTITY_PATTERN.exec(text.normalize('NFKC')) ?? [];
+  return [parseNumber(digits), findLengthUnit(suffix)];
+}
+
+/** Feet become yards. An unknown unit gives NaN. */
+function parseLength(text: string, defaultUnit: LengthUnit) {
   const bareValue = parseNumber(text);
   const [value, unit] = Number.isNaN(bareValue)
-    ? [parseNumber(digits), findLengthUnit(suffix)]
+    ? splitLength(text)
     : [bareValue, defaultUnit];
   if (unit === 'ft')
     return { value: value / FEET_PER_YARD, unit: 'yd' as const };

@@ -1,4 +1,4 @@
-import { maxBy, memoize, sumBy } from 'es-toolkit';
+import { memoize, minBy } from 'es-toolkit';
 import {
   getArrowValue,
   hasPosition,
@@ -12,6 +12,12 @@ import type { DraftTarget } from './roundDraft';
 /** Under ten-zone scoring, this many arrows are all odd about once in 4,000 rounds. */
 const MIN_FIVE_ZONE_ARROW_COUNT = 12;
 
+/** Fewer plotted arrows than this do not overrule the face's likeliest system. */
+const MIN_EVIDENCE_COUNT = 3;
+
+/** In face radii: the thickest legal shaft on a 40 cm face, rounded up. */
+const MAX_SHAFT_RADIUS = 0.03;
+
 const getArrowValues = memoize(listArrowValues);
 
 export function canScoreArrows(
@@ -24,7 +30,23 @@ export function canScoreArrows(
   );
 }
 
-/** Of the systems that have every recorded value, the one that explains most positions. */
+/** The number of plotted arrows whose value is impossible in `system`, even as a line cutter. */
+function countConflicts(
+  system: ScoringSystem,
+  arrows: readonly ParsedArrow[],
+): number {
+  const getValueAt = (radius: number) =>
+    getArrowValue({ x: Math.max(radius, 0), y: 0 }, system).value;
+  return arrows.filter(hasPosition).filter(({ x, y, value }) => {
+    const radius = Math.hypot(x, y);
+    return (
+      value < getValueAt(radius) ||
+      value > getValueAt(radius - MAX_SHAFT_RADIUS)
+    );
+  }).length;
+}
+
+/** The likeliest system that has every recorded value, unless the positions contradict it. */
 export function inferScoringSystem(
   { scoringSystems, distanceUnit }: DraftTarget,
   arrows: readonly ParsedArrow[],
@@ -39,13 +61,21 @@ export function inferScoringSystem(
   ) {
     return '5_zone';
   }
-  const plottedArrows = arrows.filter(hasPosition);
-  const bestSystem = maxBy(candidates, system =>
-    sumBy(plottedArrows, arrow =>
-      Number(getArrowValue(arrow, system).value === arrow.value),
-    ),
+  const [likeliestSystem] = candidates;
+  if (!likeliestSystem)
+    return canScoreArrows('10_zone', arrows) ? '10_zone' : '11_zone';
+
+  const getConflictCount = memoize((system: ScoringSystem) =>
+    countConflicts(system, arrows),
   );
-  return (
-    bestSystem ?? (canScoreArrows('10_zone', arrows) ? '10_zone' : '11_zone')
+  const bestSystem =
+    minBy(candidates, system => getConflictCount(system)) ?? likeliestSystem;
+  // A nearly perfect round has too few arrows outside the ten to reach MIN_EVIDENCE_COUNT.
+  const requiredCount = Math.min(
+    MIN_EVIDENCE_COUNT,
+    arrows.filter(arrow => arrow.value < 10).length / 2,
   );
+  const evidenceCount =
+    getConflictCount(likeliestSystem) - getConflictCount(bestSystem);
+  return evidenceCount >= requiredCount ? bestSystem : likeliestSystem;
 }

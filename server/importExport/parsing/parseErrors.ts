@@ -16,6 +16,7 @@ const FAILURE_MESSAGES: Record<ImportFailure['cause'], string> = {
     "No header row names date, distance and arrow columns, or has MyTargets' columns in their order",
   unclosedQuote: 'A quoted field is never closed',
   noScores: 'The file is empty, or has no rows below its header',
+  severalArchers: 'The archer column holds more than one name',
   ambiguousDates:
     'The order of day and month is ambiguous. Set dateOrder to dayFirst or monthFirst',
   unknownArchive:

@@ -5,12 +5,14 @@ import { createOccurrenceCounter } from './occurrenceCounter';
 /** Each pattern matches a header's `normalizeLabel`. */
 const COLUMN_PATTERNS = {
   date: /^(date|datum|fecha)|date$/,
-  distance: /^(distance|distanz|distancia|dist|range|entfernung|afstand)/,
+  distance:
+    /^(distance|distanz|distancia|dist|range|entfernung|afstand|(?=(yards|yds|metres|meters)$))/,
   unit: /^units?$/,
   face: /^(face|facesize|targetface|targetsize)(cm)?$/,
   name: /^(round|roundname|title|session|event)$/,
   end: /^end(no|nr|number)?$/,
   total: /^(end)?(total|score|sum)$/,
+  archer: /^(archer|archername|name|shooter|athlete)$/,
   setup: /^(bow|setup)$/,
   notes: /^(notes?|comments?)$/,
 };

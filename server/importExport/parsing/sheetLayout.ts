@@ -1,3 +1,4 @@
+import { uniq, uniqBy } from 'es-toolkit';
 import { SCORING_SYSTEMS } from '../../../core/scoring';
 import { buildRounds } from './buildRounds';
 import {
@@ -7,12 +8,13 @@ import {
   parseDistance,
   parseFaceDiameterCm,
   parseNumber,
+  splitLength,
   type LengthUnit,
 } from './cellValues';
 import { getCell, type CsvLayout, type CsvRow } from './csvTable';
 import { createDateParser, findTimeOfDayMs } from './dates';
 import type { ParsedArrow } from './parsedFile';
-import { LineRejection } from './parseErrors';
+import { ImportError, LineRejection } from './parseErrors';
 import type { DraftTarget, RoundDraft } from './roundDraft';
 import { findSheetColumns, type SheetColumns } from './sheetColumns';
 import { normalizeLabel } from './text';
@@ -20,16 +22,46 @@ import { normalizeLabel } from './text';
 const SUMMARY_LABEL_PATTERN =
   /^((sub|grand |round )?totals?|sum|average|mean):?$/i;
 
-function isSummaryRow({ cells }: CsvRow): boolean {
-  return SUMMARY_LABEL_PATTERN.test(cells.find(Boolean) ?? '');
+/** A dash separates arrows only between two of them; elsewhere it may mean a miss. */
+const ARROW_SEPARATOR_PATTERN = /(?<=\w)\s*-\s*(?=\w)|[\s,;/]+/;
+
+function isSummaryRow(row: CsvRow, columns: SheetColumns): boolean {
+  return [row.cells.find(Boolean) ?? '', getCell(row, columns.end)].some(cell =>
+    SUMMARY_LABEL_PATTERN.test(cell),
+  );
+}
+
+function assertSingleArcher(rows: CsvRow[], columns: SheetColumns): void {
+  const getArcher = (row: CsvRow) =>
+    normalizeLabel(getCell(row, columns.archer));
+  const [, otherRow] = uniqBy(rows.filter(getArcher), getArcher);
+  if (!otherRow) return;
+  throw new ImportError({ cause: 'severalArchers', line: otherRow.line });
+}
+
+/** The unit that the sheet writes after each number, so that "20" follows "20 yd". */
+function findUnitsByDistance(rows: CsvRow[], columns: SheetColumns) {
+  return new Map(
+    uniq(rows.map(row => getCell(row, columns.distance)))
+      .map(splitLength)
+      .filter(([, unit]) => unit),
+  );
+}
+
+/** Reads "3", "End 3" or "3rd"; a blank cell is NaN. Rejects labels such as "Sighters". */
+function parseEndNumber(text: string): number {
+  const endNumber = Number(/\d+/.exec(text)?.[0]);
+  if (text && Number.isNaN(endNumber))
+    throw new LineRejection('endNumber', text);
+  return endNumber;
 }
 
 /**
- * Fills the cells that people leave blank when they repeat the row above. A round's name
- * and face carry over only within one date.
+ * Fills the cells that people leave blank when they repeat the row above. A round's name,
+ * face and bow carry over only within one date.
  */
 function fillRepeatedCells(rows: CsvRow[], columns: SheetColumns): CsvRow[] {
-  const { date, distance, unit, face, name } = columns;
+  const { date, distance, unit, face, name, setup } = columns;
   let previous: CsvRow = { line: 0, cells: [] };
   return rows.map(row => {
     const isSameDate = ['', getCell(previous, date)].includes(
@@ -40,7 +72,7 @@ function fillRepeatedCells(rows: CsvRow[], columns: SheetColumns): CsvRow[] {
       date,
       distance,
       unit,
-      ...(isSameDate ? [face, name] : []),
+      ...(isSameDate ? [face, name, setup] : []),
     ]) {
       const text = getCell(previous, column);
       if (text !== '') cells[column] ||= text;
@@ -53,7 +85,9 @@ function fillRepeatedCells(rows: CsvRow[], columns: SheetColumns): CsvRow[] {
 function parseArrows(row: CsvRow, columns: SheetColumns): ParsedArrow[] {
   const arrows = columns.arrows
     .map(column => getCell(row, column))
-    .flatMap(cell => (columns.isArrowList ? cell.split(/[\s,;/-]+/) : cell))
+    .flatMap(cell =>
+      columns.isArrowList ? cell.split(ARROW_SEPARATOR_PATTERN) : cell,
+    )
     .filter(Boolean)
     .map(text => ({ ...parseArrowValue(text), ...NO_POSITION }));
   // Beside a larger total, a lone number under "Arrows" is a count of arrows.
@@ -90,9 +124,11 @@ export const sheetLayout: CsvLayout = {
   readRounds(table, { dateOrder, timeZone, distanceUnit }, errors) {
     const columns = findSheetColumns(table.labels);
     const rows = fillRepeatedCells(
-      table.rows.filter(row => !isSummaryRow(row)),
+      table.rows.filter(row => !isSummaryRow(row, columns)),
       columns,
     );
+    assertSingleArcher(rows, columns);
+    const unitsByDistance = findUnitsByDistance(rows, columns);
     const parseDate = createDateParser(rows, columns.date, dateOrder);
     const drafts: RoundDraft[] = [];
     let previous = { roundKey: '', endNumber: NaN };
@@ -105,12 +141,15 @@ export const sheetLayout: CsvLayout = {
       const target = parseTarget(
         row,
         columns,
-        columns.headerUnit ?? distanceUnit,
+        columns.headerUnit ??
+          unitsByDistance.get(parseNumber(getCell(row, columns.distance))) ??
+          distanceUnit,
       );
       const arrows = parseArrows(row, columns);
       const name = getCell(row, columns.name);
-      const roundKey = `${date}/${normalizeLabel(name)}`;
-      const endNumber = parseNumber(getCell(row, columns.end));
+      const setupName = getCell(row, columns.setup);
+      const roundKey = [date, name, setupName].map(normalizeLabel).join();
+      const endNumber = parseEndNumber(getCell(row, columns.end));
 
       let draft = drafts.at(-1);
       // Ends are often numbered afresh at each distance of one round.
@@ -127,7 +166,7 @@ export const sheetLayout: CsvLayout = {
           name: /^\d{1,2}$/.test(name) ? '' : name,
           formatName: name,
           isIndoor: null,
-          setupName: getCell(row, columns.setup),
+          setupName,
           notes: [],
           ends: [],
         };

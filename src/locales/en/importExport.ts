@@ -110,6 +110,8 @@ export const importExport = {
     unclosedQuote:
       'A quotation mark on line {{line, number}} is never closed. Remove it and try again.',
     noScores: 'There are no scores in that file.',
+    severalArchers:
+      'Line {{line, number}} names a second archer. Keep only your own rows and try again. If those are names of rounds, head the column Round.',
     ambiguousDates:
       'Line {{line, number}} has the date {{value}}, which can be read in two ways.',
     unknownArchive: `That is not a CSV file or a Nockline export. Is it a spreadsheet? ${SAVE_AS_CSV}`,
