@@ -92,8 +92,40 @@ test('acceptance 8: a code links once; the coach then assigns, chats, goes live 
     await expectText(coach, 'This is no longer available');
     await expect(coach.getHeading('Round')).toBeVisible();
     await coach.tapButton('Back');
-    await expect(coach.getHeading('You are no longer linked')).toBeVisible();
+    await expect(coach.getHeading('No students yet')).toBeVisible();
+    await expect(student.getHeading('Nobody to message yet')).toBeVisible();
   });
+});
+
+test('the live view keeps a draft for each student, and closes after the last session', async ({
+  createAccount,
+  openPhone,
+  dependencies,
+}) => {
+  const account = await createAccount({ role: 'coach' });
+  for (const name of ['Ana', 'Ben']) {
+    const { accountId } = await createAccount({ name });
+    await linkAccounts(dependencies, 'coach', account.accountId, accountId);
+  }
+  const coach = await openPhone(account);
+  await coach.tapButton(/^Students/);
+  await coach.tapButton('Go live');
+  await coach.tapButton(/^Ana/);
+  await coach.tapButton('Invite another student');
+  await coach.tapButton(/^Ben/);
+  await expect(coach.getHeading('Waiting for Ben')).toBeVisible();
+
+  const messageField = coach.getByRole('textbox', 'Message');
+  await messageField.fill('Two clicks');
+  await coach.chooseOption('Ana');
+  await expect(messageField).toHaveValue('');
+  await coach.tapButton('Stop');
+  await expect(coach.getHeading('Waiting for Ben')).toBeVisible();
+  await expect(messageField).toHaveValue('Two clicks');
+
+  await sendMessage(coach, 'Two clicks right');
+  await coach.tapButton('Stop');
+  await expect(coach.getHeading('Students')).toBeVisible();
 });
 
 test('friends share a round, chat across a reconnect, duel and block', async ({
@@ -117,8 +149,7 @@ test('friends share a round, chat across a reconnect, duel and block', async ({
   await ben.tapButton('Friends');
   await expect(ben.getHeading('No shared rounds yet')).toBeVisible();
   await ana.tapButton(/^Indoor 18/);
-  await ana.tapButton('Share to…');
-  await ana.tapDialogButton('Share to friends');
+  await ana.tapButton('Share to friends');
   await ana.tapButton('Send');
   await expect(ben.getButton(/^Ana Indoor 18/)).toBeVisible();
 
@@ -155,6 +186,8 @@ test('friends share a round, chat across a reconnect, duel and block', async ({
   await ana.tapDialogButton('Report');
   await ana.chooseOption('Spam');
   await ana.tapButton('Send report');
+  await expect(ana.getHeading('Nobody to message yet')).toBeVisible();
+  await expectText(ana, 'Your report has been sent');
   await ben.tapButton('Back');
-  await expect(ben.getHeading('You are no longer linked')).toBeVisible();
+  await expectText(ben, 'You are no longer linked');
 });

@@ -28,8 +28,7 @@ test('Academy', async ({ openPhone, dependencies }) => {
   await coach.tapButton(/^Students/);
   await captureScreen(coach, 'academy-students');
   await coach.tapButton(/^Maya/);
-  await captureScreen(coach, 'academy-student-rounds');
-  for (const section of ['Dashboard', 'Form', 'Drills']) {
+  for (const section of ['Rounds', 'Dashboard', 'Form', 'Drills']) {
     await coach.chooseOption(section);
     await captureScreen(coach, `academy-student-${section.toLowerCase()}`);
   }
@@ -124,8 +123,7 @@ test('Shared form report', async ({
   await chooseVideo(student, clipPath);
   await waitForReport(student);
   await captureScreen(student, 'academy-own-report');
-  await student.tapButton('Share to…');
-  await student.tapDialogButton('Share to coach');
+  await student.tapButton('Share to coach');
   await student.fillField('Message (optional)', 'Is my elbow too high?');
   await student.tapButton('Send');
 
@@ -177,8 +175,7 @@ test('Friends and chat', async ({ createAccount, openPhone, dependencies }) => {
   await phone.page.reload();
   await phone.tapButton(/^Indoor 18/);
   await captureScreen(phone, 'friends-round-summary');
-  await phone.tapButton('Share to…');
-  await phone.tapDialogButton('Share to friends');
+  await phone.tapButton('Share to friends');
   await phone.tapButton('Select all');
   await captureScreen(phone, 'friends-share');
   await phone.tapButton('Send to 2 people');
@@ -200,7 +197,7 @@ test('Friends and chat', async ({ createAccount, openPhone, dependencies }) => {
   await phone.chooseOption('Spam');
   await captureScreen(phone, 'friends-report');
   await phone.tapButton('Send report');
-  await phone.tapButton('Done');
+  await expect(phone.getHeading('Friends')).toBeVisible();
   await phone.tapButton('Back');
   await phone.tapButton('Messages');
   await captureScreen(phone, 'friends-messages');

@@ -5,6 +5,7 @@ import { getErrorCode } from '../../core/protocol/errors';
 import { formatError } from '../format/text';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { UnavailableState } from './UnavailableState';
 
 interface Props {
   error: unknown;
@@ -13,9 +14,9 @@ interface Props {
 
 export function ErrorState({ error, onRetry }: Props) {
   const { t } = useTranslation();
-  const isDisconnected = ['offline', 'server_unavailable'].includes(
-    getErrorCode(error),
-  );
+  const errorCode = getErrorCode(error);
+  if (errorCode === 'not_found') return <UnavailableState />;
+  const isDisconnected = ['offline', 'server_unavailable'].includes(errorCode);
   return (
     <EmptyState
       icon={isDisconnected ? WifiOff : CircleAlert}

@@ -6,6 +6,8 @@ import { formatError } from '../../format/text';
 export interface Toast {
   message: string;
   isError?: boolean;
+  /** Dropped while another toast is visible. */
+  isLowPriority?: boolean;
   action?: { label: string; onPress(): unknown };
 }
 

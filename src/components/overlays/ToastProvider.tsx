@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffect, useReducer, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -17,10 +17,14 @@ const TOAST_DURATION_MS = 6000;
 /** Clears the screen header. */
 const TOP_OFFSET = 56;
 
+function selectToast(current: Toast | null, next: Toast | null) {
+  return current && next?.isLowPriority ? current : next;
+}
+
 export function ToastProvider({ children }: PropsWithChildren) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<Toast | null>(null);
+  const [toast, setToast] = useReducer(selectToast, null);
 
   useEffect(() => {
     if (!toast) return;

@@ -25,6 +25,10 @@ export const common = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
+  unavailable: {
+    title: 'This is no longer available',
+    message: 'It was deleted, or it has stopped being shared with you.',
+  },
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',

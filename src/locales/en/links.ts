@@ -4,10 +4,7 @@ import { LINK_LIMITS } from '../../../core/protocol/links';
 export const links = {
   roles: { coach: 'Coach', student: 'Student', friend: 'Friend' },
   shotBy: 'Shot by {{name}}',
-  ended: {
-    title: 'You are no longer linked',
-    message: 'To link again, one of you can make a new code.',
-  },
+  ended: 'You are no longer linked.',
   picker: {
     selectAll: 'Select all',
     selectNone: 'Select none',

@@ -6,14 +6,14 @@ import { AssignmentsScreen } from './assignments/AssignmentsScreen';
 import { CoachScreen } from './CoachScreen';
 import { GoLiveScreen } from './live/GoLiveScreen';
 import { LiveScreen } from './live/LiveScreen';
-import { StudentScreen } from './students/StudentScreen';
+import { StudentScreen, type StudentSection } from './students/StudentScreen';
 import { StudentsScreen } from './students/StudentsScreen';
 
 export type AcademyParamList = {
   Academy: undefined;
   Coach: { linkId: string };
   Students: undefined;
-  Student: { linkId: string };
+  Student: { linkId: string; initialSection?: StudentSection };
   AssignDrill: { linkId?: string };
   Assignments: undefined;
   Assignment: { linkId: string; assignmentId: string };

@@ -1,9 +1,8 @@
-import Unlink from 'lucide-react-native/icons/unlink';
-import type { ComponentType } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Link } from '../../../core/protocol/links';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { useToast } from '../../components/overlays/ToastContext';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useLinksQuery } from '../../data/links/linkQueries';
@@ -16,35 +15,32 @@ export interface LinkProps {
 interface Props {
   /** Shown while there is no link. */
   title: string;
+  /** Keeps its state when the route's `linkId` changes. */
   component: ComponentType<LinkProps>;
 }
 
-/** Renders `component` for as long as the link of the route's `linkId` is active. */
+/** Renders `component` while the link of the route's `linkId` is active, then closes the screen. */
 export function LinkLoader({ title, component: Component }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const showToast = useToast();
   const { linkId } = useRouteParams<'Chat'>();
   const query = useLinksQuery();
   const link = query.data?.find(({ id }) => id === linkId);
+  const isRevoked = query.data !== undefined && !link;
 
-  if (link) return <Component key={link.id} link={link} />;
+  useFocusEffect(
+    useCallback(() => {
+      if (!isRevoked) return;
+      showToast({ message: t('links.ended'), isLowPriority: true });
+      navigation.goBack();
+    }, [isRevoked, navigation, showToast, t]),
+  );
+
+  if (link) return <Component link={link} />;
   return (
     <Screen title={title}>
-      <QueryContent query={query}>
-        {() => (
-          <EmptyState
-            icon={Unlink}
-            title={t('links.ended.title')}
-            message={t('links.ended.message')}
-          >
-            <Button
-              variant="secondary"
-              label={t('common.done')}
-              onPress={navigation.goBack}
-            />
-          </EmptyState>
-        )}
-      </QueryContent>
+      <QueryContent query={query}>{() => null}</QueryContent>
     </Screen>
   );
 }

@@ -1,12 +1,11 @@
-import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import { useTranslation } from 'react-i18next';
 import { getDrill } from '../../../../core/training';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
+import { UnavailableState } from '../../../components/UnavailableState';
 import { Avatar } from '../../links/Avatar';
 import { LinkLoader, type LinkProps } from '../../links/LinkLoader';
 import { DrillDetails } from '../../training/drills/DrillDetails';
@@ -67,7 +66,7 @@ function AssignmentDetails({ link }: LinkProps) {
               <DrillDetails drill={getDrill(assignment.drillId)} />
             </>
           ) : (
-            <EmptyState icon={ClipboardX} title={t('errors.not_found')} />
+            <UnavailableState />
           )
         }
       </QueryContent>

@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { inviteLiveEvent } from '../../../../core/protocol/academy';
+import { AppText } from '../../../components/AppText';
 import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
 import { useLinks } from '../../../data/links/linkQueries';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -26,6 +27,9 @@ export function GoLiveScreen() {
       <FlatList
         data={links}
         contentContainerStyle={LIST_CONTENT_STYLE}
+        ListHeaderComponent={
+          <AppText color="mutedText">{t('academy.live.pickerHint')}</AppText>
+        }
         renderItem={({ item: link }) => (
           <PeerRow
             name={link.peer.name}

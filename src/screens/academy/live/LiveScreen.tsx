@@ -1,8 +1,8 @@
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { stopLiveEvent } from '../../../../core/protocol/academy';
+import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { IconButton } from '../../../components/IconButton';
@@ -33,9 +33,16 @@ function LiveView({ link }: LinkProps) {
     ({ id, liveStatus }) => liveStatus || id === link.id,
   );
 
+  async function stopSession() {
+    await sendLiveEvent(stopLiveEvent, link.id);
+    const nextLink = liveLinks.find(({ id }) => id !== link.id);
+    if (nextLink) navigation.setParams({ linkId: nextLink.id });
+    else navigation.goBack();
+  }
+
   return (
     <Screen
-      title={t('academy.live.title')}
+      title={link.peer.name}
       layout="fixed"
       headerActions={
         <>
@@ -44,35 +51,37 @@ function LiveView({ link }: LinkProps) {
             label={t('academy.live.inviteAnother')}
             onPress={() => navigation.navigate('GoLive')}
           />
-          <IconButton
-            icon={CircleStop}
-            color="error"
-            label={t('academy.live.end')}
-            isDisabled={!link.liveStatus}
-            onPress={() => sendLiveEvent(stopLiveEvent, link.id)}
-          />
+          {link.liveStatus && (
+            <Button
+              variant="text"
+              label={t('academy.live.stop')}
+              onPress={stopSession}
+            />
+          )}
         </>
       }
       footer={<ChatComposer link={link} />}
     >
-      <View>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <ChipRow role="radiogroup" aria-label={t('academy.students.title')}>
-            {liveLinks.map(({ id, peer, unreadCount: count }) => (
-              <Chip
-                key={id}
-                role="radio"
-                label={joinParts(
-                  peer.name,
-                  count > 0 && id !== link.id && t('chat.unread', { count }),
-                )}
-                isSelected={id === link.id}
-                onPress={() => navigation.setParams({ linkId: id })}
-              />
-            ))}
-          </ChipRow>
-        </ScrollView>
-      </View>
+      {liveLinks.length > 1 && (
+        <View>
+          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+            <ChipRow role="radiogroup" aria-label={t('academy.students.title')}>
+              {liveLinks.map(({ id, peer, unreadCount: count }) => (
+                <Chip
+                  key={id}
+                  role="radio"
+                  label={joinParts(
+                    peer.name,
+                    count > 0 && id !== link.id && t('chat.unread', { count }),
+                  )}
+                  isSelected={id === link.id}
+                  onPress={() => navigation.setParams({ linkId: id })}
+                />
+              ))}
+            </ChipRow>
+          </ScrollView>
+        </View>
+      )}
       <View style={styles.session}>
         <ScrollView contentContainerStyle={styles.sessionContent}>
           <LiveSession link={link} />

@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import {
+  INACTIVE_DAY_COUNT,
+  type AttentionReason,
+} from '../../../../core/academy/attention';
 import type { Student } from '../../../../core/protocol/academy';
 import { AppText } from '../../../components/AppText';
 import { formatRelativeDay } from '../../../format/dates';
@@ -11,6 +15,13 @@ import {
 } from '../../dashboard/dashboardText';
 import { TrendChart } from '../../dashboard/TrendChart';
 import { PeerRow } from '../../links/PeerRow';
+import type { StudentSection } from './StudentScreen';
+
+/** The section that shows why the student needs attention. */
+function selectSection(reasons: AttentionReason[]): StudentSection {
+  if (reasons.includes('overdue')) return 'drills';
+  return reasons.includes('declining') ? 'dashboard' : 'rounds';
+}
 
 export function StudentRow({
   link,
@@ -25,7 +36,7 @@ export function StudentRow({
   const reasonTexts = {
     unread: t('chat.unread', { count: link.unreadCount }),
     overdue: t('academy.students.overdue', { count: overdueCount }),
-    inactive: t('academy.students.inactive'),
+    inactive: t('academy.students.inactive', { count: INACTIVE_DAY_COUNT }),
   };
 
   return (
@@ -55,7 +66,12 @@ export function StudentRow({
           </>
         )
       }
-      onPress={() => navigation.navigate('Student', { linkId: link.id })}
+      onPress={() =>
+        navigation.navigate('Student', {
+          linkId: link.id,
+          initialSection: selectSection(attentionReasons),
+        })
+      }
     >
       {link.liveStatus && (
         <AppText variant="chip" color="success">

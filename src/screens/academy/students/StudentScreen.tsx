@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { ChoiceChips } from '../../../components/ChipRow';
 import { EqualColumns } from '../../../components/EqualColumns';
 import { Screen } from '../../../components/Screen';
-import { useAppNavigation } from '../../../navigation/hooks';
+import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
 import { ChatButton } from '../../chat/ChatButton';
 import { FormSessionList } from '../../formAnalysis/list/FormSessionList';
 import { LinkLoader, type LinkProps } from '../../links/LinkLoader';
@@ -17,6 +17,8 @@ import { StudentRounds } from './StudentRounds';
 
 const SECTIONS = ['rounds', 'dashboard', 'form', 'drills'] as const;
 
+export type StudentSection = (typeof SECTIONS)[number];
+
 export function StudentScreen() {
   const { t } = useTranslation();
   return <LinkLoader title={t('links.roles.student')} component={Student} />;
@@ -26,7 +28,8 @@ function Student({ link }: LinkProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const sendLiveEvent = useLiveEvent();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('rounds');
+  const { initialSection = 'rounds' } = useRouteParams<'Student'>();
+  const [section, setSection] = useState(initialSection);
 
   async function openLiveView() {
     await sendLiveEvent(inviteLiveEvent, link.id);

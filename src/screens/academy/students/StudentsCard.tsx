@@ -21,6 +21,9 @@ function StudentCounts() {
   const navigation = useAppNavigation();
   const { query, flaggedStudents } = useStudents();
   const flaggedCount = flaggedStudents.length;
+  const liveCount = useLinks('student').filter(
+    link => link.liveStatus === 'live',
+  ).length;
 
   return (
     <Card
@@ -39,6 +42,8 @@ function StudentCounts() {
               }),
               flaggedCount > 0 &&
                 t('academy.students.attentionCount', { count: flaggedCount }),
+              liveCount > 0 &&
+                t('academy.students.liveCount', { count: liveCount }),
             )
           : t(query.error ? 'common.needsConnection' : 'common.loading')}
       </AppText>
