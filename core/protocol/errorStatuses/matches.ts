@@ -3,4 +3,5 @@ export const matchesErrorStatuses = {
   room_full: 409,
   room_finished: 409,
   match_not_live: 409,
+  rematch_declined: 409,
 } as const;

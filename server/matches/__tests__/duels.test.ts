@@ -170,20 +170,31 @@ test('an unused room closes after a day and stays out of the history', async () 
   ).toEqual([]);
 });
 
-test('a rematch is reserved for the opponent, and simultaneous requests share one room', async () => {
+const requestRematch = async (player, matchId) =>
+  (await player.sendRequest(`POST /matches/${matchId}/rematch`)).body;
+
+test('a rematch is reserved for the opponent, who can decline it for good', async () => {
   const { id } = await startDuel(host, guest);
   await playHostWins(id, 3);
-  const requestRematch = async player =>
-    (await player.sendRequest(`POST /matches/${id}/rematch`)).body;
-  const invitation = await requestRematch(guest);
+  const invitation = await requestRematch(guest, id);
   await host.waitForEvent('duel:changed', match => match.rematchOfId === id);
   const thirdPlayer = await createPlayer('Cy');
   expect((await thirdPlayer.sendEvent('duel:join', invitation)).code).toBe(
     'room_full',
   );
   await host.sendRequest(`POST /matches/${invitation.id}/withdrawal`);
+  expect((await requestRematch(guest, id)).code).toBe('rematch_declined');
 
-  const rematches = await Promise.all([host, guest].map(requestRematch));
+  expect((await requestRematch(host, id)).status).toBe('waiting');
+  expect((await requestRematch(guest, id)).status).toBe('live');
+});
+
+test('simultaneous rematch requests share one room', async () => {
+  const { id } = await startDuel(host, guest);
+  await playHostWins(id, 3);
+  const rematches = await Promise.all(
+    [host, guest].map(player => requestRematch(player, id)),
+  );
   expect(rematches[0].id).toBe(rematches[1].id);
   expect((await host.getMatch(rematches[0].id)).status).toBe('live');
 });

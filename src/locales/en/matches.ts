@@ -203,4 +203,6 @@ export const matchesErrors = {
   room_full: 'That room already has two archers. Ask for a new code.',
   room_finished: 'That duel is over. Ask for a new code.',
   match_not_live: 'This match is not in play, so the arrows were not sent.',
+  rematch_declined:
+    'Your last rematch was not played. Let them ask you, or send a new room code.',
 };
