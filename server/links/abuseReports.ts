@@ -35,10 +35,13 @@ function getContact(database: Queryable, accountId: string) {
     .then(getOnlyRow);
 }
 
-async function describeReport(database: Queryable, report: AbuseReport) {
-  const { linkId, reporterId, reportedId, lastSequence } = report;
+function listExcerptMessages(
+  database: Queryable,
+  linkId: string,
+  lastSequence: number,
+) {
   const firstSequence = lastSequence - EXCERPT_MESSAGE_COUNT + 1;
-  const excerpt = await database
+  return database
     .select()
     .from(messages)
     .where(
@@ -48,12 +51,21 @@ async function describeReport(database: Queryable, report: AbuseReport) {
       ),
     )
     .orderBy(messages.sequence);
+}
+
+async function describeReport(database: Queryable, report: AbuseReport) {
+  const { linkId, reporterId, reportedId, lastSequence } = report;
+  const excerpt = linkId
+    ? await listExcerptMessages(database, linkId, lastSequence)
+    : [];
   return {
     createdAt: report.createdAt,
     reason: report.reason,
     details: report.details,
     reporter: await getContact(database, reporterId),
-    reported: await getContact(database, reportedId),
+    reported: reportedId
+      ? await getContact(database, reportedId)
+      : 'deleted account',
     messages: excerpt.map(({ sentAt, senderId, body, attachmentType }) => ({
       sentAt,
       sender: senderId === reporterId ? 'reporter' : 'reported',

@@ -18,7 +18,7 @@ import {
 } from '../../../core/protocol/links';
 import type { DrillId } from '../../../core/training';
 import { isoTimestamp } from '../isoTimestamp';
-import { createAccountColumn } from './accounts';
+import { accounts, createAccountColumn } from './accounts';
 
 /** A pending link. */
 export const linkCodes = pgTable(
@@ -115,13 +115,14 @@ export const blocks = pgTable(
   ],
 );
 
+/** A report outlives the reported account, which therefore cannot erase it. */
 export const abuseReports = pgTable(
   'abuse_reports',
   {
     id: uuid().primaryKey().defaultRandom(),
-    linkId: createLinkColumn(),
+    linkId: uuid().references(() => links.id, { onDelete: 'set null' }),
     reporterId: createAccountColumn(),
-    reportedId: createAccountColumn(),
+    reportedId: uuid().references(() => accounts.id, { onDelete: 'set null' }),
     reason: text({ enum: REPORT_REASONS }).notNull(),
     details: text().notNull(),
     /** The last message of the link that the operator is shown. */

@@ -10,6 +10,7 @@ import {
   insertRound,
   PRIVATE_NOTES,
 } from '../../links/__tests__/linkFixtures';
+import { listAbuseReports } from '../../links/abuseReports';
 import {
   playEnds,
   startDuel,
@@ -128,4 +129,21 @@ test('the operator command lists a report made after removal, with escaped text'
   ]) {
     expect(stdout).toContain(text);
   }
+});
+
+test('a report outlives the reported account, without its contact or messages', async () => {
+  const fields = { reason: 'bullying', details: 'Before the deletion' };
+  await friend.sendMessage('Unkind words');
+  await owner.sendRequest(`POST /links/${linkId}/reports`, fields);
+  expect((await friend.sendRequest('DELETE /account')).status).toBe(200);
+  expect(
+    await listAbuseReports(backend.dependencies.database, 1),
+  ).toMatchObject([
+    {
+      ...fields,
+      reporter: { email: owner.email },
+      reported: 'deleted account',
+      messages: [],
+    },
+  ]);
 });
