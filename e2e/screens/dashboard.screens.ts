@@ -15,7 +15,7 @@ test('dashboard of a plotted history', async ({ openPhone }) => {
   await captureScreen(phone, 'dashboard-home');
   await phone.tapButton(/^Dashboard/);
   await captureScreen(phone, 'dashboard');
-  await captureSection(phone, 'Where your points go', 'dashboard-group');
+  await captureSection(phone, 'Where the points go', 'dashboard-group');
   await phone.tapButton(/^Set a goal/);
   await captureScreen(phone, 'dashboard-goal');
   await phone.tapButton('Save goal');

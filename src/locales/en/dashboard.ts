@@ -50,10 +50,10 @@ export const dashboard = {
     none: 'No sign of fatigue',
     pattern: 'A real pattern',
     means:
-      'Your average arrow is {{first}} in the first third of a distance and {{last}} in the last.',
+      'The average arrow is {{first}} in the first third of a distance and {{last}} in the last.',
   },
   losses: {
-    title: 'Where your points go',
+    title: 'Where the points go',
     subtitle: 'Points lost per round',
     causes: {
       vertical: 'Up and down',
@@ -95,7 +95,7 @@ export const dashboard = {
   },
   predictions: {
     title: 'Predicted scores',
-    subtitle: 'At your handicap of {{handicap}}',
+    subtitle: 'At a handicap of {{handicap}}',
     showAll: 'See all {{count}} rounds',
   },
   volume: {
