@@ -27,11 +27,11 @@ export const academy = {
     noActivity: 'No activity yet',
     overdue_one: '{{count}} overdue drill',
     overdue_other: '{{count}} overdue drills',
-    inactive: 'No activity for {{count}}+ days',
+    inactive: 'Inactive {{count}}+ days',
     trends: {
       improving: 'Improving',
       declining: 'Declining',
-      unclear: 'No clear trend',
+      unclear: 'No trend',
     },
   },
   student: {

@@ -50,26 +50,22 @@ function AssignmentDetails({ link }: LinkProps) {
       headerActions={isStudent && <ShotTimerButton />}
       footer={assignment && action}
     >
-      <QueryContent query={query}>
-        {() =>
-          assignment ? (
-            <>
-              <Card
-                title={t(`academy.assignments.${isStudent ? 'from' : 'for'}`, {
-                  name,
-                })}
-                leading={<Avatar name={name} />}
-              >
-                {assignment.note !== '' && <AppText>{assignment.note}</AppText>}
-                <AssignmentStatus {...assignment} />
-              </Card>
-              <DrillDetails drill={getDrill(assignment.drillId)} />
-            </>
-          ) : (
-            <UnavailableState />
-          )
-        }
-      </QueryContent>
+      {assignment ? (
+        <>
+          <Card
+            title={t(`academy.assignments.${isStudent ? 'from' : 'for'}`, {
+              name,
+            })}
+            leading={<Avatar name={name} />}
+          >
+            {assignment.note !== '' && <AppText>{assignment.note}</AppText>}
+            <AssignmentStatus {...assignment} />
+          </Card>
+          <DrillDetails drill={getDrill(assignment.drillId)} />
+        </>
+      ) : (
+        <QueryContent query={query}>{() => <UnavailableState />}</QueryContent>
+      )}
     </Screen>
   );
 }

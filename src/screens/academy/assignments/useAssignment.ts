@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   deleteAssignmentEndpoint,
   listLinkAssignmentsEndpoint,
+  listOpenAssignmentsEndpoint,
   setAssignmentStatusEndpoint,
 } from '../../../../core/protocol/academy';
 import type { Link } from '../../../../core/protocol/links';
@@ -10,7 +11,7 @@ import { useAccount } from '../../../data/contexts';
 import { useApiQuery } from '../../../data/useApiQuery';
 import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
 
-export function useAssignment({ id: linkId, peer: { name } }: Link) {
+export function useAssignment({ id: linkId, peer: { name }, peerRole }: Link) {
   const { t } = useTranslation();
   const { api } = useAccount();
   const { requestConfirmation } = useDialogs();
@@ -19,9 +20,15 @@ export function useAssignment({ id: linkId, peer: { name } }: Link) {
   const query = useApiQuery(listLinkAssignmentsEndpoint, {
     params: { linkId },
   });
-  const assignment = query.data?.assignments.find(
-    ({ id }) => id === assignmentId,
+  // Home has cached this list, so its card opens without a connection.
+  const openQuery = useApiQuery(
+    listOpenAssignmentsEndpoint,
+    {},
+    { enabled: peerRole === 'coach' },
   );
+  const assignment = [query, openQuery]
+    .flatMap(({ data }) => data?.assignments ?? [])
+    .find(({ id }) => id === assignmentId);
   const params = { assignmentId };
 
   return {
