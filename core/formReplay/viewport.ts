@@ -79,11 +79,11 @@ export function fitViewport(
   const scale = Math.max(getFitScale(region), getFitScale(frame));
 
   function getOffset(axis: keyof Vector, side: keyof Extent) {
-    const slack = view[side] - frame[side] * scale;
+    const freeSpace = view[side] - frame[side] * scale;
     const centre = region[axis] + region[side] / 2;
-    return slack > 0
-      ? slack / 2
-      : clamp(view[side] / 2 - centre * scale, slack, 0);
+    return freeSpace > 0
+      ? freeSpace / 2
+      : clamp(view[side] / 2 - centre * scale, freeSpace, 0);
   }
 
   return {

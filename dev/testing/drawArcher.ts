@@ -2,7 +2,7 @@ import type { Vector } from '../../core/formAnalysis';
 
 export const DRAWING_SIZE = { width: 640, height: 480 };
 
-const COLOURS = {
+const COLORS = {
   skin: '#e0ac8a',
   shirt: '#2a62b8',
   trousers: '#2b2f3a',
@@ -49,7 +49,7 @@ function drawLine(points: Vector[], colour: string, width: number): string {
 
 function drawLimb(points: Vector[], colour: string, width: number): string {
   return (
-    drawLine(points, COLOURS.outline, width + 3) +
+    drawLine(points, COLORS.outline, width + 3) +
     drawLine(points, colour, width)
   );
 }
@@ -65,10 +65,10 @@ function drawArm(
     y: 0.65 * shoulder.y + 0.35 * elbow.y,
   };
   return [
-    drawLimb([shoulder, elbow], COLOURS.skin, 18),
-    drawLimb([shoulder, sleeveEnd], COLOURS.shirt, 23),
-    drawLimb([elbow, wrist], COLOURS.skin, 14),
-    `<ellipse cx="${hand.x}" cy="${hand.y}" rx="12" ry="9" fill="${COLOURS.skin}" stroke="${COLOURS.outline}" stroke-width="1.5"/>`,
+    drawLimb([shoulder, elbow], COLORS.skin, 18),
+    drawLimb([shoulder, sleeveEnd], COLORS.shirt, 23),
+    drawLimb([elbow, wrist], COLORS.skin, 14),
+    `<ellipse cx="${hand.x}" cy="${hand.y}" rx="12" ry="9" fill="${COLORS.skin}" stroke="${COLORS.outline}" stroke-width="1.5"/>`,
   ].join('');
 }
 
@@ -77,20 +77,20 @@ function drawLeg(side: number): string {
   return (
     drawLimb(
       [{ x: 18 * side, y: 5 }, { x: 28 * side, y: 85 }, ankle],
-      COLOURS.trousers,
+      COLORS.trousers,
       30,
     ) +
-    `<ellipse cx="${ankle.x + 5 * side}" cy="${ankle.y + 16}" rx="20" ry="10" fill="#f2f2f2" stroke="${COLOURS.outline}"/>`
+    `<ellipse cx="${ankle.x + 5 * side}" cy="${ankle.y + 16}" rx="20" ry="10" fill="#f2f2f2" stroke="${COLORS.outline}"/>`
   );
 }
 
 const TRUNK_AND_HEAD = `
-  <g stroke="${COLOURS.outline}" stroke-width="1.5">
-    <rect x="-10" y="-140" width="22" height="24" fill="${COLOURS.skin}"/>
-    <path d="M-42,-120 L-12,-125 Q0,-112 13,-125 L42,-120 L33,-45 L35,4 L-35,4 L-33,-45 Z" fill="${COLOURS.shirt}"/>
-    <ellipse cx="3" cy="-158" rx="20" ry="25" fill="${COLOURS.skin}"/>
-    <path d="M-18,-152 Q-26,-188 4,-187 Q25,-186 23,-168 Q4,-177 -8,-166 L-11,-152 Z" fill="${COLOURS.hair}"/>
-    <ellipse cx="-14" cy="-156" rx="4" ry="6" fill="${COLOURS.skin}"/>
+  <g stroke="${COLORS.outline}" stroke-width="1.5">
+    <rect x="-10" y="-140" width="22" height="24" fill="${COLORS.skin}"/>
+    <path d="M-42,-120 L-12,-125 Q0,-112 13,-125 L42,-120 L33,-45 L35,4 L-35,4 L-33,-45 Z" fill="${COLORS.shirt}"/>
+    <ellipse cx="3" cy="-158" rx="20" ry="25" fill="${COLORS.skin}"/>
+    <path d="M-18,-152 Q-26,-188 4,-187 Q25,-186 23,-168 Q4,-177 -8,-166 L-11,-152 Z" fill="${COLORS.hair}"/>
+    <ellipse cx="-14" cy="-156" rx="4" ry="6" fill="${COLORS.skin}"/>
     <path d="M12,-161 L16,-151 L10,-150 M4,-143 Q10,-140 16,-144 M-1,-166 h8 M14,-166 h7" fill="none"/>
   </g>
   <circle cx="3" cy="-161" r="2.2"/><circle cx="17" cy="-161" r="2.2"/>`;
@@ -107,7 +107,7 @@ function drawBow(
   const bottom = { x: tipX, y: grip.y + halfHeight };
   const nock = movePoint(drawHand, HAND_LENGTH, 0);
   return [
-    `<path d="M${top.x},${top.y} Q${2 * grip.x - tipX},${grip.y} ${bottom.x},${bottom.y}" fill="none" stroke="${COLOURS.bow}" stroke-width="5"/>`,
+    `<path d="M${top.x},${top.y} Q${2 * grip.x - tipX},${grip.y} ${bottom.x},${bottom.y}" fill="none" stroke="${COLORS.bow}" stroke-width="5"/>`,
     drawLine(isStringHeld ? [top, nock, bottom] : [top, bottom], '#333', 1),
     isStringHeld
       ? drawLine([nock, { x: nock.x + 175, y: grip.y - 12 }], '#111', 2)

@@ -35,7 +35,7 @@ async function removeQueuedJobs(
 }
 
 /** Replaces the sessions with their bare token hashes, and returns their ids. */
-async function retireSessions(
+async function deleteSessions(
   transaction: Queryable,
   accountId: string,
 ): Promise<string[]> {
@@ -106,7 +106,7 @@ export async function deleteAccount(
       .where(eq(accounts.id, accountId))
       .for('update');
     if (!account) return null;
-    const sessionIds = await retireSessions(transaction, accountId);
+    const sessionIds = await deleteSessions(transaction, accountId);
     const peerIds = await deleteLinks(transaction, accountId);
     await deleteAccountRows(transaction, account);
     // Before the commit, so that a crash leaves no video without an account. A running

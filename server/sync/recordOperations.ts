@@ -100,7 +100,7 @@ export async function deleteRecord(
 
 /**
  * Takes back a phone's confirmed copy, of version `copyVersion`, after a database restore.
- * The copy wins over the backup and over older copies, but not over a later edit.
+ * The copy overwrites the backup and older copies, but not a later edit.
  */
 export async function recoverRecord(
   writer: RecordWriter,

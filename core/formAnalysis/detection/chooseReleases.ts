@@ -26,7 +26,7 @@ export interface DetectedRelease extends ReleaseMoment {
 
 type VerifiedCandidate = ReleaseCandidate & { verdict: ReleaseVerdict };
 
-async function judgeCandidate(
+async function evaluateCandidate(
   sampler: PoseSampler,
   candidate: ReleaseCandidate,
 ): Promise<ReleaseVerdict> {
@@ -82,7 +82,7 @@ export async function chooseReleases(
   for (const candidate of candidates) {
     if (rejectionCount > MAX_REJECTION_COUNT * (1 + accepted.length)) break;
     if (accepted.some(stronger => isOutranked(candidate, stronger))) continue;
-    const verdict = await judgeCandidate(sampler, candidate);
+    const verdict = await evaluateCandidate(sampler, candidate);
     if (verdict === 'rejected') rejectionCount += 1;
     else accepted.push({ ...candidate, verdict });
   }

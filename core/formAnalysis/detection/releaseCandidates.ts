@@ -14,7 +14,7 @@ import type { ReleaseMoment } from './sampleShot';
 const HOLD_WINDOW = [-9, -1] as const;
 const SNAP_WINDOW = [-2, 0] as const;
 const ONSET_WINDOW = [0, 3] as const;
-const AFTERMATH_WINDOW = [5, 13] as const;
+const POST_RELEASE_WINDOW = [5, 13] as const;
 const SOUND_WINDOW = [-1, 4] as const;
 const MIN_SEPARATION_FRAMES = 8;
 
@@ -145,7 +145,7 @@ export function findReleaseCandidates({
     baseline: FrameWindow,
   ): ReleaseCandidate {
     const onset = sliceWindow(drawArm, index, ONSET_WINDOW);
-    const aftermath = sliceWindow(drawArm, index, AFTERMATH_WINDOW);
+    const postReleaseMotion = sliceWindow(drawArm, index, POST_RELEASE_WINDOW);
     // The limbs can snap within one frame. The arm must keep moving, unlike a keyframe or a flash.
     const armRatio = calculateRatio(
       median(onset),
@@ -167,7 +167,8 @@ export function findReleaseCandidates({
         ? ratio * (hasSoundOnset(loudness, index) ? SOUND_WEIGHT : 1)
         : 0,
       isImpulsive:
-        aftermath.length === 0 || Math.max(...onset) > median(aftermath),
+        postReleaseMotion.length === 0 ||
+        Math.max(...onset) > median(postReleaseMotion),
       timeScale,
       followsHold: baseline === HOLD_WINDOW,
     };

@@ -26,7 +26,7 @@ import {
 import { isoTimestamp } from '../isoTimestamp';
 import { accounts } from './accounts';
 
-/** A lease that heartbeats renew, so a player counts as away even if their API process dies. */
+/** A lease that heartbeats renew, so a player counts as away even if their API process crashes. */
 export interface Presence {
   socketId: string | null;
   awayFrom: string;

@@ -15,7 +15,7 @@ import {
 } from '../../data/garage/setupActions';
 
 /** The values of `setup`, or blank values with the profile's bow type. */
-export function useStoredValues(setup: BowSetup | null): SetupValues {
+export function useSetupValues(setup: BowSetup | null): SetupValues {
   const { bowType } = useProfile();
   return setup
     ? getSetupValues(setup)
@@ -27,7 +27,7 @@ export function useSetupDraft(setup: BowSetup | null) {
   const { t } = useTranslation();
   const { store } = useAccount();
   const showToast = useToast();
-  const storedValues = useStoredValues(setup);
+  const storedValues = useSetupValues(setup);
   const [editsBySetupId, setEditsBySetupId] = useState<
     Record<string, Partial<SetupValues>>
   >({});

@@ -8,7 +8,7 @@ import {
 } from '../../../data/garage/setupActions';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { usePlatform } from '../../../platform/PlatformContext';
-import { useStoredValues } from '../useSetupDraft';
+import { useSetupValues } from '../useSetupDraft';
 
 /** Creates a setup if `setup` is null, also when another phone deleted it during the edit. */
 export function useSetupForm(setup: BowSetup | null) {
@@ -18,7 +18,7 @@ export function useSetupForm(setup: BowSetup | null) {
 
   const form = useForm({
     schema: setupValuesSchema,
-    initialValues: useStoredValues(setup),
+    initialValues: useSetupValues(setup),
     async onSubmit(values, changedFields) {
       if (setup) await store.updateRecord('bowSetup', setup, changedFields);
       else await createSetup(store, values, clock.getNow());

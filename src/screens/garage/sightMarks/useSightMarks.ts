@@ -13,7 +13,7 @@ import { getDisplayUnit, type DistanceUnit } from '../../../../core/units';
 import { useProfile } from '../../../data/contexts';
 import { useQuantityInput } from '../useQuantityInput';
 
-function analyzeMarks(marks: readonly SightMark[]) {
+function analyseMarks(marks: readonly SightMark[]) {
   const currentMarks = selectCurrentMarks(marks);
   const currentIds = new Set(currentMarks.map(mark => mark.id));
   const replacedMarks = marks
@@ -35,7 +35,7 @@ export function useSightMarks(marks: readonly SightMark[]) {
     baseRange: DISTANCE_RANGE_M,
     initialUnit: marks.at(-1)?.distanceUnit ?? getDisplayUnit('m', units),
   });
-  const analysis = useMemo(() => analyzeMarks(marks), [marks]);
+  const analysis = useMemo(() => analyseMarks(marks), [marks]);
   const { currentMarks, curve } = analysis;
 
   return {

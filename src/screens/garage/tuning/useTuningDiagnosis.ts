@@ -9,7 +9,7 @@ import type {
   TuningMethod,
 } from '../../../../core/protocol/entities/garage';
 import { useProfile } from '../../../data/contexts';
-import { useStoredValues } from '../useSetupDraft';
+import { useSetupValues } from '../useSetupDraft';
 
 /** Handedness starts from the profile, and the release type from `setup`. */
 export function useTuningDiagnosis(
@@ -17,7 +17,7 @@ export function useTuningDiagnosis(
   setup: BowSetup | null,
 ) {
   const profile = useProfile();
-  const { bowType, hasFingerRelease } = useStoredValues(setup);
+  const { bowType, hasFingerRelease } = useSetupValues(setup);
   const [observation, setObservation] = useState<TuningObservation | null>(
     null,
   );
