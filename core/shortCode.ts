@@ -2,8 +2,8 @@ import { range } from 'es-toolkit';
 import { z } from 'zod';
 
 /** Omits every member of the look-alike groups 0OQ, 1IL, 2Z, 5S, 6G, 8B and UV. */
-export const SHORT_CODE_ALPHABET = 'ACDEFHJKMNPRTWXY3479';
-export const SHORT_CODE_LENGTH = 6;
+const SHORT_CODE_ALPHABET = 'ACDEFHJKMNPRTWXY3479';
+const SHORT_CODE_LENGTH = 6;
 
 const MAX_TYPED_LENGTH = 300;
 const EMBEDDED_CODE_PATTERN = new RegExp(
@@ -26,7 +26,7 @@ export function generateShortCode(
  * Ignores case, character width, spaces and punctuation. If `text` is a pasted message
  * that contains exactly one code, it returns that code.
  */
-export function normalizeShortCode(text: string): string {
+function normalizeShortCode(text: string): string {
   const embeddedCodes = text.match(EMBEDDED_CODE_PATTERN);
   if (embeddedCodes?.length === 1) return embeddedCodes[0];
   return text

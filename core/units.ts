@@ -2,8 +2,8 @@ import { round } from 'es-toolkit';
 import type { UnitSystem } from './protocol/entities/profile';
 import type { NumberRange } from './protocol/primitives';
 
-export const METRES_PER_YARD = 0.9144;
-export const CENTIMETRES_PER_INCH = 2.54;
+const METRES_PER_YARD = 0.9144;
+const CENTIMETRES_PER_INCH = 2.54;
 
 export const DISTANCE_UNITS = ['m', 'yd'] as const;
 export const SPEED_UNITS = ['mps', 'kph', 'mph'] as const;

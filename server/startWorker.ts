@@ -18,7 +18,7 @@ import { startPeriodicTask } from './jobs/periodicTask';
 import { startRunner } from './jobs/startRunner';
 import { deleteExpiredLinkCodes } from './links/issueCodes';
 
-export interface Worker {
+interface Worker {
   /** Resolves once the jobs in flight have finished. */
   stop(): Promise<void>;
 }

@@ -40,7 +40,7 @@ const LIGHT_COLORS: Colors = {
   success: '#00693A',
 };
 
-export interface Theme {
+interface Theme {
   name: 'dark' | 'light';
   colors: Colors;
 }

@@ -10,7 +10,7 @@ const MAX_STUDENTIZED_RESIDUAL = 4;
 /** A mark is named only if removing any other leaves this many times the squared residuals. */
 const MIN_SQUARE_SUM_RATIO = 2;
 
-export interface MarkDisagreement<Mark> {
+interface MarkDisagreement<Mark> {
   /** Null if the marks do not determine which of them is wrong. */
   outlier: Mark | null;
 }

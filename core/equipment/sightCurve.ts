@@ -11,7 +11,7 @@ const MIN_GAP_M = 0.5;
 /** Above this fraction of the marked range, a gap more than doubles the error of a mark. */
 const WIDE_GAP_FRACTION = 0.9;
 
-export interface DatedMark extends MarkPoint {
+interface DatedMark extends MarkPoint {
   /** Without it, a later array element is the newer mark. */
   createdAt?: string;
 }

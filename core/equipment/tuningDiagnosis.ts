@@ -13,7 +13,7 @@ export interface TuningObservation {
   horizontal: 'left' | 'center' | 'right';
 }
 
-export interface TuningInput extends TuningObservation {
+interface TuningInput extends TuningObservation {
   method: TuningMethod;
   handedness: Handedness;
   releaseType: ReleaseType;

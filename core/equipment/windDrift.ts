@@ -11,7 +11,7 @@ export interface WindFace {
   scoringSystem: ScoringSystem;
 }
 
-export interface WindInput extends WindFace {
+interface WindInput extends WindFace {
   distanceM: number;
   speedMps: number;
   /** Where the wind comes from: 12 is the target, and 3 is the archer's right. */

@@ -46,7 +46,7 @@ export const keypointsSchema = z.object({
   frames: z.array(keypointFrameSchema),
 });
 
-export type Keypoint = z.infer<typeof keypointSchema>;
+type Keypoint = z.infer<typeof keypointSchema>;
 export type KeypointFrame = z.infer<typeof keypointFrameSchema>;
 export type Keypoints = z.infer<typeof keypointsSchema>;
 

@@ -9,7 +9,7 @@ import type { Handedness } from '../protocol/entities/profile';
 import { getPose, type VisiblePose, type PoseTrack } from './pose';
 import { includesTime, type TimeRange } from './timeline';
 
-export interface AngleMark {
+interface AngleMark {
   name: 'bowElbow' | 'drawForearm' | 'trunk';
   position: Vector;
   /** Inside the bow elbow, of the forearm above level, or of the trunk from upright. */
@@ -44,7 +44,7 @@ export function listAngleMarks(
   return marks;
 }
 
-export type HandPath = (Vector & { timeSeconds: number })[];
+type HandPath = (Vector & { timeSeconds: number })[];
 
 /** The visible positions of each wrist during `range`. */
 export function traceHandPaths(track: PoseTrack, range: TimeRange): HandPath[] {

@@ -15,7 +15,7 @@ interface Extent {
   height: number;
 }
 
-export type Rectangle = Vector & Extent;
+type Rectangle = Vector & Extent;
 
 /** Maps a point of a picture to a view. */
 export interface Viewport {

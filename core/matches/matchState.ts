@@ -40,7 +40,7 @@ export interface MatchState {
 }
 
 /** What `end` adds to each side's score. */
-export function calculateEndPoints(
+function calculateEndPoints(
   format: MatchFormat,
   end: MatchEnd,
 ): BySide<number> {

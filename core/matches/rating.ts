@@ -4,7 +4,7 @@ import type { Round } from '../protocol/entities/round';
 import { getRoundCompletion } from '../scoring';
 
 export const RATED_ROUND_COUNT = 5;
-export const MAX_RATING = 9.95;
+const MAX_RATING = 9.95;
 
 const DEFAULT_RATINGS: Record<Level, number> = {
   beginner: 6,

@@ -2,7 +2,7 @@ import { MATCH_LENGTHS, SET_POINTS, WINNING_SET_POINTS } from './matchFormats';
 import { getOtherSide, type Side } from './sides';
 import { replayTurns, type TurnLog } from './turns';
 
-export interface RequiredTotal {
+interface RequiredTotal {
   goal: 'set' | 'lead' | 'match' | 'tiedSet' | 'tiedTotal';
   /** May be below zero or above the maximum of an end. */
   total: number;

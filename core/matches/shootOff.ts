@@ -18,7 +18,7 @@ export interface MatchArrow extends ArrowValue {
 
 export type ShootOff = BySide<MatchArrow>;
 
-export function isMeasured({ a, b }: ShootOff): boolean {
+function isMeasured({ a, b }: ShootOff): boolean {
   return typeof a.radius === 'number' && typeof b.radius === 'number';
 }
 

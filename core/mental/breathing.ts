@@ -64,7 +64,7 @@ export function getPatternDurationMs(pattern: BreathingPattern): number {
   return getCycleSeconds(pattern) * pattern.cycleCount * SECOND_MS;
 }
 
-export interface BreathingPosition {
+interface BreathingPosition {
   cycleIndex: number;
   phaseKind: BreathingPhase['kind'];
   /** Until the phase ends, rounded up. */

@@ -12,7 +12,7 @@ import { DISTANCE_RANGE_M, FACE_DIAMETER_RANGE_CM } from './entities/round';
 import { createRangeSchema, idSchema, timestampSchema } from './primitives';
 
 export const OPPONENT_TYPES = ['ai', 'friend'] as const;
-export const ARENA_MODES = ['matchplay', 'qualification'] as const;
+const ARENA_MODES = ['matchplay', 'qualification'] as const;
 export const MATCH_STATUSES = [
   'waiting',
   'live',

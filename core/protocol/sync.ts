@@ -8,7 +8,7 @@ import { defineServerEvent } from './socketEvent';
 export const PROTOCOL_VERSION = 1;
 export const MAX_MUTATIONS_PER_REQUEST = 500;
 export const MAX_SYNC_REQUEST_BYTES = 1_000_000;
-export const MAX_CHANGES_PER_PAGE = 2000;
+const MAX_CHANGES_PER_PAGE = 2000;
 
 export const mutationSchema = z.object({
   id: idSchema,

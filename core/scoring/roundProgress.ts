@@ -3,8 +3,7 @@ import type { Round, Stage } from '../protocol/entities/round';
 import { getMaxArrowValue } from './scoringSystems';
 
 /** Only a `complete` round counts toward trends and personal bests. */
-export type RoundCompletion =
-  'inProgress' | 'complete' | 'incomplete' | 'overfull';
+type RoundCompletion = 'inProgress' | 'complete' | 'incomplete' | 'overfull';
 
 /** Sums a per-end figure over a format; null in open practice. */
 function sumOverEnds(

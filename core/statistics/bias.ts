@@ -4,7 +4,7 @@ import { BIAS_THRESHOLD, calculateRadius, type Point } from '../scoring';
 const MIN_ARROW_COUNT = 6;
 const SIGNIFICANCE_LEVEL = 0.01;
 
-export interface BiasEvidence {
+interface BiasEvidence {
   arrowCount: number;
   centroid: Point;
   /** The probability that a centred, circular group has a centroid this far out. */

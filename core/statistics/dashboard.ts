@@ -31,7 +31,7 @@ import { buildTrendSeries, type TrendSeries } from './trendSeries';
 import { calculateWeeklyVolume, type WeekVolume } from './weeklyVolume';
 
 /** One archer's records, in any order. */
-export interface DashboardRecords {
+interface DashboardRecords {
   rounds: readonly Round[];
   goals: readonly Goal[];
   arrowLogs: readonly ArrowLog[];

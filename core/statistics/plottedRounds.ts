@@ -27,7 +27,7 @@ export interface PlottedGroup {
   fit: GroupFit | null;
 }
 
-export interface PlottedRound {
+interface PlottedRound {
   round: Pick<Round, 'stages'>;
   ends: readonly ScoredEnd[];
 }

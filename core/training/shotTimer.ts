@@ -16,14 +16,14 @@ export interface EndTiming {
   lineCount: number;
 }
 
-export interface TimerReading {
+interface TimerReading {
   phase: 'walkUp' | 'shooting' | 'warning' | 'finished';
   lineIndex: number;
   /** Until the walk-up or the shooting time ends. */
   remainingMs: number;
 }
 
-export interface TimerSignal {
+interface TimerSignal {
   elapsedMs: number;
   blastCount: 1 | 2 | 3;
 }

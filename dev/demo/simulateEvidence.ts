@@ -17,7 +17,7 @@ import {
 /** Per axis, in face radii. */
 export const CLUB_SIGMA = 0.15;
 
-export interface DailyRoundOptions {
+interface DailyRoundOptions {
   /** How the archer differs from a centred, circular group of `CLUB_SIGMA`. */
   fault?: Partial<ArcherModel>;
   roundCount?: number;

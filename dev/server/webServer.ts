@@ -9,7 +9,7 @@ import { createViteConfig } from './viteConfig';
 
 const HOST = '127.0.0.1';
 
-export interface WebServer {
+interface WebServer {
   url: string;
   stop(): Promise<void>;
 }

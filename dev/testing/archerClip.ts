@@ -17,11 +17,11 @@ const RECOIL_SECONDS = 0.25;
 const BOW_ARM_DROP_SECONDS = 0.1;
 const LET_DOWN_SECONDS = 0.9;
 
-export type ArcherFaults = Partial<
+type ArcherFaults = Partial<
   Pick<ArcherPosture, 'leanDegrees' | 'bowElbowDegrees' | 'bowArmDropDegrees'>
 >;
 
-export interface ArcherClipOptions {
+interface ArcherClipOptions {
   faults?: ArcherFaults;
   handedness?: Handedness;
   /** The archer eases the string forward instead of releasing it. */

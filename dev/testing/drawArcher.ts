@@ -1,6 +1,6 @@
 import type { Vector } from '../../core/formAnalysis';
 
-export const DRAWING_SIZE = { width: 640, height: 480 };
+const DRAWING_SIZE = { width: 640, height: 480 };
 
 const COLORS = {
   skin: '#e0ac8a',

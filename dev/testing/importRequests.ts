@@ -20,7 +20,7 @@ async function requestImport(
   return getImportEndpoint.response.parse(body);
 }
 
-export async function waitForImportJob(
+async function waitForImportJob(
   account: TestAccount,
   id: string,
 ): Promise<FileImport> {

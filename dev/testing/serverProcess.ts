@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import type { Backend } from '../server/backend';
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   /** Sends SIGKILL, so the process runs no shutdown code. */
   kill(): Promise<void>;

@@ -13,7 +13,7 @@ import { getPlayerSide } from './matchRecord';
 const MAX_MATCH_COUNT = 50;
 
 /** One archer's arrows from the locked ends of one match. */
-export interface MatchArrows {
+interface MatchArrows {
   startedAt: string;
   distanceM: number;
   faceDiameterCm: number;

@@ -2,7 +2,7 @@ import type { Server } from 'socket.io';
 
 const BATCH_EVENT_NAME = 'broadcasts';
 
-export interface Broadcast {
+interface Broadcast {
   rooms: string[];
   exceptRooms: string[];
   eventName: string;

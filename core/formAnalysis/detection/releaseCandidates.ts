@@ -44,7 +44,7 @@ export interface ReleaseCandidate extends ReleaseMoment {
 }
 
 /** Element n of each list belongs to time `startSeconds` + n / `frameRate`. */
-export interface ReleaseSignals {
+interface ReleaseSignals {
   startSeconds: number;
   frameRate: number;
   timeScale: number;

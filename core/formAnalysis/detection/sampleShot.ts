@@ -34,7 +34,7 @@ export interface ReleaseMoment {
   timeScale: number;
 }
 
-export interface Hold {
+interface Hold {
   fullDraw: FullDraw;
   holdPoses: Pose[];
   anchorTimeSeconds: number | null;

@@ -55,7 +55,7 @@ export function getPartition(
   return partitioning.by === 'month' ? value.slice(0, 'yyyy-mm'.length) : value;
 }
 
-export interface ResolvedReference extends Pick<Reference, 'onDelete'> {
+interface ResolvedReference extends Pick<Reference, 'onDelete'> {
   sourceEntity: EntityName;
   field: string;
   targetEntity: EntityName;

@@ -26,7 +26,7 @@ const PHASE_SKILLS: Record<PlanPhase, Skill[]> = {
 };
 const LIGHT_WEEK_SKILLS: Skill[] = ['recovery', 'mental', 'anchor'];
 
-export interface SessionContext {
+interface SessionContext {
   plan: PlanFields;
   week: PlanWeek;
   /** The position of the session's original date in the plan, so a moved session keeps its drills. */

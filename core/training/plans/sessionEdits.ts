@@ -7,7 +7,7 @@ export interface Session extends SessionFields {
   id: string;
 }
 
-export type SessionState = SessionFields['status'] | 'missed';
+type SessionState = SessionFields['status'] | 'missed';
 
 /** `missed` is a pending session whose date has passed. */
 export function getSessionState(

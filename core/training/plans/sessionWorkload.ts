@@ -7,12 +7,12 @@ import { ARROWS_PER_SHORT_END } from './planVolume';
 const MINUTES_PER_ARROW = 0.7;
 const DURATION_STEP_MIN = 5;
 
-export interface Workload {
+interface Workload {
   arrowCount: number;
   durationMin: number;
 }
 
-export interface SessionWorkload extends Workload {
+interface SessionWorkload extends Workload {
   blocks: (Workload & { drill: Drill })[];
   /** The arrows that the drills leave over. */
   freeShooting: Workload;

@@ -27,7 +27,7 @@ import { isoTimestamp } from '../isoTimestamp';
 import { accounts } from './accounts';
 
 /** A lease that heartbeats renew, so a player counts as away even if their API process crashes. */
-export interface Presence {
+interface Presence {
   socketId: string | null;
   awayFrom: string;
 }

@@ -4,7 +4,7 @@ import type { Queryable } from '../../db/database';
 
 const DEFAULT_PAGE_SIZE = 200;
 
-export interface PagedQuery<Table extends PgTable> {
+interface PagedQuery<Table extends PgTable> {
   table: Table;
   condition: SQL | undefined;
   /** The sort order. Together, these fields must be unique among the matching rows. */

@@ -15,7 +15,7 @@ const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 const JOB_TIMEOUT_MS = 20 * MINUTE_MS;
 const MAX_HEAP_MEGABYTES = 3072;
 
-export interface ImportRunner {
+interface ImportRunner {
   /** Runs the step of the import that names `jobId`. Running it again changes nothing. */
   runJob(jobId: string): Promise<void>;
   stop(): Promise<void>;

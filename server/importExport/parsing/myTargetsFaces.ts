@@ -4,7 +4,7 @@ import { normalizeLabel } from './text';
 
 const MAX_TARGET_LENGTH = 100;
 
-export interface MyTargetsFace {
+interface MyTargetsFace {
   /** The printed spot's radius as a fraction of the full face's; null if the app cannot draw the face. */
   spotRadius: number | null;
   scoringSystems: ScoringSystem[];

@@ -36,7 +36,7 @@ export interface Classification {
   mentionsPain: boolean;
 }
 
-export interface EmbeddedText {
+interface EmbeddedText {
   text: string;
   embedding: number[];
 }

@@ -17,7 +17,7 @@ export interface Axis {
   formatTick?(value: number): string;
 }
 
-export interface ChartScales {
+interface ChartScales {
   scaleX(value: number): number;
   scaleY(value: number): number;
 }

@@ -20,7 +20,7 @@ import {
   type RequestSender,
 } from './httpClient';
 
-export interface AuthState {
+interface AuthState {
   credentials: Credentials | null;
   /** Set when the server ended the session, so that the sign-in screen can say why. */
   termination: { code: ErrorCode; email: string } | null;

@@ -32,15 +32,15 @@ const TRANSIENT_ERROR_CODES: ErrorCode[] = [
   'upload_offset_mismatch',
 ];
 
-export type ClipDetails = Omit<NewFormSession, 'id' | 'sizeBytes'>;
+type ClipDetails = Omit<NewFormSession, 'id' | 'sizeBytes'>;
 
-export interface PendingUpload extends NewFormSession {
+interface PendingUpload extends NewFormSession {
   createdAt: string;
   /** The file is deleted, and the server has yet to delete the session. */
   isCancelled: boolean;
 }
 
-export interface UploadActivity {
+interface UploadActivity {
   receivedBytes?: number;
   /** Why the last attempt failed. */
   errorCode?: ErrorCode;

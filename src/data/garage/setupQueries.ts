@@ -54,7 +54,7 @@ export const garageQuery: LocalQuery<Garage> = {
 };
 
 /** Sums over every round shot with a setup, unfinished ones included. */
-export interface SetupUsage {
+interface SetupUsage {
   arrowCount: number;
   total: number;
 }

@@ -13,7 +13,7 @@ const SETTING_NAMES = [
 ] as const;
 
 /** What Round setup decides, and what "Repeat last round" copies. */
-export type RoundSettings = Pick<RoundFields, (typeof SETTING_NAMES)[number]>;
+type RoundSettings = Pick<RoundFields, (typeof SETTING_NAMES)[number]>;
 
 /** Returns the id of the new round. */
 export function startRound(

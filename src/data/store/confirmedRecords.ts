@@ -22,7 +22,7 @@ const getMonthListKey = (entity: EntityName) => `months:${entity}`;
 const getMonthPointerKey = (entity: EntityName, id: string) =>
   `monthOf:${entity}:${id}`;
 
-export function isPartitionedByMonth(entity: EntityName): boolean {
+function isPartitionedByMonth(entity: EntityName): boolean {
   return getEntityDefinition(entity).partitioning?.by === 'month';
 }
 

@@ -29,9 +29,9 @@ import {
   isRejectedDelete,
 } from './rejections';
 
-export type MutationDraft = Omit<Mutation, 'id'>;
+type MutationDraft = Omit<Mutation, 'id'>;
 
-export interface LocalStoreState {
+interface LocalStoreState {
   /** Null if the next pull starts from the beginning. */
   cursor: string | null;
   /** A confirmed value was corrupt, and the pull that replaces it has not finished. */

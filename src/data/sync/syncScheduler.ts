@@ -12,7 +12,7 @@ import { syncStore, type SyncOptions } from './syncStore';
 const WRITE_DEBOUNCE_MS = 600;
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
-export interface SyncActivity {
+interface SyncActivity {
   /** The rounds received so far by a pull of several pages; null at other times. */
   downloadedRoundCount: number | null;
   /** Why the last attempt failed; null after a success. */

@@ -16,7 +16,7 @@ import type { SetupValues } from '../../data/garage/setupActions';
 import { findInvalidMeasurement, useMeasurementUnit } from './measurements';
 
 /** The setup form and the calculators share these fields. */
-export interface SetupFieldProps {
+interface SetupFieldProps {
   form: Pick<Form<SetupValues>, 'values' | 'bindField'>;
 }
 

@@ -8,7 +8,7 @@ import { cropRegion } from './cropRegion';
 import { OnnxGraphBuilder } from './OnnxGraphBuilder';
 import type { Region } from './region';
 
-export interface ModelDefinition<OutputName extends string> {
+interface ModelDefinition<OutputName extends string> {
   /** A file of the `@mediapipe/pose` package. */
   fileName: string;
   inputSize: number;
@@ -18,7 +18,7 @@ export interface ModelDefinition<OutputName extends string> {
   threadCount: number;
 }
 
-export type RunModel<OutputName extends string> = (
+type RunModel<OutputName extends string> = (
   frame: VideoFrame,
   region: Region,
 ) => Promise<Record<OutputName, Float32Array>>;

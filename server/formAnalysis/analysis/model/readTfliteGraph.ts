@@ -29,7 +29,7 @@ export interface TfliteOperator {
 }
 
 /** A tensor's id is its index in `tensors`. `operators` are in execution order. */
-export interface TfliteGraph {
+interface TfliteGraph {
   tensors: TfliteTensor[];
   operators: TfliteOperator[];
   inputId: number;

@@ -6,7 +6,7 @@ import { useHaptics } from '../../../data/useHaptics';
 import type { Recorder, VideoFile } from '../../../platform/camera';
 import { usePlatform } from '../../../platform/PlatformContext';
 
-export interface RecordingState {
+interface RecordingState {
   phase: 'idle' | 'countdown' | 'recording';
   /** Of the countdown or of the recording. */
   remainingSeconds: number;

@@ -6,7 +6,7 @@ const TEAR_HALF_LENGTH = 12;
 const VANES_PATH = 'M0 -14L2.6 -1.5L12 7L0 3L-12 7L-2.6 -1.5Z';
 const GROUP_OFFSETS = ['-11 -7', '11 -7', '0 13'];
 
-export interface ShapeProps {
+interface ShapeProps {
   /** The cell's offset from the middle of the grid: -1, 0 or 1, with y downward. */
   x: number;
   y: number;

@@ -16,7 +16,7 @@ import {
 } from '../matchText';
 import type { PlayStep, PlayView } from './useMatchPlay';
 
-export interface Commentary {
+interface Commentary {
   headline: string;
   detail?: string;
 }

@@ -20,7 +20,7 @@ const PHASE_CUES: Record<BreathingPhase['kind'], HapticCue> = {
   holdEmpty: 'tap',
 };
 
-export type BreathingStatus = 'ready' | 'running' | 'paused' | 'finished';
+type BreathingStatus = 'ready' | 'running' | 'paused' | 'finished';
 
 export function useBreathing(initialPatternId: BreathingPatternId) {
   const { clock, appState } = usePlatform();
