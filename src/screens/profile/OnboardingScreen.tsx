@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ArcherFields } from './ArcherFields';
+import { UnitsField } from './UnitsField';
 import { useOnboarding } from './useOnboarding';
 import { useSignOut } from './useSignOut';
 
@@ -30,6 +31,7 @@ export function OnboardingScreen() {
     >
       <AppText color="mutedText">{t('auth.onboarding.introduction')}</AppText>
       <ArcherFields form={form} />
+      <UnitsField {...form.bindField('units')} />
     </Screen>
   );
 }

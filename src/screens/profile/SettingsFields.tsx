@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { UNIT_SYSTEMS } from '../../../core/protocol/entities/profile';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { THEME_PREFERENCES } from '../../data/device';
 import { ReminderSetting } from '../training/reminders/ReminderSetting';
+import { UnitsField } from './UnitsField';
 import { useProfileSettings } from './useProfileSettings';
 
 export function SettingsFields() {
@@ -11,14 +11,7 @@ export function SettingsFields() {
   const { units, saveUnits, settings, updateSettings } = useProfileSettings();
   return (
     <>
-      <ChoiceField
-        label={t('profile.units')}
-        hint={t(`profile.unitHints.${units}`)}
-        options={UNIT_SYSTEMS}
-        value={units}
-        getOptionLabel={option => t(`profile.unitSystems.${option}`)}
-        onChange={saveUnits}
-      />
+      <UnitsField value={units} onChange={saveUnits} />
       <ChoiceField
         label={t('profile.theme')}
         options={THEME_PREFERENCES}

@@ -1,24 +1,25 @@
+import {
+  profileFieldsSchema,
+  type UnitSystem,
+} from '../../../core/protocol/entities/profile';
 import { useForm } from '../../components/form/useForm';
 import { useAccount } from '../../data/contexts';
-import { archerSchema, type ArcherValues } from './ArcherFields';
+import type { ArcherValues } from './ArcherFields';
 
-const INITIAL_VALUES: ArcherValues = {
+const INITIAL_VALUES: ArcherValues & { units: UnitSystem } = {
   name: '',
   bowType: null,
   level: null,
   handedness: null,
+  units: 'metric',
 };
 
 export function useOnboarding() {
   const { accountId, store } = useAccount();
   return useForm({
-    schema: archerSchema,
+    schema: profileFieldsSchema.omit({ role: true }),
     initialValues: INITIAL_VALUES,
     onSubmit: archer =>
-      store.createRecord(
-        'profile',
-        { ...archer, role: 'archer', units: 'metric' },
-        accountId,
-      ),
+      store.createRecord('profile', { ...archer, role: 'archer' }, accountId),
   });
 }
