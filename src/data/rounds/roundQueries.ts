@@ -59,7 +59,17 @@ export const lastRoundQuery: LocalQuery<Round | null> = {
   key: ['lastRound'],
   entities: ['round'],
   async readData(records) {
+    const [lastRound] = await latestRoundsQuery.readData(records);
+    return lastRound ?? null;
+  },
+};
+
+/** The open and recently closed rounds, newest first. */
+export const latestRoundsQuery: LocalQuery<Round[]> = {
+  key: ['latestRounds'],
+  entities: ['round'],
+  async readData(records) {
     const { openRounds, recentRounds } = await records.getHomeSummary();
-    return [...openRounds, ...recentRounds].sort(compareNewestFirst)[0] ?? null;
+    return [...openRounds, ...recentRounds].sort(compareNewestFirst);
   },
 };

@@ -84,7 +84,6 @@ function getValuesOfRound(
       const { distanceM, endCount, ...sharedFields } = stage;
       return {
         ...sharedFields,
-        catalogueFormatId: findCatalogueRound(formatId)?.formatId ?? null,
         distance: distanceM && convertFromMetres(distanceM, stage.distanceUnit),
         endCount: endCount ?? defaults.endCount,
         isOpenPractice: endCount === null,
@@ -102,15 +101,22 @@ function getValuesOfRound(
   }
 }
 
-/** The last round's format, with defaults for the archer's bow in the other round types. */
+/**
+ * Selects the format of `latestRounds[0]`. Every other round type has the options of its
+ * newest round in `latestRounds`, or else the defaults for the archer's bow.
+ */
 export function getInitialFormatValues(
   { bowType, units }: Profile,
-  lastRound: Round | null,
+  latestRounds: readonly Round[],
 ): FormatValues {
+  const [lastRound] = latestRounds;
   const isMetric = units === 'metric';
   const defaults: FormatValues = {
     roundType: lastRound?.roundType ?? 'indoor18',
-    catalogueFormatId: null,
+    catalogueFormatId:
+      lastRound?.roundType === 'custom'
+        ? (findCatalogueRound(lastRound.formatId)?.formatId ?? null)
+        : null,
     indoorFace: 'full',
     isInnerTen: false,
     wa720FormatId: WA_720_BY_BOW_TYPE[bowType],
@@ -125,10 +131,10 @@ export function getInitialFormatValues(
     endCount: 10,
     isOpenPractice: false,
   };
-  return {
-    ...defaults,
-    ...(lastRound && getValuesOfRound(lastRound, defaults)),
-  };
+  return latestRounds.reduceRight(
+    (values, round) => ({ ...values, ...getValuesOfRound(round, values) }),
+    defaults,
+  );
 }
 
 const endCountSchema = createRangeSchema(END_COUNT_RANGE).int();

@@ -12,7 +12,7 @@ import { useForm } from '../../components/form/useForm';
 import { useAccount, useProfile } from '../../data/contexts';
 import { defaultSetupQuery } from '../../data/garage/setupQueries';
 import { startRound } from '../../data/rounds/roundActions';
-import { lastRoundQuery } from '../../data/rounds/roundQueries';
+import { latestRoundsQuery } from '../../data/rounds/roundQueries';
 import type { LocalQuery } from '../../data/useLocalQuery';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -31,30 +31,31 @@ export interface RoundSetupValues extends FormatValues {
 }
 
 export interface RoundSetupDefaults {
-  lastRound: Round | null;
+  latestRounds: Round[];
   setupId: string | null;
 }
 
 export const roundSetupDefaultsQuery: LocalQuery<RoundSetupDefaults> = {
   key: ['roundSetupDefaults'],
-  entities: [...lastRoundQuery.entities, ...defaultSetupQuery.entities],
+  entities: [...latestRoundsQuery.entities, ...defaultSetupQuery.entities],
   async readData(records) {
-    const [lastRound, defaultSetup] = await Promise.all([
-      lastRoundQuery.readData(records),
+    const [latestRounds, defaultSetup] = await Promise.all([
+      latestRoundsQuery.readData(records),
       defaultSetupQuery.readData(records),
     ]);
     return {
-      lastRound,
-      setupId: defaultSetup?.id ?? lastRound?.setupId ?? null,
+      latestRounds,
+      setupId: defaultSetup?.id ?? latestRounds[0]?.setupId ?? null,
     };
   },
 };
 
-export function useRoundSetup({ lastRound, setupId }: RoundSetupDefaults) {
+export function useRoundSetup({ latestRounds, setupId }: RoundSetupDefaults) {
   const { store } = useAccount();
   const { clock } = usePlatform();
   const profile = useProfile();
   const navigation = useAppNavigation();
+  const [lastRound] = latestRounds;
 
   const form = useForm({
     schema: (values: RoundSetupValues) =>
@@ -65,7 +66,7 @@ export function useRoundSetup({ lastRound, setupId }: RoundSetupDefaults) {
         }),
       ),
     initialValues: {
-      ...getInitialFormatValues(profile, lastRound),
+      ...getInitialFormatValues(profile, latestRounds),
       input: lastRound?.input ?? 'face',
       isIndoor: lastRound?.isIndoor ?? true,
       setupId,
