@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RADIUS, SPACING, useTheme } from '../theme';
 import { AppText } from './AppText';
+import { IsInColumnContext } from './EqualColumns';
 import { Tappable, type TapProps } from './Tappable';
 
 const LABEL_COLORS = {
@@ -18,12 +20,14 @@ interface Props extends TapProps {
 export function Button({ label, variant = 'primary', ...tapProps }: Props) {
   const { colors } = useTheme();
   const labelColor = LABEL_COLORS[variant];
+  const isInColumn = use(IsInColumnContext);
   return (
     <Tappable
       {...tapProps}
       aria-label={label}
       style={[
         styles.button,
+        isInColumn && styles.columnButton,
         variant !== 'text' && { backgroundColor: colors[variant] },
       ]}
     >
@@ -48,4 +52,5 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     borderRadius: RADIUS.default,
   },
+  columnButton: { flexGrow: 1 },
 });

@@ -1,6 +1,14 @@
-import { Children, isValidElement, type PropsWithChildren } from 'react';
+import {
+  Children,
+  createContext,
+  isValidElement,
+  type PropsWithChildren,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme';
+
+/** True inside a column, where a button grows to the height of its row. */
+export const IsInColumnContext = createContext(false);
 
 /** Buttons or fields side by side, with equal widths. */
 export function EqualColumns({ children }: PropsWithChildren) {
@@ -10,7 +18,7 @@ export function EqualColumns({ children }: PropsWithChildren) {
         .filter(isValidElement)
         .map(child => (
           <View key={child.key} style={styles.column}>
-            {child}
+            <IsInColumnContext value>{child}</IsInColumnContext>
           </View>
         ))}
     </View>

@@ -27,6 +27,7 @@ export function TotalFigure({ value, suffix }: Props) {
 
 const styles = StyleSheet.create({
   row: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -68,7 +68,7 @@ export const rounds = {
   },
   layers: {
     thisEnd: 'This end',
-    earlierEnds: 'Earlier ends',
+    earlierEnds: 'Earlier',
     arrows: 'Arrows',
     heatMap: 'Heat map',
     group: 'Group',

@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
   },
-  totalsWithAdvice: { alignItems: 'flex-start' },
+  totalsWithAdvice: { flexWrap: 'nowrap', alignItems: 'flex-start' },
 });
