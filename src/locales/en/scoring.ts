@@ -32,8 +32,12 @@ export const scoring = {
   shotTimer: 'Shot timer',
   sight: {
     advice: 'Move sight',
+    advice_barebow: 'Adjust aim',
     offset: '{{length}} off',
     title: 'Move your sight {{direction}}',
+    title_barebow: 'Your group is off centre',
+    message_barebow:
+      'Your last {{count}} arrows centre {{offset}} on the face, too far to be chance. Aim that far the other way.',
     message:
       'Your last {{count}} arrows centre {{offset}} on the face, too far to be chance. Move the sight toward them. Without a sight, aim off the other way.',
     component: '{{length}} {{direction}}',
@@ -49,8 +53,10 @@ export const scoring = {
       downRight: 'down and right',
     },
     moved: 'I moved my sight',
+    moved_barebow: 'I changed my aim',
     notNow: 'Not now',
     recorded: 'Sight move noted. Advice starts afresh.',
+    recorded_barebow: 'Change of aim noted. Advice starts afresh.',
   },
   close: 'Close round',
   endEarly: {

@@ -22,7 +22,7 @@ interface Props {
 
 export function SightAdviceButton({ advice, onPress }: Props) {
   const { t } = useTranslation();
-  const { units } = useProfile();
+  const { units, bowType } = useProfile();
   const styles = useStyles();
   const { offsetCm } = advice;
   const rotate = `${-Math.atan2(offsetCm.y, offsetCm.x)}rad`;
@@ -34,7 +34,7 @@ export function SightAdviceButton({ advice, onPress }: Props) {
       </View>
       <View>
         <AppText variant="chip" color="warning">
-          {t('scoring.sight.advice')}
+          {t('scoring.sight.advice', { context: bowType })}
         </AppText>
         <AppText variant="chip">
           {t('scoring.sight.offset', {

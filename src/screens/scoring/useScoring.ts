@@ -71,7 +71,7 @@ export function useScoring({ round, ends }: RoundWithEnds) {
           }),
       },
       hasPlottedArrows(round) && {
-        label: t('scoring.sight.moved'),
+        label: sight.recordMoveLabel,
         icon: Crosshair,
         onPress: sight.recordMove,
       },

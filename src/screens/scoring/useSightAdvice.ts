@@ -19,16 +19,18 @@ import { formatSightOffset } from './scoringText';
 export function useSightAdvice(round: Round, { rows, nextRow }: Scorecard) {
   const { t } = useTranslation();
   const { store } = useAccount();
-  const { units } = useProfile();
+  // The i18next context selects the wording for a bow without a sight.
+  const { units, bowType: context } = useProfile();
   const { requestConfirmation } = useDialogs();
   const showToast = useToast();
+  const recordMoveLabel = t('scoring.sight.moved', { context });
 
   async function recordMove() {
     const savedRound = await store.records.getRecord('round', round.id);
     if (!savedRound) return;
     const undoMove = await recordSightMove(store, savedRound);
     showToast({
-      message: t('scoring.sight.recorded'),
+      message: t('scoring.sight.recorded', { context }),
       action: { label: t('common.undo'), onPress: undoMove },
     });
   }
@@ -36,13 +38,15 @@ export function useSightAdvice(round: Round, { rows, nextRow }: Scorecard) {
   async function explainAdvice({ arrowCount, offsetCm }: SightAdvice) {
     const hasMoved = await requestConfirmation({
       title: t('scoring.sight.title', {
+        context,
         direction: t(`scoring.sight.directions.${getDirection(offsetCm)}`),
       }),
       message: t('scoring.sight.message', {
+        context,
         count: arrowCount,
         offset: formatSightOffset(offsetCm, units),
       }),
-      confirmLabel: t('scoring.sight.moved'),
+      confirmLabel: recordMoveLabel,
       cancelLabel: t('scoring.sight.notNow'),
     });
     if (hasMoved) await recordMove();
@@ -61,5 +65,6 @@ export function useSightAdvice(round: Round, { rows, nextRow }: Scorecard) {
       ),
     explainAdvice,
     recordMove,
+    recordMoveLabel,
   };
 }
