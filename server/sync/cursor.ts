@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { ENTITY_NAMES } from '../../core/protocol/entities/registry';
 import { ServiceError } from '../../core/protocol/errors';
 import { getOnlyRow, type Queryable } from '../db/database';
+import { memoizeQuery } from '../db/memoizeQuery';
 import { accounts } from '../db/schema/accounts';
 import { getEntityStorage } from './entities';
 
@@ -20,16 +21,20 @@ export function parseCursor(text: string): Cursor {
   return { epoch, version: Number(version) };
 }
 
+const getCursorQuery = memoizeQuery(database =>
+  database
+    .select({ epoch: accounts.syncEpoch, version: accounts.version })
+    .from(accounts)
+    .where(eq(accounts.id, sql.placeholder('accountId')))
+    .prepare('select_cursor'),
+);
+
 /** The cursor of a phone that has pulled everything. */
 export function getLatestCursor(
   database: Queryable,
   accountId: string,
 ): Promise<Cursor> {
-  return database
-    .select({ epoch: accounts.syncEpoch, version: accounts.version })
-    .from(accounts)
-    .where(eq(accounts.id, accountId))
-    .then(getOnlyRow);
+  return getCursorQuery(database).execute({ accountId }).then(getOnlyRow);
 }
 
 /**

@@ -1,16 +1,21 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { chunk, memoize } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 import type { Fields } from '../../core/protocol/entities/defineEntity';
 import {
   ENTITY_NAMES,
   type EntityName,
 } from '../../core/protocol/entities/registry';
 import { equalsAny, type Queryable } from '../db/database';
+import { memoizeQuery } from '../db/memoizeQuery';
+import { accounts } from '../db/schema/accounts';
 import { getEntityStorage } from './entities';
 import type { SyncedRow } from './recordWriter';
 
-const ROWS_PER_INSERT = 2000;
+interface EntityRow {
+  entity: EntityName;
+  row: SyncedRow;
+}
 
 /** The columns that a `SyncedRow` holds: all but `ownerId`. */
 const listRowColumns = memoize((entity: EntityName) =>
@@ -18,6 +23,16 @@ const listRowColumns = memoize((entity: EntityName) =>
     .filter(([field]) => field !== 'ownerId')
     .map(([field, column]) => ({ field, column, name: toSnakeCase(field) })),
 );
+
+/** Converts the result of `to_json` on a row of the entity's table. */
+function toSyncedRow(entity: EntityName, columns: Fields): SyncedRow {
+  const row: Fields = {};
+  for (const { field, column, name } of listRowColumns(entity)) {
+    const value = columns[name];
+    row[field] = value === null ? null : column.mapFromDriverValue(value);
+  }
+  return row as SyncedRow;
+}
 
 export async function selectRows(
   database: Queryable,
@@ -28,14 +43,13 @@ export async function selectRows(
 ): Promise<SyncedRow[]> {
   if (values.length === 0) return [];
   const { table } = getEntityStorage(entity);
-  const { ownerId, ...columns } = getTableColumns(table);
-  const column = columns[field];
+  const column = getTableColumns(table)[field];
   if (!column) throw new Error(`Entity ${entity} has no field ${field}`);
-  const rows = await database
-    .select(columns)
-    .from(table)
-    .where(and(eq(table.ownerId, accountId), equalsAny(column, values)));
-  return rows as SyncedRow[];
+  const { rows } = await database.execute<{ columns: Fields }>(sql`
+    select to_json(${table}.*) as columns from ${table}
+    where owner_id = ${accountId} and ${equalsAny(column, values)}
+  `);
+  return rows.map(({ columns }) => toSyncedRow(entity, columns));
 }
 
 /** Rendered once, since rendering a fragment per column costs more than running the statement. */
@@ -54,25 +68,41 @@ const getUpsertFragments = memoize((entity: EntityName) => {
 });
 
 /** Sends the rows as one JSON parameter, which costs far less than a parameter per value. */
-export async function upsertRows(
-  database: Queryable,
+export function createUpsertStatement(
   accountId: string,
   entity: EntityName,
   rows: readonly SyncedRow[],
-): Promise<void> {
+): SQL {
   const { names, definitions, assignments } = getUpsertFragments(entity);
-  for (const batch of chunk(rows, ROWS_PER_INSERT)) {
-    await database.execute(sql`
-      insert into ${getEntityStorage(entity).table} (owner_id, ${names})
-      select ${accountId}, *
-      from json_to_recordset(${JSON.stringify(batch)}) as batch(${definitions})
-      on conflict (owner_id, id) do update set ${assignments}
-    `);
-  }
+  return sql`
+    insert into ${getEntityStorage(entity).table} (owner_id, ${names})
+    select ${accountId}, *
+    from json_to_recordset(${JSON.stringify(rows)}) as batch(${definitions})
+    on conflict (owner_id, id) do update set ${assignments}
+  `;
 }
 
-/** Prepared, since building and planning it costs more than running it for a small page. */
-function prepareChangesQuery(database: Queryable) {
+/** Stores `entityRows` and the account's new version in one statement. */
+export async function upsertRows(
+  database: Queryable,
+  accountId: string,
+  entityRows: readonly EntityRow[],
+  accountVersion: number,
+): Promise<void> {
+  const upserts = Object.entries(
+    groupBy(entityRows, ({ entity }) => entity),
+  ).map(([entity, group]) => {
+    const rows = group.map(({ row }) => row);
+    const upsert = createUpsertStatement(accountId, entity as EntityName, rows);
+    return sql`${sql.identifier(entity)} as (${upsert})`;
+  });
+  await database.execute(sql`
+    with ${sql.join(upserts, sql`, `)}
+    update ${accounts} set version = ${accountVersion} where id = ${accountId}
+  `);
+}
+
+const getChangesQuery = memoizeQuery(database => {
   // The subquery hides `limit` from the planner, which then reads the index in order. Otherwise,
   // for an account larger than its estimate, it would sort every remaining row for each page.
   const selects = ENTITY_NAMES.map(
@@ -89,12 +119,7 @@ function prepareChangesQuery(database: Queryable) {
     .orderBy(sql`version`)
     .limit(sql.placeholder('limit'))
     .prepare('select_changes');
-}
-
-const changesQueries = new WeakMap<
-  Queryable,
-  ReturnType<typeof prepareChangesQuery>
->();
+});
 
 /**
  * The account's first `limit` rows after `version`, tombstones included, in version
@@ -105,16 +130,14 @@ export async function selectRowsAfterVersion(
   accountId: string,
   version: number,
   limit: number,
-): Promise<{ entity: EntityName; row: SyncedRow }[]> {
-  const query = changesQueries.get(database) ?? prepareChangesQuery(database);
-  changesQueries.set(database, query);
-  const rows = await query.execute({ accountId, version, limit });
-  return rows.map(({ entity, columns }) => {
-    const row: Fields = {};
-    for (const { field, column, name } of listRowColumns(entity)) {
-      const value = columns[name];
-      row[field] = value === null ? null : column.mapFromDriverValue(value);
-    }
-    return { entity, row: row as SyncedRow };
+): Promise<EntityRow[]> {
+  const rows = await getChangesQuery(database).execute({
+    accountId,
+    version,
+    limit,
   });
+  return rows.map(({ entity, columns }) => ({
+    entity,
+    row: toSyncedRow(entity, columns),
+  }));
 }

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { memoize, uniq } from 'es-toolkit';
+import { chunk, memoize, uniq } from 'es-toolkit';
 import {
   ENTITY_NAMES,
   type EntityName,
@@ -10,6 +10,8 @@ import { accounts } from '../db/schema/accounts';
 import { getEntityStorage } from './entities';
 import type { RecordWriter, Row, SyncedRow } from './recordWriter';
 import { selectRows, upsertRows } from './rowQueries';
+
+const ROWS_PER_STATEMENT = 2000;
 
 interface EntityCache {
   /** Null marks an id that is known to have no row. */
@@ -74,18 +76,24 @@ class TransactionWriter implements RecordWriter {
     for (const entity of ENTITY_NAMES) {
       await getEntityStorage(entity).updateDerivedRows?.(this);
     }
-    for (const entity of ENTITY_NAMES) {
+    const stagedRows = ENTITY_NAMES.flatMap(entity => {
       const { rowsById, sequencesById } = this.getCache(entity);
-      const rows = [...sequencesById].map(([id, sequence]) => ({
-        ...(rowsById.get(id) as SyncedRow),
-        version: accountVersion + sequence,
+      return [...sequencesById].map(([id, sequence]) => ({
+        entity,
+        row: {
+          ...(rowsById.get(id) as SyncedRow),
+          version: accountVersion + sequence,
+        },
       }));
-      await upsertRows(this.transaction, this.accountId, entity, rows);
+    });
+    for (const batch of chunk(stagedRows, ROWS_PER_STATEMENT)) {
+      await upsertRows(
+        this.transaction,
+        this.accountId,
+        batch,
+        accountVersion + this.lastSequence,
+      );
     }
-    await this.transaction
-      .update(accounts)
-      .set({ version: accountVersion + this.lastSequence })
-      .where(eq(accounts.id, this.accountId));
   }
 
   private async loadRows(
