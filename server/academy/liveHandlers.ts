@@ -59,7 +59,7 @@ export function registerLiveHandlers(context: ServerContext): void {
   realtime.registerEvent(acceptLiveEvent, async ({ linkId }, { accountId }) => {
     const isInvitedStudent = and(
       isActiveLinkOf(accountId, 'student'),
-      hasLiveStatus('invited', getNow()),
+      hasLiveStatus('invited', getNow().toISOString()),
     );
     return updateLink(linkId, isInvitedStudent, {
       liveStatus: 'live',

@@ -1,4 +1,4 @@
-import { and, eq, or, type SQL } from 'drizzle-orm';
+import { and, eq, or, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Attachment } from '../../core/protocol/chat';
 import { ServiceError } from '../../core/protocol/errors';
 import type { LinkRole } from '../../core/protocol/links';
@@ -13,13 +13,13 @@ export function assertFound(value: unknown): asserts value {
 }
 
 /** Matches revoked links too, so it grants no access to records or messages. */
-export function isLinkOf(accountId: string): SQL | undefined {
+export function isLinkOf(accountId: string | Placeholder): SQL | undefined {
   return or(eq(links.issuerId, accountId), eq(links.redeemerId, accountId));
 }
 
 /** Matches the active links in which `accountId` has `role`; by default, any role. */
 export function isActiveLinkOf(
-  accountId: string,
+  accountId: string | Placeholder,
   role?: LinkRole,
 ): SQL | undefined {
   const roleConditions = {
