@@ -10,8 +10,8 @@ import type { LocalStore } from '../store/localStore';
 import { selectDueMutations } from './mutationBatch';
 import { recoverRecords } from './recoverRecords';
 
-/** Small enough that storing a page does not delay a tap. */
-const DEFAULT_PAGE_SIZE = 800;
+/** About 60 rounds. A write waits for the page that is being stored. */
+export const DEFAULT_PAGE_SIZE = 800;
 
 export interface SyncOptions {
   store: LocalStore;
