@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { FaceThumbnail } from '../../components/face/FaceThumbnail';
 import { RoundCompletionLabel } from '../../components/RoundCompletionLabel';
 import { TotalFigure } from '../../components/TotalFigure';
-import { createPersonalBestQuery } from '../../data/dashboard/dashboardQueries';
+import { usePersonalBestMargin } from '../../data/dashboard/usePersonalBestMargin';
 import { createRoundQuery } from '../../data/rounds/roundQueries';
 import { useLocalQuery } from '../../data/useLocalQuery';
 import { formatRelativeDay } from '../../format/dates';
@@ -23,9 +23,7 @@ export function LatestRoundCard({ round, onPress }: Props) {
   const { t } = useTranslation();
   const { clock } = usePlatform();
   const { data } = useLocalQuery(createRoundQuery(round.id));
-  const { data: bestMargin = null } = useLocalQuery(
-    createPersonalBestQuery(round),
-  );
+  const bestMargin = usePersonalBestMargin(round);
 
   return (
     <Card

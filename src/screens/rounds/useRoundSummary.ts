@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Round } from '../../../core/protocol/entities/round';
 import { useDialogs } from '../../components/overlays/DialogProvider';
 import { useAccount } from '../../data/contexts';
-import { createPersonalBestQuery } from '../../data/dashboard/dashboardQueries';
+import { usePersonalBestMargin } from '../../data/dashboard/usePersonalBestMargin';
 import { setupListQuery } from '../../data/garage/setupQueries';
 import { reopenRound } from '../../data/rounds/roundActions';
 import { useLocalQuery } from '../../data/useLocalQuery';
@@ -22,9 +22,7 @@ export function useRoundSummary(round: Round) {
   const repeatRound = useRepeatRound();
   const deleteItem = useDeleteRoundItem(round);
   const { data: setups } = useLocalQuery(setupListQuery);
-  const { data: bestMargin = null } = useLocalQuery(
-    createPersonalBestQuery(round),
-  );
+  const bestMargin = usePersonalBestMargin(round);
 
   async function editArrows() {
     await reopenRound(store, round);
