@@ -1,4 +1,3 @@
-export * from './calendarDays';
 export { SKILLS, type DrillId, type Skill } from './drills/drillDefinitions';
 export * from './drills/drillLibrary';
 export * from './plans/generateSessions';

@@ -1,10 +1,9 @@
 import { desc, eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
-import { toCalendarDate } from '../../core/calendarDate';
+import { addCalendarDays, toCalendarDate } from '../../core/calendarDate';
 import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
 import { createRandomGenerator } from '../../core/random';
 import { STANDARD_FORMATS } from '../../core/scoring';
-import { addCalendarDays } from '../../core/training';
 import { upsertAccount } from '../../server/auth/sessions';
 import { accounts } from '../../server/db/schema/accounts';
 import { rounds } from '../../server/db/schema/rounds';

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
-import { toCalendarDate } from '../../core/calendarDate';
+import { addCalendarDays, toCalendarDate } from '../../core/calendarDate';
 import { DAY_MS } from '../../core/durations';
-import { addCalendarDays, distributeWeekdays } from '../../core/training';
+import { distributeWeekdays } from '../../core/training';
 import { createCoachReport } from '../../server/coachReports/createCoachReport';
 import type { BaseDependencies } from '../../server/dependencies';
 import { createPlan, regeneratePlan } from '../../server/plans/planner';

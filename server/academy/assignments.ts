@@ -9,6 +9,7 @@ import {
   isNull,
 } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
+import { getDateAtOffset } from '../../core/calendarDate';
 import {
   MAX_OPEN_ASSIGNMENT_COUNT,
   type Assignment,
@@ -17,7 +18,6 @@ import {
 import type { EndpointRequest } from '../../core/protocol/endpoint';
 import { ServiceError } from '../../core/protocol/errors';
 import type { LinkRole } from '../../core/protocol/links';
-import { getDateAtOffset } from '../../core/training';
 import { assertFound, isActiveLinkOf } from '../auth/accessPolicy';
 import type { Queryable } from '../db/database';
 import { assignments, links, type LinkRow } from '../db/schema/links';

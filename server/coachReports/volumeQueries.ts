@@ -1,12 +1,15 @@
 import { and, between, eq } from 'drizzle-orm';
 import { chunk, groupBy, mapValues, sum, sumBy } from 'es-toolkit';
-import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
 import {
   addCalendarDays,
-  DAYS_PER_WEEK,
   getDateAtOffset,
   listDatesBetween,
-} from '../../core/training';
+} from '../../core/calendarDate';
+import {
+  DAY_MS,
+  DAYS_PER_WEEK,
+  getOffsetTimestamp,
+} from '../../core/durations';
 import type { Queryable } from '../db/database';
 import { arrowLogs } from '../db/schema/dashboard';
 import { rounds } from '../db/schema/rounds';

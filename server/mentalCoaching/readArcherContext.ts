@@ -1,8 +1,8 @@
 import { desc } from 'drizzle-orm';
+import { countDaysBetween } from '../../core/calendarDate';
 import { groupComparableRounds } from '../../core/mental/comparableRounds';
 import { calculateProgrammeProgress } from '../../core/mental/programme';
 import { getMaxScore } from '../../core/scoring';
-import { countDaysBetween } from '../../core/training';
 import { findProfile } from '../account/profileQueries';
 import type { Queryable } from '../db/database';
 import { programmeSessions } from '../db/schema/mental';

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { differenceBy, isEqual, keyBy, mean } from 'es-toolkit';
+import { getDateAtOffset } from '../../core/calendarDate';
 import { pickClientFields } from '../../core/protocol/entities/applyPatch';
 import type { PlanFields } from '../../core/protocol/entities/training';
 import { ServiceError } from '../../core/protocol/errors';
 import type { PlanRequest } from '../../core/protocol/plans';
 import {
   generateSessions,
-  getDateAtOffset,
   getEventDateError,
   getInitialWeeklyArrowCount,
   listPlanDates,

@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
-import { getDateAtOffset, getDrill, getPlanWeek, listSessionChanges } from '..';
+import { getDateAtOffset } from '../../calendarDate';
+import { getDrill, getPlanWeek, listSessionChanges } from '..';
 import { createPlanModel, START_DATE } from './planFixtures';
 
 test.each([0, 1])(

@@ -1,11 +1,10 @@
 import { groupBy, sumBy, uniq } from 'es-toolkit';
 import fc from 'fast-check';
+import { addCalendarDays, getIsoWeekday } from '../../calendarDate';
 import { BOW_TYPES, LEVELS } from '../../protocol/entities/profile';
 import {
-  addCalendarDays,
   calculateSessionWorkload,
   getDrill,
-  getIsoWeekday,
   getPlanWeek,
   getSessionState,
   listPlanDates,

@@ -1,12 +1,12 @@
 import { clamp, range } from 'es-toolkit';
-import type { PlanFields, PlanPhase } from '../../protocol/entities/training';
 import {
   addCalendarDays,
   countDaysBetween,
-  DAYS_PER_WEEK,
   getIsoWeekday,
   listDatesBetween,
-} from '../calendarDays';
+} from '../../calendarDate';
+import { DAYS_PER_WEEK } from '../../durations';
+import type { PlanFields, PlanPhase } from '../../protocol/entities/training';
 
 export const MAX_PLAN_DAY_COUNT = 731;
 

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { omit, range } from 'es-toolkit';
 import { Client } from 'pg';
-import { toCalendarDate } from '../../../core/calendarDate';
+import { addCalendarDays, toCalendarDate } from '../../../core/calendarDate';
 import { buildDashboard, DEFAULT_FILTER } from '../../../core/statistics';
-import { addCalendarDays } from '../../../core/training';
 import {
   insertAssignment,
   insertMessage,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { getDateAtOffset } from '../../../core/calendarDate';
 import { DAY_MS } from '../../../core/durations';
 import { createRandomGenerator } from '../../../core/random';
-import { getDateAtOffset } from '../../../core/training';
 import { saveRounds } from '../../../dev/demo/saveRounds';
 import { simulateDailyRounds } from '../../../dev/demo/simulateEvidence';
 import { startTestBackend } from '../../../dev/testing/testBackend';

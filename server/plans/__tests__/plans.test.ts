@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { sortBy } from 'es-toolkit';
+import { addCalendarDays, getDateAtOffset } from '../../../core/calendarDate';
 import { DAY_MS } from '../../../core/durations';
 import { pickClientFields } from '../../../core/protocol/entities/applyPatch';
 import { createRandomGenerator } from '../../../core/random';
-import { addCalendarDays, getDateAtOffset } from '../../../core/training';
 import { saveRounds } from '../../../dev/demo/saveRounds';
 import { simulateDailyRounds } from '../../../dev/demo/simulateEvidence';
 import { startTestBackend } from '../../../dev/testing/testBackend';

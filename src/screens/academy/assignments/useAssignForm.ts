@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
+import { addCalendarDays } from '../../../../core/calendarDate';
+import { DAYS_PER_WEEK } from '../../../../core/durations';
 import {
   assignmentFieldsSchema,
   createAssignmentsEndpoint,
 } from '../../../../core/protocol/academy';
-import {
-  addCalendarDays,
-  DAYS_PER_WEEK,
-  type DrillId,
-} from '../../../../core/training';
+import { type DrillId } from '../../../../core/training';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { useForm } from '../../../components/form/useForm';
 import { useToast } from '../../../components/overlays/ToastContext';

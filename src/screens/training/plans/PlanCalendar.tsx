@@ -10,14 +10,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  listDatesBetween,
   parseCalendarDate,
   toCalendarDate,
 } from '../../../../core/calendarDate';
-import {
-  DAYS_PER_WEEK,
-  getSessionState,
-  listDatesBetween,
-} from '../../../../core/training';
+import { DAYS_PER_WEEK } from '../../../../core/durations';
+import { getSessionState } from '../../../../core/training';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import type { Schedule } from '../../../data/training/planQueries';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { addCalendarDays } from '../../../../core/calendarDate';
 import { PLAN_PHASES } from '../../../../core/protocol/entities/training';
 import {
-  addCalendarDays,
   countPhaseWeeks,
   countPlanWeeks,
   listTrainingDates,

@@ -1,7 +1,8 @@
 import { range, xor } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DAYS_PER_WEEK, distributeWeekdays } from '../../../../core/training';
+import { DAYS_PER_WEEK } from '../../../../core/durations';
+import { distributeWeekdays } from '../../../../core/training';
 import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/form/Field';
 import type { FieldBinding } from '../../../components/form/useForm';

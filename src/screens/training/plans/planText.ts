@@ -1,11 +1,13 @@
 import { format } from 'date-fns/format';
 import { setISODay } from 'date-fns/setISODay';
 import { compact } from 'es-toolkit';
-import { parseCalendarDate } from '../../../../core/calendarDate';
+import {
+  countDaysBetween,
+  parseCalendarDate,
+} from '../../../../core/calendarDate';
 import type { SessionChange } from '../../../../core/protocol/entities/training';
 import {
   calculateSessionWorkload,
-  countDaysBetween,
   countPlanWeeks,
   getPlanWeek,
   type PlanPeriod,

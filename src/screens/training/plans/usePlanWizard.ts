@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { addCalendarDays } from '../../../../core/calendarDate';
+import { DAYS_PER_WEEK } from '../../../../core/durations';
 import { planInputsSchema } from '../../../../core/protocol/plans';
 import {
-  addCalendarDays,
-  DAYS_PER_WEEK,
   distributeWeekdays,
   getEventDateError,
 } from '../../../../core/training';

@@ -1,4 +1,7 @@
-import { addCalendarDays, getDateAtOffset } from '../../../../../core/training';
+import {
+  addCalendarDays,
+  getDateAtOffset,
+} from '../../../../../core/calendarDate';
 import { SIGNED_IN } from '../scenario';
 
 const TIME_ZONE = { utcOffsetMin: 0 };
