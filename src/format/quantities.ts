@@ -16,6 +16,10 @@ export function formatQuantity(
   return unit ? i18n.t('common.quantity', { value, unit }) : String(value);
 }
 
+export function formatPercent(value: number | string): string {
+  return i18n.t('common.percent', { value });
+}
+
 /** "70 m", or "90-70-50-30 m" for several distances. */
 export function formatDistances(
   distancesM: readonly number[],

@@ -12,7 +12,6 @@ export const common = {
   delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   message: 'Message',
   moreActions: 'More actions',
@@ -45,6 +44,7 @@ export const common = {
     integerRange: 'Enter a whole number from {{min}} to {{max}}.',
   },
   notificationChannels: { reminders: 'Training reminders', matches: 'Duels' },
+  percent: '{{value}}%',
   quantity: '{{value}}\u00a0{{unit}}',
   units: {
     m: 'm',

@@ -2,7 +2,6 @@ export const dashboard = {
   title: 'Dashboard',
   deepDive: 'Deep-dive',
   noValue: '–',
-  percent: '{{value}}%',
   roundCount_one: '{{count}} round',
   roundCount_other: '{{count, number}} rounds',
   filters: {

@@ -42,7 +42,6 @@ export const matches = {
     open: 'In progress',
     history: 'History',
     winRate: 'Win rate',
-    percent: '{{percent}}%',
     emptyTitles: { ai: 'No matches yet', friend: 'No duels yet' },
     emptyMessages: {
       ai: 'Shoot your end, then watch your opponent answer it arrow by arrow.',

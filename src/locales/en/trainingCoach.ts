@@ -29,7 +29,6 @@ export const trainingCoach = {
   units: {
     rings: '{{value}}\u00a0rings',
     ratio: '{{value}}×',
-    percent: '{{value}}%',
   },
   verdicts: {
     noClearFault: {

@@ -6,11 +6,8 @@ import { calculateGoalOdds, forecastScore } from '../../../core/statistics';
 import { AppText } from '../../components/AppText';
 import { LineChart } from '../../components/charts/LineChart';
 import { Notice } from '../../components/Notice';
-import {
-  formatForecastBasis,
-  formatGoalOdds,
-  formatPercent,
-} from './dashboardText';
+import { formatPercent } from '../../format/quantities';
+import { formatForecastBasis, formatGoalOdds } from './dashboardText';
 import { SectionCard } from './sections/SectionCard';
 
 const CURVE_STEP_COUNT = 60;

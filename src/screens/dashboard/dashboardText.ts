@@ -6,6 +6,7 @@ import {
   type TrendDirection,
   type TrendSeries,
 } from '../../../core/statistics';
+import { formatPercent } from '../../format/quantities';
 import {
   formatFaceSizes,
   formatRoundTitle,
@@ -20,10 +21,6 @@ export const TREND_COLORS: Record<TrendDirection, keyof Colors> = {
   declining: 'warning',
   unclear: 'mutedText',
 };
-
-export function formatPercent(value: number | string): string {
-  return i18n.t('dashboard.percent', { value });
-}
 
 /** "Improving over 12 rounds" */
 export function formatTrendVerdict({

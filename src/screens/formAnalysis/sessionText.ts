@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { DisplayedSession } from '../../data/formAnalysis/useLocalUploads';
 import { formatRelativeDay, formatTime } from '../../format/dates';
+import { formatPercent } from '../../format/quantities';
 import { i18n } from '../../i18n';
 
 export function formatClipTime(createdAt: string, now: Date): string {
@@ -30,8 +31,6 @@ export function describeProgress(session: DisplayedSession) {
     label: progress
       ? i18n.t(`formAnalysis.status.stages.${progress.stage}`)
       : i18n.t(`formAnalysis.status.${uploadState}`),
-    percentText: i18n.t('formAnalysis.percent', {
-      value: Math.floor(fraction * 100),
-    }),
+    percentText: formatPercent(Math.floor(fraction * 100)),
   };
 }

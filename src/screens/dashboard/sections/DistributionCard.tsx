@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { FormatStatistics } from '../../../../core/statistics';
 import { getArrowSwatch } from '../../../components/ArrowBadge';
 import { ColumnChart } from '../../../components/charts/ColumnChart';
+import { formatPercent } from '../../../format/quantities';
 import { formatArrowValue } from '../../../format/rounds';
-import { formatPercent } from '../dashboardText';
 import { SectionCard } from './SectionCard';
 
 interface Props {

@@ -2,7 +2,8 @@ import { round } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { Dashboard } from '../../../../core/statistics';
 import { StatTiles } from '../../../components/StatTiles';
-import { formatCurrentValue, formatPercent } from '../dashboardText';
+import { formatPercent } from '../../../format/quantities';
+import { formatCurrentValue } from '../dashboardText';
 
 interface Props {
   dashboard: Dashboard;

@@ -10,6 +10,7 @@ import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StatTiles } from '../../../components/StatTiles';
 import { useProfile } from '../../../data/contexts';
+import { formatPercent } from '../../../format/quantities';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { SPACING } from '../../../theme';
 import { MatchRow } from './MatchRow';
@@ -65,9 +66,9 @@ export function LobbyScreen({ opponentType, children }: Props) {
                       { label: t('matches.statuses.lost'), value: lossCount },
                       {
                         label: t('matches.list.winRate'),
-                        value: t('matches.list.percent', {
-                          percent: Math.round((100 * winCount) / resultCount),
-                        }),
+                        value: formatPercent(
+                          Math.round((100 * winCount) / resultCount),
+                        ),
                       },
                     ]}
                   />

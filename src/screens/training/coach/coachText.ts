@@ -5,7 +5,7 @@ import type {
 import type { Profile } from '../../../../core/protocol/entities/profile';
 import { getDirection } from '../../../../core/scoring';
 import type { Priority } from '../../../../core/training';
-import { formatLength } from '../../../format/quantities';
+import { formatLength, formatPercent } from '../../../format/quantities';
 import { i18n } from '../../../i18n';
 
 const RINGS_PER_RADIUS = 10;
@@ -21,9 +21,7 @@ export function formatMeasure(priority: Priority, value: number): string {
     case 'horizontalSpread':
       return i18n.t('training.coach.units.ratio', { value: value.toFixed(2) });
     case 'flyers':
-      return i18n.t('training.coach.units.percent', {
-        value: (value * 100).toFixed(1),
-      });
+      return formatPercent((value * 100).toFixed(1));
     case 'fatigue':
     case 'slowStart':
     case 'pressure':
