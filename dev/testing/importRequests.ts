@@ -1,4 +1,4 @@
-import { delay, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { MAX_CHUNK_BYTES } from '../../core/protocol/endpoint';
 import {
   getExportLinkEndpoint,
@@ -7,8 +7,9 @@ import {
   type FileImport,
 } from '../../core/protocol/imports';
 import type { TestBackend } from './testBackend';
+import { waitUntil } from './waitUntil';
 
-const POLL_INTERVAL_MS = 25;
+const POLL_OPTIONS = { timeoutMs: Infinity, intervalMs: 25 };
 
 type TestAccount = Awaited<ReturnType<TestBackend['createAccount']>>;
 
@@ -20,15 +21,14 @@ async function requestImport(
   return getImportEndpoint.response.parse(body);
 }
 
-async function waitForImportJob(
+function waitForImportJob(
   account: TestAccount,
   id: string,
 ): Promise<FileImport> {
-  for (;;) {
+  return waitUntil(async () => {
     const fileImport = await requestImport(account, `GET /imports/${id}`);
-    if (!isJobStatus(fileImport.status)) return fileImport;
-    await delay(POLL_INTERVAL_MS);
-  }
+    return isJobStatus(fileImport.status) ? null : fileImport;
+  }, POLL_OPTIONS);
 }
 
 /** Resolves to the id of the import. */

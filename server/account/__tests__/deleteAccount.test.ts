@@ -6,10 +6,10 @@ import { renderArcherClip } from '../../../dev/testing/archerClip';
 import { previewFile } from '../../../dev/testing/importRequests';
 import { createNinesSheet } from '../../../dev/testing/scoreFiles';
 import { startTestBackend } from '../../../dev/testing/testBackend';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import {
   getSession,
   uploadClip,
-  waitUntil,
 } from '../../formAnalysis/__tests__/clipRequests';
 import {
   createFullAccount,

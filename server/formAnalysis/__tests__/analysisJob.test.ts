@@ -10,13 +10,14 @@ import {
 } from '../../../dev/testing/archerClip';
 import { FFMPEG_SKIP_REASON } from '../../../dev/testing/ffmpegSupport';
 import { startTestBackend } from '../../../dev/testing/testBackend';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import { revokeSession } from '../../auth/sessions';
 import { createJobLogger } from '../../jobs/jobLogger';
 import { createAnalyser } from '../analysis/analyser';
 import { runAnalysisJob } from '../analysisJob';
 import { ANALYSIS_TASK, unlockStaleAnalyses } from '../analysisQueue';
 import { getClipPaths } from '../clipPaths';
-import { getSession, uploadClip, waitUntil } from './clipRequests';
+import { getSession, uploadClip } from './clipRequests';
 
 const PRIVATE_METADATA = 'filmed-at-home';
 

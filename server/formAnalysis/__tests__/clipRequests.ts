@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { delay } from 'es-toolkit';
 
 export function createSession(account, sizeBytes, overrides = {}) {
   return account.sendRequest('POST /form-sessions', {
@@ -35,12 +34,4 @@ export async function uploadClip(account, file, overrides = {}) {
 
 export async function getSession(account, id) {
   return (await account.sendRequest(`GET /form-sessions/${id}`)).body;
-}
-
-export async function waitUntil(isSatisfied) {
-  for (let attemptCount = 0; attemptCount < 1000; attemptCount += 1) {
-    if (await isSatisfied()) return;
-    await delay(50);
-  }
-  throw new Error('isSatisfied stayed false');
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { delay } from 'es-toolkit';
 import { parseArrowLabels } from '../../../dev/testing/arrowLabels';
 import { connectSocket } from '../../../dev/testing/testSocket';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 
 const EVENT_TIMEOUT_MS = 10_000;
 
@@ -38,17 +38,11 @@ export async function connectPlayer(account, apiUrl) {
       }),
     reportPresence: (matchId, isPresent = true) =>
       sendEvent('duel:presence', { matchId, isPresent }),
-    async waitForEvent(name, isExpected = () => true) {
-      const deadlineMs = Date.now() + EVENT_TIMEOUT_MS;
-      while (Date.now() < deadlineMs) {
-        const payload = listPayloads(name).find(isExpected);
-        if (payload) return payload;
-        await delay(5);
-      }
-      throw new Error(
-        `No matching ${name} event within ${EVENT_TIMEOUT_MS} ms`,
-      );
-    },
+    waitForEvent: (name, isExpected = () => true) =>
+      waitUntil(() => listPayloads(name).find(isExpected), {
+        timeoutMs: EVENT_TIMEOUT_MS,
+        intervalMs: 5,
+      }),
   };
 }
 

@@ -5,10 +5,8 @@ import { createStore } from 'zustand/vanilla';
 import { ServiceError } from '../../../../core/protocol/errors';
 import { createMemoryStorage } from '../../../../dev/testing/memoryStorage';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
-import {
-  getSession,
-  waitUntil,
-} from '../../../../server/formAnalysis/__tests__/clipRequests';
+import { waitUntil } from '../../../../dev/testing/waitUntil';
+import { getSession } from '../../../../server/formAnalysis/__tests__/clipRequests';
 import { getClipPaths } from '../../../../server/formAnalysis/clipPaths';
 import { createApiClient, createRequestSender } from '../../api/httpClient';
 import { JsonStorage } from '../../storage/jsonStorage';
