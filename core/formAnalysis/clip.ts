@@ -23,14 +23,14 @@ export const CLIP_LIMITS = {
 const DURATION_TOLERANCE_SECONDS = 1;
 
 /** A property is omitted when it is unknown. */
-export interface ClipProperties {
+interface ClipProperties {
   sizeBytes?: number;
   durationSeconds?: number;
   width?: number;
   height?: number;
 }
 
-export type ExceededLimit = 'fileTooLarge' | 'tooLong' | 'resolutionTooHigh';
+type ExceededLimit = 'fileTooLarge' | 'tooLong' | 'resolutionTooHigh';
 
 export function findExceededLimit({
   sizeBytes = 0,

@@ -37,7 +37,6 @@ export function isTransientFailure(reason: FailureReason): boolean {
 }
 
 export const ANALYSIS_STAGES = ['reading', 'tracking', 'measuring'] as const;
-export type AnalysisStage = (typeof ANALYSIS_STAGES)[number];
 
 export const analysisProgressSchema = z.object({
   stage: z.enum(ANALYSIS_STAGES),

@@ -1,7 +1,7 @@
 import type { FormNote, MeasurementNote } from '../../core/formAnalysis';
 import { i18n } from '../i18n';
 
-export interface FormNoteText {
+interface FormNoteText {
   title: string;
   /** What was measured, or why nothing was. */
   finding: string;

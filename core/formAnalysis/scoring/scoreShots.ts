@@ -32,7 +32,7 @@ const WEAKEST_MEASURE_WEIGHT = 0.7;
 const DECIMALS = { degrees: 0, shoulderWidths: 2 };
 
 /** A logistic curve: near 100 well inside the reference, 90 at its bound, and falling outside. */
-export function scoreMeasure(
+function scoreMeasure(
   measure: MeasureName,
   value: number,
   bowType: BowType,
