@@ -1,7 +1,7 @@
 import { DAY_MS } from '../durations';
 import type { TrendDirection } from '../statistics';
 
-const INACTIVE_DAY_COUNT = 14;
+export const INACTIVE_DAY_COUNT = 14;
 
 /** Most urgent first. */
 export const ATTENTION_REASONS = [
@@ -11,7 +11,7 @@ export const ATTENTION_REASONS = [
   'inactive',
 ] as const;
 
-type AttentionReason = (typeof ATTENTION_REASONS)[number];
+export type AttentionReason = (typeof ATTENTION_REASONS)[number];
 
 interface StudentSignals {
   unreadCount: number;
