@@ -125,6 +125,13 @@ test('does not score a row whose End cell is a label', () => {
   ]);
 });
 
+test('reads a row with two equal runs of arrow numbers as two ends', () => {
+  const { rounds } = parseText(`Date,Distance,1,2,3,ET,1,2,3,ET
+2024-03-14,20 yd,9,9,7,25,8,7,5,20
+,,X,9,M,19`);
+  expect(rounds.map(listEndLabels)).toEqual([['9 9 7', '8 7 5', 'X 9 M']]);
+});
+
 test('starts a new round where the bow changes', () => {
   const { rounds } = parseText(
     'Date,Distance,Bow,1\n2024-03-14,18,Recurve,9\n,,,8\n,,Longbow,3',

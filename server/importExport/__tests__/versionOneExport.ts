@@ -5,7 +5,7 @@ const ROUND_ID = '22222222-2222-4222-8222-222222222222';
 const OTHER_ID = '33333333-3333-4333-8333-333333333333';
 const CREATED_AT = '2026-03-14T18:30:00.000Z';
 
-/** Records as version 1 writes them. Every later release must read them, so never edit them. */
+/** Minimal version 1 records, for tests that alter an archive. */
 export const VERSION_ONE_RECORDS = {
   bowSetup: {
     id: SETUP_ID,

@@ -1,4 +1,4 @@
-import { mapValues, range, sortBy } from 'es-toolkit';
+import { groupBy, mapValues, range, sortBy } from 'es-toolkit';
 import { findLengthUnit } from './cellValues';
 import { createOccurrenceCounter } from './occurrenceCounter';
 
@@ -24,10 +24,11 @@ const ARROW_LIST_PATTERNS = [
 ];
 
 /**
- * The columns headed 1, 2, 3 and so on, in shooting order; the numbers may start again.
+ * The columns headed 1, 2, 3 and so on, in shooting order, for each end of a row.
+ * Equal runs of numbers are separate ends, as on a scoresheet with a dozen a row.
  * A bare "10" without a "9" counts tens, and is not an arrow.
  */
-function findNumberedColumns(labels: string[]): number[] {
+function findNumberedColumns(labels: string[]): number[][] {
   const numbers = labels.map(label =>
     Number(NUMBERED_ARROW_PATTERN.exec(label)?.[3]),
   );
@@ -38,13 +39,17 @@ function findNumberedColumns(labels: string[]): number[] {
   const keys = new Set(
     columns.map(({ repeatIndex, number }) => `${repeatIndex}/${number}`),
   );
-  return sortBy(columns, ['repeatIndex', 'number'])
-    .filter(
-      ({ index, number, repeatIndex }) =>
-        labels[index] !== String(number) ||
-        range(1, number).every(other => keys.has(`${repeatIndex}/${other}`)),
-    )
-    .map(column => column.index);
+  const arrowColumns = sortBy(columns, ['repeatIndex', 'number']).filter(
+    ({ index, number, repeatIndex }) =>
+      labels[index] !== String(number) ||
+      range(1, number).every(other => keys.has(`${repeatIndex}/${other}`)),
+  );
+  const runs = Object.values(
+    groupBy(arrowColumns, column => column.repeatIndex),
+  ).map(run => run.map(column => column.index));
+  return runs.every(run => run.length === runs[0]?.length)
+    ? runs
+    : [runs.flat()];
 }
 
 /** An "Arrows" column, and the unlabelled ones that follow it. */
@@ -69,8 +74,8 @@ export function findSheetColumns(labels: string[]) {
   );
   const numberedColumns = findNumberedColumns(labels);
   const isArrowList = numberedColumns.length === 0;
-  const arrows = isArrowList
-    ? findListColumns(labels, labels.length + MAX_UNLABELLED_COLUMN_COUNT)
+  const arrowsByEnd = isArrowList
+    ? [findListColumns(labels, labels.length + MAX_UNLABELLED_COLUMN_COUNT)]
     : numberedColumns;
   const distanceSuffix = (labels[columns.distance] ?? '')
     .replace(COLUMN_PATTERNS.distance, '')
@@ -78,10 +83,10 @@ export function findSheetColumns(labels: string[]) {
   return {
     ...columns,
     date: columns.date < 0 ? labels.indexOf('day') : columns.date,
-    arrows,
+    arrowsByEnd,
     /** Whether one cell may hold several arrows. */
     isArrowList,
-    columnCount: Math.max(labels.length, (arrows.at(-1) ?? 0) + 1),
+    columnCount: Math.max(labels.length, (arrowsByEnd.flat().at(-1) ?? 0) + 1),
     /** The unit in a header such as "Distance (yd)". */
     headerUnit: findLengthUnit(distanceSuffix),
   };

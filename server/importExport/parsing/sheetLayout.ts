@@ -82,21 +82,24 @@ function fillRepeatedCells(rows: CsvRow[], columns: SheetColumns): CsvRow[] {
   });
 }
 
-function parseArrows(row: CsvRow, columns: SheetColumns): ParsedArrow[] {
-  const arrows = columns.arrows
-    .map(column => getCell(row, column))
-    .flatMap(cell =>
-      columns.isArrowList ? cell.split(ARROW_SEPARATOR_PATTERN) : cell,
-    )
-    .filter(Boolean)
-    .map(text => ({ ...parseArrowValue(text), ...NO_POSITION }));
+function parseEnds(row: CsvRow, columns: SheetColumns): ParsedArrow[][] {
+  const ends = columns.arrowsByEnd.map(arrowColumns =>
+    arrowColumns
+      .map(column => getCell(row, column))
+      .flatMap(cell =>
+        columns.isArrowList ? cell.split(ARROW_SEPARATOR_PATTERN) : cell,
+      )
+      .filter(Boolean)
+      .map(text => ({ ...parseArrowValue(text), ...NO_POSITION })),
+  );
+  const arrows = ends.flat();
   // Beside a larger total, a lone number under "Arrows" is a count of arrows.
   const isArrowCount =
     columns.isArrowList &&
     arrows.length === 1 &&
     parseNumber(getCell(row, columns.total)) > (arrows[0]?.value ?? 0);
   if (arrows.length === 0 || isArrowCount) throw new LineRejection('noArrows');
-  return arrows;
+  return ends.filter(end => end.length > 0);
 }
 
 function parseTarget(
@@ -118,8 +121,8 @@ function parseTarget(
 export const sheetLayout: CsvLayout = {
   format: 'sheet',
   matchesHeader(labels) {
-    const { date, distance, arrows } = findSheetColumns(labels);
-    return date >= 0 && distance >= 0 && arrows.length > 0;
+    const { date, distance, arrowsByEnd } = findSheetColumns(labels);
+    return date >= 0 && distance >= 0 && arrowsByEnd.flat().length > 0;
   },
   readRounds(table, { dateOrder, timeZone, distanceUnit }, errors) {
     const columns = findSheetColumns(table.labels);
@@ -145,7 +148,7 @@ export const sheetLayout: CsvLayout = {
           unitsByDistance.get(parseNumber(getCell(row, columns.distance))) ??
           distanceUnit,
       );
-      const arrows = parseArrows(row, columns);
+      const ends = parseEnds(row, columns);
       const name = getCell(row, columns.name);
       const setupName = getCell(row, columns.setup);
       const roundKey = [date, name, setupName].map(normalizeLabel).join();
@@ -172,7 +175,7 @@ export const sheetLayout: CsvLayout = {
         };
         drafts.push(draft);
       }
-      draft.ends.push({ target, arrows });
+      draft.ends.push(...ends.map(arrows => ({ target, arrows })));
       draft.notes.push(getCell(row, columns.notes));
       previous = { roundKey, endNumber };
     }
