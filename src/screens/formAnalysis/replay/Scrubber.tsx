@@ -1,21 +1,32 @@
 import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import Svg, { Path, Rect } from 'react-native-svg';
+import { scheduleOnRN } from 'react-native-worklets';
 import type { Phase, TimeRange } from '../../../../core/formReplay';
 import { useLayoutSize } from '../../../components/useLayoutSize';
-import { MIN_TOUCH_SIZE, useTheme, type Colors } from '../../../theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  useTheme,
+  type Colors,
+} from '../../../theme';
 import { formatReplayTime } from '../sessionText';
 
 const MIDDLE_Y = MIN_TOUCH_SIZE / 2;
 const TRACK = { y: MIDDLE_Y - 4, height: 8 };
-const THUMB = { y: MIDDLE_Y - 10, width: 8, height: 20, rx: 4 };
+const THUMB = { top: MIDDLE_Y - 10, width: 8, height: 20 };
 /** A drag that is not horizontal by this distance scrolls the screen. */
 const DRAG_THRESHOLD = 4;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -49,26 +60,45 @@ export function Scrubber({
 }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const styles = useStyles();
   const [size, handleLayout] = useLayoutSize();
   const domain = [range.startSeconds, range.endSeconds];
-  const scaleX = scaleLinear(domain, [
-    THUMB.width,
-    (size?.width ?? 0) - THUMB.width,
-  ]);
+  const minX = THUMB.width;
+  const maxX = (size?.width ?? 0) - THUMB.width;
+  const scaleX = scaleLinear(domain, [minX, maxX]);
   const getSpan = ({ startSeconds, endSeconds }: TimeRange) => ({
     ...TRACK,
     x: scaleX(startSeconds),
     width: scaleX(endSeconds) - scaleX(startSeconds),
   });
 
-  const seekToTouch = ({ x }: { x: number }) => onSeek(scaleX.invert(x));
+  // A drag moves the thumb on the UI thread, so that it does not wait for each seek to render.
+  const dragX = useSharedValue<number | null>(null);
+  const playheadX = scaleX(timeSeconds);
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: dragX.get() ?? playheadX }],
+  }));
+
+  const seekToX = (x: number) => onSeek(scaleX.invert(x));
   const gesture = useCompetingGestures(
     usePanGesture({
-      runOnJS: true,
       activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-      onUpdate: seekToTouch,
+      onUpdate: ({ x }) => {
+        'worklet';
+        dragX.set(clamp(x, minX, maxX));
+        scheduleOnRN(seekToX, x);
+      },
+      onFinalize: () => {
+        'worklet';
+        dragX.set(null);
+      },
     }),
-    useTapGesture({ runOnJS: true, onActivate: seekToTouch }),
+    useTapGesture({
+      onActivate: ({ x }) => {
+        'worklet';
+        scheduleOnRN(seekToX, x);
+      },
+    }),
   );
 
   return (
@@ -101,26 +131,30 @@ export function Scrubber({
               />
             ))}
             <Path
-              d={`M${scaleX(releaseTimeSeconds)} ${THUMB.y - 2}l-5 -8h10z`}
+              d={`M${scaleX(releaseTimeSeconds)} ${THUMB.top - 2}l-5 -8h10z`}
               fill={isReleaseCertain ? colors.warning : 'none'}
               stroke={colors.warning}
               strokeWidth={1.5}
               strokeLinejoin="round"
             />
-            <Rect
-              {...THUMB}
-              x={scaleX(timeSeconds) - THUMB.width / 2}
-              fill={colors.text}
-              stroke={colors.background}
-              strokeWidth={1.5}
-            />
           </Svg>
         )}
+        {size && <Animated.View style={[styles.thumb, thumbStyle]} />}
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   scrubber: { flex: 1, height: MIN_TOUCH_SIZE },
-});
+  thumb: {
+    ...THUMB,
+    position: 'absolute',
+    left: -THUMB.width / 2,
+    borderRadius: THUMB.width / 2,
+    borderWidth: 1,
+    borderColor: colors.background,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
+}));
