@@ -12,6 +12,9 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useLayoutSize } from './useLayoutSize';
 
+/** The title has one line, and a larger scale would truncate it. */
+const MAX_TITLE_FONT_SCALE = 1.05;
+
 interface Props {
   title: string;
   actions?: ReactNode;
@@ -41,6 +44,7 @@ export function ScreenHeader({ title, actions }: Props) {
         role="heading"
         variant="title"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={styles.title}
       >
         {title}

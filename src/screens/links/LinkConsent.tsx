@@ -22,7 +22,7 @@ export function LinkConsent({ kind, name }: CodePreview) {
       <View style={styles.row}>
         <Avatar name={name} isLarge />
         <View style={styles.text}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="heading">
             {name}
           </AppText>
           <AppText color="mutedText">
