@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { buildHeadline } from '../../../core/statistics';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { Icon } from '../../components/Icon';
 import { TotalFigure } from '../../components/TotalFigure';
 import { homeSummaryQuery } from '../../data/rounds/roundQueries';
 import { useLocalQuery } from '../../data/useLocalQuery';
@@ -34,12 +34,15 @@ export function DashboardCard() {
 
   if (!trend) {
     return (
-      <ListRow
-        icon={ChartLine}
+      <Card
         title={t('dashboard.title')}
-        subtitle={t('dashboard.cardHint')}
+        leading={<Icon icon={ChartLine} color="accent" size={28} />}
         onPress={openDashboard}
-      />
+      >
+        <AppText variant="stats" color="mutedText">
+          {t('dashboard.cardHint')}
+        </AppText>
+      </Card>
     );
   }
 

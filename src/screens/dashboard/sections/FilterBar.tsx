@@ -68,18 +68,20 @@ export function FilterBar({ dashboard, filter, setups, onChange }: Props) {
 
   return (
     <View>
-      <ChoiceChips<Dashboard['roundType']>
-        label={t('dashboard.filters.roundType')}
-        options={['all', ...roundTypes]}
-        value={roundType}
-        getOptionLabel={type =>
-          type === 'all'
-            ? t('dashboard.filters.allTypes')
-            : t(`rounds.types.${type}`)
-        }
-        isCentered
-        onChange={type => onChange({ roundType: type, formatKey: null })}
-      />
+      {roundTypes.length > 0 && (
+        <ChoiceChips<Dashboard['roundType']>
+          label={t('dashboard.filters.roundType')}
+          options={['all', ...roundTypes]}
+          value={roundType}
+          getOptionLabel={type =>
+            type === 'all'
+              ? t('dashboard.filters.allTypes')
+              : t(`rounds.types.${type}`)
+          }
+          isCentered
+          onChange={type => onChange({ roundType: type, formatKey: null })}
+        />
+      )}
       {formats.length > MAX_FORMAT_CHIP_COUNT ? (
         <SelectField {...formatChoice} />
       ) : (
