@@ -170,7 +170,10 @@ test('a catalogue round gets a handicap, and a better one is a personal best', a
   await phone.tapButton(/^2 Doz @ 30y/);
   await expect(phone.getByRole('radio', 'Outdoor')).toBeChecked();
   await scoreRound('5');
-  await expect(phone.getText(/^Handicap \d+$/)).toBeVisible();
+  await phone.tapButton(/^Handicap \d+$/);
+  await expect(phone.getText(/^Lower is better/)).toBeVisible();
+  await phone.tapDialogButton('Done');
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
   await expect(phone.getText(/^Personal best$/)).toBeHidden();
 
   await phone.tapButton('Done');

@@ -26,6 +26,7 @@ import { Card } from '../Card';
 import { StatTiles } from '../StatTiles';
 import { TotalFigure } from '../TotalFigure';
 import { GroupingChart } from './GroupingChart';
+import { HandicapButton } from './HandicapButton';
 import { ScorecardList } from './ScorecardList';
 
 interface Props extends PropsWithChildren {
@@ -65,11 +66,7 @@ export function RoundReport({ round, ends, setupName, children }: Props) {
                 value={round.total}
                 suffix={formatTotalSuffix(round)}
               />
-              {handicap !== null && (
-                <AppText variant="button">
-                  {t('rounds.summary.handicap', { handicap })}
-                </AppText>
-              )}
+              {handicap !== null && <HandicapButton handicap={handicap} />}
             </View>
             <AppText variant="caption" color="mutedText">
               {joinParts(

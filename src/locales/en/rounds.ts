@@ -141,6 +141,8 @@ export const rounds = {
   },
   summary: {
     handicap: 'Handicap {{handicap}}',
+    handicapExplanation:
+      'Lower is better. This Archery GB rating allows for distance and face size, so you can compare scores from different rounds.',
     groupingChart: 'Grouping chart',
     average: 'Average arrow',
     hits: 'Hits',

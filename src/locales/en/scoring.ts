@@ -1,6 +1,7 @@
 export const scoring = {
   face: 'Target face',
   faceHint: 'Tap where the arrow landed, or drag to fine-tune',
+  lineCutterHint: 'Touching a higher ring? Tap Line cutter',
   replaceHint: 'Changing arrow {{arrow}} of end {{end}}',
   overfullHint: 'End {{end}} has too many arrows. Tap one to remove it',
   gapHint: 'End {{end}} is missing an arrow. The next one goes there',

@@ -73,6 +73,7 @@ export const training = {
     secondsUnit: 's',
     arrowsPerEnd: 'Each end',
     lineOrder: 'Lines',
+    lineOrderHint: 'AB and CD are two pairs who take turns on a target.',
     lineOrders: {
       single: 'One line',
       abFirst: 'AB then CD',

@@ -27,7 +27,7 @@ export function FaceInput(scoring: Scoring) {
   });
   const [zoom, setZoom] = useState(1);
 
-  const { scorecard, editor, sight } = scoring;
+  const { round, scorecard, editor, sight } = scoring;
   const { viewedRow, selection } = editor;
   const { stage, arrows } = viewedRow;
   const earlierArrows = scorecard.rows
@@ -40,6 +40,10 @@ export function FaceInput(scoring: Scoring) {
   const grouping =
     arrows.length >= stage.arrowsPerEnd ? calculateGrouping(arrows) : null;
   const editingHint = formatEditingHint(scorecard, selection);
+  const inputHintKey =
+    round.arrowCount === 1 && editor.raiseLineCutter
+      ? 'scoring.lineCutterHint'
+      : 'scoring.faceHint';
   const statusText = grouping
     ? formatGrouping(grouping, stage, {
         units,
@@ -47,7 +51,7 @@ export function FaceInput(scoring: Scoring) {
       })
     : t(
         scorecard.nextRow && !editor.isReviewing
-          ? 'scoring.faceHint'
+          ? inputHintKey
           : 'scoring.reviewHint',
       );
 

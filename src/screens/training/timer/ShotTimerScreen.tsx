@@ -105,6 +105,7 @@ function ShotTimer(options: ShotTimerOptions) {
       <ChoiceField
         {...form.bindField('lineOrder')}
         label={t('training.timer.lineOrder')}
+        hint={t('training.timer.lineOrderHint')}
         options={LINE_ORDERS}
         getOptionLabel={order => t(`training.timer.lineOrders.${order}`)}
       />
