@@ -58,6 +58,9 @@ test('Academy', async ({ openPhone, dependencies }) => {
   await coach.chooseOption(/^Maya/);
   await expect(coach.getHeading('Waiting for Maya Lindqvist')).toBeVisible();
   await captureScreen(coach, 'academy-live-switch');
+  // A pending invitation opens a dialog in every later capture that uses Maya's account.
+  await coach.tapButton('Stop');
+  await expect(coach.getHeading('Hugo Marchand is live')).toBeVisible();
 });
 
 test('Linking and live', async ({ createAccount, openPhone }) => {
