@@ -8,6 +8,14 @@ test('the paywall follows a refused, a slow and an expired purchase', async ({
     ...account,
     viewport: { width: 1100, height: 900 },
   });
+  await expect(phone.getButton(/^Arena.*Premium$/)).toBeVisible();
+  await phone.openTab('Train');
+  await expect(phone.getButton(/Premium$/)).toHaveText([
+    /^Form capture/,
+    /^Training plan/,
+    /^AI coach/,
+    /^AI tools/,
+  ]);
   await phone.openTab('Profile');
   await phone.tapButton(/^Premium/);
   await phone.tapButton('Restore purchase');

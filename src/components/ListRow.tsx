@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, RADIUS, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
-interface Props {
+interface Props extends PropsWithChildren {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;
@@ -19,6 +19,7 @@ interface Props {
   onPress?(): unknown;
 }
 
+/** `children` follow the subtitle. */
 export function ListRow({
   title,
   subtitle,
@@ -27,6 +28,7 @@ export function ListRow({
   isDestructive,
   hasChevron = true,
   onPress,
+  children,
 }: Props) {
   const styles = useStyles();
   const content = (
@@ -41,6 +43,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {children}
       </View>
       {trailing}
     </>

@@ -10,7 +10,6 @@ export const formAnalysis = {
     title: 'Form',
     captureMessage:
       'Film a shot for a replay, five scores and what to try next.',
-    premium: 'Premium',
     reportsMessage: 'Replays, scores and progress',
     pendingUploads_one: '{{count}} clip to upload',
     pendingUploads_other: '{{count}} clips to upload',

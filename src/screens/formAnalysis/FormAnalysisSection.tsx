@@ -6,8 +6,8 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useProfile } from '../../data/contexts';
 import { useLocalUploads } from '../../data/formAnalysis/useLocalUploads';
-import { useIsPremium } from '../../data/useIsPremium';
 import { useAppNavigation } from '../../navigation/hooks';
+import { PremiumLabel } from '../premium/PremiumLabel';
 import { getGuidePose } from './pose/guidePoses';
 import { PoseThumbnail } from './pose/PoseThumbnail';
 
@@ -15,7 +15,6 @@ export function FormAnalysisSection() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { handedness } = useProfile();
-  const isPremium = useIsPremium();
   const uploadCount = useLocalUploads().sessions.length;
 
   return (
@@ -31,11 +30,7 @@ export function FormAnalysisSection() {
         <AppText variant="caption" color="mutedText">
           {t('formAnalysis.section.captureMessage')}
         </AppText>
-        {!isPremium && (
-          <AppText variant="chip" color="accent">
-            {t('formAnalysis.section.premium')}
-          </AppText>
-        )}
+        <PremiumLabel />
       </Card>
       <ListRow
         icon={Film}

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { joinParts } from '../../format/text';
 import { useAppNavigation } from '../../navigation/hooks';
+import { PremiumLabel } from '../premium/PremiumLabel';
 import {
   formatMatchScore,
   formatMatchStatus,
@@ -43,6 +44,7 @@ export function MatchCards() {
               )
             : t(`matches.taglines.${opponentType}`)}
         </AppText>
+        {opponentType === 'ai' && <PremiumLabel />}
       </Card>
     );
   });

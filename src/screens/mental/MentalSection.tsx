@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAppNavigation } from '../../navigation/hooks';
+import { PremiumLabel } from '../premium/PremiumLabel';
 
 const TOOLS = [
   { name: 'chat', icon: MessageCircle, route: 'MentalConversations' },
@@ -29,7 +30,9 @@ export function MentalSection() {
           title={t(`mental.${name}.title`)}
           subtitle={t(`mental.${name}.summary`)}
           onPress={() => navigation.navigate(route)}
-        />
+        >
+          {name === 'chat' && <PremiumLabel />}
+        </ListRow>
       ))}
     </>
   );

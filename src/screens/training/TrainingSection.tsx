@@ -10,6 +10,7 @@ import { currentPlanQuery } from '../../data/training/planQueries';
 import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useToday } from '../../platform/useToday';
+import { PremiumLabel } from '../premium/PremiumLabel';
 import { formatDaysToEvent } from './plans/planText';
 
 export function TrainingSection() {
@@ -27,13 +28,17 @@ export function TrainingSection() {
           plan ? formatDaysToEvent(plan, today) : t('training.plan.summary')
         }
         onPress={() => navigation.navigate('Plan')}
-      />
+      >
+        <PremiumLabel />
+      </ListRow>
       <ListRow
         icon={Sparkles}
         title={t('training.coach.entryTitle')}
         subtitle={t('training.coach.summary')}
         onPress={() => navigation.navigate('DeepDive')}
-      />
+      >
+        <PremiumLabel />
+      </ListRow>
       <ListRow
         icon={ListChecks}
         title={t('training.drills.title')}
