@@ -103,7 +103,7 @@ export const matches = {
     shootOffShort: 'SO',
     millimetres: 'mm',
     average: 'Your average',
-    tens: '10s and Xs',
+    tens: '10s + Xs',
     xs: 'Xs',
     face: 'Target face',
     faceLegend: 'Your arrow is the large green mark.',
