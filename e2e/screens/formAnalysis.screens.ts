@@ -30,7 +30,7 @@ test('capture and upload', async ({ openPhone, createAccount }) => {
 
   await allowCamera(phone);
   await phone.tapButton('Try again');
-  await phone.selectFromDropdown('Self-timer', '20 seconds');
+  await phone.selectFromDropdown('Self-timer', '20 s');
   await captureScreen(phone, 'form-capture');
   await phone.chooseOption('Rear');
   await phone.tapButton('Record');

@@ -46,7 +46,7 @@ export const formAnalysis = {
     switchCamera: 'Switch camera',
     timer: 'Self-timer',
     timerSeconds_zero: 'Off',
-    timerSeconds_other: '{{count}} seconds',
+    timerSeconds_other: '{{count}} s',
     bowType: 'Bow',
     record: 'Record',
     getReady: 'Take your stance',
