@@ -30,7 +30,6 @@ export const formAnalysis = {
   },
   seconds: '{{value}}\u00a0s',
   degrees: '{{value}}°',
-  percent: '{{value}}%',
   dayAndTime: '{{day}}, {{time}}',
   capture: {
     title: 'Form capture',
