@@ -110,6 +110,29 @@ describe.each([
     },
   );
 
+  test.each(['outbox', 'outboxBackup'])(
+    'a round whose creation is corrupt in %s keeps its settings and arrows',
+    async keyPrefix => {
+      const phone = await SimulatedPhone.openPhone(
+        await backend.createAccount(),
+      );
+      await phone.runSync();
+      const roundId = await phone.startRound();
+      for (const value of VALUES) await phone.addArrow(roundId, value);
+      const expectedRounds = await phone.listRounds();
+      const [{ sequence }] = phone.store.outboxEntries;
+      await corruptValue(phone, `${keyPrefix}:${sequence}`, corruptText);
+      expect(await phone.listRounds()).toEqual(expectedRounds);
+      expect(hasDataLoss(phone)).toBe(false);
+
+      await phone.runSync();
+      const otherPhone = await SimulatedPhone.openPhone(phone.account);
+      await otherPhone.runSync();
+      expect(await listArrowValues(otherPhone)).toEqual(VALUES);
+      expect(phone.storedValues.has(`${keyPrefix}:${sequence}`)).toBe(false);
+    },
+  );
+
   test('the index is rebuilt, and nothing is lost', async () => {
     const { phone, roundId } = await openSyncedPhone();
     for (const value of VALUES) await phone.addArrow(roundId, value);

@@ -1,5 +1,6 @@
 import { noop, range } from 'es-toolkit';
 import { z } from 'zod';
+import { isCompletePatch } from '../../../core/protocol/entities/applyPatch';
 import { ENTITY_NAMES } from '../../../core/protocol/entities/registry';
 import type { ServerErrorCode } from '../../../core/protocol/errors';
 import { mutationSchema, type Mutation } from '../../../core/protocol/sync';
@@ -41,6 +42,20 @@ const ENTRY_KEY_PREFIX = 'outbox:';
 const FIRST_PROBE_SIZE = 4;
 
 const getEntryKey = (sequence: number) => `${ENTRY_KEY_PREFIX}${sequence}`;
+const getBackupKey = (sequence: number) => `outboxBackup:${sequence}`;
+
+/**
+ * A record's creation is stored twice, since its later mutations and child records are
+ * unreachable without it. Each mutation of an end is complete, so none depends on another.
+ */
+function hasBackup({ entity, fields }: Mutation): boolean {
+  return entity !== 'end' && isCompletePatch(entity, fields);
+}
+
+/** One invalid mutation would make the server refuse every request that holds it. */
+function isValidMutation(value: unknown): value is Mutation {
+  return storedMutationSchema.safeParse(value).success;
+}
 
 /** The durable queue of mutations that the server has not confirmed, oldest first. */
 export class Outbox {
@@ -56,7 +71,7 @@ export class Outbox {
     return this.pendingEntries;
   }
 
-  /** A corrupt index is rebuilt from the keys. A corrupt entry is dropped, and recorded as lost. */
+  /** A corrupt index is rebuilt from the keys. A corrupt entry without a backup is dropped, and recorded as lost. */
   async loadEntries(): Promise<void> {
     const index = await this.readIndex();
     await this.readMutations(index.entries);
@@ -81,7 +96,10 @@ export class Outbox {
 
   async appendMutation(mutation: Mutation): Promise<void> {
     const sequence = this.nextSequence;
-    await this.storage.writeValue(getEntryKey(sequence), mutation);
+    await this.storage.writeValues({
+      [getEntryKey(sequence)]: mutation,
+      ...(hasBackup(mutation) && { [getBackupKey(sequence)]: mutation }),
+    });
     this.pendingEntries.push({ sequence, mutation });
     this.nextSequence += 1;
   }
@@ -99,7 +117,11 @@ export class Outbox {
     const keptSequences = new Set(entries.map(entry => entry.sequence));
     const removedKeys = this.pendingEntries
       .filter(entry => !keptSequences.has(entry.sequence))
-      .map(entry => getEntryKey(entry.sequence));
+      .flatMap(({ sequence, mutation }) =>
+        hasBackup(mutation)
+          ? [getEntryKey(sequence), getBackupKey(sequence)]
+          : getEntryKey(sequence),
+      );
     this.pendingEntries = entries;
     await this.storage.removeValues(removedKeys);
   }
@@ -126,23 +148,31 @@ export class Outbox {
     };
   }
 
-  /** Adds each of `entries` whose mutation is valid. Returns how many have a stored value, valid or not. */
+  /** Adds each of `entries` whose mutation or backup is valid. Returns how many have a stored value, valid or not. */
   private async readMutations(
     entries: OutboxIndex['entries'],
   ): Promise<number> {
-    let corruptCount = 0;
-    const mutations = await this.storage.readValues<Mutation>(
+    const corruptKeys = new Set<string>();
+    const values = await this.storage.readValues(
       entries.map(entry => getEntryKey(entry.sequence)),
-      () => (corruptCount += 1),
+      key => corruptKeys.add(key),
     );
-    entries.forEach((entry, index) => {
-      const mutation = mutations[index];
-      // One invalid mutation would make the server refuse every request that holds it.
-      if (mutation && storedMutationSchema.safeParse(mutation).success)
-        this.pendingEntries.push({ ...entry, mutation });
-    });
-    return (
-      corruptCount + mutations.filter(mutation => mutation !== null).length
-    );
+    let storedCount = 0;
+    for (const [index, entry] of entries.entries()) {
+      const value = values[index];
+      if (value === null && !corruptKeys.has(getEntryKey(entry.sequence)))
+        continue;
+      storedCount += 1;
+      const mutation = isValidMutation(value)
+        ? value
+        : await this.readBackup(entry.sequence);
+      if (mutation) this.pendingEntries.push({ ...entry, mutation });
+    }
+    return storedCount;
+  }
+
+  private async readBackup(sequence: number): Promise<Mutation | null> {
+    const value = await this.storage.readValue(getBackupKey(sequence), noop);
+    return isValidMutation(value) ? value : null;
   }
 }
