@@ -36,10 +36,20 @@ test('a first pull shows progress, allows scoring and announces no false persona
   await phone.signIn(account.email);
 
   await expect(phone.getButton(/38 rounds so far/)).toBeVisible();
+  await phone.setOffline(true);
+  await expect(
+    phone.getButton('Part of your history is still to download'),
+  ).toBeVisible();
+  await phone.setOffline(false);
   await phone.startRound('WA 720', 'Keypad');
   await phone.pressKeys(['9', '8']);
   await expect(phone.getText(/2 \/ 72 arrows/)).toBeVisible();
   await phone.tapButton('Back');
+  await expect(phone.getButton(/^Continue/)).toBeVisible();
+  await expect(phone.getText(/^Personal best$/)).toBeHidden();
+
+  await phone.page.reload();
+  await expect(phone.getButton(/38 rounds so far/)).toBeVisible();
   await expect(phone.getButton(/^Continue/)).toBeVisible();
   await expect(phone.getText(/^Personal best$/)).toBeHidden();
 

@@ -17,6 +17,7 @@ export const SYNC_STATUS_ICONS = {
   saved: { icon: CloudCheck, color: 'mutedText' },
   saving: { icon: CloudUpload, color: 'mutedText' },
   downloading: { icon: CloudDownload, color: 'accent' },
+  downloadPaused: { icon: CloudOff, color: 'warning' },
   waitingForConnection: { icon: CloudOff, color: 'warning' },
   retrying: { icon: CloudOff, color: 'warning' },
   repairing: { icon: CloudDownload, color: 'warning' },

@@ -6,6 +6,7 @@ import { stageChanges } from './confirmedRecords';
 import { stageRoundSummaries } from './roundSummaries';
 
 const CURSOR_KEY = 'cursor';
+const DOWNLOADED_ROUND_COUNT_KEY = 'downloadedRoundCount';
 
 /** Stores a staged page together with `otherValues`, atomically. */
 type PageWriter = (otherValues: Record<string, unknown>) => Promise<void>;
@@ -40,6 +41,11 @@ export class ConfirmedStorage implements ValueReader {
     return this.readValue(CURSOR_KEY);
   }
 
+  /** Null unless a pull has further pages. */
+  readDownloadedRoundCount(): Promise<number | null> {
+    return this.readValue(DOWNLOADED_ROUND_COUNT_KEY);
+  }
+
   removeCursor(): Promise<void> {
     return this.cachedStorage.writeValues({ [CURSOR_KEY]: null });
   }
@@ -47,11 +53,21 @@ export class ConfirmedStorage implements ValueReader {
   /** Returns null if a value is corrupt and the page is not the first, so the pull must restart. */
   async stagePage(
     requestCursor: string | null,
-    { changes, cursor }: SyncResponse,
+    { changes, cursor, hasMore }: SyncResponse,
   ): Promise<PageWriter | null> {
     const batch = new WriteBatch(this.readValues);
     await stageChanges(batch, changes);
     await stageRoundSummaries(batch, changes);
+    const previousCount = await this.readDownloadedRoundCount();
+    if (hasMore) {
+      const rounds = changes.filter(
+        ({ entity, record }) => entity === 'round' && record,
+      );
+      const baseCount = requestCursor === null ? 0 : (previousCount ?? 0);
+      batch.stageValue(DOWNLOADED_ROUND_COUNT_KEY, baseCount + rounds.length);
+    } else if (previousCount !== null) {
+      batch.stageValue(DOWNLOADED_ROUND_COUNT_KEY, null);
+    }
     if (this.isCorrupt && requestCursor !== null) return null;
 
     const replacedKeys = [...this.corruptKeys];

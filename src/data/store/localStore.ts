@@ -34,6 +34,8 @@ type MutationDraft = Omit<Mutation, 'id'>;
 interface LocalStoreState {
   /** Null if the next pull starts from the beginning. */
   cursor: string | null;
+  /** The rounds that an unfinished pull has stored; null at other times. */
+  downloadedRoundCount: number | null;
   /** A confirmed value was corrupt, and the pull that replaces it has not finished. */
   isRepairing: boolean;
   /** The number of mutations that the server has not confirmed. */
@@ -47,6 +49,7 @@ type ChangeListener = (entities: ReadonlySet<EntityName>) => void;
 export class LocalStore {
   readonly state = createStore<LocalStoreState>(() => ({
     cursor: null,
+    downloadedRoundCount: null,
     isRepairing: false,
     pendingCount: 0,
     rejectedEntries: [],
@@ -71,6 +74,7 @@ export class LocalStore {
     const store = new LocalStore(storage);
     const [cursor] = await Promise.all([
       store.confirmedStorage.readCursor(),
+      store.confirmedStorage.readDownloadedRoundCount(),
       store.outbox.loadEntries(),
     ]);
     await store.rebuildView(cursor);
@@ -185,6 +189,7 @@ export class LocalStore {
       const entries = applyResults(previousEntries, response, nowMs);
       const isUnchanged =
         cursor === requestCursor &&
+        this.state.getState().downloadedRoundCount === null &&
         results.length === 0 &&
         entries.length === previousEntries.length;
       if (isUnchanged) return;
@@ -232,9 +237,12 @@ export class LocalStore {
         .filter(entry => !isRejectedDelete(entry))
         .map(entry => entry.mutation),
     );
+    const downloadedRoundCount =
+      await this.confirmedStorage.readDownloadedRoundCount();
     this.view = view;
     this.state.setState({
       cursor: this.confirmedStorage.isCorrupt ? null : cursor,
+      downloadedRoundCount,
       pendingCount: entries.length,
       rejectedEntries: entries.filter(isPermanentlyRejected),
     });

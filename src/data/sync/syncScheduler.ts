@@ -13,8 +13,6 @@ const WRITE_DEBOUNCE_MS = 600;
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
 interface SyncActivity {
-  /** The rounds received so far by a pull of several pages; null at other times. */
-  downloadedRoundCount: number | null;
   /** Why the last attempt failed; null after a success. */
   errorCode: ErrorCode | null;
 }
@@ -26,10 +24,7 @@ type SchedulerOptions = SyncOptions &
 
 /** Syncs after a write, on reconnecting and on a change of app state, and retries with backoff. */
 export class SyncScheduler {
-  readonly activity = createStore<SyncActivity>(() => ({
-    downloadedRoundCount: null,
-    errorCode: null,
-  }));
+  readonly activity = createStore<SyncActivity>(() => ({ errorCode: null }));
   readonly serverClock: ServerClock;
   private readonly options: SchedulerOptions;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -90,19 +85,12 @@ export class SyncScheduler {
   }
 
   private async runSync(): Promise<void> {
-    let roundCount = 0;
     try {
       await syncStore({
         ...this.options,
-        onResponse: ({ changes, hasMore, serverTime }) => {
+        onResponse: ({ serverTime }) => {
           this.serverClock.setTime(serverTime);
-          roundCount += changes.filter(
-            ({ entity, record }) => entity === 'round' && record,
-          ).length;
-          this.activity.setState({
-            downloadedRoundCount: hasMore ? roundCount : null,
-            errorCode: null,
-          });
+          this.activity.setState({ errorCode: null });
         },
       });
       this.failureCount = 0;

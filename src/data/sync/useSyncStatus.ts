@@ -13,17 +13,23 @@ export function useSyncStatus() {
   const { hasDataLoss } = useStore(storage.state);
   const activity = useStore(syncScheduler.activity);
   const isOnline = useIsOnline();
-  const isDownloading = activity.downloadedRoundCount !== null;
+  const downloadedRoundCount = useStore(
+    store.state,
+    state => state.downloadedRoundCount,
+  );
+  const isDownloading = downloadedRoundCount !== null;
 
   function getStatus() {
     if (hasDataLoss) return 'dataLoss';
     if (hasRejected) return 'rejected';
     if (isRepairing) return 'repairing';
     if (!hasPending && !isDownloading) return 'saved';
+    if (!hasPending && (!isOnline || activity.errorCode))
+      return 'downloadPaused';
     if (!isOnline) return 'waitingForConnection';
     if (activity.errorCode) return 'retrying';
     return isDownloading ? 'downloading' : 'saving';
   }
 
-  return { status: getStatus(), ...activity } as const;
+  return { status: getStatus(), downloadedRoundCount, ...activity } as const;
 }

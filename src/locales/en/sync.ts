@@ -10,6 +10,7 @@ export const sync = {
     saved: 'Everything is saved to your account',
     saving: 'Saving to your account',
     downloading: 'Downloading your history',
+    downloadPaused: 'Part of your history is still to download',
     waitingForConnection: 'Saved on this phone, waiting for a signal',
     retrying: 'Saved on this phone, not yet to your account',
     repairing: 'Some records need repair',
@@ -20,6 +21,8 @@ export const sync = {
     saved: 'Sign in on any phone to find it there.',
     saving: 'This only takes a moment.',
     downloading: 'You can keep using the app meanwhile.',
+    downloadPaused:
+      'It is safe in your account. The download carries on by itself as soon as it can.',
     waitingForConnection:
       'Keep shooting. Nockline syncs by itself when you are back online.',
     retrying: 'Nothing is lost. Nockline keeps trying by itself.',

@@ -4,6 +4,7 @@ import { FaceThumbnail } from '../../components/face/FaceThumbnail';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SyncStatusLine } from '../../components/SyncStatusLine';
+import { useIsDownloading } from '../../data/sync/useIsDownloading';
 import { AssignedDrills } from '../academy/assignments/AssignedDrills';
 import { LiveBanner } from '../academy/live/LiveBanner';
 import { StudentsCard } from '../academy/students/StudentsCard';
@@ -21,6 +22,7 @@ const MAX_OPEN_ROUND_COUNT = 2;
 
 export function HomeScreen() {
   const { t } = useTranslation();
+  const isDownloading = useIsDownloading();
   const { profile, summaryQuery, openRound } = useHome();
 
   return (
@@ -35,7 +37,7 @@ export function HomeScreen() {
       <QueryContent query={summaryQuery}>
         {({ openRounds, recentRounds: [latestRound] }) => (
           <>
-            {openRounds.length === 0 && !latestRound && (
+            {openRounds.length === 0 && !latestRound && !isDownloading && (
               <EmptyState
                 picture={
                   <FaceThumbnail scoringSystem="10_zone" diameter={132} />

@@ -6,11 +6,14 @@ import { IconButton } from '../../components/IconButton';
 import { QueryContent } from '../../components/QueryContent';
 import { RoundList } from '../../components/RoundList';
 import { Screen } from '../../components/Screen';
+import { SyncStatusLine } from '../../components/SyncStatusLine';
+import { useIsDownloading } from '../../data/sync/useIsDownloading';
 import { StartRoundButtons } from './StartRoundButtons';
 import { useHistory } from './useHistory';
 
 export function HistoryScreen() {
   const { t } = useTranslation();
+  const isDownloading = useIsDownloading();
   const { query, loadOlderRounds, openRound, openDashboard } = useHistory();
 
   return (
@@ -26,6 +29,7 @@ export function HistoryScreen() {
       }
       footer={<StartRoundButtons />}
     >
+      {isDownloading && <SyncStatusLine />}
       <QueryContent query={query}>
         {({ rounds }) => (
           <RoundList
@@ -33,11 +37,13 @@ export function HistoryScreen() {
             onPressRound={openRound}
             onEndReached={loadOlderRounds}
             ListEmptyComponent={
-              <EmptyState
-                icon={Target}
-                title={t('rounds.history.emptyTitle')}
-                message={t('rounds.history.emptyMessage')}
-              />
+              isDownloading ? undefined : (
+                <EmptyState
+                  icon={Target}
+                  title={t('rounds.history.emptyTitle')}
+                  message={t('rounds.history.emptyMessage')}
+                />
+              )
             }
           />
         )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
 import { lastRoundQuery } from '../../data/rounds/roundQueries';
+import { useIsDownloading } from '../../data/sync/useIsDownloading';
 import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useRepeatRound } from './useRepeatRound';
@@ -10,6 +11,7 @@ export function StartRoundButtons() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const repeatRound = useRepeatRound();
+  const isDownloading = useIsDownloading();
   const { data: lastRound, isPending } = useLocalQuery(lastRoundQuery);
   if (isPending) return null;
 
@@ -23,7 +25,9 @@ export function StartRoundButtons() {
         />
       )}
       <Button
-        label={t(lastRound ? 'rounds.newRound' : 'rounds.firstRound')}
+        label={t(
+          lastRound || isDownloading ? 'rounds.newRound' : 'rounds.firstRound',
+        )}
         onPress={() => navigation.navigate('RoundSetup')}
       />
     </EqualColumns>
