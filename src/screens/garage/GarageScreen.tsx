@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { AfterDownload } from '../../components/AfterDownload';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
@@ -42,7 +43,11 @@ export function GarageScreen() {
             renderItem={({ item }) => (
               <SetupCard setup={item} isDefault={item.id === defaultSetupId} />
             )}
-            ListEmptyComponent={EmptyGarage}
+            ListEmptyComponent={
+              <AfterDownload>
+                <EmptyGarage />
+              </AfterDownload>
+            }
             ListFooterComponent={<ToolLinks />}
           />
         )}

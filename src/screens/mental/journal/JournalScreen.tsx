@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { AfterDownload } from '../../../components/AfterDownload';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -83,7 +84,7 @@ export function JournalScreen() {
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             ListHeaderComponent={isSearching ? null : header}
-            ListEmptyComponent={emptyState}
+            ListEmptyComponent={<AfterDownload>{emptyState}</AfterDownload>}
             renderItem={({ item }) => (
               <EntryCard entry={item} onPress={() => openEntry(item.id)} />
             )}
