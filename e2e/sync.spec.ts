@@ -73,6 +73,7 @@ test('an end scored on two phones is flagged until one copy is removed or moved'
   await secondPhone.setOffline(true);
   await secondPhone.pressKeys(['9', '9', '9', '7', '7', '7']);
   await phone.pressKeys(['9', '9', '9', '8', '8', '8']);
+  await expect(phone.getByRole('group', '51, 6 / 60 arrows')).toBeVisible();
   await secondPhone.setOffline(false);
 
   await expect(phone.getText('End 1 was scored on two phones')).toBeVisible();
