@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
   line: {
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: -SPACING.sm,
+    paddingVertical: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
