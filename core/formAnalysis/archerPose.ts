@@ -3,8 +3,8 @@ import { calculateDistance, calculateElevation, type Vector } from './geometry';
 import { getArmSides, type BodySide } from './keypoints';
 import {
   calculateTorsoLength,
-  getHeadCentre,
-  getShoulderCentre,
+  getHeadCenter,
+  getShoulderCenter,
   isClearlyVisible,
   type Landmark,
   type Pose,
@@ -41,7 +41,7 @@ export function getArms(
 
 /** `point` relative to the shoulder centre, in torso lengths. */
 export function getBodyPosition(pose: Pose, point: Vector): Vector {
-  const origin = getShoulderCentre(pose);
+  const origin = getShoulderCenter(pose);
   const torsoLength = calculateTorsoLength(pose);
   return {
     x: (point.x - origin.x) / torsoLength,
@@ -54,7 +54,7 @@ export function isBowArmExtended(pose: Pose, handedness: Handedness): boolean {
   const { wrist } = getArms(pose, handedness).bow;
   return (
     Math.abs(getBodyPosition(pose, wrist).x) > MIN_BOW_ARM_REACH &&
-    Math.abs(calculateElevation(getShoulderCentre(pose), wrist)) <
+    Math.abs(calculateElevation(getShoulderCenter(pose), wrist)) <
       MAX_BOW_ARM_ELEVATION_DEGREES
   );
 }
@@ -67,7 +67,7 @@ export function isRaised(pose: Pose, joint: Vector): boolean {
 function isArmAtFace(pose: Pose, { elbow, wrist }: Arm): boolean {
   return (
     isRaised(pose, elbow) &&
-    calculateDistance(wrist, getHeadCentre(pose)) <
+    calculateDistance(wrist, getHeadCenter(pose)) <
       MAX_ANCHOR_DISTANCE * calculateTorsoLength(pose)
   );
 }

@@ -26,15 +26,15 @@ export function isClearlyVisible(landmark: Landmark): boolean {
   return landmark.confidence >= MIN_CLEAR_CONFIDENCE;
 }
 
-export function getShoulderCentre(pose: Pose): Vector {
+export function getShoulderCenter(pose: Pose): Vector {
   return calculateMidpoint(pose.leftShoulder, pose.rightShoulder);
 }
 
-export function getHipCentre(pose: Pose): Vector {
+export function getHipCenter(pose: Pose): Vector {
   return calculateMidpoint(pose.leftHip, pose.rightHip);
 }
 
-export function getHeadCentre(pose: Pose): Vector {
+export function getHeadCenter(pose: Pose): Vector {
   return calculateMidpoint(
     pose.nose,
     calculateMidpoint(pose.leftEar, pose.rightEar),
@@ -43,7 +43,7 @@ export function getHeadCentre(pose: Pose): Vector {
 
 /** The length that changes least with the camera's direction. */
 export function calculateTorsoLength(pose: Pose): number {
-  return calculateDistance(getShoulderCentre(pose), getHipCentre(pose));
+  return calculateDistance(getShoulderCenter(pose), getHipCenter(pose));
 }
 
 /** How far apart two poses are in position and scale, in torso lengths. */
@@ -51,8 +51,8 @@ export function comparePoses(first: Pose, second: Pose): number {
   const firstLength = calculateTorsoLength(first);
   const secondLength = calculateTorsoLength(second);
   const distance = calculateDistance(
-    getShoulderCentre(first),
-    getShoulderCentre(second),
+    getShoulderCenter(first),
+    getShoulderCenter(second),
   );
   return (
     (distance + Math.abs(firstLength - secondLength)) /

@@ -80,10 +80,10 @@ export function fitViewport(
 
   function getOffset(axis: keyof Vector, side: keyof Extent) {
     const freeSpace = view[side] - frame[side] * scale;
-    const centre = region[axis] + region[side] / 2;
+    const center = region[axis] + region[side] / 2;
     return freeSpace > 0
       ? freeSpace / 2
-      : clamp(view[side] / 2 - centre * scale, freeSpace, 0);
+      : clamp(view[side] / 2 - center * scale, freeSpace, 0);
   }
 
   return {

@@ -4,9 +4,9 @@ import {
   calculateTorsoLength,
   comparePoses,
   findNearestSample,
-  getHeadCentre,
-  getHipCentre,
-  getShoulderCentre,
+  getHeadCenter,
+  getHipCenter,
+  getShoulderCenter,
   type Pose,
   type PoseSample,
 } from '../pose';
@@ -30,7 +30,7 @@ export interface TrackedPerson<Sample extends PoseSample> {
 function calculateProminence(pose: Pose, { width }: FrameSize): number {
   return (
     calculateTorsoLength(pose) *
-    (1 - Math.abs(getShoulderCentre(pose).x / width - 0.5))
+    (1 - Math.abs(getShoulderCenter(pose).x / width - 0.5))
   );
 }
 
@@ -78,11 +78,11 @@ export function explainMissingShot(
     samples,
     ({ pose }) =>
       !isUpperBodyInFrame(pose) ||
-      !inRange(getHeadCentre(pose).x / width, EDGE_FRACTION, 1 - EDGE_FRACTION),
+      !inRange(getHeadCenter(pose).x / width, EDGE_FRACTION, 1 - EDGE_FRACTION),
   );
   const uprightCount = framed.filter(
     ({ pose }) =>
-      calculateElevation(getHipCentre(pose), getShoulderCentre(pose)) >
+      calculateElevation(getHipCenter(pose), getShoulderCenter(pose)) >
       MIN_TRUNK_ELEVATION_DEGREES,
   ).length;
   if (cutOff.length > uprightCount) return 'archerOutOfFrame';

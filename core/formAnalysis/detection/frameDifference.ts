@@ -53,14 +53,14 @@ export function estimateCameraShift(
   let best = { x: 0, y: 0 };
   let bestCost = calculateShiftCost(previous, current, best);
   for (let step = 0; step < MAX_CAMERA_SHIFT_PIXELS; step += 1) {
-    const centre = best;
-    for (const x of [centre.x - 1, centre.x, centre.x + 1]) {
-      for (const y of [centre.y - 1, centre.y, centre.y + 1]) {
+    const center = best;
+    for (const x of [center.x - 1, center.x, center.x + 1]) {
+      for (const y of [center.y - 1, center.y, center.y + 1]) {
         const cost = calculateShiftCost(previous, current, { x, y });
         if (cost < bestCost) [best, bestCost] = [{ x, y }, cost];
       }
     }
-    if (best === centre) break;
+    if (best === center) break;
   }
   return best;
 }
@@ -68,13 +68,13 @@ export function estimateCameraShift(
 function isOutsideNeighbourhood(
   luma: number,
   { width, planes }: LumaFrame,
-  centreIndex: number,
+  centerIndex: number,
 ): boolean {
   let isBrighter = true;
   let isDarker = true;
   for (
-    let rowIndex = centreIndex - width;
-    rowIndex <= centreIndex + width;
+    let rowIndex = centerIndex - width;
+    rowIndex <= centerIndex + width;
     rowIndex += width
   ) {
     for (let index = rowIndex - 1; index <= rowIndex + 1; index += 1) {

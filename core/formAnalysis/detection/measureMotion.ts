@@ -5,7 +5,7 @@ import { getArms, getBodyPosition, isBowArmExtended } from '../archerPose';
 import {
   calculateTorsoLength,
   findNearestSample,
-  getShoulderCentre,
+  getShoulderCenter,
   type Pose,
 } from '../pose';
 import type { DrawEpisode } from './drawEpisodes';
@@ -79,7 +79,7 @@ export function measureMotion(
     const previous = current;
     current = recording.readFrame(frameIndex);
     const cameraShift = estimateCameraShift(previous, current);
-    const { x, y } = getShoulderCentre(
+    const { x, y } = getShoulderCenter(
       findNearestSample(samples, frameIndex / recording.frameRate).pose,
     );
     return mapValues(boxes, ({ left, right, top, bottom }) => {

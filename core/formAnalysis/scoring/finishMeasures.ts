@@ -8,8 +8,8 @@ import {
   type Vector,
 } from '../geometry';
 import {
-  getHeadCentre,
-  getHipCentre,
+  getHeadCenter,
+  getHipCenter,
   isClearlyVisible,
   isVisible,
   type Pose,
@@ -32,7 +32,7 @@ function calculateMovement(
   getPoint: (pose: Pose) => Vector,
 ): Vector {
   const inImage = subtractVectors(getPoint(end), getPoint(start));
-  const hipShift = subtractVectors(getHipCentre(end), getHipCentre(start));
+  const hipShift = subtractVectors(getHipCenter(end), getHipCenter(start));
   return minBy([inImage, subtractVectors(inImage, hipShift)], calculateLength);
 }
 
@@ -72,7 +72,7 @@ export function measureHeadMovement({
 }: ShotPoses): number | null {
   if (!recoil) return null;
   const distances = [recoil, finish ?? recoil].map(end =>
-    calculateLength(calculateMovement(pose, end, getHeadCentre)),
+    calculateLength(calculateMovement(pose, end, getHeadCenter)),
   );
   return convertToShoulderWidths(Math.min(...distances) / torsoLength);
 }
@@ -104,11 +104,11 @@ export function measurePostureChange({
   finishPoses: { finish },
 }: ShotPoses): number | null {
   if (!finish?.nose.isInFrame) return null;
-  const { x } = calculateMovement(pose, finish, getHeadCentre);
+  const { x } = calculateMovement(pose, finish, getHeadCenter);
   return convertToDegrees(
     Math.atan2(
       Math.abs(x),
-      calculateDistance(getHeadCentre(pose), getHipCentre(pose)),
+      calculateDistance(getHeadCenter(pose), getHipCenter(pose)),
     ),
   );
 }

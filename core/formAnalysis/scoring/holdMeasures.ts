@@ -8,8 +8,8 @@ import {
   subtractVectors,
 } from '../geometry';
 import {
-  getHipCentre,
-  getShoulderCentre,
+  getHipCenter,
+  getShoulderCenter,
   isVisible,
   type Landmark,
   type Pose,
@@ -52,13 +52,13 @@ export function findVisibleAnkles({
   return ankles.filter(
     ankle =>
       isVisible(ankle) &&
-      ankle.y - getHipCentre(pose).y > MIN_LEG_LENGTH * torsoLength,
+      ankle.y - getHipCenter(pose).y > MIN_LEG_LENGTH * torsoLength,
   );
 }
 
 /** Degrees from the vertical, positive to the right in the image. */
 function calculateTrunkAngle(pose: Pose): number {
-  const { x, y } = subtractVectors(getShoulderCentre(pose), getHipCentre(pose));
+  const { x, y } = subtractVectors(getShoulderCenter(pose), getHipCenter(pose));
   return convertToDegrees(Math.atan2(x, -y));
 }
 

@@ -3,7 +3,7 @@ import { calculateDistance } from '../../../core/formAnalysis';
 import {
   calculateTorsoLength,
   comparePoses,
-  getHeadCentre,
+  getHeadCenter,
   type PoseSample,
 } from '../../../core/formAnalysis/pose';
 import type { Person } from './model/personDetector';
@@ -41,7 +41,7 @@ function appendSample(track: Track, sample: TrackSample): void {
 function isTracked(face: Person['face'], samples: TrackSample[]): boolean {
   return samples.some(
     ({ pose }) =>
-      calculateDistance(face, getHeadCentre(pose)) <
+      calculateDistance(face, getHeadCenter(pose)) <
       SAME_PERSON_DISTANCE * calculateTorsoLength(pose),
   );
 }
@@ -62,12 +62,12 @@ async function findPeople(
     ...TILE_POSITIONS.map(position => ({ position, size: longSide / 2 })),
   ];
   for (const { position, size } of searchAreas) {
-    const centre =
+    const center =
       width > height
         ? { x: width * position, y: height / 2 }
         : { x: width / 2, y: height * position };
     const people = await models.detectPeople(frame, {
-      centre,
+      center,
       size,
       rotationRadians: 0,
     });
@@ -102,7 +102,7 @@ async function extendTracks(
   )) {
     if (
       distance < MAX_STEP_DISTANCE &&
-      !isTracked(getHeadCentre(estimate.pose), getActiveSamples(tracks))
+      !isTracked(getHeadCenter(estimate.pose), getActiveSamples(tracks))
     )
       appendSample(track, { ...estimate, timeSeconds });
   }
@@ -122,7 +122,7 @@ async function startTracks(
     );
     if (isInBackground || isTracked(face, activeSamples)) continue;
     const estimate = await models.estimateCoarsePose(frame, region);
-    if (!estimate || isTracked(getHeadCentre(estimate.pose), activeSamples))
+    if (!estimate || isTracked(getHeadCenter(estimate.pose), activeSamples))
       continue;
 
     const sample = { ...estimate, timeSeconds };

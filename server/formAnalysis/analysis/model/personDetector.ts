@@ -14,16 +14,16 @@ const INPUT_SIZE = 224;
 const MIN_PROBABILITY = 0.3;
 
 // Offsets in an anchor's output row.
-const ROW = { face: 0, faceWidth: 2, hipCentre: 4, top: 6, length: 12 };
+const ROW = { face: 0, faceWidth: 2, hipCenter: 4, top: 6, length: 12 };
 
 const ANCHORS = [
   { stride: 8, anchorsPerCell: 2 },
   { stride: 16, anchorsPerCell: 2 },
   { stride: 32, anchorsPerCell: 6 },
 ].flatMap(({ stride, anchorsPerCell }) => {
-  const centres = range(stride / 2, INPUT_SIZE, stride);
-  return centres.flatMap(y =>
-    centres.flatMap(x => range(anchorsPerCell).map(() => ({ x, y }))),
+  const centers = range(stride / 2, INPUT_SIZE, stride);
+  return centers.flatMap(y =>
+    centers.flatMap(x => range(anchorsPerCell).map(() => ({ x, y }))),
   );
 });
 
@@ -31,7 +31,7 @@ interface Detection {
   probability: number;
   face: Vector;
   faceWidth: number;
-  hipCentre: Vector;
+  hipCenter: Vector;
   top: Vector;
 }
 
@@ -61,7 +61,7 @@ function mergeDetections(detections: Detection[]): Person[] {
   }
   return clusters.map(cluster => {
     const totalWeight = sumBy(cluster, member => member.probability);
-    const averagePoint = (name: 'face' | 'hipCentre' | 'top') => ({
+    const averagePoint = (name: 'face' | 'hipCenter' | 'top') => ({
       x:
         sumBy(cluster, member => member[name].x * member.probability) /
         totalWeight,
@@ -71,7 +71,7 @@ function mergeDetections(detections: Detection[]): Person[] {
     });
     return {
       face: averagePoint('face'),
-      region: createBodyRegion(averagePoint('hipCentre'), averagePoint('top')),
+      region: createBodyRegion(averagePoint('hipCenter'), averagePoint('top')),
     };
   });
 }
@@ -102,7 +102,7 @@ export async function loadPersonDetector(): Promise<DetectPeople> {
         probability,
         face: readPoint(ROW.face),
         faceWidth: (readValue(ROW.faceWidth) / INPUT_SIZE) * searchRegion.size,
-        hipCentre: readPoint(ROW.hipCentre),
+        hipCenter: readPoint(ROW.hipCenter),
         top: readPoint(ROW.top),
       };
     });

@@ -39,7 +39,7 @@ const LANDMARK_INDICES: Record<KeypointName, number> = {
   leftAnkle: 27,
   rightAnkle: 28,
 };
-const REGION_LANDMARK_INDICES = { hipCentre: 33, top: 34 };
+const REGION_LANDMARK_INDICES = { hipCenter: 33, top: 34 };
 
 export interface PoseEstimate {
   pose: Pose;
@@ -133,10 +133,10 @@ export async function loadPoseEstimator(
       };
     }
 
-    const { hipCentre, top } = mapValues(REGION_LANDMARK_INDICES, readLandmark);
+    const { hipCenter, top } = mapValues(REGION_LANDMARK_INDICES, readLandmark);
     return {
       pose: mapValues(LANDMARK_INDICES, readLandmark),
-      region: createBodyRegion(hipCentre, top),
+      region: createBodyRegion(hipCenter, top),
     };
   };
 }

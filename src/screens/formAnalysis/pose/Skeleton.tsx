@@ -40,13 +40,13 @@ function buildHeadPath(pose: VisiblePose): string {
   const { nose, leftEar, rightEar, leftShoulder, rightShoulder } = pose;
   const points = compact([nose, leftEar, rightEar]);
   if (points.length === 0 || !leftShoulder || !rightShoulder) return '';
-  const centre = {
+  const center = {
     x: meanBy(points, point => point.x),
     y: meanBy(points, point => point.y),
   };
   const neck = calculateMidpoint(leftShoulder, rightShoulder);
-  const radius = calculateDistance(centre, neck) * HEAD_RADIUS_FRACTION;
-  return buildCirclesPath([centre], radius);
+  const radius = calculateDistance(center, neck) * HEAD_RADIUS_FRACTION;
+  return buildCirclesPath([center], radius);
 }
 
 export function Skeleton({
