@@ -1,8 +1,15 @@
+import { memoize } from 'es-toolkit';
 import type { ServerContext } from '../context';
 import { createBatcher } from '../realtime/batcher';
 import { publishDuelChanges } from './duelEvents';
 import type { MatchRecord, Transition } from './matchRecord';
 import { updateMatches, type MatchUpdate } from './updateMatches';
+
+/**
+ * Matches are split across this many concurrent transactions. With one, two API processes
+ * that serve the two sides of the same duels wait for each other's whole batch.
+ */
+const SHARD_COUNT = 4;
 
 export interface MatchContext extends ServerContext {
   /** Commits `transition` and notifies the players. Concurrent calls share a transaction. */
@@ -12,21 +19,28 @@ export interface MatchContext extends ServerContext {
   ): Promise<MatchRecord>;
 }
 
+function getShardIndex(matchId: string): number {
+  return parseInt(matchId.slice(-2), 16) % SHARD_COUNT;
+}
+
 export function createMatchContext(context: ServerContext): MatchContext {
   const { database, realtime, getNow } = context;
-  const commitUpdate = createBatcher<MatchUpdate, MatchRecord>(
-    async updates => {
-      const now = getNow();
-      const { results, changes } = await database.transaction(transaction =>
-        updateMatches(transaction, updates, now),
-      );
-      publishDuelChanges(realtime, changes, now);
-      return results;
-    },
-  );
+
+  async function commitUpdates(updates: readonly MatchUpdate[]) {
+    const now = getNow();
+    const { results, changes } = await database.transaction(transaction =>
+      updateMatches(transaction, updates, now),
+    );
+    publishDuelChanges(realtime, changes, now);
+    return results;
+  }
+
+  const getShardBatcher = memoize<
+    (shardIndex: number) => (update: MatchUpdate) => Promise<MatchRecord>
+  >(() => createBatcher(commitUpdates));
   return {
     ...context,
     commitTransition: (matchId, transition) =>
-      commitUpdate({ matchId, transition }),
+      getShardBatcher(getShardIndex(matchId))({ matchId, transition }),
   };
 }
