@@ -80,6 +80,7 @@ test('an end scored on two phones is flagged until one copy is removed or moved'
   await phone.getButton('End 1, arrow 1: 9').first().click();
   await phone.tapButton('Remove end');
   await phone.tapDialogButton('Remove end');
+  await expect(phone.getText('End 2 was scored on two phones')).toBeVisible();
   await phone.tapButton('End 2, arrow 1: 7');
   await phone.tapButton('Keep both');
 

@@ -175,12 +175,12 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
     waitForEdits: () => enqueueEdit(asyncNoop),
     /** Removes a duplicate end, or keeps it as the end with `newEndIndex`. */
     async resolveDuplicate(row: ScorecardRow, newEndIndex: number | null) {
-      await (newEndIndex === null
-        ? removeEnd(store, roundId, row)
-        : moveEnd(store, roundId, row, newEndIndex));
       historyRef.current = [];
       setSelectedArrowId(null);
       setFocus(null);
+      await (newEndIndex === null
+        ? removeEnd(store, roundId, row)
+        : moveEnd(store, roundId, row, newEndIndex));
     },
     toggleSelection: useCallback(
       (arrowId: string) =>
