@@ -64,6 +64,6 @@ test('personal best, catalogue and sight advice', async ({ openPhone }) => {
   await captureScreen(phone, 'dashboard-scoring-chance');
   await shootEnd(0.25, 0.15);
   await captureScreen(phone, 'dashboard-scoring-advice');
-  await phone.tapButton(/^Move sight/);
+  await phone.tapButton(/^Adjust aim/);
   await captureScreen(phone, 'dashboard-scoring-advice-sheet');
 });
