@@ -31,7 +31,11 @@ export const ScorecardLine = memo(function ScorecardLine({
       )}
       {row.isOverfull && (
         <AppText variant="caption" color="warning" style={styles.note}>
-          {t('rounds.scorecard.overfull')}
+          {t(
+            row.duplicate
+              ? 'rounds.scorecard.duplicate'
+              : 'rounds.scorecard.overfull',
+          )}
         </AppText>
       )}
       <View style={styles.cells}>

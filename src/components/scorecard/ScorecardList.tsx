@@ -37,7 +37,7 @@ export function ScorecardList({
       {...listProps}
       data={rows}
       initialNumToRender={24}
-      keyExtractor={row => String(row.position)}
+      keyExtractor={row => row.endId ?? 'nextEnd'}
       renderItem={({ item: row }) => (
         <ScorecardLine
           row={row}

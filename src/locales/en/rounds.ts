@@ -64,6 +64,7 @@ export const rounds = {
   scorecard: {
     arrow: 'End {{end}}, arrow {{arrow}}: {{value}}',
     totals: 'End {{end}} total {{total}}, running total {{runningTotal}}',
+    duplicate: 'Scored on two phones',
     overfull: 'More than this round has room for',
   },
   layers: {
