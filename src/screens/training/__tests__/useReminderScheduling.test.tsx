@@ -33,7 +33,7 @@ async function renderScheduling() {
   const syncScheduler = { serverClock: new ServerClock(platform.clock) };
   const account = { accountId: 'archer', queryClient, storage, syncScheduler };
   const device = { authSession: { state: authState } };
-  const wrapper = ({ children }) => (
+  const TestProviders = ({ children }) => (
     <PlatformContext value={platform}>
       <DeviceContext value={device}>
         <AccountContext value={account}>
@@ -48,7 +48,7 @@ async function renderScheduling() {
   );
   const model = createPlanModel();
   const hook = renderHook(useReminderScheduling, {
-    wrapper,
+    wrapper: TestProviders,
     initialProps: { ...model },
   });
   await waitFor(() => expect(reminders).toHaveLength(20));
