@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { calculateFatigue } from '../../../core/statistics';
 import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
 import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { Notice } from '../../components/Notice';
 import { RoundReport } from '../../components/scorecard/RoundReport';
 import { Screen } from '../../components/Screen';
@@ -50,11 +50,7 @@ function RoundSummary({ round, ends }: RoundWithEnds) {
             label={t('importExport.scorecard.open')}
             onPress={openScorecard}
           />
-          <IconButton
-            icon={Ellipsis}
-            label={t('common.moreActions')}
-            onPress={openMenu}
-          />
+          <MenuButton onPress={openMenu} />
         </>
       }
       footer={

@@ -1,10 +1,10 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { Screen } from '../../components/Screen';
 import { TotalFigure } from '../../components/TotalFigure';
 import type { RoundWithEnds } from '../../data/rounds/roundQueries';
@@ -41,11 +41,7 @@ function RoundScoring(props: RoundWithEnds) {
             label={t(`scoring.switchInput.${otherInput}`)}
             onPress={switchInput}
           />
-          <IconButton
-            icon={Ellipsis}
-            label={t('common.moreActions')}
-            onPress={openMenu}
-          />
+          <MenuButton onPress={openMenu} />
         </>
       }
       footer={<ScoringActions {...scoring} />}

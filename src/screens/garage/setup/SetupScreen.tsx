@@ -1,11 +1,10 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import type { BowSetup } from '../../../../core/protocol/entities/garage';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { SwitchField } from '../../../components/form/SwitchField';
-import { IconButton } from '../../../components/IconButton';
+import { MenuButton } from '../../../components/MenuButton';
 import { Screen } from '../../../components/Screen';
 import { StatsLine } from '../../../components/StatsLine';
 import { BowPicture } from '../drawings/BowPicture';
@@ -49,13 +48,7 @@ function SetupDetails({ setup, isDefault }: Props) {
   return (
     <Screen
       title={setup.name}
-      headerActions={
-        <IconButton
-          icon={Ellipsis}
-          label={t('common.moreActions')}
-          onPress={openMenu}
-        />
-      }
+      headerActions={<MenuButton onPress={openMenu} />}
       footer={
         <Button
           variant="secondary"

@@ -1,8 +1,7 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
+import { MenuButton } from '../../../components/MenuButton';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { StatsLine } from '../../../components/StatsLine';
@@ -42,13 +41,7 @@ function PlanOverview({ schedule }: { schedule: Schedule }) {
   return (
     <Screen
       title={t('training.plan.title')}
-      headerActions={
-        <IconButton
-          icon={Ellipsis}
-          label={t('common.moreActions')}
-          onPress={openMenu}
-        />
-      }
+      headerActions={<MenuButton onPress={openMenu} />}
       footer={
         plan.eventDate < today && (
           <Button label={t('training.plan.createNext')} onPress={openWizard} />
