@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { removeUnstorableCharacters } from '../../../core/protocol/primitives';
-import { SPACING, useTheme } from '../../theme';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { SPACING } from '../../theme';
 import { AppText } from '../AppText';
 import { useErrorToast } from '../overlays/ToastContext';
 import { Field, useFieldStyles, type FieldProps } from './Field';
+import { ThemedTextInput } from './ThemedTextInput';
 import type { FieldBinding } from './useForm';
 
 interface Props
@@ -23,11 +23,9 @@ export function TextField({
   hint,
   error,
   suffix,
-  onChange,
   onSubmit,
   ...inputProps
 }: Props) {
-  const theme = useTheme();
   const fieldStyles = useFieldStyles();
   const showError = useErrorToast();
   const [isFocused, setIsFocused] = useState(false);
@@ -42,19 +40,12 @@ export function TextField({
           error !== undefined && fieldStyles.invalidBox,
         ]}
       >
-        <TextInput
+        <ThemedTextInput
           {...inputProps}
           aria-label={label}
-          keyboardAppearance={theme.name}
           // iOS scrolls the screen to the caret only if the input itself does not scroll.
           scrollEnabled={inputProps.multiline ? false : undefined}
-          placeholderTextColor={theme.colors.mutedText}
-          style={[
-            fieldStyles.text,
-            styles.input,
-            inputProps.multiline && styles.multiline,
-          ]}
-          onChangeText={text => onChange(removeUnstorableCharacters(text))}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
           onSubmitEditing={onSubmit && (() => onSubmit().catch(showError))}
           onFocus={event => {
             setIsFocused(true);
