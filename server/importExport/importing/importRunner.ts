@@ -1,11 +1,10 @@
-import path from 'node:path';
 import { eq, sql } from 'drizzle-orm';
 import type { LevelWithSilent } from 'pino';
-import { Piscina } from 'piscina';
 import { MINUTE_MS, SECOND_MS } from '../../../core/durations';
 import type { ImportFailure } from '../../../core/protocol/imports';
 import { imports } from '../../db/schema/imports';
 import type { BaseDependencies } from '../../dependencies';
+import { createThreadPool } from '../../jobs/threadPool';
 import { failImportJobs, updateJobImport } from './importQueue';
 import type { ImportTask } from './importThread';
 
@@ -27,14 +26,15 @@ export function createImportRunner({
   logger,
   mediaDirectory,
 }: BaseDependencies): ImportRunner {
-  const pool = new Piscina<ImportTask, ImportFailure | null>({
-    filename: path.join(__dirname, 'workerEntry.js'),
-    execArgv: [],
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
-  });
+  const pool = createThreadPool<ImportTask, ImportFailure | null>(
+    require.resolve('./importThread'),
+    'runImportTask',
+    {
+      minThreads: 0,
+      idleTimeout: IDLE_TIMEOUT_MS,
+      resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
+    },
+  );
   const settings = {
     databaseUrl: database.$client.options.connectionString ?? '',
     logLevel: logger.level as LevelWithSilent,

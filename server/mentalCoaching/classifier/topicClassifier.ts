@@ -1,6 +1,5 @@
-import path from 'node:path';
-import { Piscina } from 'piscina';
 import { ServiceError } from '../../../core/protocol/errors';
+import { createThreadPool } from '../../jobs/threadPool';
 import type { Classification } from './scorer';
 
 const MAX_QUEUE_SIZE = 200;
@@ -15,13 +14,11 @@ export interface TopicClassifier {
 
 /** Runs the encoder in one worker thread, which is replaced if it crashes. */
 export async function createTopicClassifier(): Promise<TopicClassifier> {
-  const pool = new Piscina<string, Classification>({
-    filename: path.join(__dirname, 'workerEntry.js'),
-    execArgv: [],
-    minThreads: 1,
-    maxThreads: 1,
-    niceIncrement: NICE_INCREMENT,
-  });
+  const pool = createThreadPool<string, Classification>(
+    require.resolve('./classifyMessage'),
+    'classifyMessage',
+    { minThreads: 1, niceIncrement: NICE_INCREMENT },
+  );
   return {
     async classifyMessage(text) {
       if (pool.queueSize >= MAX_QUEUE_SIZE) {

@@ -1,4 +1,4 @@
 // A worker thread does not inherit its parent's TypeScript loader.
 require('tsx/cjs');
 
-module.exports = require('./classifyMessage.ts').classifyMessage;
+module.exports = require(require('piscina').workerData.modulePath);

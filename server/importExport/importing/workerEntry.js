@@ -1,4 +1,0 @@
-// A worker thread does not inherit its parent's TypeScript loader.
-require('tsx/cjs');
-
-module.exports = require('./importThread.ts').runImportTask;
