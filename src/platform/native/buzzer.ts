@@ -13,9 +13,16 @@ const loadBuzzer = memoize(
     }),
 );
 
+let isMicrophoneActive = false;
+
+/** On iOS the camera shares the audio session, and the Playback category would disable its input. */
+export function setMicrophoneActive(isActive: boolean): void {
+  isMicrophoneActive = isActive;
+}
+
 export async function playBuzzer(blastCount: BlastCount): Promise<void> {
   // Playback sounds even with the ring switch on silent, and mixes with other audio.
-  Sound.setCategory('Playback', true);
+  if (!isMicrophoneActive) Sound.setCategory('Playback', true);
   const sound = await loadBuzzer(blastCount).catch((error: unknown) => {
     loadBuzzer.cache.delete(blastCount);
     throw new Error(

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { Linking, Platform, StyleSheet } from 'react-native';
 import {
   Camera as CameraView,
@@ -9,6 +9,7 @@ import {
   type Recorder,
 } from 'react-native-vision-camera';
 import type { Camera, CameraPreviewProps } from '../camera';
+import { setMicrophoneActive } from './buzzer';
 import { describeFile } from './files';
 
 function CameraPreview({
@@ -19,11 +20,17 @@ function CameraPreview({
 }: CameraPreviewProps) {
   const recorderRef = useRef<Recorder>(null);
   const isStopRequestedRef = useRef(false);
+  const isAudioEnabled = useMicrophonePermission().hasPermission;
   const output = useVideoOutput({
     targetResolution: CommonResolutions.FHD_16_9,
-    enableAudio: useMicrophonePermission().hasPermission,
+    enableAudio: isAudioEnabled,
     fileType: 'mp4',
   });
+
+  useEffect(() => {
+    setMicrophoneActive(isAudioEnabled);
+    return () => setMicrophoneActive(false);
+  }, [isAudioEnabled]);
 
   async function stopRecording() {
     isStopRequestedRef.current = true;

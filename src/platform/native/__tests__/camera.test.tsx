@@ -1,16 +1,25 @@
-import { render, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
-import { useVideoOutput, VisionCamera } from 'react-native-vision-camera';
+import Sound from 'react-native-sound';
+import {
+  useMicrophonePermission,
+  useVideoOutput,
+  VisionCamera,
+} from 'react-native-vision-camera';
+import { playBuzzer } from '../buzzer';
 import { nativeCamera } from '../camera';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   stat: async () => ({ size: 2048 }),
 }));
+jest.mock('react-native-sound', () =>
+  Object.assign(jest.fn(), { setCategory: jest.fn() }),
+);
 jest.mock('react-native-vision-camera', () => ({
   Camera: () => null,
   CommonResolutions: {},
-  useMicrophonePermission: () => ({ hasPermission: false }),
+  useMicrophonePermission: jest.fn(),
   useVideoOutput: jest.fn(),
   VisionCamera: {},
 }));
@@ -19,7 +28,10 @@ const EXPECTED_VIDEO = { uri: 'file:///tmp/clip%201.mp4', sizeBytes: 2048 };
 
 afterEach(() => jest.restoreAllMocks());
 
-function renderPreview() {
+function renderPreview({ hasMicrophonePermission = false } = {}) {
+  useMicrophonePermission.mockReturnValue({
+    hasPermission: hasMicrophonePermission,
+  });
   let finishRecording;
   const recorder = {
     isRecording: false,
@@ -76,6 +88,20 @@ test('recordVideo rejects if the recorder fails to start', async () => {
 test('audio is disabled without the microphone permission', () => {
   renderPreview();
   expect(useVideoOutput.mock.lastCall[0].enableAudio).toBe(false);
+});
+
+test('the buzzer sets the audio category only after the microphone is closed', async () => {
+  Sound.mockImplementation((_fileName, _directory, onLoad) => {
+    setImmediate(onLoad);
+    return { stop: jest.fn() };
+  });
+  renderPreview({ hasMicrophonePermission: true });
+  await playBuzzer(1);
+  expect(Sound.setCategory).not.toHaveBeenCalled();
+
+  screen.unmount();
+  await playBuzzer(1);
+  expect(Sound.setCategory).toHaveBeenCalledWith('Playback', true);
 });
 
 test.each([
