@@ -4,6 +4,7 @@ import { runCommand, waitForShutdownSignal } from '../server/command';
 import { parseEnvironment, portSchema } from '../server/environment';
 import { seedAcademy } from './demo/seedAcademy';
 import { seedDemoAccounts } from './demo/seedDemoAccounts';
+import { seedFormReports } from './demo/seedFormReports';
 import { startBackend } from './server/backend';
 import { getDevDatabaseUrl } from './server/databases';
 import { serveDevelopmentApp } from './server/webServer';
@@ -28,6 +29,14 @@ runCommand(async () => {
     `Nockline is running at ${webServer.url} (API at ${backend.apiUrl}).`,
   );
 
-  await waitForShutdownSignal();
+  // Rendering the clips takes seconds, so it runs while the app is already being served.
+  const seeding = seedFormReports(backend.dependencies).catch(
+    (error: unknown) =>
+      backend.dependencies.logger.warn(
+        { error },
+        'Seeding form reports failed. It needs FFmpeg with librsvg.',
+      ),
+  );
+  await Promise.all([waitForShutdownSignal(), seeding]);
   await Promise.all([webServer.stop(), backend.stop()]);
 });

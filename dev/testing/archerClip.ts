@@ -12,18 +12,17 @@ export const ARCHER_CLIP_RELEASE_SECONDS = 2.5;
 export const ARCHER_CLIP_SECONDS = 3.6;
 
 const FRAME_RATE = 30;
-const DRAW_START_SECONDS = 0.4;
+const DRAW_SECONDS = 0.9;
 const RECOIL_SECONDS = 0.25;
 const BOW_ARM_DROP_SECONDS = 0.1;
 const LET_DOWN_SECONDS = 0.9;
 
-type ArcherFaults = Partial<
-  Pick<ArcherPosture, 'leanDegrees' | 'bowElbowDegrees' | 'bowArmDropDegrees'>
->;
-
-interface ArcherClipOptions {
-  faults?: ArcherFaults;
+export interface ArcherClipOptions {
+  /** Each value is the extreme that the shot reaches. */
+  faults?: Partial<Omit<ArcherPosture, 'isStringHeld'>>;
   handedness?: Handedness;
+  /** From the anchor to the release. Negative for a release before the draw is complete. */
+  holdSeconds?: number;
   /** The archer eases the string forward instead of releasing it. */
   isLetDown?: boolean;
   /** Seconds of the clip per real second, for slow motion. */
@@ -32,7 +31,11 @@ interface ArcherClipOptions {
 
 function getPosture(
   timeSeconds: number,
-  { faults = {}, isLetDown = false }: ArcherClipOptions,
+  {
+    faults = {},
+    holdSeconds = ARCHER_CLIP_RELEASE_SECONDS - ARCHER_CLIP_ANCHOR_SECONDS,
+    isLetDown = false,
+  }: ArcherClipOptions,
 ): ArcherPosture {
   const getProgress = (startSeconds: number, durationSeconds: number) =>
     clamp((timeSeconds - startSeconds) / durationSeconds, 0, 1);
@@ -40,8 +43,8 @@ function getPosture(
     (1 - Math.cos(Math.PI * progress)) / 2;
   const drawn = easeInOut(
     getProgress(
-      DRAW_START_SECONDS,
-      ARCHER_CLIP_ANCHOR_SECONDS - DRAW_START_SECONDS,
+      ARCHER_CLIP_RELEASE_SECONDS - holdSeconds - DRAW_SECONDS,
+      DRAW_SECONDS,
     ),
   );
   const letDown = isLetDown
@@ -56,8 +59,9 @@ function getPosture(
     bowArmDropDegrees:
       (faults.bowArmDropDegrees ?? 0) *
       getProgress(ARCHER_CLIP_RELEASE_SECONDS, BOW_ARM_DROP_SECONDS),
-    drawFraction: drawn - letDown,
-    recoilFraction: Math.sin((Math.PI / 2) * recoil),
+    drawFraction: (faults.drawFraction ?? 1) * (drawn - letDown),
+    recoilFraction:
+      (faults.recoilFraction ?? 1) * Math.sin((Math.PI / 2) * recoil),
     isStringHeld: isLetDown || timeSeconds < ARCHER_CLIP_RELEASE_SECONDS,
   };
 }
