@@ -5,10 +5,6 @@ import {
   type ArrowLog,
   type Goal,
 } from '../../../core/protocol/entities/dashboard';
-import type {
-  EntityName,
-  RecordOf,
-} from '../../../core/protocol/entities/registry';
 import type { Round } from '../../../core/protocol/entities/round';
 import { getFormatKey } from '../../../core/scoring';
 import {
@@ -26,21 +22,6 @@ import type { RecordReader } from '../store/recordView';
 import type { LocalQuery } from '../useLocalQuery';
 
 const RECENT_ARROW_LOG_COUNT = 20;
-
-/** The records of a monthly entity, from the month of `startDate` on. */
-async function readMonthlyRecords<Name extends EntityName>(
-  records: RecordReader,
-  entity: Name,
-  startDate = '',
-): Promise<RecordOf<Name>[]> {
-  const months = await records.listMonths(entity);
-  const recordsByMonth = await Promise.all(
-    months
-      .filter(month => month >= startDate.slice(0, month.length))
-      .map(month => records.listRecords(entity, month)),
-  );
-  return recordsByMonth.flat();
-}
 
 async function readPlotAnalysis(
   records: RecordReader,
@@ -68,9 +49,9 @@ export function createDashboardQuery(
     async readData(records) {
       const volumeStartDate = toCalendarDate(getVolumeStart(now));
       const [rounds, goals, arrowLogs] = await Promise.all([
-        readMonthlyRecords(records, 'round'),
+        records.listRecordsSince('round'),
         records.listRecords('goal'),
-        readMonthlyRecords(records, 'arrowLog', volumeStartDate),
+        records.listRecordsSince('arrowLog', volumeStartDate),
       ]);
       const dashboard = buildDashboard(
         { rounds, goals, arrowLogs },
@@ -98,7 +79,7 @@ export function createGoalQuery(formatKey: string): LocalQuery<GoalDetails> {
     key: ['goal', formatKey],
     entities: ['round', 'goal'],
     async readData(records) {
-      const rounds = await readMonthlyRecords(records, 'round');
+      const rounds = await records.listRecordsSince('round');
       return {
         goal: await records.getRecord('goal', getGoalId(formatKey)),
         rounds: listCompleteRounds(

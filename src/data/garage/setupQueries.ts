@@ -64,10 +64,7 @@ export const setupUsageQuery: LocalQuery<Record<string, SetupUsage>> = {
   key: ['setupUsage'],
   entities: ['round'],
   async readData(reader) {
-    const { records: rounds } = await reader.listLatestRecords(
-      'round',
-      Infinity,
-    );
+    const rounds = await reader.listRecordsSince('round');
     const usages: Record<string, SetupUsage> = {};
     for (const { setupId, arrowCount, total } of rounds) {
       if (setupId === null) continue;

@@ -1,6 +1,8 @@
+import { sortBy } from 'es-toolkit';
 import type { WindFace } from '../../../core/equipment';
 import type { Stage } from '../../../core/protocol/entities/round';
 import { buildScorecard } from '../../../core/scoring';
+import { latestRoundsQuery } from '../rounds/roundQueries';
 import type { LocalQuery } from '../useLocalQuery';
 
 export interface WindStage extends WindFace, Pick<Stage, 'distanceUnit'> {
@@ -15,8 +17,8 @@ export const windStageQuery: LocalQuery<WindStage | null> = {
   key: ['windStage'],
   entities: ['round'],
   async readData(records) {
-    const { openRounds, recentRounds } = await records.getHomeSummary();
-    for (const round of [...openRounds, ...recentRounds]) {
+    const rounds = await latestRoundsQuery.readData(records);
+    for (const round of sortBy(rounds, [({ status }) => status === 'closed'])) {
       if (round.isIndoor) continue;
       const ends =
         round.status === 'inProgress'

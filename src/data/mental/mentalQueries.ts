@@ -11,6 +11,7 @@ import type {
 } from '../../../core/protocol/entities/mental';
 import type { Round } from '../../../core/protocol/entities/round';
 import { compareNewestFirst } from '../../../core/scoring';
+import { latestRoundsQuery } from '../rounds/roundQueries';
 import type { LocalQuery } from '../useLocalQuery';
 
 const TAG_SAMPLE_SIZE = 50;
@@ -88,10 +89,8 @@ export function createLinkableRoundsQuery(
     key: ['linkableRounds', month, linkedRoundId],
     entities: ['round'],
     async readData(records) {
-      const { openRounds, recentRounds } = await records.getHomeSummary();
       const rounds = [
-        ...openRounds,
-        ...recentRounds,
+        ...(await latestRoundsQuery.readData(records)),
         ...(await records.listRecords('round', month)),
       ];
       const linkedRound =
@@ -107,19 +106,8 @@ export function createMoodTrendQuery(firstDate: string): LocalQuery<MoodTrend> {
     key: ['moodTrend', firstDate],
     entities: ['journalEntry', 'round'],
     async readData(records) {
-      async function listSinceFirstMonth<Name extends 'journalEntry' | 'round'>(
-        entity: Name,
-      ) {
-        const months = await records.listMonths(entity);
-        const monthlyRecords = await Promise.all(
-          months
-            .filter(month => month >= firstDate.slice(0, month.length))
-            .map(month => records.listRecords(entity, month)),
-        );
-        return monthlyRecords.flat();
-      }
-      const entries = await listSinceFirstMonth('journalEntry');
-      const rounds = await listSinceFirstMonth('round');
+      const entries = await records.listRecordsSince('journalEntry', firstDate);
+      const rounds = await records.listRecordsSince('round', firstDate);
       return calculateMoodTrend(
         entries.filter(({ date }) => date >= firstDate),
         rounds.filter(({ startedAt }) => startedAt >= firstDate),

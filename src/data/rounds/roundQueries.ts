@@ -1,7 +1,6 @@
 import type { End } from '../../../core/protocol/entities/end';
 import type { Round } from '../../../core/protocol/entities/round';
 import { compareNewestFirst } from '../../../core/scoring';
-import type { HomeSummary } from '../store/homeSummary';
 import type { RecordReader } from '../store/recordView';
 import type { LocalQuery } from '../useLocalQuery';
 
@@ -48,23 +47,7 @@ export function createRoundHistoryQuery(
   };
 }
 
-export const homeSummaryQuery: LocalQuery<HomeSummary> = {
-  key: ['homeSummary'],
-  entities: ['round'],
-  readData: records => records.getHomeSummary(),
-};
-
-/** The newest round, closed or not. */
-export const lastRoundQuery: LocalQuery<Round | null> = {
-  key: ['lastRound'],
-  entities: ['round'],
-  async readData(records) {
-    const [lastRound] = await latestRoundsQuery.readData(records);
-    return lastRound ?? null;
-  },
-};
-
-/** The open and recently closed rounds, newest first. */
+/** Every open round and the latest 20 closed ones, newest first, from one storage read. */
 export const latestRoundsQuery: LocalQuery<Round[]> = {
   key: ['latestRounds'],
   entities: ['round'],

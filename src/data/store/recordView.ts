@@ -63,6 +63,20 @@ export class RecordView {
     return union(confirmedMonths, pendingMonths).sort().reverse();
   }
 
+  /** The records of a monthly entity from the month of `startDate` on; by default, all. */
+  async listRecordsSince<Name extends EntityName>(
+    entity: Name,
+    startDate = '',
+  ): Promise<RecordOf<Name>[]> {
+    const months = await this.listMonths(entity);
+    const recordsByMonth = await Promise.all(
+      months
+        .filter(month => month >= startDate.slice(0, month.length))
+        .map(month => this.listRecords(entity, month)),
+    );
+    return recordsByMonth.flat();
+  }
+
   /** Reads whole months, newest first, until there are at least `minCount` records. */
   async listLatestRecords<Name extends EntityName>(
     entity: Name,

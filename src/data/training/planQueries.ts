@@ -32,22 +32,17 @@ export const scheduleQuery: LocalQuery<Schedule | null> = {
   async readData(records) {
     const plan = await readCurrentPlan(records);
     if (!plan) return null;
-    const firstMonth = plan.startDate.slice(0, 'yyyy-MM'.length);
-    const months = await records.listMonths('planSession');
-    const monthlySessions = await Promise.all(
-      months
-        .filter(month => month >= firstMonth)
-        .map(month => records.listRecords('planSession', month)),
+    const storedSessions = await records.listRecordsSince(
+      'planSession',
+      plan.startDate,
     );
-    const sessions = monthlySessions
-      .flat()
-      .filter(
-        session =>
-          session.planId === plan.id ||
-          (session.status === 'done' &&
-            session.date >= plan.startDate &&
-            session.date <= plan.eventDate),
-      );
+    const sessions = storedSessions.filter(
+      session =>
+        session.planId === plan.id ||
+        (session.status === 'done' &&
+          session.date >= plan.startDate &&
+          session.date <= plan.eventDate),
+    );
     return { plan, sessions: removeDisplacedSessions(sessions) };
   },
 };

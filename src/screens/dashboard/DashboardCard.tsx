@@ -1,13 +1,12 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Round } from '../../../core/protocol/entities/round';
 import { buildHeadline } from '../../../core/statistics';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { TotalFigure } from '../../components/TotalFigure';
-import { homeSummaryQuery } from '../../data/rounds/roundQueries';
-import { useLocalQuery } from '../../data/useLocalQuery';
 import { formatRoundTitle } from '../../format/rounds';
 import { joinParts } from '../../format/text';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -20,16 +19,16 @@ import {
 } from './dashboardText';
 import { TrendChart } from './TrendChart';
 
-/** Home's way into the dashboard. It reads only the rounds that Home already holds. */
-export function DashboardCard() {
+interface Props {
+  rounds: readonly Round[];
+}
+
+/** The trend of `rounds`, as a link to the dashboard. */
+export function DashboardCard({ rounds }: Props) {
   const { t } = useTranslation();
   const { clock } = usePlatform();
   const navigation = useAppNavigation();
-  const { data } = useLocalQuery(homeSummaryQuery);
-  const { trend, format } = buildHeadline(
-    data?.recentRounds ?? [],
-    clock.getNow(),
-  );
+  const { trend, format } = buildHeadline(rounds, clock.getNow());
   const openDashboard = () => navigation.navigate('Dashboard');
 
   if (!trend) {

@@ -17,13 +17,11 @@ import { LatestRoundCard } from './LatestRoundCard';
 import { OpenRoundCard } from './OpenRoundCard';
 import { useHome } from './useHome';
 
-/** Older unfinished rounds stay in the history. */
-const MAX_OPEN_ROUND_COUNT = 2;
-
 export function HomeScreen() {
   const { t } = useTranslation();
   const isDownloading = useIsDownloading();
-  const { profile, summaryQuery, openRound } = useHome();
+  const { profile, roundsQuery, openRounds, latestRound, openRound } =
+    useHome();
 
   return (
     <Screen
@@ -34,10 +32,10 @@ export function HomeScreen() {
       <SyncStatusLine />
       <LiveBanner />
       <StudentsCard />
-      <QueryContent query={summaryQuery}>
-        {({ openRounds, recentRounds: [latestRound] }) => (
+      <QueryContent query={roundsQuery}>
+        {rounds => (
           <>
-            {openRounds.length === 0 && !latestRound && !isDownloading && (
+            {rounds.length === 0 && !isDownloading && (
               <EmptyState
                 picture={
                   <FaceThumbnail scoringSystem="10_zone" diameter={132} />
@@ -46,7 +44,7 @@ export function HomeScreen() {
                 message={t('home.empty.message')}
               />
             )}
-            {openRounds.slice(0, MAX_OPEN_ROUND_COUNT).map(round => (
+            {openRounds.map(round => (
               <OpenRoundCard
                 key={round.id}
                 round={round}
@@ -61,7 +59,7 @@ export function HomeScreen() {
                 onPress={() => openRound(latestRound)}
               />
             )}
-            {latestRound && <DashboardCard />}
+            {latestRound && <DashboardCard rounds={rounds} />}
             <MatchCards />
           </>
         )}

@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   CATALOGUE_SECTIONS,
-  compareNewestFirst,
   findCatalogueRound,
   ROUND_CATALOGUE,
   type CatalogueRound,
 } from '../../../core/scoring';
 import { buildTrendSeries, listCompleteRounds } from '../../../core/statistics';
-import { homeSummaryQuery } from '../../data/rounds/roundQueries';
+import { latestRoundsQuery } from '../../data/rounds/roundQueries';
 import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import { searchCatalogue } from './searchCatalogue';
@@ -21,11 +20,8 @@ export function useRoundCatalogue() {
   const navigation = useAppNavigation();
   const params = useRouteParams<'RoundCatalogue'>();
   const [query, setQuery] = useState('');
-  const { data: summary } = useLocalQuery(homeSummaryQuery);
+  const { data: rounds = [] } = useLocalQuery(latestRoundsQuery);
 
-  const rounds = summary
-    ? [...summary.openRounds, ...summary.recentRounds].sort(compareNewestFirst)
-    : [];
   const recentFormats = uniq(
     rounds.flatMap(round => findCatalogueRound(round.formatId) ?? []),
   ).slice(0, MAX_RECENT_FORMAT_COUNT);

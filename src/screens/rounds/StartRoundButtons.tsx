@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
-import { lastRoundQuery } from '../../data/rounds/roundQueries';
+import { latestRoundsQuery } from '../../data/rounds/roundQueries';
 import { useIsDownloading } from '../../data/sync/useIsDownloading';
 import { useLocalQuery } from '../../data/useLocalQuery';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -12,8 +12,9 @@ export function StartRoundButtons() {
   const navigation = useAppNavigation();
   const repeatRound = useRepeatRound();
   const isDownloading = useIsDownloading();
-  const { data: lastRound, isPending } = useLocalQuery(lastRoundQuery);
+  const { data: rounds = [], isPending } = useLocalQuery(latestRoundsQuery);
   if (isPending) return null;
+  const [lastRound] = rounds;
 
   return (
     <EqualColumns>
