@@ -1,5 +1,6 @@
 import { meanBy } from 'es-toolkit';
 import {
+  calculateCentroid,
   calculateRadius,
   hasPosition,
   type OptionalPosition,
@@ -43,10 +44,7 @@ export function calculateGrouping(
   const points = arrows.filter(hasPosition);
   if (points.length < 2) return null;
 
-  const centroid = {
-    x: meanBy(points, point => point.x),
-    y: meanBy(points, point => point.y),
-  };
+  const centroid = calculateCentroid(points);
   return {
     centroid,
     spread: meanBy(points, ({ x, y }) =>

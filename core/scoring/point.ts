@@ -1,3 +1,5 @@
+import { meanBy } from 'es-toolkit';
+
 /** A position in radii of the full face, from its centre, with x to the right and y upward. */
 export interface Point {
   x: number;
@@ -22,4 +24,11 @@ export function hasPosition<T extends OptionalPosition>(
  */
 export function calculateRadius({ x, y }: Point): number {
   return Math.round(Math.hypot(x, y) * 1e12) / 1e12;
+}
+
+export function calculateCentroid(points: readonly Point[]): Point {
+  return {
+    x: meanBy(points, point => point.x),
+    y: meanBy(points, point => point.y),
+  };
 }

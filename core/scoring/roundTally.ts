@@ -16,7 +16,7 @@ import { MAX_ARROW_VALUE } from './scoringSystems';
 
 const SUM_DECIMALS = 8;
 
-export function sumCoordinates(points: readonly Point[]): CoordinateSums {
+function sumCoordinates(points: readonly Point[]): CoordinateSums {
   const sumTerm = (getTerm: (point: Point) => number) =>
     // Adding 0 turns -0, which JSON does not preserve, into 0.
     round(sumBy(points, getTerm), SUM_DECIMALS) + 0;

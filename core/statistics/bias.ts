@@ -1,43 +1,60 @@
-import type { CoordinateSums } from '../protocol/entities/round';
-import { BIAS_THRESHOLD, calculateRadius, type Point } from '../scoring';
+import { sumBy } from 'es-toolkit';
+import {
+  BIAS_THRESHOLD,
+  calculateCentroid,
+  calculateRadius,
+  hasPosition,
+  type OptionalPosition,
+  type Point,
+} from '../scoring';
 
 const MIN_ARROW_COUNT = 6;
 const SIGNIFICANCE_LEVEL = 0.01;
+/** Added to the scatter matrix's diagonal, so that collinear points leave it invertible. */
+const REGULARIZATION = 1e-9;
 
 interface BiasEvidence {
   arrowCount: number;
   centroid: Point;
-  /** The probability that a centred, circular group has a centroid this far out. */
+  /** For the null hypothesis of a centred normal group of any shape. */
   pValue: number;
   /** Whether the evidence justifies a sight move. */
   isSignificant: boolean;
 }
 
 /**
- * The F(2, 2n − 2) test of a centred group, whose tail is (1 + n·d²/SS)^−(n−1).
- * Takes `sumCoordinates(points)` or a stage's tally. Returns null below two arrows.
+ * The larger p-value of two tests. The F(2, 2n − 2) test assumes a circular group and
+ * rejects an elongated one too often; Hotelling's T² is exact for any covariance.
  */
-export function calculateBiasEvidence({
-  count,
-  x,
-  y,
-  xx,
-  yy,
-}: CoordinateSums): BiasEvidence | null {
-  if (count < 2) return null;
-  const centroid = { x: x / count, y: y / count };
-  const offset = calculateRadius(centroid);
-  const offsetSquareSum = count * offset ** 2;
-  const residualSquareSum = Math.max(xx + yy - offsetSquareSum, 0);
-  const pValue =
-    offset === 0 ? 1 : (1 + offsetSquareSum / residualSquareSum) ** (1 - count);
+function calculatePValue(points: readonly Point[], { x, y }: Point): number {
+  const count = points.length;
+  const xx = sumBy(points, point => (point.x - x) ** 2) + REGULARIZATION;
+  const yy = sumBy(points, point => (point.y - y) ** 2) + REGULARIZATION;
+  const xy = sumBy(points, point => (point.x - x) * (point.y - y));
+  const circularRatio = (x * x + y * y) / (xx + yy);
+  const hotellingRatio =
+    (yy * x * x - 2 * xy * x * y + xx * y * y) / (xx * yy - xy * xy);
+  return Math.max(
+    (1 + count * circularRatio) ** (1 - count),
+    (1 + count * hotellingRatio) ** (1 - count / 2),
+  );
+}
+
+/** Returns null unless at least two of `arrows` have a position. */
+export function calculateBiasEvidence(
+  arrows: readonly OptionalPosition[],
+): BiasEvidence | null {
+  const points = arrows.filter(hasPosition);
+  if (points.length < 2) return null;
+  const centroid = calculateCentroid(points);
+  const pValue = calculatePValue(points, centroid);
   return {
-    arrowCount: count,
+    arrowCount: points.length,
     centroid,
     pValue,
     isSignificant:
-      count >= MIN_ARROW_COUNT &&
-      offset > BIAS_THRESHOLD &&
+      points.length >= MIN_ARROW_COUNT &&
+      calculateRadius(centroid) > BIAS_THRESHOLD &&
       pValue < SIGNIFICANCE_LEVEL,
   };
 }

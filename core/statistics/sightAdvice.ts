@@ -1,10 +1,5 @@
 import { dropRightWhile, sumBy, takeRightWhile } from 'es-toolkit';
-import {
-  hasPosition,
-  sumCoordinates,
-  type Point,
-  type ScorecardRow,
-} from '../scoring';
+import { hasPosition, type Point, type ScorecardRow } from '../scoring';
 import { calculateBiasEvidence } from './bias';
 
 export interface SightAdvice {
@@ -46,7 +41,7 @@ export function getSightAdvice(
       : [],
   );
 
-  const evidence = calculateBiasEvidence(sumCoordinates(points));
+  const evidence = calculateBiasEvidence(points);
   return evidence?.isSignificant
     ? {
         arrowCount: evidence.arrowCount,
@@ -69,8 +64,7 @@ export function isEndBiasSignificant(
     sightMoveArrowCounts.filter(count => count < arrowCount),
   );
   if (!advice) return false;
-  const { x, y } = sumCoordinates(
-    rows.at(-1)?.arrows.filter(hasPosition) ?? [],
-  );
-  return x * advice.offsetCm.x + y * advice.offsetCm.y > 0;
+  const points = rows.at(-1)?.arrows.filter(hasPosition) ?? [];
+  const { offsetCm } = advice;
+  return sumBy(points, ({ x, y }) => x * offsetCm.x + y * offsetCm.y) > 0;
 }

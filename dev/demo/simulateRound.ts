@@ -25,6 +25,8 @@ const END_DURATION_MS = 5 * MINUTE_MS;
 export interface ArcherModel {
   sigmaX: number;
   sigmaY: number;
+  /** Rotates the group's axes counter-clockwise. */
+  tiltRadians?: number;
   offset?: Point;
   /** The share of arrows with three times the spread. */
   flyerRate?: number;
@@ -53,25 +55,23 @@ function samplePoint(
   const {
     sigmaX,
     sigmaY,
-    offset,
+    tiltRadians = 0,
+    offset = { x: 0, y: 0 },
     flyerRate = 0,
     lastThirdSpreadFactor = 1,
   } = model;
   const factor =
     (random() < flyerRate ? FLYER_SPREAD_FACTOR : 1) *
     (isLastThird ? lastThirdSpreadFactor : 1);
-  const sampleCoordinate = (mean: number, sigma: number) =>
-    round(
-      clamp(
-        sampleNormal(random, mean, sigma * factor),
-        -MAX_COORDINATE,
-        MAX_COORDINATE,
-      ),
-      4,
-    ) + 0;
+  const x = sampleNormal(random, 0, sigmaX * factor);
+  const y = sampleNormal(random, 0, sigmaY * factor);
+  const cosine = Math.cos(tiltRadians);
+  const sine = Math.sin(tiltRadians);
+  const toCoordinate = (value: number) =>
+    round(clamp(value, -MAX_COORDINATE, MAX_COORDINATE), 4) + 0;
   return {
-    x: sampleCoordinate(offset?.x ?? 0, sigmaX),
-    y: sampleCoordinate(offset?.y ?? 0, sigmaY),
+    x: toCoordinate(offset.x + x * cosine - y * sine),
+    y: toCoordinate(offset.y + x * sine + y * cosine),
   };
 }
 

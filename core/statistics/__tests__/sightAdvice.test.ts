@@ -9,7 +9,6 @@ import {
   buildScorecard,
   create3dFormat,
   STANDARD_FORMATS,
-  sumCoordinates,
 } from '../../scoring';
 import {
   calculateBiasEvidence,
@@ -29,10 +28,43 @@ function getAdvice(shotsByEnd, { stages = [STAGE], moves = [] } = {}) {
   return getSightAdvice(buildScorecard(stages, ends).rows, moves);
 }
 
-test('the p-value is (1 + n·d²/SS)^−(n−1), and three arrows are never enough', () => {
-  const evidence = calculateBiasEvidence(sumCoordinates(END));
-  expect(evidence.pValue).toBeCloseTo((1 + (3 * 0.1) / 0.01) ** -2, 8);
-  expect(evidence.isSignificant).toBe(false);
+const createCross = (offset, halfWidth, halfHeight) => [
+  { x: offset - halfWidth, y: 0 },
+  { x: offset + halfWidth, y: 0 },
+  { x: offset, y: -halfHeight },
+  { x: offset, y: halfHeight },
+];
+
+test("the p-value is the larger of the circular test's and Hotelling's", () => {
+  expect(calculateBiasEvidence(createCross(0.3, 0.01, 0.2)).pValue).toBeCloseTo(
+    (1 + (4 * 0.09) / 0.0802) ** -3,
+    7,
+  );
+  // T² = 13.5, so F(2, 2) = 4.5, whose tail is 1 / (1 + F).
+  expect(calculateBiasEvidence(createCross(0.3, 0.2, 0.01)).pValue).toBeCloseTo(
+    1 / 5.5,
+    7,
+  );
+});
+
+test('three arrows are never significant', () => {
+  const { pValue, isSignificant } = calculateBiasEvidence(END);
+  expect(pValue).toBeLessThan(0.01);
+  expect(isSignificant).toBe(false);
+});
+
+test.each([
+  ['twice as high as wide', { sigmaX: 0.125, sigmaY: 0.25 }],
+  ['a horizontal line', { sigmaX: 0.5, sigmaY: 0 }],
+  ['a diagonal strip', { sigmaX: 0.5, sigmaY: 0.1, tiltRadians: Math.PI / 4 }],
+])('advice is rare for a centred group that is %s', (_shape, model) => {
+  const rounds = simulateRounds({
+    format: STANDARD_FORMATS.wa18,
+    model,
+    roundCount: 500,
+    seed: 2,
+  });
+  expect(measureSightAdviceRate(rounds)).toBeLessThanOrEqual(0.06);
 });
 
 test.each([
@@ -43,9 +75,7 @@ test.each([
   'six arrows in one hole at an offset of %d: significant is %s',
   (x, isSignificant) => {
     const points = range(6).map(() => ({ x, y: 0 }));
-    expect(calculateBiasEvidence(sumCoordinates(points)).isSignificant).toBe(
-      isSignificant,
-    );
+    expect(calculateBiasEvidence(points).isSignificant).toBe(isSignificant);
   },
 );
 

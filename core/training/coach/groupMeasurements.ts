@@ -3,7 +3,6 @@ import type { CoachChart } from '../../protocol/coachReports';
 import {
   buildScorecard,
   calculateRadius,
-  sumCoordinates,
   type ScorecardRow,
 } from '../../scoring';
 import {
@@ -101,7 +100,7 @@ function listRowsSinceSightMoves(
 export function measureOffset(evidence: Evidence): Measurement | null {
   const groups = fitRows(listRowsSinceSightMoves(evidence.rounds));
   const getPValue = ({ arrows }: FittedGroup) =>
-    calculateBiasEvidence(sumCoordinates(arrows))?.pValue ?? 1;
+    calculateBiasEvidence(arrows)?.pValue ?? 1;
   const group = minBy(groups, getPValue);
   if (!group) return null;
 

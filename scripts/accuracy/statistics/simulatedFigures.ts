@@ -21,6 +21,11 @@ const SIGMAS_BY_LEVEL = {
   club: CLUB_ARCHER.sigmaX,
   beginner: 0.35,
 };
+const ELONGATED_MODELS = {
+  '2:1 vertical': { sigmaX: 0.125, sigmaY: 0.25 },
+  '5:1 horizontal': { sigmaX: 0.5, sigmaY: 0.1 },
+  '5:1 diagonal': { sigmaX: 0.5, sigmaY: 0.1, tiltRadians: Math.PI / 4 },
+};
 const FORMAT_IDS = ['wa18', 'wa720_70'] as const;
 
 function reportRate(
@@ -84,6 +89,23 @@ function measureEvidenceRates(): AccuracyFigure[] {
     });
 }
 
+function measureElongatedGroupRates(): AccuracyFigure[] {
+  return Object.entries(ELONGATED_MODELS).map(([shape, model], seed) =>
+    reportRate(
+      `${shape} group, wa18, false sight advice`,
+      measureSightAdviceRate(
+        simulateRounds({
+          format: STANDARD_FORMATS.wa18,
+          model,
+          roundCount: ROUND_COUNT,
+          seed,
+        }),
+      ),
+      { max: 0.08 },
+    ),
+  );
+}
+
 /** Figures without a target, for a club archer on a WA 18. */
 function measureClubRates(): AccuracyFigure[] {
   const options = {
@@ -103,20 +125,11 @@ function measureClubRates(): AccuracyFigure[] {
       isReached: nextRound.total >= goalScore,
     };
   });
-  const tallGroupRounds = simulateRounds({
-    ...options,
-    model: { sigmaX: 0.125, sigmaY: 0.25 },
-    roundCount: ROUND_COUNT,
-  });
 
   return [
     reportRate(
       'Fatigue flag with no fault',
       meanBy(rounds, round => Number(calculateFatigue([round])?.isFlagged)),
-    ),
-    reportRate(
-      'False sight advice, group twice as high as wide',
-      measureSightAdviceRate(tallGroupRounds),
     ),
     reportRate(
       '"Improving" with no change, 11 rounds',
@@ -138,5 +151,9 @@ function measureClubRates(): AccuracyFigure[] {
 }
 
 export function measureSimulatedFigures(): AccuracyFigure[] {
-  return [...measureEvidenceRates(), ...measureClubRates()];
+  return [
+    ...measureEvidenceRates(),
+    ...measureElongatedGroupRates(),
+    ...measureClubRates(),
+  ];
 }

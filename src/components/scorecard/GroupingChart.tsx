@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { calculateGrouping, sumCoordinates } from '../../../core/scoring';
+import { calculateGrouping } from '../../../core/scoring';
 import {
   calculateBiasEvidence,
   type PlottedGroup,
@@ -36,7 +36,7 @@ export function GroupingChart({ groups, isInitiallyZoomed = false }: Props) {
     const arrows = group?.arrows ?? [];
     return {
       grouping: calculateGrouping(arrows),
-      evidence: calculateBiasEvidence(sumCoordinates(arrows)),
+      evidence: calculateBiasEvidence(arrows),
     };
   }, [group]);
   if (!group) return null;

@@ -5,7 +5,6 @@ import {
   buildScorecard,
   calculateGrouping,
   hasPosition,
-  sumCoordinates,
 } from '../../../../core/scoring';
 import { calculateBiasEvidence } from '../../../../core/statistics';
 import { AppText } from '../../../components/AppText';
@@ -35,9 +34,7 @@ export function LiveRound({ round, ends }: ScoredRound) {
     .filter(other => other.stageIndex === stageIndex)
     .flatMap(other => other.arrows);
   const grouping = calculateGrouping(arrows);
-  const evidence = calculateBiasEvidence(
-    sumCoordinates(stageArrows.filter(hasPosition)),
-  );
+  const evidence = calculateBiasEvidence(stageArrows);
   const groupText = grouping
     ? formatGrouping(grouping, stage, {
         units,
