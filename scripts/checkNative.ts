@@ -1,8 +1,7 @@
-import { execFile } from 'node:child_process';
 import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
+import { runProgram } from '../dev/testing/subprocess';
 import { CommandError, runCommand } from '../server/command';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
@@ -20,14 +19,6 @@ type Platform = (typeof PLATFORMS)[number];
 interface AutolinkingConfig {
   project: Record<Platform, unknown>;
   dependencies: Record<string, { platforms: Record<Platform, unknown> }>;
-}
-
-async function runProgram(
-  file: string,
-  ...programArguments: string[]
-): Promise<string> {
-  const options = { cwd: PROJECT_DIRECTORY, maxBuffer: Infinity };
-  return (await promisify(execFile)(file, programArguments, options)).stdout;
 }
 
 function runReactNative(...cliArguments: string[]): Promise<string> {

@@ -21,6 +21,9 @@ import {
 import { fakePurchaseVerifier } from './fakePurchaseVerifier';
 import { startMailInbox, type MailInbox } from './mailInbox';
 
+export const DEV_TOKEN_SECRET = 'a-token-secret-only-for-development';
+export const DEV_MAIL_SENDER = 'Nockline <sign-in@nockline.test>';
+
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 /** The real API, and optionally the worker, with development stand-ins. */
@@ -59,9 +62,9 @@ export async function startBackend(
     logger,
     mediaDirectory,
     getNow: () => new Date(),
-    mailer: createSmtpMailer(inbox.smtpUrl, 'Nockline <sign-in@nockline.test>'),
+    mailer: createSmtpMailer(inbox.smtpUrl, DEV_MAIL_SENDER),
     purchaseVerifier: fakePurchaseVerifier,
-    tokenSecret: 'development-only-token-secret',
+    tokenSecret: DEV_TOKEN_SECRET,
     allowedOrigins: [LOOPBACK_ORIGIN],
     trustedProxies: [],
     // Benchmarks and simulations send far more requests than a phone.

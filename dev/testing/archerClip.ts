@@ -1,11 +1,10 @@
-import { execFile } from 'node:child_process';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { clamp, range } from 'es-toolkit';
 import type { Handedness } from '../../core/protocol/entities/profile';
 import { drawArcher, type ArcherPosture } from './drawArcher';
+import { runProgram } from './subprocess';
 
 export const ARCHER_CLIP_ANCHOR_SECONDS = 1.3;
 export const ARCHER_CLIP_RELEASE_SECONDS = 2.5;
@@ -70,12 +69,13 @@ function getPosture(
 export async function runTrustedFfmpeg(
   ...argumentGroups: (string | string[])[]
 ): Promise<void> {
-  await promisify(execFile)('ffmpeg', [
+  await runProgram(
+    'ffmpeg',
     '-loglevel',
     'error',
     '-y',
     ...argumentGroups.flat(),
-  ]);
+  );
 }
 
 /** Renders one shot by a drawn archer, seen from the chest. `outputPath`'s extension sets the format. */

@@ -6,12 +6,10 @@ import {
   isJobStatus,
   type FileImport,
 } from '../../core/protocol/imports';
-import type { TestBackend } from './testBackend';
+import type { TestAccount } from './testBackend';
 import { waitUntil } from './waitUntil';
 
 const POLL_OPTIONS = { timeoutMs: Infinity, intervalMs: 25 };
-
-type TestAccount = Awaited<ReturnType<TestBackend['createAccount']>>;
 
 async function requestImport(
   account: TestAccount,

@@ -1,45 +1,66 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import path from 'node:path';
-import type { Backend } from '../server/backend';
+import {
+  DEV_MAIL_SENDER,
+  DEV_TOKEN_SECRET,
+  type Backend,
+} from '../server/backend';
+import { startScript, type Subprocess } from './subprocess';
+
+/** Fastify logs this at the `info` level. */
+const LISTENING_PATTERN = /(?<=Server listening at )http:\/\/127\.0\.0\.1:\d+/;
 
 interface ServerProcess {
   url: string;
   /** Sends SIGKILL, so the process runs no shutdown code. */
-  kill(): Promise<void>;
+  kill(): Promise<unknown>;
 }
 
-/** Runs the TypeScript module `entryPath`, which sends its URL to the parent once it listens. */
-export async function startServerProcess(
-  entryPath: string,
-  entryArguments: string[] = [],
+export async function waitForServer(
+  subprocess: Subprocess,
 ): Promise<ServerProcess> {
-  const child = fork(entryPath, entryArguments, {
-    execArgv: ['--import', 'tsx'],
-  });
-  const exit = once(child, 'exit');
-  const [url]: unknown[] = await Promise.race([once(child, 'message'), exit]);
-  if (typeof url !== 'string')
-    throw new Error(`${entryPath} exited before it listened`);
+  const [url] = await subprocess.waitForOutput(LISTENING_PATTERN);
+  return { url, kill: () => subprocess.sendSignal('SIGKILL') };
+}
+
+/** Prints the line that `waitForServer` expects, for a server without a logger. */
+export function reportListening(url: string): void {
+  console.log(`Server listening at ${url}`);
+}
+
+/** The environment in which the production API and worker use the given resources. */
+export function createServerEnvironment(
+  databaseUrl: string,
+  mediaDirectory: string,
+  smtpUrl: string,
+) {
   return {
-    url,
-    async kill() {
-      child.kill('SIGKILL');
-      await exit;
-    },
+    DATABASE_URL: databaseUrl,
+    MEDIA_DIRECTORY: mediaDirectory,
+    SMTP_URL: smtpUrl,
+    TOKEN_SECRET: DEV_TOKEN_SECRET,
+    MAIL_FROM: DEV_MAIL_SENDER,
+    // Benchmarks and simulations send far more requests than a phone.
+    ACCOUNT_REQUESTS_PER_MINUTE: String(Number.MAX_SAFE_INTEGER),
+    LOG_LEVEL: 'info',
+    HOST: '127.0.0.1',
+    PORT: '0',
   };
 }
 
-/** Called by the module that `startServerProcess` runs. */
-export function reportListening(url: string): void {
-  process.on('disconnect', () => process.exit());
-  process.send?.(url);
+/** A production API or worker that shares the database and sessions of `backend`. */
+export function startProductionProcess(
+  scriptName: 'server' | 'worker',
+  { databaseUrl, dependencies, inbox }: Backend,
+): Subprocess {
+  return startScript(
+    scriptName,
+    createServerEnvironment(
+      databaseUrl,
+      dependencies.mediaDirectory,
+      inbox.smtpUrl,
+    ),
+  );
 }
 
-/** Another API on the database of `backend`, in a process of its own. */
 export function startApiProcess(backend: Backend): Promise<ServerProcess> {
-  return startServerProcess(path.join(__dirname, 'apiProcess.ts'), [
-    backend.databaseUrl,
-    backend.dependencies.mediaDirectory,
-  ]);
+  return waitForServer(startProductionProcess('server', backend));
 }

@@ -71,3 +71,4 @@ export async function startTestBackend(
 }
 
 export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
+export type TestAccount = Awaited<ReturnType<TestBackend['createAccount']>>;

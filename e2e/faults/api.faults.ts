@@ -4,7 +4,6 @@ import { setTimeout } from 'node:timers/promises';
 import { getClipPaths } from '../../server/formAnalysis/clipPaths';
 import { Deployment } from './support/deployment';
 import { reportPresence, startDuel, submitEnd } from './support/duels';
-import { waitFor } from './support/waitFor';
 
 const MEGABYTE = 1024 * 1024;
 /** Below the 72 s for which an idle keep-alive connection would delay the exit. */
@@ -104,9 +103,7 @@ async function terminateDuringWrite(tableName, startWrite) {
     () => void (results = Promise.allSettled([startWrite()])),
     async () => {
       api.process.sendSignal('SIGTERM');
-      await waitFor(() =>
-        expect(api.process.output).toContain('Shutting down'),
-      );
+      await api.process.waitForOutput(/Shutting down/);
     },
   );
   const timeout = setTimeout(MAX_SHUTDOWN_MS, 'timeout', { ref: false });

@@ -1,14 +1,12 @@
-import { execFile } from 'node:child_process';
 import path from 'node:path';
-import { promisify } from 'node:util';
+import { isEqual } from 'es-toolkit';
 import {
   createDatabaseIfMissing,
   dropDatabase,
 } from '../../dev/server/databases';
+import { runProgram } from '../../dev/testing/subprocess';
+import { waitUntil } from '../../dev/testing/waitUntil';
 import { Deployment } from './support/deployment';
-import { waitFor } from './support/waitFor';
-
-const runProgram = promisify(execFile);
 
 let deployment, api, phone, newAccountPhone, roundIds;
 
@@ -21,11 +19,12 @@ beforeAll(async () => {
   phone = await deployment.openPhone(api);
   roundIds = { extended: await phone.scoreRound([10, 9]) };
   await phone.waitUntilSynced();
-  await runProgram('pg_dump', [
+  await runProgram(
+    'pg_dump',
     '--format=custom',
     `--file=${dumpPath}`,
     databaseUrl,
-  ]);
+  );
 
   await phone.addArrows(roundIds.extended, [8, 7]);
   roundIds.created = await phone.scoreRound([6, 5]);
@@ -42,12 +41,13 @@ beforeAll(async () => {
   await phone.addArrows(roundIds.created, [4]);
   await dropDatabase(databaseUrl);
   await createDatabaseIfMissing(databaseUrl);
-  await runProgram('pg_restore', [
+  await runProgram(
+    'pg_restore',
     '--no-owner',
     '--single-transaction',
     `--dbname=${databaseUrl}`,
     dumpPath,
-  ]);
+  );
   expect(await deployment.listStoredArrowValues(roundIds.extended)).toEqual([
     10, 9,
   ]);
@@ -76,18 +76,18 @@ test('a refresh token that was issued after the backup still works', async () =>
 
 test('an account that was created after the backup returns when its archer signs in', async () => {
   const { email, account } = newAccountPhone;
-  await waitFor(() =>
-    expect(newAccountPhone.authSession.state.getState().termination).toEqual({
-      code: 'session_expired',
-      email,
-    }),
-  );
+  const { state } = newAccountPhone.authSession;
+  expect(await waitUntil(() => state.getState().termination)).toEqual({
+    code: 'session_expired',
+    email,
+  });
   await newAccountPhone.restartApp();
   await newAccountPhone.signIn(email);
   expect(newAccountPhone.account.accountId).toBe(account.accountId);
-  await waitFor(async () =>
-    expect(
+  await waitUntil(async () =>
+    isEqual(
       await deployment.listStoredArrowValues(roundIds.ofNewAccount),
-    ).toEqual([3, 2]),
+      [3, 2],
+    ),
   );
 });

@@ -2,10 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { range } from 'es-toolkit';
 import { syncChangedEvent } from '../../core/protocol/sync';
+import { waitUntil } from '../../dev/testing/waitUntil';
 import { getClipPaths } from '../../server/formAnalysis/clipPaths';
 import { Deployment } from './support/deployment';
 import { startDuel, submitEnd } from './support/duels';
-import { waitFor } from './support/waitFor';
 
 let deployment, api, otherApi, phone;
 
@@ -22,7 +22,7 @@ beforeEach(async () => {
 afterEach(() => deployment.closePhones());
 afterAll(() => deployment.stopDeployment());
 
-test('SMTP down: the archer is told, and neither the last code nor the rate limit is spent', async () => {
+test('SMTP down: the archer is told, and neither the last code nor the rate limit is consumed', async () => {
   const { email } = await deployment.createAccount();
   const newPhone = deployment.createPhone(api);
   await newPhone.authSession.requestCode(email);
@@ -58,7 +58,7 @@ test('media directory not writable: scoring works, and the upload resumes by its
   expect(clip.equals(await readFile(originalPath))).toBe(true);
 });
 
-test('connections cut during a sync: it is retried, and the other process hears of it', async () => {
+test('connections cut during a sync: it is retried, and the other process is notified', async () => {
   const otherPhone = await deployment.openPhone(otherApi, phone.email);
   const roundId = await phone.scoreRound([10]);
   await otherPhone.waitForTotal(roundId, 10);
@@ -73,16 +73,20 @@ test('connections cut during a sync: it is retried, and the other process hears 
 
   const handleChange = jest.fn();
   otherPhone.account.socket.subscribeToEvent(syncChangedEvent, handleChange);
-  await waitFor(async () => {
+  await waitUntil(async () => {
     await phone.scoreRound([]);
     await phone.account.syncScheduler.syncNow();
-    expect(handleChange).toHaveBeenCalled();
+    return handleChange.mock.calls.length > 0;
   });
 });
 
 test('database down: requests and events get 503 until it returns', async () => {
-  const { matchId } = await waitFor(async () =>
-    startDuel(phone, await deployment.openPhone(api)),
+  // The API may still be reconnecting after the preceding test.
+  const { matchId } = await waitUntil(() =>
+    deployment
+      .openPhone(api)
+      .then(guest => startDuel(phone, guest))
+      .catch(() => null),
   );
   const getHealthStatus = async () => (await fetch(`${api.url}/health`)).status;
   let roundId;

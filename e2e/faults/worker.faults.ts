@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { getFormSessionEndpoint } from '../../core/protocol/formSessions';
 import { renderArcherClip } from '../../dev/testing/archerClip';
+import { waitUntil } from '../../dev/testing/waitUntil';
 import { Deployment } from './support/deployment';
-import { waitFor } from './support/waitFor';
 
 let deployment, phone, worker, clip;
 
@@ -23,17 +23,22 @@ afterAll(() => deployment.stopDeployment());
 const getSession = id =>
   phone.account.api.callEndpoint(getFormSessionEndpoint, { params: { id } });
 
+const getStage = async id => (await getSession(id)).progress?.stage ?? 'queued';
+
 async function startAnalysis() {
   const id = await phone.addClip(clip);
-  await waitFor(async () =>
-    expect((await getSession(id)).progress.stage).not.toBe('queued'),
-  );
+  await phone.waitUntilUploaded();
+  await waitUntil(async () => (await getStage(id)) !== 'queued');
   return id;
 }
 
 async function waitForReport(id) {
-  await waitFor(async () =>
-    expect((await getSession(id)).status).not.toBe('analysing'),
+  await waitUntil(() =>
+    getSession(id).then(
+      ({ status }) => status !== 'analysing',
+      // The API may still be reconnecting to the database.
+      () => false,
+    ),
   );
   expect(await getSession(id)).toMatchObject({
     status: 'ready',
@@ -58,9 +63,7 @@ test('a database outage during an analysis: the same worker produces the report'
     async () => (id = await startAnalysis()),
     () => deployment.databaseProxy.setAvailable(false),
   );
-  await waitFor(() =>
-    expect(worker.output).toContain('Restarting a job runner failed'),
-  );
+  await worker.waitForOutput(/Restarting a job runner failed/);
   await expect(getSession(id)).rejects.toMatchObject({
     code: 'server_unavailable',
   });
@@ -69,12 +72,10 @@ test('a database outage during an analysis: the same worker produces the report'
   expect(await Promise.race([waitForReport(id), worker.exit])).toBeUndefined();
 });
 
-test('an unwritable media directory postpones an analysis instead of blaming the clip', async () => {
+test('an unwritable media directory postpones an analysis instead of failing it', async () => {
   const id = await startAnalysis();
   await deployment.setMediaWritable(false);
-  await waitFor(async () =>
-    expect((await getSession(id)).progress?.stage ?? 'queued').toBe('queued'),
-  );
+  await waitUntil(async () => (await getStage(id)) === 'queued');
 
   await deployment.setMediaWritable(true);
   await waitForReport(id);

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { io } from 'socket.io-client';
 import { startTestBackend } from '../../dev/testing/testBackend';
+import { connectSocket } from '../../dev/testing/testSocket';
 import { createServer } from '../createServer';
 
 let backend;
@@ -8,13 +8,6 @@ beforeAll(async () => {
   backend = await startTestBackend();
 });
 afterAll(() => backend.stop());
-
-const connectSocket = token =>
-  io(backend.apiUrl, {
-    transports: ['websocket'],
-    auth: { token },
-    reconnection: false,
-  });
 
 test('the health check and the OpenAPI document are public', async () => {
   expect(await backend.sendRequest('GET /health')).toEqual({
@@ -43,14 +36,14 @@ test('a server that is closed while its adapter connects finishes closing', asyn
 });
 
 test('a socket needs a valid token', async () => {
-  const [error] = await once(connectSocket('invalid'), 'connect_error');
-  expect(error.message).toBe('unauthenticated');
+  await expect(connectSocket(backend.apiUrl, 'invalid')).rejects.toThrow(
+    'unauthenticated',
+  );
 });
 
 test('sign-out closes the socket of that session', async () => {
   const { accessToken, refreshToken } = await backend.createAccount();
-  const socket = connectSocket(accessToken);
-  await once(socket, 'connect');
+  const socket = await connectSocket(backend.apiUrl, accessToken);
 
   const disconnection = once(socket, 'disconnect');
   await backend.sendRequest('POST /auth/sign-out', { refreshToken });

@@ -8,19 +8,22 @@ import {
   generateTemporaryDatabaseUrl,
 } from '../../../dev/server/databases';
 import { startMailInbox } from '../../../dev/server/mailInbox';
+import {
+  createServerEnvironment,
+  waitForServer,
+} from '../../../dev/testing/serverProcess';
+import { startScript } from '../../../dev/testing/subprocess';
 import { createTestAccount } from '../../../dev/testing/testAccount';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import { connectDatabase } from '../../../server/db/database';
 import { migrateDatabase } from '../../../server/db/migrateDatabase';
 import { createLogger } from '../../../server/logger';
 import { HeadlessPhone } from './headlessPhone';
-import { startScript } from './scriptProcess';
 import { startTcpProxy } from './tcpProxy';
-import { waitFor } from './waitFor';
 
 const APPLICATION_NAME = 'nockline-under-test';
 const SERVER_CONNECTIONS = `pg_stat_activity
   where datname = current_database() and application_name = '${APPLICATION_NAME}'`;
-const LISTENING_LINE = /Server listening at http:\/\/127\.0\.0\.1:(\d+)/;
 
 /** The socket address that `databaseUrl` and the PG* variables resolve to. */
 function getDatabaseAddress(databaseUrl) {
@@ -62,14 +65,12 @@ export class Deployment {
     proxiedUrl.host = this.databaseProxy.host;
     proxiedUrl.search = `application_name=${APPLICATION_NAME}`;
     this.environment = {
-      DATABASE_URL: proxiedUrl.href,
-      MEDIA_DIRECTORY: this.mediaDirectory,
-      TOKEN_SECRET: 'a-token-secret-only-for-fault-tests',
-      SMTP_URL: `smtp://${this.smtpProxy.host}`,
-      MAIL_FROM: 'sign-in@nockline.test',
+      ...createServerEnvironment(
+        proxiedUrl.href,
+        this.mediaDirectory,
+        `smtp://${this.smtpProxy.host}`,
+      ),
       LOG_LEVEL: 'debug',
-      HOST: '127.0.0.1',
-      PORT: '0',
     };
   }
 
@@ -80,12 +81,12 @@ export class Deployment {
   }
 
   startProcess(scriptName, overrides = {}) {
-    const started = startScript(scriptName, {
+    const subprocess = startScript(scriptName, {
       ...this.environment,
       ...overrides,
     });
-    this.processes.push(started);
-    return started;
+    this.processes.push(subprocess);
+    return subprocess;
   }
 
   /** An API behind a proxy, so that its `url` outlives a restart. */
@@ -93,8 +94,8 @@ export class Deployment {
     const api = {
       restartProcess: async () => {
         api.process = this.startProcess('server');
-        await waitFor(() => expect(api.process.output).toMatch(LISTENING_LINE));
-        api.port = Number(LISTENING_LINE.exec(api.process.output)[1]);
+        const { url } = await waitForServer(api.process);
+        api.port = Number(new URL(url).port);
         api.proxy.setAvailable(true);
         // Another process may take the port once this one has exited.
         api.process.exit.then(() => api.proxy.setAvailable(false));
@@ -151,20 +152,19 @@ export class Deployment {
 
   /**
    * Calls `startWrite`, and then `injectFault` while the server's write to `tableName` waits
-   * for a lock. The fault therefore always strikes in the middle of that write.
+   * for a lock. The fault therefore always occurs in the middle of that write.
    */
   async interruptWrite(tableName, startWrite, injectFault) {
     const client = await this.database.$client.connect();
     try {
       await client.query(`begin; lock table ${tableName} in share mode`);
       await startWrite();
-      await waitFor(async () =>
-        expect(
-          await this.runQuery(
-            `select from ${SERVER_CONNECTIONS} and wait_event_type = 'Lock'`,
-          ),
-        ).not.toEqual([]),
-      );
+      await waitUntil(async () => {
+        const blockedRows = await this.runQuery(
+          `select from ${SERVER_CONNECTIONS} and wait_event_type = 'Lock'`,
+        );
+        return blockedRows.length > 0;
+      });
       await injectFault();
     } finally {
       client.release(true);
@@ -192,7 +192,7 @@ export class Deployment {
   async stopDeployment() {
     this.closePhones();
     await Promise.all(
-      this.processes.map(started => started.sendSignal('SIGKILL')),
+      this.processes.map(subprocess => subprocess.sendSignal('SIGKILL')),
     );
     for (const proxy of this.proxies) proxy.stopProxy();
     await Promise.all([this.inbox.stop(), this.database.$client.end()]);

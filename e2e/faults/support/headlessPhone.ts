@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import { STANDARD_FORMATS } from '../../../core/scoring';
 import { createMemoryStorage } from '../../../dev/testing/memoryStorage';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import { openAccount } from '../../../src/data/account';
 import { AuthSession } from '../../../src/data/api/authSession';
 import { createRequestSender } from '../../../src/data/api/httpClient';
 import { addArrow } from '../../../src/data/rounds/arrowActions';
 import { startRound } from '../../../src/data/rounds/roundActions';
 import { unavailableBilling } from '../../../src/platform/billing';
-import { waitFor } from './waitFor';
 
 /** The app's whole data layer, with its own retries and reconnection, on in-memory device services. */
 export class HeadlessPhone {
@@ -123,43 +123,42 @@ export class HeadlessPhone {
 
   waitUntilSynced() {
     const { store, socket, syncScheduler } = this.account;
-    return waitFor(() => {
-      expect(syncScheduler.activity.getState().errorCode).toBeNull();
-      expect(store.state.getState()).toMatchObject({
-        cursor: expect.any(String),
-        isRepairing: false,
-        pendingCount: 0,
-      });
-      expect(socket.state.getState().isConnected).toBe(true);
+    return waitUntil(() => {
+      const { cursor, isRepairing, pendingCount } = store.state.getState();
+      return (
+        cursor !== null &&
+        !isRepairing &&
+        pendingCount === 0 &&
+        syncScheduler.activity.getState().errorCode === null &&
+        socket.state.getState().isConnected
+      );
     });
   }
 
   waitUntilUploaded() {
     const { state } = this.account.clipUploader;
-    return waitFor(() =>
-      expect(state.getState()).toMatchObject({ uploads: [] }),
-    );
+    return waitUntil(() => state.getState().uploads.length === 0);
   }
 
   waitForTotal(roundId, total) {
-    return waitFor(async () =>
-      expect(await this.getRound(roundId)).toMatchObject({ total }),
+    return waitUntil(
+      async () => (await this.getRound(roundId))?.total === total,
     );
   }
 
   /** The Sync screen shows the text of this `errorCode`. */
-  waitForSyncError(errorCode) {
+  async waitForSyncError(errorCode) {
     const { activity } = this.account.syncScheduler;
-    return waitFor(() =>
-      expect(activity.getState().errorCode).toBeTruthy(),
-    ).then(() => expect(activity.getState().errorCode).toBe(errorCode));
+    expect(await waitUntil(() => activity.getState().errorCode)).toBe(
+      errorCode,
+    );
   }
 
   /** The clip's row shows the text of this `errorCode`. */
   async waitForUploadError(id, errorCode) {
-    const getErrorCode = () =>
-      this.account.clipUploader.state.getState().activityById[id]?.errorCode;
-    await waitFor(() => expect(getErrorCode()).toBeTruthy());
-    expect(getErrorCode()).toBe(errorCode);
+    const { state } = this.account.clipUploader;
+    expect(
+      await waitUntil(() => state.getState().activityById[id]?.errorCode),
+    ).toBe(errorCode);
   }
 }
