@@ -6,6 +6,7 @@ import type { PlatformServices } from '../platform/platformServices';
 import type { AuthSession } from './api/authSession';
 import type { ApiClient } from './api/httpClient';
 import { SocketClient } from './api/socketClient';
+import { DraftStore } from './drafts/draftStore';
 import { ClipUploader } from './formAnalysis/clipUploader';
 import { cacheSessionChange } from './formAnalysis/sessionCache';
 import { getAccountStorageName } from './storage/accountStorageName';
@@ -24,9 +25,10 @@ declare module '@tanstack/react-query' {
 /** The services of the signed-in account. Nothing in it outlives the sign-in but its storage. */
 export interface Account {
   accountId: string;
-  /** For values that stay on this phone, such as drafts. Records go through `store`. */
+  /** For values that stay on this phone, such as settings. Records go through `store`. */
   storage: JsonStorage;
   store: LocalStore;
+  drafts: DraftStore;
   api: ApiClient;
   socket: SocketClient;
   syncScheduler: SyncScheduler;
@@ -66,7 +68,10 @@ export async function openAccount({
   const storage = await openJsonStorage(
     platform.openStorage(getAccountStorageName(accountId)),
   );
-  const store = await LocalStore.openStore(storage);
+  const [store, drafts] = await Promise.all([
+    LocalStore.openStore(storage),
+    DraftStore.openStore(storage),
+  ]);
   const api = authSession.createAccountApi(accountId);
   const socket = new SocketClient({
     ...platform,
@@ -130,6 +135,7 @@ export async function openAccount({
     accountId,
     storage,
     store,
+    drafts,
     api,
     socket,
     syncScheduler,

@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { QueryClient } from '@tanstack/react-query';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { connectDatabase } from '../../../server/db/database';
 import journal from '../../../server/db/migrations/meta/_journal.json';
@@ -10,7 +9,7 @@ import { accounts } from '../../../server/db/schema/accounts';
 import { describeRecords } from '../../../server/importExport/__tests__/accountRecords';
 import { createLogger } from '../../../server/logger';
 import { SimulatedPhone } from '../../../src/data/__tests__/simulatedPhone';
-import { getDraftsQueryOptions } from '../../../src/data/mental/journalDrafts';
+import { DraftStore } from '../../../src/data/drafts/draftStore';
 import {
   createDatabaseIfMissing,
   generateTemporaryDatabaseUrl,
@@ -104,8 +103,8 @@ test('version 1 phone storage opens offline, then syncs its outbox', async () =>
     bestRound.id,
   );
   expect(
-    await new QueryClient().fetchQuery(getDraftsQueryOptions({ storage })),
-  ).toMatchObject({ new: { values: { mood: 4, text: 'Steady' } } });
+    (await DraftStore.openStore(storage)).getDraft('journalEntry', 'new'),
+  ).toMatchObject({ values: { mood: 4, text: 'Steady' } });
   expect(store.state.getState()).toMatchObject({
     cursor: expect.any(String),
     isRepairing: false,

@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { QueryClient } from '@tanstack/react-query';
 import {
   create3dFormat,
   createCustomFormat,
@@ -9,7 +8,7 @@ import {
 } from '../../../core/scoring';
 import { createFullAccount } from '../../../server/importExport/__tests__/accountRecords';
 import { SimulatedPhone } from '../../../src/data/__tests__/simulatedPhone';
-import { writeDraft } from '../../../src/data/mental/journalDrafts';
+import { DraftStore } from '../../../src/data/drafts/draftStore';
 import { requestExportPath } from '../../testing/importRequests';
 import { startTestBackend } from '../../testing/testBackend';
 import { getFixtureTime, listAllRecords } from './fixtureSupport';
@@ -32,7 +31,8 @@ async function writeOfflineChanges(phone) {
   const { routine, sightMark } = await listAllRecords(store.records);
   await store.updateRecord('routine', routine[0], { name: 'Finals' });
   await store.deleteRecord('sightMark', sightMark[0]);
-  await writeDraft({ storage, queryClient: new QueryClient() }, 'new', {
+  const drafts = await DraftStore.openStore(storage);
+  await drafts.setDraft('journalEntry', 'new', {
     baseEntry: null,
     values: { date: '2026-06-15', mood: 4, text: 'Steady', tags: '', roundId },
   });

@@ -43,6 +43,16 @@ export const programmeSessionsQuery: LocalQuery<ProgrammeSession[]> = {
   readData: records => records.listRecords('programmeSession'),
 };
 
+export function createJournalEntryQuery(
+  entryId: string,
+): LocalQuery<JournalEntry | null> {
+  return {
+    key: ['journalEntry', entryId],
+    entities: ['journalEntry'],
+    readData: records => records.getRecord('journalEntry', entryId),
+  };
+}
+
 /** At least the latest `minCount` entries that match `searchText`, newest first. */
 export function createJournalQuery(
   minCount: number,

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { toCalendarDate } from '../../../../core/calendarDate';
 import { hasCrisisPhrase } from '../../../../core/mental/crisisPhrases';
@@ -10,6 +9,7 @@ import {
   sendMentalMessageEndpoint,
 } from '../../../../core/protocol/mentalChat';
 import { useAccount } from '../../../data/contexts';
+import { useMessageDraft } from '../../../data/drafts/useMessageDraft';
 import { getApiQueryKey, useApiQuery } from '../../../data/useApiQuery';
 import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
 import { usePlatform } from '../../../platform/PlatformContext';
@@ -29,7 +29,7 @@ export function useConversation() {
   const params = { id: useRouteParams<'MentalConversation'>().conversationId };
   const query = useApiQuery(getMentalConversationEndpoint, { params });
   const queryKey = getApiQueryKey(getMentalConversationEndpoint, { params });
-  const [typedText, setTypedText] = useState('');
+  const draft = useMessageDraft(params.id);
 
   const mutation = useMutation({
     mutationFn: (message: OutgoingMessage) =>
@@ -45,15 +45,11 @@ export function useConversation() {
   });
 
   async function sendMessage(text: string, isChoice: boolean) {
-    // A retry keeps its id, since the first attempt may have been stored.
-    const failedMessage = mutation.isError ? mutation.variables : null;
-    const messageId =
-      failedMessage?.text === text ? failedMessage.messageId : createUuid();
-    if (!isChoice) setTypedText('');
+    const messageId = isChoice ? createUuid() : draft.reserveMessageId(text);
     try {
       await mutation.mutateAsync({ messageId, text, isChoice });
+      draft.confirmMessage(messageId);
     } catch (error) {
-      if (!isChoice) setTypedText(newerText => `${text} ${newerText}`.trim());
       if (getErrorCode(error) === 'choice_expired') await query.refetch();
       if (!hasCrisisPhrase(text)) throw error;
       navigation.navigate('MentalHelp');
@@ -63,13 +59,14 @@ export function useConversation() {
   return {
     query,
     pendingMessage: mutation.isPending ? mutation.variables : null,
-    typedText,
-    setTypedText,
+    typedText: draft.text,
+    setTypedText: draft.setText,
     sendText: (text: string) => sendMessage(text, false),
     sendChoice: (label: string) => sendMessage(label, true),
     deleteConversation: () =>
       confirmDelete(async () => {
         await api.callEndpoint(deleteMentalConversationEndpoint, { params });
+        draft.setText('');
         navigation.goBack();
       }),
   };

@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import type { JournalEntry } from '../../../../core/protocol/entities/mental';
 import { Button } from '../../../components/Button';
 import { DateField } from '../../../components/form/DateField';
 import { TextField } from '../../../components/form/TextField';
@@ -7,11 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenLoader } from '../../../components/ScreenLoader';
-import { useAccount } from '../../../data/contexts';
-import {
-  createEntryWithDraftQuery,
-  type EntryWithDraft,
-} from '../../../data/mental/journalDrafts';
+import { createJournalEntryQuery } from '../../../data/mental/mentalQueries';
 import { useRouteParams } from '../../../navigation/hooks';
 import { MoodField } from './MoodField';
 import { RoundLinkField } from './RoundLinkField';
@@ -24,22 +21,22 @@ export function JournalEntryScreen() {
   return (
     <ScreenLoader
       title={t('mental.journal.entry')}
-      query={createEntryWithDraftQuery(useAccount(), entryId)}
+      query={createJournalEntryQuery(entryId)}
     >
-      {data => <JournalEditor {...data} />}
+      {entry => <JournalEditor entry={entry} />}
     </ScreenLoader>
   );
 }
 
-function JournalEditor(props: EntryWithDraft) {
+function JournalEditor({ entry }: { entry: JournalEntry | null }) {
   const { t } = useTranslation();
   const { form, today, hasDraft, discardDraft, deleteEntry } =
-    useJournalEditor(props);
+    useJournalEditor(entry);
   return (
     <Screen
       title={t('mental.journal.entry')}
       headerActions={
-        props.entry && (
+        entry && (
           <IconButton
             icon={Trash}
             label={t('mental.journal.delete')}
@@ -49,7 +46,7 @@ function JournalEditor(props: EntryWithDraft) {
       }
       footer={<Button label={t('common.save')} onPress={form.submitForm} />}
     >
-      {props.entry?.isConflictCopy && (
+      {entry?.isConflictCopy && (
         <Notice tone="info" message={t('mental.journal.conflictMessage')} />
       )}
       <MoodField {...form.bindField('mood')} />

@@ -1,18 +1,15 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AfterDownload } from '../../../components/AfterDownload';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/form/SearchField';
-import { Icon } from '../../../components/Icon';
 import { QueryContent } from '../../../components/QueryContent';
 import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
 import { SPACING } from '../../../theme';
+import { DraftCards } from './DraftCards';
 import { EntryCard } from './EntryCard';
 import { MoodChart } from './MoodChart';
 import { useJournal } from './useJournal';
@@ -21,7 +18,6 @@ export function JournalScreen() {
   const { t } = useTranslation();
   const {
     query,
-    drafts,
     searchText,
     changeSearchText,
     loadOlderEntries,
@@ -32,20 +28,7 @@ export function JournalScreen() {
 
   const header = (
     <View style={styles.header}>
-      {Object.entries(drafts).map(([entryId, { values }]) => (
-        <Card
-          key={entryId}
-          title={t('mental.journalDraft.title')}
-          leading={<Icon icon={Pencil} color="warning" size={28} />}
-          onPress={() => openEntry(entryId)}
-        >
-          {values.text !== '' && (
-            <AppText color="mutedText" numberOfLines={1}>
-              {values.text}
-            </AppText>
-          )}
-        </Card>
-      ))}
+      <DraftCards onOpen={openEntry} />
       <MoodChart />
     </View>
   );

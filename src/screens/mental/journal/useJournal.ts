@@ -1,9 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { useAccount } from '../../../data/contexts';
-import { getDraftsQueryOptions } from '../../../data/mental/journalDrafts';
 import { createJournalQuery } from '../../../data/mental/mentalQueries';
 import { useLocalQuery } from '../../../data/useLocalQuery';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -19,10 +15,6 @@ export function useJournal() {
   const query = useLocalQuery(createJournalQuery(minCount, searchText), {
     keepsPreviousData: true,
   });
-  const { data: drafts = {} } = useQuery({
-    ...getDraftsQueryOptions(useAccount()),
-    subscribed: useIsFocused(),
-  });
   const openEntry = (entryId: string) =>
     navigation.navigate('JournalEntry', { entryId });
 
@@ -36,7 +28,6 @@ export function useJournal() {
 
   return {
     query,
-    drafts,
     searchText,
     changeSearchText: (text: string) =>
       setFilter({ searchText: text, minCount: PAGE_SIZE }),

@@ -6,35 +6,33 @@ import { parseTags } from '../../../../core/mental/journalText';
 import {
   journalEntryFieldsSchema,
   MAX_TAG_COUNT,
+  type JournalEntry,
 } from '../../../../core/protocol/entities/mental';
 import { useForm } from '../../../components/form/useForm';
 import { useErrorToast } from '../../../components/overlays/ToastContext';
 import { useAccount } from '../../../data/contexts';
-import {
-  writeDraft,
-  type EntryWithDraft,
-  type JournalFormValues,
-} from '../../../data/mental/journalDrafts';
 import { saveJournalEntry } from '../../../data/mental/saveJournalEntry';
 import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useConfirmedDelete } from '../useConfirmedDelete';
 
-export function useJournalEditor({ entry, draft }: EntryWithDraft) {
+export function useJournalEditor(entry: JournalEntry | null) {
   const { t } = useTranslation();
   const { entryId, prompt } = useRouteParams<'JournalEntry'>();
   const { clock } = usePlatform();
-  const account = useAccount();
+  const { store, drafts } = useAccount();
   const navigation = useAppNavigation();
   const showError = useErrorToast();
   const confirmDelete = useConfirmedDelete('journal');
   const confirmDiscard = useConfirmedDelete('journalDraft');
+  const [restoredDraft] = useState(() =>
+    drafts.getDraft('journalEntry', entryId),
+  );
   // Fixed at the start, so that the server can detect an edit that syncs in meanwhile.
-  const [baseEntry] = useState(draft ? draft.baseEntry : entry);
-  const [isRestored] = useState(draft !== undefined);
+  const [baseEntry] = useState(restoredDraft ? restoredDraft.baseEntry : entry);
   const today = toCalendarDate(clock.getNow());
 
-  const initialValues: JournalFormValues = draft?.values ?? {
+  const initialValues = restoredDraft?.values ?? {
     date: entry?.date ?? today,
     mood: entry?.mood ?? null,
     text: entry?.text ?? prompt?.template ?? '',
@@ -43,7 +41,7 @@ export function useJournalEditor({ entry, draft }: EntryWithDraft) {
   };
 
   async function closeEditor() {
-    await writeDraft(account, entryId, null);
+    await drafts.setDraft('journalEntry', entryId, null);
     navigation.goBack();
   }
 
@@ -62,16 +60,20 @@ export function useJournalEditor({ entry, draft }: EntryWithDraft) {
       }),
     initialValues,
     async onSubmit(content) {
-      await saveJournalEntry(account.store, baseEntry, content, clock.getNow());
+      await saveJournalEntry(store, baseEntry, content, clock.getNow());
       await closeEditor();
     },
   });
 
-  const hasDraft = isRestored || form.hasUnsavedChanges;
-  const saveDraft = useEffectEvent((values: JournalFormValues) => {
-    writeDraft(account, entryId, hasDraft ? { baseEntry, values } : null).catch(
-      showError,
-    );
+  const hasDraft = restoredDraft !== null || form.hasUnsavedChanges;
+  const saveDraft = useEffectEvent((values: typeof initialValues) => {
+    drafts
+      .setDraft(
+        'journalEntry',
+        entryId,
+        hasDraft ? { baseEntry, values } : null,
+      )
+      .catch(showError);
   });
   useEffect(() => saveDraft(form.values), [form.values]);
 
@@ -82,7 +84,7 @@ export function useJournalEditor({ entry, draft }: EntryWithDraft) {
     discardDraft: () => confirmDiscard(closeEditor),
     deleteEntry: () =>
       confirmDelete(async () => {
-        if (entry) await account.store.deleteRecord('journalEntry', entry);
+        if (entry) await store.deleteRecord('journalEntry', entry);
         await closeEditor();
       }),
   };

@@ -1,0 +1,33 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { useAccount } from '../../../data/contexts';
+
+interface Props {
+  onOpen(entryId: string): void;
+}
+
+export function DraftCards({ onOpen }: Props) {
+  const { t } = useTranslation();
+  const drafts = useStore(
+    useAccount().drafts.state,
+    state => state.journalEntry,
+  );
+  return Object.entries(drafts).map(([entryId, { values }]) => (
+    <Card
+      key={entryId}
+      title={t('mental.journalDraft.title')}
+      leading={<Icon icon={Pencil} color="warning" size={28} />}
+      onPress={() => onOpen(entryId)}
+    >
+      {values.text !== '' && (
+        <AppText color="mutedText" numberOfLines={1}>
+          {values.text}
+        </AppText>
+      )}
+    </Card>
+  ));
+}
