@@ -15,16 +15,22 @@ function simulateRounds({ roundCount, sigma, daysAgo }) {
   return simulateHistory(archer, subDays(new Date(), daysAgo));
 }
 
-test('a first pull shows progress, allows scoring and announces no false personal best', async ({
+test('a first pull shows the latest round and progress, allows scoring and announces no false personal best', async ({
   dependencies,
   account,
   openPhone,
 }) => {
-  // The latest round is the best of the first page, but not of the second.
+  const [latestRound] = simulateRounds({
+    roundCount: 1,
+    sigma: 0.1,
+    daysAgo: 0,
+  });
+  latestRound.fields.name = 'Club night';
+  // The latest round changed last. It beats every round of the first page, but not an old one.
   await saveRounds(dependencies.database, account.accountId, [
-    ...simulateRounds({ roundCount: 1, sigma: 0.1, daysAgo: 0 }),
-    ...simulateRounds({ roundCount: 40, sigma: 0.3, daysAgo: 1 }),
-    ...simulateRounds({ roundCount: 1, sigma: 0.01, daysAgo: 2 }),
+    ...simulateRounds({ roundCount: 40, sigma: 0.3, daysAgo: 10 }),
+    ...simulateRounds({ roundCount: 1, sigma: 0.01, daysAgo: 900 }),
+    latestRound,
   ]);
   const phone = await openPhone();
   let resumePull;
@@ -36,6 +42,7 @@ test('a first pull shows progress, allows scoring and announces no false persona
   await phone.signIn(account.email);
 
   await expect(phone.getButton(/38 rounds so far/)).toBeVisible();
+  await expect(phone.getButton(/Club night/).first()).toBeVisible();
   await phone.setOffline(true);
   await expect(
     phone.getButton('Part of your history is still to download'),

@@ -49,6 +49,8 @@ export type Change = z.infer<typeof changeSchema>;
 const syncResponseSchema = z.object({
   results: z.array(mutationResultSchema),
   changes: z.array(changeSchema),
+  /** The newest records of later pages, which deliver them again. Apply them after `changes`. */
+  latestChanges: z.array(changeSchema).optional(),
   cursor: z.string(),
   hasMore: z.boolean(),
   serverTime: timestampSchema,
@@ -63,6 +65,8 @@ export const syncEndpoint = defineEndpoint({
     protocolVersion: z.int(),
     cursor: z.string().max(80).nullable(),
     limit: z.int().min(1).max(MAX_CHANGES_PER_PAGE),
+    /** Requests `latestChanges`, should the pull have further pages. */
+    needsLatest: z.boolean().optional(),
     mutations: z.array(mutationSchema).max(MAX_MUTATIONS_PER_REQUEST),
   }),
   response: syncResponseSchema,

@@ -12,7 +12,7 @@ import { pushMutations } from './pushMutations';
 export async function handleSyncRequest(
   database: Queryable,
   accountId: string,
-  { protocolVersion, cursor, limit, mutations }: SyncRequest,
+  { protocolVersion, cursor, mutations, ...pageOptions }: SyncRequest,
 ): Promise<Omit<SyncResponse, 'serverTime'>> {
   if (protocolVersion !== PROTOCOL_VERSION) {
     throw new ServiceError(
@@ -21,23 +21,23 @@ export async function handleSyncRequest(
     );
   }
 
-  const latest = await getLatestCursor(database, accountId);
+  const latestCursor = await getLatestCursor(database, accountId);
   const { epoch, version } = cursor
     ? parseCursor(cursor)
-    : { ...latest, version: 0 };
+    : { ...latestCursor, version: 0 };
   // A cursor ahead of the account also means that the database was restored.
-  if (epoch !== latest.epoch || version > latest.version) {
+  if (epoch !== latestCursor.epoch || version > latestCursor.version) {
     throw new ServiceError(
       'epoch_changed',
       'cursor predates a database restore; recover every record, then pull from null',
     );
   }
 
-  if (mutations.length === 0 && version === latest.version) {
+  if (mutations.length === 0 && version === latestCursor.version) {
     return {
       results: [],
       changes: [],
-      cursor: formatCursor(latest),
+      cursor: formatCursor(latestCursor),
       hasMore: false,
     };
   }
@@ -46,9 +46,9 @@ export async function handleSyncRequest(
       ? await pushMutations(database, accountId, mutations)
       : [];
   const page = await pullChanges(database, accountId, {
+    ...pageOptions,
     version,
-    latest,
-    limit,
+    latestCursor,
   });
   return { results, ...page };
 }

@@ -1,16 +1,23 @@
-import {
-  getPartition,
-  type EntityName,
-} from '../../core/protocol/entities/registry';
-import type { Change, SyncResponse } from '../../core/protocol/sync';
+import { getPartition } from '../../core/protocol/entities/registry';
+import type {
+  Change,
+  SyncRequest,
+  SyncResponse,
+} from '../../core/protocol/sync';
 import type { Queryable } from '../db/database';
 import { formatCursor, type Cursor } from './cursor';
-import type { SyncedRow } from './recordWriter';
-import { selectRows, selectRowsAfterVersion } from './rowQueries';
+import { selectLatestRows } from './latestRows';
+import { selectRowsAfterVersion, type EntityRow } from './rowQueries';
 
-type Page = Pick<SyncResponse, 'changes' | 'cursor' | 'hasMore'>;
+interface PageRequest extends Pick<SyncRequest, 'limit' | 'needsLatest'> {
+  version: number;
+  /** Must have been read before the call. */
+  latestCursor: Cursor;
+}
 
-function toChange(entity: EntityName, row: SyncedRow): Change {
+type Page = Omit<SyncResponse, 'results' | 'serverTime'>;
+
+function toChange({ entity, row }: EntityRow): Change {
   const { isDeleted, recoveredVersion, ...record } = row;
   return {
     entity,
@@ -20,15 +27,11 @@ function toChange(entity: EntityName, row: SyncedRow): Change {
   };
 }
 
-/** The page of changes after `version`. `latest` must have been read before this call. */
+/** The page of changes after `version`. */
 export async function pullChanges(
   database: Queryable,
   accountId: string,
-  {
-    version,
-    latest,
-    limit,
-  }: { version: number; latest: Cursor; limit: number },
+  { version, latestCursor, limit, needsLatest }: PageRequest,
 ): Promise<Page> {
   const rows = await selectRowsAfterVersion(
     database,
@@ -37,25 +40,22 @@ export async function pullChanges(
     limit + 1,
   );
   const pageRows = rows.slice(0, limit);
-  const changes = pageRows.map(({ entity, row }) => toChange(entity, row));
   const hasMore = rows.length > limit;
-
-  // The app cannot open without the profile, so a first pull does not wait for its turn.
-  if (
-    version === 0 &&
-    hasMore &&
-    !changes.some(({ entity }) => entity === 'profile')
-  ) {
-    const profiles = await selectRows(database, accountId, 'profile', 'id', [
-      accountId,
-    ]);
-    changes.push(...profiles.map(row => toChange('profile', row)));
-  }
-
   const lastVersion = pageRows.at(-1)?.row.version ?? version;
   const cursor = formatCursor({
-    epoch: latest.epoch,
-    version: hasMore ? lastVersion : Math.max(lastVersion, latest.version),
+    epoch: latestCursor.epoch,
+    version: hasMore
+      ? lastVersion
+      : Math.max(lastVersion, latestCursor.version),
   });
-  return { changes, cursor, hasMore };
+  const page = { changes: pageRows.map(toChange), cursor, hasMore };
+  if (!hasMore || !needsLatest) return page;
+
+  const latestRows = await selectLatestRows(database, accountId, limit);
+  return {
+    ...page,
+    latestChanges: latestRows
+      .filter(({ row }) => row.version > lastVersion)
+      .map(toChange),
+  };
 }

@@ -1,4 +1,4 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { groupBy, memoize } from 'es-toolkit';
 import type { Fields } from '../../core/protocol/entities/defineEntity';
@@ -12,7 +12,7 @@ import { accounts } from '../db/schema/accounts';
 import { getEntityStorage } from './entities';
 import type { SyncedRow } from './recordWriter';
 
-interface EntityRow {
+export interface EntityRow {
   entity: EntityName;
   row: SyncedRow;
 }
@@ -34,6 +34,28 @@ function toSyncedRow(entity: EntityName, columns: Fields): SyncedRow {
   return row as SyncedRow;
 }
 
+export function getColumn(entity: EntityName, field: string): Column {
+  const column = getTableColumns(getEntityStorage(entity).table)[field];
+  if (!column) throw new Error(`Entity ${entity} has no field ${field}`);
+  return column;
+}
+
+/** `clauses` is a condition, optionally followed by `order by` and `limit`. */
+export async function selectRowsWhere(
+  database: Queryable,
+  accountId: string,
+  entity: EntityName,
+  clauses: SQL,
+): Promise<SyncedRow[]> {
+  const { table } = getEntityStorage(entity);
+  const { rows } = await database.execute<{ columns: Fields }>(sql`
+    select to_json(${table}.*) as columns from ${table}
+    where owner_id = ${accountId} and ${clauses}
+  `);
+  return rows.map(({ columns }) => toSyncedRow(entity, columns));
+}
+
+/** The rows whose `field` is one of `values`, tombstones included. */
 export async function selectRows(
   database: Queryable,
   accountId: string,
@@ -42,14 +64,8 @@ export async function selectRows(
   values: readonly string[],
 ): Promise<SyncedRow[]> {
   if (values.length === 0) return [];
-  const { table } = getEntityStorage(entity);
-  const column = getTableColumns(table)[field];
-  if (!column) throw new Error(`Entity ${entity} has no field ${field}`);
-  const { rows } = await database.execute<{ columns: Fields }>(sql`
-    select to_json(${table}.*) as columns from ${table}
-    where owner_id = ${accountId} and ${equalsAny(column, values)}
-  `);
-  return rows.map(({ columns }) => toSyncedRow(entity, columns));
+  const condition = equalsAny(getColumn(entity, field), values);
+  return selectRowsWhere(database, accountId, entity, condition);
 }
 
 /** Rendered once, since rendering a fragment per column costs more than running the statement. */

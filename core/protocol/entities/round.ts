@@ -23,6 +23,8 @@ export const ROUND_STATUSES = ['inProgress', 'closed'] as const;
 export type RoundType = (typeof ROUND_TYPES)[number];
 export type InputMode = (typeof INPUT_MODES)[number];
 
+/** The number of latest closed rounds that are readable without the history. */
+export const RECENT_ROUND_COUNT = 20;
 export const MAX_END_COUNT = 200;
 export const MAX_ROUND_NAME_LENGTH = 80;
 export const MAX_ROUND_NOTES_LENGTH = 2000;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { range } from 'es-toolkit';
+import { range, rangeRight } from 'es-toolkit';
 import { DAY_MS } from '../../../core/durations';
 import { startTestBackend } from '../../../dev/testing/testBackend';
 import { resetSyncEpochs } from '../../../server/sync/cursor';
@@ -139,6 +139,41 @@ test('start-up reads the same keys for 40 rounds as for none', async () => {
   expect(
     (await phone.store.records.getHomeSummary()).recentRounds,
   ).toHaveLength(20);
+});
+
+test('the first page of a long pull gives Home, its arrows and the profile', async () => {
+  for (const daysAgo of rangeRight(25)) {
+    const startedAt = new Date(phone.nowMs - daysAgo * DAY_MS);
+    const roundId = await phone.startRound(startedAt);
+    await phone.addArrow(roundId, 9);
+    if (daysAgo > 0)
+      await closeRound(phone.store, await phone.getRound(roundId), startedAt);
+  }
+  await phone.runSync();
+  const [profile] = await phone.store.records.listRecords('profile');
+  await phone.store.updateRecord('profile', profile, { name: 'Renamed' });
+  await phone.runSync();
+
+  await expect(
+    otherPhone.runSync({
+      pageSize: 3,
+      async onTransit() {
+        if (otherPhone.sentRequests.length > 1)
+          throw new Error('Simulated packet loss');
+      },
+    }),
+  ).rejects.toThrow('Simulated');
+
+  const { records } = otherPhone.store;
+  expect(await records.listRecords('profile')).toMatchObject([
+    { name: 'Renamed' },
+  ]);
+  expect(await records.getHomeSummary()).toEqual(
+    await phone.store.records.getHomeSummary(),
+  );
+  const rounds = await otherPhone.listRounds();
+  expect(rounds).toHaveLength(22);
+  expect(await phone.listRounds()).toEqual(expect.arrayContaining(rounds));
 });
 
 test.each([

@@ -107,6 +107,8 @@ export async function stageChanges(
       getMonthPointerKey(entity, recordId),
     ),
   ]);
-  for (const change of monthlyChanges) await stageMonth(batch, change);
-  for (const change of changes) await stageRecord(batch, change);
+  for (const change of changes) {
+    if (isPartitionedByMonth(change.entity)) await stageMonth(batch, change);
+    await stageRecord(batch, change);
+  }
 }

@@ -53,11 +53,12 @@ export class ConfirmedStorage implements ValueReader {
   /** Returns null if a value is corrupt and the page is not the first, so the pull must restart. */
   async stagePage(
     requestCursor: string | null,
-    { changes, cursor, hasMore }: SyncResponse,
+    { changes, latestChanges = [], cursor, hasMore }: SyncResponse,
   ): Promise<PageWriter | null> {
     const batch = new WriteBatch(this.readValues);
-    await stageChanges(batch, changes);
-    await stageRoundSummaries(batch, changes);
+    const allChanges = [...changes, ...latestChanges];
+    await stageChanges(batch, allChanges);
+    await stageRoundSummaries(batch, allChanges);
     const previousCount = await this.readDownloadedRoundCount();
     if (hasMore) {
       const rounds = changes.filter(

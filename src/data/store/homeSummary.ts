@@ -1,13 +1,15 @@
 import { partition } from 'es-toolkit';
 import type { SyncedRecord } from '../../../core/protocol/entities/registry';
-import type { Round } from '../../../core/protocol/entities/round';
+import {
+  RECENT_ROUND_COUNT,
+  type Round,
+} from '../../../core/protocol/entities/round';
 import { compareNewestFirst } from '../../../core/scoring';
 import type { ValueReader } from '../storage/cachedStorage';
 import type { WriteBatch } from '../storage/writeBatch';
 import { readCollection, readMonths } from './confirmedRecords';
 
 const STORAGE_KEY = 'homeSummary';
-const RECENT_ROUND_COUNT = 20;
 
 /** The rounds that Home shows, newest first. Its size does not depend on the history's. */
 export interface HomeSummary {

@@ -184,7 +184,7 @@ export class LocalStore {
     nowMs: number,
   ): Promise<void> {
     return this.runExclusively(async () => {
-      const { changes, cursor, results } = response;
+      const { changes, latestChanges = [], cursor, results } = response;
       const previousEntries = this.outbox.entries;
       const entries = applyResults(previousEntries, response, nowMs);
       const isUnchanged =
@@ -205,6 +205,7 @@ export class LocalStore {
       await this.rebuildView(cursor);
       this.notifyListeners([
         ...changes,
+        ...latestChanges,
         ...previousEntries.map(entry => entry.mutation),
       ]);
     });

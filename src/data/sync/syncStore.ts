@@ -1,7 +1,6 @@
 import { getErrorCode } from '../../../core/protocol/errors';
 import {
   PROTOCOL_VERSION,
-  type Mutation,
   type SyncRequest,
   type SyncResponse,
 } from '../../../core/protocol/sync';
@@ -31,32 +30,28 @@ export async function syncStore({
 }: SyncOptions): Promise<void> {
   // A mutation that is rejected during this call is not due again before it returns.
   const startedAtMs = clock.getNow().getTime();
-  const sendMutations = (
-    mutations: Mutation[],
-    cursor: string | null,
-    limit: number,
-  ) =>
-    sendRequest({
-      protocolVersion: PROTOCOL_VERSION,
-      cursor,
-      limit,
-      mutations,
-    });
+  const sendSyncRequest = (request: Omit<SyncRequest, 'protocolVersion'>) =>
+    sendRequest({ protocolVersion: PROTOCOL_VERSION, ...request });
 
   let hasMore = true;
   for (;;) {
     const mutations = selectDueMutations(store.outboxEntries, startedAtMs);
-    const { cursor } = store.state.getState();
+    const { cursor, downloadedRoundCount } = store.state.getState();
     if (!hasMore && cursor !== null && mutations.length === 0) return;
     try {
-      const response = await sendMutations(mutations, cursor, pageSize);
+      const response = await sendSyncRequest({
+        cursor,
+        limit: pageSize,
+        needsLatest: cursor === null || downloadedRoundCount === null,
+        mutations,
+      });
       await store.applySyncResponse(cursor, response, startedAtMs);
       onResponse?.(response);
       ({ hasMore } = response);
     } catch (error) {
       if (getErrorCode(error) !== 'epoch_changed') throw error;
       await recoverRecords(store.confirmedRecords, batch =>
-        sendMutations(batch, null, 1),
+        sendSyncRequest({ cursor: null, limit: 1, mutations: batch }),
       );
       await store.resetCursor();
       hasMore = true;
