@@ -1,4 +1,4 @@
-import { calculateHmac } from './hmac';
+import { calculateHmac, isEqualInConstantTime } from './hmac';
 
 /** States that the account of `email` has `accountId`. It grants no access. */
 export function createAccountProof(
@@ -16,11 +16,8 @@ export function verifyAccountProof(
   email: string,
 ): string | undefined {
   const [accountId = ''] = accountProof.split('.');
-  // Comparing keyed hashes reveals nothing through timing.
-  const hashProof = (proof: string) =>
-    calculateHmac(tokenSecret, 'comparison', proof);
   const expectedProof = createAccountProof(tokenSecret, accountId, email);
-  return hashProof(accountProof) === hashProof(expectedProof)
+  return isEqualInConstantTime(accountProof, expectedProof)
     ? accountId
     : undefined;
 }

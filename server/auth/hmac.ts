@@ -1,4 +1,4 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, timingSafeEqual } from 'node:crypto';
 
 /** A keyed hash of `value`. `purpose` keeps the hashes of different uses unrelated. */
 export function calculateHmac(
@@ -9,4 +9,19 @@ export function calculateHmac(
   return createHmac('sha256', secret)
     .update(`${purpose}:${value}`)
     .digest('base64url');
+}
+
+/** Takes the same time wherever the texts differ, so that it reveals nothing of a signature. */
+export function isEqualInConstantTime(
+  actual: string,
+  expected: string,
+): boolean {
+  const [actualBytes, expectedBytes] = [
+    Buffer.from(actual),
+    Buffer.from(expected),
+  ];
+  return (
+    actualBytes.length === expectedBytes.length &&
+    timingSafeEqual(actualBytes, expectedBytes)
+  );
 }

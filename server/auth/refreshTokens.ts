@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { range } from 'es-toolkit';
-import { calculateHmac } from './hmac';
+import { calculateHmac, isEqualInConstantTime } from './hmac';
 
 /** At one rotation in 15 minutes, 10 days of uninterrupted use. */
 const MAX_PREDECESSOR_COUNT = 1000;
@@ -46,13 +46,18 @@ export function listPredecessorHashes(
   refreshToken: string,
 ): string[] {
   const { seed, generation } = parseToken(refreshToken);
-  const hashGeneration = (value: number) =>
-    hashRefreshToken(tokenSecret, formatToken(tokenSecret, seed, value));
   if (
-    hashGeneration(generation) !== hashRefreshToken(tokenSecret, refreshToken)
+    !isEqualInConstantTime(
+      refreshToken,
+      formatToken(tokenSecret, seed, generation),
+    )
   )
     return [];
   return range(Math.max(0, generation - MAX_PREDECESSOR_COUNT), generation).map(
-    hashGeneration,
+    earlierGeneration =>
+      hashRefreshToken(
+        tokenSecret,
+        formatToken(tokenSecret, seed, earlierGeneration),
+      ),
   );
 }

@@ -1,10 +1,9 @@
-import { timingSafeEqual } from 'node:crypto';
 import { z } from 'zod';
 import { getOffsetTimestamp, MINUTE_MS } from '../../core/durations';
 import { ServiceError } from '../../core/protocol/errors';
 import type { ServerDependencies } from '../dependencies';
 import type { Caller } from './authentication';
-import { calculateHmac } from './hmac';
+import { calculateHmac, isEqualInConstantTime } from './hmac';
 import { assertSessionActive } from './sessions';
 
 const SIGNED_PATH_LIFETIME_MS = 15 * MINUTE_MS;
@@ -43,13 +42,11 @@ export async function authenticateSignedPath(
   const [accountId = '', sessionId = '', expiresAt = ''] =
     token.split(SEPARATOR);
   const caller = { accountId, sessionId };
-  const actual = Buffer.from(token);
-  const expected = Buffer.from(
-    createToken(tokenSecret, path, caller, expiresAt),
-  );
   if (
-    actual.length !== expected.length ||
-    !timingSafeEqual(actual, expected) ||
+    !isEqualInConstantTime(
+      token,
+      createToken(tokenSecret, path, caller, expiresAt),
+    ) ||
     expiresAt <= getNow().toISOString()
   ) {
     throw new ServiceError(
