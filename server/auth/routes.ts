@@ -23,7 +23,7 @@ const DAILY_CODES_PER_EMAIL: RateLimit = {
   maxRequestCount: 20,
   windowMs: DAY_MS,
 };
-// The per-network limits leave room for a club of 40 on one Wi-Fi, with retries.
+// The per-network limits allow a club of 40 on one Wi-Fi, with retries.
 const CODES_PER_NETWORK: RateLimit = {
   name: 'codesPerNetwork',
   maxRequestCount: 150,

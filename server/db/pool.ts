@@ -7,7 +7,7 @@ const RELEASE_TIMEOUT_MS = 500;
 
 /**
  * Releases a disconnected client that its holder does not. Drizzle leaks one whose `begin` fails,
- * and the Socket.IO adapter leaks its listener, so each outage would shrink `pool` for good.
+ * and the Socket.IO adapter leaks its listener, so each outage would shrink `pool` permanently.
  */
 function releaseDisconnectedClients(pool: Pool): void {
   const acquiredClients = new Set<PoolClient>();

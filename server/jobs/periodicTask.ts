@@ -1,5 +1,5 @@
 /**
- * Calls `runTask` every `intervalMs`, skipping a turn while the previous call runs.
+ * Calls `runTask` every `intervalMs`, unless the previous call is still running.
  * Returns the function that stops it, which resolves once that call has settled.
  */
 export function startPeriodicTask(

@@ -51,7 +51,7 @@ export function resetSyncEpochs(
         sql`update ${getEntityStorage(entity).table} set recovered_version = version`,
       );
     }
-    // Jumping to the time in milliseconds passes every version that the restore lost.
+    // The time in milliseconds exceeds every version that the restore lost.
     const { rowCount } = await transaction.update(accounts).set({
       syncEpoch: sql`gen_random_uuid()`,
       version: sql`greatest(${accounts.version}, ${now.getTime()})`,

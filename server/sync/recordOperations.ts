@@ -99,7 +99,7 @@ export async function deleteRecord(
 }
 
 /**
- * Takes back a phone's confirmed copy, of version `copyVersion`, after a database restore.
+ * Stores a phone's confirmed copy, of version `copyVersion`, after a database restore.
  * The copy overwrites the backup and older copies, but not a later edit.
  */
 export async function recoverRecord(

@@ -12,7 +12,7 @@ function CrashFallback({
   return <ErrorState error={error} onRetry={resetError} />;
 }
 
-/** Reports a rendering error and offers to start the interface again. */
+/** Reports a rendering error and offers to remount the tree. */
 export function ErrorBoundary({ children }: PropsWithChildren) {
   return (
     <Sentry.ErrorBoundary fallback={CrashFallback}>

@@ -11,7 +11,7 @@ interface Props {
   children(size: Size): ReactNode;
 }
 
-/** The panel at the top of a screen. It measures itself and hands its size to the picture. */
+/** The panel at the top of a screen. It measures itself and passes its size to the picture. */
 export function PicturePanel({ label, aspectRatio, children }: Props) {
   const styles = useStyles();
   const [size, handleLayout] = useLayoutSize();

@@ -16,7 +16,7 @@ interface Props extends PropsWithChildren {
   headerActions?: ReactNode;
   /** Full-width actions, fixed above the tab bar and the keyboard. */
   footer?: ReactNode;
-  /** `fixed` is for content that fits the screen or brings its own list. */
+  /** `fixed` is for content that fits the screen or renders its own list. */
   layout?: 'scroll' | 'fixed';
 }
 

@@ -44,7 +44,7 @@ export async function eraseAccount(
   ]);
 }
 
-/** Runs at start-up: a crash can cut an erasure short, and a write in flight can land after it. */
+/** Runs at start-up: a crash can interrupt an erasure, and an in-flight write can complete after it. */
 export async function repeatErasures(
   platform: ErasurePlatform,
   deviceStorage: JsonStorage,

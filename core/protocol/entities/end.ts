@@ -43,7 +43,7 @@ export const endFieldsSchema = z.strictObject({
   distanceM: createRangeSchema(DISTANCE_RANGE_M).nullable(),
   /** In a mutation, only the arrows that changed. */
   arrows: z.array(arrowSchema).max(MAX_MERGED_ARROW_COUNT),
-  /** Tombstones: a late edit from another device does not bring these arrows back. */
+  /** Tombstones: a late edit from another device does not restore these arrows. */
   deletedArrowIds: z.array(idSchema).max(MAX_DELETED_ARROW_COUNT),
 });
 

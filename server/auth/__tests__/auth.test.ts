@@ -40,7 +40,7 @@ async function getSyncStatus({ accessToken }) {
 }
 
 describe('a sign-in code', () => {
-  test('works once and is not stored in clear', async () => {
+  test('works once and is not stored in plaintext', async () => {
     const email = generateEmail();
     const code = await requestCode(email);
     const rows = await backend.dependencies.database.select().from(signInCodes);
@@ -116,7 +116,7 @@ describe('rate limits', () => {
     ).toHaveLength(1);
   });
 
-  test('let in a club of 40 on one address', async () => {
+  test('admit a club of 40 on one address', async () => {
     const results = await Promise.all(
       range(40).map(() => signIn(generateEmail())),
     );

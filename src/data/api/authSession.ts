@@ -183,7 +183,7 @@ export class AuthSession {
     const isSignedIn =
       this.state.getState().credentials?.accountId === accountId;
     const termination = { code: 'account_deleted', email: '' } as const;
-    // This stops the account's services. The tokens go last, so a crash leads here again.
+    // This stops the account's services. The tokens are cleared last, so that this repeats after a crash.
     if (isSignedIn) this.state.setState({ credentials: null, termination });
     await this.eraseAccount(accountId);
     if (isSignedIn) await this.platform.tokenStore.clearTokens();
