@@ -1,6 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
-import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createRequiredContext } from '../../createRequiredContext';
@@ -62,10 +62,12 @@ export function DialogProvider({ children }: PropsWithChildren) {
     [],
   );
 
-  function closeDialog(isConfirmed = false) {
-    setDialog(null);
-    if (dialog?.kind === 'confirmation') dialog.resolve(isConfirmed);
-  }
+  // A confirmation that is closed or replaced without an answer counts as refused.
+  useEffect(() => {
+    if (dialog?.kind === 'confirmation') return () => dialog.resolve(false);
+  }, [dialog]);
+
+  const closeDialog = () => setDialog(null);
 
   return (
     <DialogContext value={dialogs}>
@@ -97,7 +99,10 @@ export function DialogProvider({ children }: PropsWithChildren) {
                 <Button
                   variant={dialog.isDestructive ? 'destructive' : 'primary'}
                   label={dialog.confirmLabel}
-                  onPress={() => closeDialog(true)}
+                  onPress={() => {
+                    closeDialog();
+                    dialog.resolve(true);
+                  }}
                 />
                 <Button
                   variant="secondary"
