@@ -177,36 +177,39 @@ export class LocalStore {
     );
   }
 
-  /** Stores a page, its cursor and the mutation results in one atomic write. */
-  applySyncResponse(
+  /** Stores a page, its cursor and the mutation results in one atomic write. Calls must not overlap. */
+  async applySyncResponse(
     requestCursor: string | null,
     response: SyncResponse,
     nowMs: number,
   ): Promise<void> {
-    return this.runExclusively(async () => {
-      const { changes, latestChanges = [], cursor, results } = response;
-      const previousEntries = this.outbox.entries;
-      const entries = applyResults(previousEntries, response, nowMs);
-      const isUnchanged =
-        cursor === requestCursor &&
-        this.state.getState().downloadedRoundCount === null &&
-        results.length === 0 &&
-        entries.length === previousEntries.length;
-      if (isUnchanged) return;
+    const { changes, latestChanges = [], cursor, results } = response;
+    const isUnchanged =
+      cursor === requestCursor &&
+      this.state.getState().downloadedRoundCount === null &&
+      results.length === 0 &&
+      !this.outbox.entries.some(entry => entry.isAcknowledged);
+    if (isUnchanged) return;
 
-      const writePage = await this.confirmedStorage.stagePage(
-        requestCursor,
-        response,
+    // Staging reads only confirmed values, so a tap does not have to wait for it.
+    const writePage = await this.confirmedStorage.stagePage(
+      requestCursor,
+      response,
+    );
+    if (!writePage) return;
+    await this.runExclusively(async () => {
+      const { entries } = this.outbox;
+      await this.outbox.replaceEntries(
+        applyResults(entries, response, nowMs),
+        writePage,
       );
-      if (!writePage) return;
-      await this.outbox.replaceEntries(entries, writePage);
       if (!response.hasMore)
         this.state.setState({ isRepairing: this.confirmedStorage.isCorrupt });
       await this.rebuildView(cursor);
       this.notifyListeners([
         ...changes,
         ...latestChanges,
-        ...previousEntries.map(entry => entry.mutation),
+        ...entries.map(entry => entry.mutation),
       ]);
     });
   }
