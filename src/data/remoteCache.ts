@@ -1,14 +1,14 @@
-import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryFilters } from '@tanstack/react-query';
 
-const isRemote = (query: Query) => !query.meta?.entities;
+export const isRemoteQuery = (query: Query) => !query.meta?.entities;
 
 export async function refreshQueries(
   queryClient: QueryClient,
-  queryKey: QueryKey,
+  filters: QueryFilters,
 ): Promise<void> {
   // Invalidation alone would let a first fetch that predates the change finish.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
 }
 
 /**
@@ -18,12 +18,15 @@ export async function refreshQueries(
 export async function purgeRemoteCache(
   queryClient: QueryClient,
 ): Promise<void> {
-  await queryClient.cancelQueries({ predicate: isRemote });
-  await queryClient.resetQueries({ predicate: isRemote, type: 'inactive' });
-  await queryClient.invalidateQueries({ predicate: isRemote });
+  await queryClient.cancelQueries({ predicate: isRemoteQuery });
+  await queryClient.resetQueries({
+    predicate: isRemoteQuery,
+    type: 'inactive',
+  });
+  await queryClient.invalidateQueries({ predicate: isRemoteQuery });
   await queryClient.resetQueries({
     predicate: query =>
-      isRemote(query) &&
+      isRemoteQuery(query) &&
       query.state.status === 'error' &&
       query.state.data !== undefined,
   });

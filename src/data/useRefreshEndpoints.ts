@@ -9,7 +9,7 @@ export function useRefreshEndpoints() {
   return (...endpoints: Endpoint[]) =>
     Promise.all(
       endpoints.map(endpoint =>
-        refreshQueries(queryClient, getApiQueryKey(endpoint)),
+        refreshQueries(queryClient, { queryKey: getApiQueryKey(endpoint) }),
       ),
     );
 }

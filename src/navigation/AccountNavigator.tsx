@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { QueryContent } from '../components/QueryContent';
 import { ProfileContext, useAccount } from '../data/contexts';
@@ -29,7 +29,7 @@ export function AccountNavigator() {
         isConclusive: hasPulled && !store.state.getState().isRepairing,
       }),
     }),
-    placeholderData: previous => previous,
+    placeholderData: keepPreviousData,
   });
 
   return (

@@ -23,7 +23,7 @@ export async function cacheMessage(
   if (message.sequence <= lastSequence) return;
   // A fetch in flight may predate the message, and would overwrite it.
   if (!data || message.sequence > lastSequence + 1 || fetchStatus !== 'idle') {
-    await refreshQueries(queryClient, queryKey);
+    await refreshQueries(queryClient, { queryKey });
     return;
   }
   queryClient.setQueryData<MessagePages>(queryKey, {

@@ -28,7 +28,7 @@ export function WithdrawButton({ link, attachmentId }: Props) {
     await api.callEndpoint(withdrawAttachmentEndpoint, {
       params: { linkId: link.id, attachmentId },
     });
-    await refreshQueries(queryClient, getMessagesKey(link.id));
+    await refreshQueries(queryClient, { queryKey: getMessagesKey(link.id) });
   }
 
   return <Button variant="text" label={label} onPress={withdrawAttachment} />;
