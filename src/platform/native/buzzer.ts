@@ -1,17 +1,18 @@
-import { memoize } from 'es-toolkit';
+import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
 import type { BlastCount } from '../platformServices';
 
-const loadBuzzer = memoize(
-  (blastCount: BlastCount) =>
-    new Promise<Sound>((resolve, reject) => {
-      const sound: Sound = new Sound(
-        `buzzer_${blastCount}.mp3`,
-        Sound.MAIN_BUNDLE,
-        error => (error ? reject(error) : resolve(sound)),
-      );
-    }),
-);
+function loadSound(fileName: string): Promise<Sound> {
+  return new Promise((resolve, reject) => {
+    const sound: Sound = new Sound(fileName, Sound.MAIN_BUNDLE, error =>
+      error
+        ? reject(
+            new Error(`Loading ${fileName} failed: ${JSON.stringify(error)}`),
+          )
+        : resolve(sound),
+    );
+  });
+}
 
 let isMicrophoneActive = false;
 
@@ -21,13 +22,11 @@ export function setMicrophoneActive(isActive: boolean): void {
 }
 
 export async function playBuzzer(blastCount: BlastCount): Promise<void> {
-  // Playback sounds even with the ring switch on silent, and mixes with other audio.
-  if (!isMicrophoneActive) Sound.setCategory('Playback', true);
-  const sound = await loadBuzzer(blastCount).catch((error: unknown) => {
-    loadBuzzer.cache.delete(blastCount);
-    throw new Error(
-      `Loading the sound for blastCount ${blastCount} failed: ${JSON.stringify(error)}`,
-    );
-  });
-  sound.stop(() => sound.play());
+  // The Playback category ignores the ring switch. On iOS, the library adds an option to
+  // `mixWithOthers` that only a recording category accepts, and the whole call fails.
+  const mixWithOthers = Platform.OS !== 'ios';
+  if (!isMicrophoneActive) Sound.setCategory('Playback', mixWithOthers);
+  const sound = await loadSound(`buzzer_${blastCount}.mp3`);
+  // On iOS, the library replays an unreleased sound on every audio route change.
+  sound.play(() => sound.release());
 }

@@ -93,7 +93,7 @@ test('audio is disabled without the microphone permission', () => {
 test('the buzzer sets the audio category only after the microphone is closed', async () => {
   Sound.mockImplementation((_fileName, _directory, onLoad) => {
     setImmediate(onLoad);
-    return { stop: jest.fn() };
+    return { play: jest.fn() };
   });
   renderPreview({ hasMicrophonePermission: true });
   await playBuzzer(1);
@@ -101,7 +101,7 @@ test('the buzzer sets the audio category only after the microphone is closed', a
 
   screen.unmount();
   await playBuzzer(1);
-  expect(Sound.setCategory).toHaveBeenCalledWith('Playback', true);
+  expect(Sound.setCategory).toHaveBeenCalledWith('Playback', false);
 });
 
 test.each([
