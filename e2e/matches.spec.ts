@@ -6,10 +6,10 @@ import {
   expireDuelDeadline,
   insertMatch,
   joinRoom,
-  LEVEL_SETS,
   openLiveMatch,
   readRoomCode,
   submitEnd,
+  TIED_SETS,
 } from './support/matches';
 
 function setVisibility({ page }, visibilityState) {
@@ -45,11 +45,11 @@ test('acceptance 7: a recurve match at 5–5 starts a one-arrow shoot-off', asyn
   const account = await createAccount({ isPremium: true });
   const match = await insertMatch(dependencies, {
     hostId: account.accountId,
-    turns: LEVEL_SETS,
+    turns: TIED_SETS,
   });
   const phone = await openPhone(account);
   await openLiveMatch(phone, 'Arena');
-  await expectHeading(phone, 'You need 28 to win the match');
+  await expectHeading(phone, 'You need about 28 to win the match');
 
   const opponentArrows = generateAiSubmission(match.aiOpponent, match);
   await submitEnd(phone, opponentArrows.map(arrow => arrow.value).join(' '));
@@ -60,7 +60,7 @@ test('acceptance 7: a recurve match at 5–5 starts a one-arrow shoot-off', asyn
   await expectHeading(phone, 'Mira Halvard wins 6–5');
 
   await phone.tapButton('Rematch');
-  await expectHeading(phone, 'You need 25 to win the set');
+  await expectHeading(phone, 'You need about 25 to win the set');
   await phone.tapButton('Back');
   await expect(phone.getByRole('group', 'Lost: 1')).toBeVisible();
   await expect(
@@ -122,7 +122,7 @@ test('two phones play a whole duel through a dropped connection and a restart', 
   await expect(host.getText(/Opponent away.* 2:5\d/)).toBeVisible({
     timeout: 40_000,
   });
-  await expect(host.getHeading(/^You need \d+ to/)).toBeInViewport({
+  await expect(host.getHeading(/^You need about \d+ to/)).toBeInViewport({
     ratio: 1,
   });
   await submitEnd(host, '10 9 9');
@@ -156,7 +156,7 @@ test('a duel warns in the background, resumes after abandonment and ends on dist
   await insertMatch(dependencies, {
     hostId,
     guestId,
-    turns: [...LEVEL_SETS, createEnd('9 9 9', '9 9 9')],
+    turns: [...TIED_SETS, createEnd('9 9 9', '9 9 9')],
   });
   const phones = await Promise.all(accounts.map(openPhone));
   const [host, guest] = phones;

@@ -5,14 +5,15 @@ import {
   sampleNormal,
   type RandomGenerator,
 } from '../random';
-import { getArrowValue } from '../scoring';
+import { getArrowValue, SCORING_RINGS, type ScoringSystem } from '../scoring';
 import { calculateNormalCdf } from '../statistics/distributions';
 import { MAX_MATCH_ARROW_VALUE } from './matchFormats';
 import type { MatchArrow } from './shootOff';
-import { getTurnArrowCount, replayTurns, type TurnLog } from './turns';
+import { getTurnArrowCount, replayTurns, type MatchLog } from './turns';
 
 const ARROW_STANDARD_DEVIATION = 0.8;
-const RING_WIDTH = 1 / MAX_MATCH_ARROW_VALUE;
+/** In face radii. */
+const MAX_MISS_RADIUS = 1.1;
 
 /** No finite mean gives an average of 0. */
 const MIN_SOLVABLE_RATING = 0.001;
@@ -49,6 +50,13 @@ function solveSamplingMean(rating: number): number {
   );
 }
 
+function getOuterRadius(scoringSystem: ScoringSystem, value: number): number {
+  const rings = SCORING_RINGS[scoringSystem].filter(
+    ring => ring.value === value,
+  );
+  return rings.at(-1)?.outerRadius ?? MAX_MISS_RADIUS;
+}
+
 /**
  * Uniform across a ring. Within the ten it follows the Rayleigh distribution that has the
  * opponent's share of tens, so a stronger opponent shoots more Xs.
@@ -57,12 +65,16 @@ function sampleRadius(
   random: RandomGenerator,
   mean: number,
   value: number,
+  scoringSystem: ScoringSystem,
 ): number {
-  if (value < MAX_MATCH_ARROW_VALUE)
-    return (MAX_MATCH_ARROW_VALUE - value + random()) * RING_WIDTH;
+  const outerRadius = getOuterRadius(scoringSystem, value);
+  if (value < MAX_MATCH_ARROW_VALUE) {
+    const innerRadius = getOuterRadius(scoringSystem, value + 1);
+    return innerRadius + random() * (outerRadius - innerRadius);
+  }
   const tenProbability = calculateTailProbability(mean, value);
   return (
-    RING_WIDTH *
+    outerRadius *
     Math.sqrt(
       Math.log1p(-random() * tenProbability) / Math.log1p(-tenProbability),
     )
@@ -73,25 +85,26 @@ export function sampleArrows(
   random: RandomGenerator,
   rating: number,
   arrowCount: number,
+  scoringSystem: ScoringSystem,
 ): MatchArrow[] {
   const mean = solveSamplingMean(rating);
   return range(arrowCount).map(() => {
     const sample = sampleNormal(random, mean, ARROW_STANDARD_DEVIATION);
     const value = clamp(Math.round(sample), 0, MAX_MATCH_ARROW_VALUE);
-    const radius = sampleRadius(random, mean, value);
+    const radius = sampleRadius(random, mean, value, scoringSystem);
     const angle = 2 * Math.PI * random();
     const position = {
       x: radius * Math.cos(angle),
       y: radius * Math.sin(angle),
     };
-    return { ...getArrowValue(position), position };
+    return { ...getArrowValue(position, scoringSystem), position };
   });
 }
 
 /** The opponent's arrows for the next turn. They do not depend on the archer's arrows. */
 export function generateAiSubmission(
   { seed, rating }: AiOpponent,
-  log: TurnLog,
+  log: MatchLog,
 ): MatchArrow[] {
   const { phase } = replayTurns(log);
   // A measurement gives the position of the arrow of the turn before it.
@@ -100,5 +113,6 @@ export function generateAiSubmission(
     createRandomGenerator(seed + shotTurnIndex),
     rating,
     getTurnArrowCount(log.format, phase),
+    log.target.scoringSystem,
   );
 }

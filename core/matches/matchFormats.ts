@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { BowType } from '../protocol/entities/profile';
+import { MAX_INDOOR_DISTANCE_M } from '../protocol/entities/round';
 import {
   createCustomFormat,
   STANDARD_FORMATS,
@@ -15,7 +16,7 @@ export const MATCH_FORMATS = [
 
 export type MatchFormat = (typeof MATCH_FORMATS)[number];
 
-export const MATCH_SCORING_SYSTEM = '10_zone';
+export const MATCH_SCORING_SYSTEMS = ['10_zone', '10_zone_compound'] as const;
 export const MAX_MATCH_ARROW_VALUE = 10;
 export const WINNING_SET_POINTS = 6;
 export const SET_POINTS = { win: 2, tie: 1 };
@@ -31,6 +32,20 @@ export interface MatchTarget {
   /** The unit in which the distance is displayed. */
   distanceUnit: DistanceUnit;
   faceDiameterCm: number;
+  scoringSystem: (typeof MATCH_SCORING_SYSTEMS)[number];
+}
+
+export function isIndoorDistance(distanceM: number): boolean {
+  return distanceM <= MAX_INDOOR_DISTANCE_M;
+}
+
+/** Whether only the inner ring scores 10. The rest of the gold then scores 9, and there is no X. */
+export function hasInnerTen({ scoringSystem }: MatchTarget): boolean {
+  return scoringSystem === '10_zone_compound';
+}
+
+export function getMatchScoringSystem(isInnerTen: boolean) {
+  return isInnerTen ? '10_zone_compound' : '10_zone';
 }
 
 export function getMatchplayFormat(bowType: BowType) {
@@ -42,7 +57,6 @@ export function getQualificationRoundFormat(target: MatchTarget): RoundFormat {
   const customFormat = createCustomFormat({
     ...target,
     ...MATCH_LENGTHS.qualification,
-    scoringSystem: MATCH_SCORING_SYSTEM,
   });
   return (
     Object.values<RoundFormat>(STANDARD_FORMATS).find(

@@ -6,7 +6,7 @@ import {
   type ArrowValue,
   type Point,
 } from '../scoring';
-import { MATCH_SCORING_SYSTEM, type MatchTarget } from './matchFormats';
+import type { MatchTarget } from './matchFormats';
 import { findLeadingSide, type BySide, type Side } from './sides';
 
 /** `position` and `radius` are set only on a shoot-off arrow that has been measured. */
@@ -49,9 +49,13 @@ export function measureRadius(position: Point, target: MatchTarget): number {
 }
 
 /** Whether an arrow centred on `position` can score `arrow`, if only by cutting a line. */
-export function canScoreAt(arrow: ArrowValue, position: Point): boolean {
+export function canScoreAt(
+  arrow: ArrowValue,
+  position: Point,
+  { scoringSystem }: MatchTarget,
+): boolean {
   return [
-    getArrowValue(position, MATCH_SCORING_SYSTEM),
-    getLineCutterValue(position, MATCH_SCORING_SYSTEM),
+    getArrowValue(position, scoringSystem),
+    getLineCutterValue(position, scoringSystem),
   ].some(value => value !== null && isSameArrowValue(value, arrow));
 }

@@ -1,4 +1,5 @@
-import { isSameArrowValue, toArrowValue } from '../scoring';
+import { isSubsetWith } from 'es-toolkit';
+import { isSameArrowValue, listArrowValues, toArrowValue } from '../scoring';
 import {
   MATCH_LENGTHS,
   type MatchFormat,
@@ -26,6 +27,10 @@ export interface TurnLog {
   turns: Turn[];
 }
 
+export interface MatchLog extends TurnLog {
+  target: MatchTarget;
+}
+
 export function buildMatchScorecard({
   format,
   turns,
@@ -50,16 +55,19 @@ export function getTurnArrowCount(
   return phase === 'end' ? MATCH_LENGTHS[format].arrowsPerEnd : 1;
 }
 
-/** The stored form of the `arrows` that `side` submits, or null if they do not fit the next turn. */
+/** The stored form of the `arrows` that `side` submits, or null if they are invalid for the next turn. */
 export function parseSubmission(
-  match: TurnLog & { target: MatchTarget },
+  match: MatchLog,
   side: Side,
   arrows: readonly MatchArrow[],
 ): MatchArrow[] | null {
   const { phase } = replayTurns(match);
+  const { target } = match;
+  const faceValues = listArrowValues(target.scoringSystem);
   if (
     phase === 'decided' ||
-    arrows.length !== getTurnArrowCount(match.format, phase)
+    arrows.length !== getTurnArrowCount(match.format, phase) ||
+    !isSubsetWith(faceValues, arrows, isSameArrowValue)
   ) {
     return null;
   }
@@ -69,13 +77,8 @@ export function parseSubmission(
   const lockedArrow = match.turns.at(-1)?.[side][0];
   if (!arrow?.position || !lockedArrow) return null;
   const { position } = arrow;
-  return isSameArrowValue(arrow, lockedArrow) && canScoreAt(arrow, position)
-    ? [
-        {
-          ...lockedArrow,
-          position,
-          radius: measureRadius(position, match.target),
-        },
-      ]
+  return isSameArrowValue(arrow, lockedArrow) &&
+    canScoreAt(arrow, position, target)
+    ? [{ ...lockedArrow, position, radius: measureRadius(position, target) }]
     : null;
 }

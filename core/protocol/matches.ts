@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   MATCH_FORMATS,
   MATCH_LENGTHS,
+  MATCH_SCORING_SYSTEMS,
   MAX_MATCH_ARROW_VALUE,
   SIDES,
   TURN_KINDS,
@@ -56,6 +57,7 @@ export const matchTargetSchema = z.object({
   distanceM: createRangeSchema(DISTANCE_RANGE_M),
   distanceUnit: z.enum(DISTANCE_UNITS),
   faceDiameterCm: createRangeSchema(FACE_DIAMETER_RANGE_CM),
+  scoringSystem: z.enum(MATCH_SCORING_SYSTEMS),
 });
 
 /** A match as one of its players may see it. The host is side `a`. */
@@ -63,10 +65,13 @@ export const matchSchema = z.object({
   id: idSchema,
   /** Increases with every change, so that a client can discard a stale copy. */
   version: z.int(),
+  mode: z.enum([...ARENA_MODES, 'duel']),
   opponentType: z.enum(OPPONENT_TYPES),
   format: z.enum(MATCH_FORMATS),
   target: matchTargetSchema,
   hostId: idSchema.nullable(),
+  /** The account of side `b`. */
+  opponentId: idSchema.nullable(),
   /** Null for a side that has not joined, or whose account was deleted. */
   names: createBySideSchema(z.string().nullable()),
   aiRating: z.number().nullable(),
@@ -74,6 +79,9 @@ export const matchSchema = z.object({
   rematchOfId: idSchema.nullable(),
   createdAt: timestampSchema,
   status: z.enum(MATCH_STATUSES),
+  /** 0 unless `format` is `sets`. */
+  setPointsA: z.int(),
+  setPointsB: z.int(),
   winner: sideSchema.nullable(),
   finishReason: z.enum(FINISH_REASONS).nullable(),
   turns: z.array(
@@ -93,7 +101,7 @@ export type Match = z.infer<typeof matchSchema>;
 export const matchReferenceSchema = z.object({ matchId: idSchema });
 
 export const submissionSchema = z.object({
-  /** The number of locked turns that the sender has seen. It makes a repeat harmless. */
+  /** The number of locked turns that the sender has seen. It makes the submission idempotent. */
   turnIndex: z.int().min(0),
   arrows: arrowsSchema,
 });

@@ -4,10 +4,10 @@ import {
   expireDuelDeadline,
   insertMatch,
   joinRoom,
-  LEVEL_SETS,
   openLiveMatch,
   readRoomCode,
   submitEnd,
+  TIED_SETS,
 } from '../support/matches';
 import { captureScreen, expect, test } from './fixtures';
 
@@ -47,6 +47,21 @@ test('Arena', async ({ createAccount, openPhone, dependencies }) => {
   await captureScreen(phone, 'arena-qualification-result');
 });
 
+test('Indoor compound', async ({ createAccount, openPhone }) => {
+  const phone = await openPhone(
+    await createAccount({ isPremium: true, bowType: 'compound' }),
+  );
+  await phone.tapButton(/^Arena/);
+  await phone.tapButton('New match');
+  await phone.chooseOption('18 m');
+  await expect(phone.getByRole('switch', 'Inner ten')).toBeChecked();
+  await captureScreen(phone, 'arena-inner-ten-setup');
+  await phone.tapButton('Start match');
+  await phone.pressKeys(['10']);
+  await expect(phone.getButton('X')).toHaveCount(0);
+  await captureScreen(phone, 'arena-inner-ten-entry');
+});
+
 test('Duel room', async ({ createAccount, openPhone, dependencies }) => {
   const account = await createAccount();
   const host = await openPhone(account);
@@ -56,6 +71,7 @@ test('Duel room', async ({ createAccount, openPhone, dependencies }) => {
   await joinRoom(guest, 'nope00');
   await captureScreen(guest, 'duel-wrong-code');
   await host.tapButton('Create a room');
+  await captureScreen(host, 'duel-setup');
   await host.tapButton('Create room');
   await captureScreen(host, 'duel-room');
   await joinRoom(guest, await readRoomCode(host));
@@ -76,7 +92,7 @@ test('Duel shoot-off', async ({ createAccount, openPhone, dependencies }) => {
   ];
   const [hostId, guestId] = accounts.map(account => account.accountId);
   const turns = [
-    ...LEVEL_SETS,
+    ...TIED_SETS,
     createEnd('9 9 9', '10 9 8'),
     { ...createEnd('9', '9'), kind: 'shootOff' },
   ];

@@ -109,7 +109,12 @@ test('deep-dive: form, then match pressure', async ({
       id: randomUUID(),
       opponentType: 'ai',
       format: 'sets',
-      target: { distanceM: 70, distanceUnit: 'm', faceDiameterCm: 122 },
+      target: {
+        distanceM: 70,
+        distanceUnit: 'm',
+        faceDiameterCm: 122,
+        scoringSystem: '10_zone',
+      },
       hostId: account.accountId,
       createdAt: new Date().toISOString(),
       status: 'finished',

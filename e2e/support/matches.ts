@@ -9,7 +9,7 @@ export function createEnd(a, b) {
 }
 
 /** Four sets that leave the score at 4–4. */
-export const LEVEL_SETS = [
+export const TIED_SETS = [
   createEnd('X 9 9', '9 8 7'),
   createEnd('9 8 6', '10 9 8'),
   createEnd('10 9 8', '9 9 8'),
@@ -24,7 +24,12 @@ export async function insertMatch({ database }, fields) {
       id: randomUUID(),
       format: 'sets',
       status: 'live',
-      target: { distanceM: 70, distanceUnit: 'm', faceDiameterCm: 122 },
+      target: {
+        distanceM: 70,
+        distanceUnit: 'm',
+        faceDiameterCm: 122,
+        scoringSystem: '10_zone',
+      },
       createdAt: new Date().toISOString(),
       opponentType: fields.guestId ? 'friend' : 'ai',
       aiOpponent: fields.guestId

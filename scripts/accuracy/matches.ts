@@ -6,6 +6,7 @@ import {
   calculateMatchState,
   HEAD_TO_HEAD_FORMATS,
   mapSides,
+  MATCH_SCORING_SYSTEMS,
   sampleArrows,
   SIDES,
   type MatchState,
@@ -82,11 +83,18 @@ function countCorrectMatches(
 
 function measureOpponentMeanError(): AccuracyFigure {
   const random = createRandomGenerator(1);
-  const errors = range(50, 100).map(tenths => {
-    const rating = tenths / 10;
-    const arrows = sampleArrows(random, rating, SAMPLED_ARROW_COUNT);
-    return Math.abs(meanBy(arrows, arrow => arrow.value) - rating);
-  });
+  const errors = MATCH_SCORING_SYSTEMS.flatMap(scoringSystem =>
+    range(50, 100).map(tenths => {
+      const rating = tenths / 10;
+      const arrows = sampleArrows(
+        random,
+        rating,
+        SAMPLED_ARROW_COUNT,
+        scoringSystem,
+      );
+      return Math.abs(meanBy(arrows, arrow => arrow.value) - rating);
+    }),
+  );
   const maxError = Math.max(...errors);
   return {
     name: "Largest error of the AI opponent's mean, ratings 5 to 9.9",

@@ -13,7 +13,7 @@ import { listPlayerIds, type MatchRecord } from './matchRecord';
 import { toMatchView, toOpenTurnView } from './matchView';
 import type { MatchChange } from './updateMatches';
 
-const ANNOUNCED_FIELDS = ['status', 'resumeRequestedBy'] as const;
+const PUBLISHED_FIELDS = ['status', 'resumeRequestedBy'] as const;
 
 /** Null for a change that does not need the whole match, such as a renewed lease. */
 function selectEvent(
@@ -21,7 +21,7 @@ function selectEvent(
   now: Date,
 ): ServerEvent<Match> | null {
   if (after.turns.length > before.turns.length) return duelTurnLockedEvent;
-  if (ANNOUNCED_FIELDS.some(field => before[field] !== after[field]))
+  if (PUBLISHED_FIELDS.some(field => before[field] !== after[field]))
     return duelChangedEvent;
   const hasPresenceChanged = SIDES.some(
     side =>
@@ -39,10 +39,10 @@ export function emitToPlayers(
 ): void {
   const playerIds = listPlayerIds(match);
   // The two views differ only while a submission is pending.
-  const audiences = match.pendingSubmission
+  const recipientGroups = match.pendingSubmission
     ? playerIds.map(accountId => [accountId])
     : [playerIds];
-  for (const accountIds of audiences) {
+  for (const accountIds of recipientGroups) {
     const [viewerId] = accountIds;
     if (viewerId)
       realtime.emitToAccounts(

@@ -41,7 +41,7 @@ export async function insertMatch(
       )
     : undefined;
 
-  for (let attempt = 0; attempt < MAX_INSERT_ATTEMPT_COUNT; attempt += 1) {
+  for (let index = 0; index < MAX_INSERT_ATTEMPT_COUNT; index += 1) {
     const roomCode =
       row.opponentType === 'friend' ? generateShortCode(randomInt) : null;
     await database

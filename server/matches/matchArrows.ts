@@ -1,9 +1,5 @@
 import { and, gte, ne, sql } from 'drizzle-orm';
-import {
-  buildMatchScorecard,
-  listSideArrows,
-  MATCH_SCORING_SYSTEM,
-} from '../../core/matches';
+import { buildMatchScorecard, listSideArrows } from '../../core/matches';
 import type { ArrowValue, ScoringSystem } from '../../core/scoring';
 import type { Queryable } from '../db/database';
 import { matches } from '../db/schema/matches';
@@ -43,7 +39,7 @@ export async function listRecentMatchArrows(
     startedAt: match.createdAt,
     distanceM: match.target.distanceM,
     faceDiameterCm: match.target.faceDiameterCm,
-    scoringSystem: MATCH_SCORING_SYSTEM,
+    scoringSystem: match.target.scoringSystem,
     arrows: listSideArrows(
       buildMatchScorecard(match).ends,
       getPlayerSide(match, accountId),

@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit';
-import { mapSides } from '../../core/matches';
+import { mapSides, replayTurns } from '../../core/matches';
 import type { OpenTurn } from '../../core/protocol/duels';
 import type { Match } from '../../core/protocol/matches';
 import { getRemainingAwayMs } from './duelTransitions';
@@ -22,6 +22,11 @@ const PUBLIC_FIELDS = [
   'turns',
   'resumeRequestedBy',
 ] as const;
+
+function getMatchMode({ opponentType, format }: MatchRecord): Match['mode'] {
+  if (opponentType === 'friend') return 'duel';
+  return format === 'qualification' ? format : 'matchplay';
+}
 
 export function toOpenTurnView(
   match: MatchRecord,
@@ -46,8 +51,13 @@ export function toMatchView(
   accountId: string,
   now: Date,
 ): Match {
+  const setScore = match.format === 'sets' ? replayTurns(match) : null;
   return {
     ...pick(match, PUBLIC_FIELDS),
+    mode: getMatchMode(match),
+    opponentId: match.guestId,
+    setPointsA: setScore?.scoreA ?? 0,
+    setPointsB: setScore?.scoreB ?? 0,
     aiRating: match.aiOpponent?.rating ?? null,
     pendingSubmission: toOpenTurnView(match, accountId).pendingSubmission,
     remainingAwayMs: mapSides(side => getRemainingAwayMs(match, side, now)),

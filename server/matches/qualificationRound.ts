@@ -2,11 +2,9 @@ import { randomUUID } from 'node:crypto';
 import {
   buildMatchScorecard,
   getQualificationRoundFormat,
+  isIndoorDistance,
 } from '../../core/matches';
-import {
-  MAX_INDOOR_DISTANCE_M,
-  type RoundFields,
-} from '../../core/protocol/entities/round';
+import type { RoundFields } from '../../core/protocol/entities/round';
 import type { Queryable } from '../db/database';
 import { upsertRecord } from '../sync/recordOperations';
 import { writeRecords } from '../sync/writeRecords';
@@ -23,7 +21,7 @@ export function saveQualificationRound(
   return writeRecords(transaction, accountId, async writer => {
     await upsertRecord(writer, 'round', match.id, {
       ...getQualificationRoundFormat(match.target),
-      isIndoor: distanceM <= MAX_INDOOR_DISTANCE_M,
+      isIndoor: isIndoorDistance(distanceM),
       setupId: null,
       input: 'keypad',
       status: 'closed',

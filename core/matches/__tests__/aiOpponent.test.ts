@@ -2,15 +2,23 @@ import { meanBy } from 'es-toolkit';
 import { parseArrowLabels } from '../../../dev/testing/arrowLabels';
 import { createRandomGenerator } from '../../random';
 import { create3dFormat, STANDARD_FORMATS } from '../../scoring';
-import { calculateRating, generateAiSubmission, sampleArrows } from '..';
+import {
+  calculateRating,
+  generateAiSubmission,
+  MATCH_SCORING_SYSTEMS,
+  sampleArrows,
+} from '..';
 
 test.each([0, 1, 5, 8, 9.3, 9.7, 9.95])(
   'the mean arrow is within 0.02 of rating %d',
   rating => {
-    const arrows = sampleArrows(createRandomGenerator(1), rating, 20_000);
-    expect(
-      Math.abs(meanBy(arrows, arrow => arrow.value) - rating),
-    ).toBeLessThan(0.02);
+    for (const scoringSystem of MATCH_SCORING_SYSTEMS) {
+      const random = createRandomGenerator(1);
+      const arrows = sampleArrows(random, rating, 20_000, scoringSystem);
+      expect(
+        Math.abs(meanBy(arrows, arrow => arrow.value) - rating),
+      ).toBeLessThan(0.02);
+    }
   },
 );
 
@@ -18,7 +26,10 @@ test('a seed fixes each turn, and a measurement repeats the shoot-off arrow', ()
   const arrows = parseArrowLabels('9');
   const ends = Array(5).fill({ kind: 'end', a: arrows, b: arrows });
   const generateArrows = (turns, seed = 7) =>
-    generateAiSubmission({ seed, rating: 8 }, { format: 'sets', turns });
+    generateAiSubmission(
+      { seed, rating: 8 },
+      { format: 'sets', turns, target: { scoringSystem: '10_zone' } },
+    );
   expect(generateArrows([])).toEqual(generateArrows([]));
   expect(generateArrows([])).not.toEqual(generateArrows([], 99));
   expect(generateArrows([])).not.toEqual(generateArrows(ends.slice(4)));

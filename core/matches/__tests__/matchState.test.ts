@@ -26,17 +26,22 @@ const createShootOff = (a, b, radiusA, radiusB) => ({
 const WON = createEnd('10 9 9', '9 9 9');
 const LOST = createEnd('9 9 9', '10 9 9');
 const TIED = createEnd('X 9 8', '9 9 9');
-const LEVEL_ENDS = [WON, LOST, TIED, WON, LOST];
-const TARGET = { distanceM: 70, distanceUnit: 'm', faceDiameterCm: 122 };
+const TIED_MATCH_ENDS = [WON, LOST, TIED, WON, LOST];
+const TARGET = {
+  distanceM: 70,
+  distanceUnit: 'm',
+  faceDiameterCm: 122,
+  scoringSystem: '10_zone',
+};
 
 test.each([
   ['sets', [WON, TIED], 3, 1, null, 'end'],
   ['sets', [WON, WON, WON, LOST], 6, 0, 'a', 'decided'],
   ['sets', [LOST, LOST, TIED, LOST], 1, 7, 'b', 'decided'],
-  ['sets', LEVEL_ENDS, 5, 5, null, 'shootOff'],
+  ['sets', TIED_MATCH_ENDS, 5, 5, null, 'shootOff'],
   ['cumulative', [WON, WON, WON, WON], 112, 108, null, 'end'],
   ['cumulative', [WON, WON, WON, LOST, LOST], 138, 137, 'a', 'decided'],
-  ['cumulative', LEVEL_ENDS, 137, 137, null, 'shootOff'],
+  ['cumulative', TIED_MATCH_ENDS, 137, 137, null, 'shootOff'],
 ])('%s, case %#', (format, ends, scoreA, scoreB, winner, phase) => {
   expect(calculateMatchState({ format, ends, shootOffs: [] })).toEqual({
     scoreA,
@@ -65,7 +70,7 @@ test.each([
   ],
 ])('shoot-off: %s', (_name, rows, winner, phase) => {
   const scorecard = {
-    ends: LEVEL_ENDS,
+    ends: TIED_MATCH_ENDS,
     shootOffs: rows.map(row => createShootOff(...row)),
   };
   expect(calculateMatchState({ ...scorecard, format: 'sets' })).toEqual({
@@ -148,7 +153,10 @@ test.each([
 );
 
 test('a measurement must repeat the locked arrow at a position that can score it', () => {
-  const turns = [...LEVEL_ENDS, { ...createEnd('9', '9'), kind: 'shootOff' }];
+  const turns = [
+    ...TIED_MATCH_ENDS,
+    { ...createEnd('9', '9'), kind: 'shootOff' },
+  ];
   const submitPosition = (label, x) =>
     parseSubmission({ format: 'sets', turns, target: TARGET }, 'a', [
       { ...parseArrowLabel(label), position: { x, y: 0 }, radius: 0 },
@@ -158,6 +166,36 @@ test('a measurement must repeat the locked arrow at a position that can score it
   expect(submitPosition('9', 0.05)).toBeNull();
   expect(submitPosition('9', 0.35)).toBeNull();
   expect(submitPosition('10', 0.07)).toBeNull();
+});
+
+describe('an inner-ten target', () => {
+  const target = { ...TARGET, scoringSystem: '10_zone_compound' };
+  const submitArrows = (turns, arrows) =>
+    parseSubmission({ format: 'cumulative', turns, target }, 'a', arrows);
+
+  test('has no X', () => {
+    expect(submitArrows([], parseArrowLabels('10 10 M'))).toHaveLength(3);
+    expect(submitArrows([], parseArrowLabels('X 10 9'))).toBeNull();
+  });
+
+  test.each([
+    ['9', 0.07, true],
+    ['9', 0.04, false],
+    ['10', 0.04, true],
+  ])('validates a measured %s at radius %d as %s', (label, x, isValid) => {
+    const shootOff = { ...createEnd(label, label), kind: 'shootOff' };
+    const arrow = { ...parseArrowLabel(label), position: { x, y: 0 } };
+    expect(submitArrows([...TIED_MATCH_ENDS, shootOff], [arrow]) !== null).toBe(
+      isValid,
+    );
+  });
+
+  test('keeps its scoring system in the qualification round', () => {
+    expect(getQualificationRoundFormat(target)).toMatchObject({
+      roundType: 'custom',
+      stages: [target],
+    });
+  });
 });
 
 test('a qualification is a WA 720 only at a WA 720 target', () => {

@@ -20,8 +20,12 @@ beforeEach(async () => {
   archer = await backend.createAccount({ isPremium: true });
 });
 
-async function createMatch(mode = 'matchplay', account = archer) {
-  const settings = { id: randomUUID(), mode, target: TARGET };
+async function createMatch(
+  mode = 'matchplay',
+  account = archer,
+  target = TARGET,
+) {
+  const settings = { id: randomUUID(), mode, target };
   return (await account.sendRequest('POST /arena/matches', settings)).body;
 }
 
@@ -58,6 +62,8 @@ test.each([
 ])('%s matchplay uses %s', async (bowType, format) => {
   const account = await backend.createAccount({ isPremium: true, bowType });
   expect(await createMatch('matchplay', account)).toMatchObject({
+    mode: 'matchplay',
+    opponentId: null,
     format,
     aiRating: 8,
     names: { b: expect.any(String) },
@@ -77,7 +83,26 @@ test("an end is revealed only after the archer's own, and a retry gives the same
   expect(await submitArrows(match.id, 0, 'X X X')).toEqual(first);
 });
 
-test('a win enters the record, and a rematch has the same opponent', async () => {
+test('neither side scores an X on an inner-ten target', async () => {
+  const account = await backend.createAccount({
+    isPremium: true,
+    level: 'competitive',
+  });
+  const target = { ...TARGET, scoringSystem: '10_zone_compound' };
+  const { id } = await createMatch('qualification', account, target);
+  expect((await submitArrows(id, 0, 'X 9 9 9 9 9', account)).code).toBe(
+    'invalid_request',
+  );
+  for (const turnIndex of range(12))
+    await submitArrows(id, turnIndex, '10 9 9 9 9 9', account);
+  const { turns } = (await account.sendRequest(`GET /matches/${id}`)).body;
+  const opponentArrows = turns.flatMap(turn => turn.b);
+  expect(opponentArrows).toHaveLength(72);
+  expect(opponentArrows).toContainEqual({ value: 10, isX: false });
+  expect(opponentArrows).not.toContainEqual({ value: 10, isX: true });
+});
+
+test('a win is counted in the record, and a rematch has the same opponent', async () => {
   const { id, names } = await createMatch();
   for (const turnIndex of range(5)) {
     if ((await submitArrows(id, turnIndex, 'X X X')).winner) break;
@@ -121,7 +146,7 @@ test('a finished qualification is saved as one round', async () => {
   ]);
 });
 
-test('the rating finds ten-zone rounds behind many newer 3D rounds', async () => {
+test('the rating uses ten-zone rounds that are older than a page of 3D rounds', async () => {
   const random = createRandomGenerator(1);
   const history = range(31).map(index =>
     simulateRound(random, {

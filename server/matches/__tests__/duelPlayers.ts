@@ -5,7 +5,12 @@ import { waitUntil } from '../../../dev/testing/waitUntil';
 
 const EVENT_TIMEOUT_MS = 10_000;
 
-export const TARGET = { distanceM: 70, distanceUnit: 'm', faceDiameterCm: 122 };
+export const TARGET = {
+  distanceM: 70,
+  distanceUnit: 'm',
+  faceDiameterCm: 122,
+  scoringSystem: '10_zone',
+};
 
 /** A connected account that records every event that it receives. */
 export async function connectPlayer(account, apiUrl) {

@@ -75,6 +75,19 @@ test('arrows stay hidden until the end locks, and a repeated submit changes noth
   expect(await host.getMatch(id)).toEqual(lockedMatch);
 });
 
+test('a duel reports its mode, opponent and set points', async () => {
+  const { id } = await startDuel(host, guest);
+  await playHostWins(id, 2);
+  await host.submitArrows(id, 2, '9 9 9');
+  await guest.submitArrows(id, 2, '9 9 9');
+  expect(await guest.getMatch(id)).toMatchObject({
+    mode: 'duel',
+    opponentId: guest.accountId,
+    setPointsA: 5,
+    setPointsB: 1,
+  });
+});
+
 test('an invalid submission is refused without affecting a simultaneous valid one', async () => {
   const { id } = await startDuel(host, guest);
   const results = await Promise.all([
@@ -173,7 +186,7 @@ test('an unused room closes after a day and stays out of the history', async () 
 const requestRematch = async (player, matchId) =>
   (await player.sendRequest(`POST /matches/${matchId}/rematch`)).body;
 
-test('a rematch is reserved for the opponent, who can decline it for good', async () => {
+test('a rematch is reserved for the opponent, and cannot be requested again once declined', async () => {
   const { id } = await startDuel(host, guest);
   await playHostWins(id, 3);
   const invitation = await requestRematch(guest, id);

@@ -93,7 +93,7 @@ test('a third account can neither join nor listen on either process', async () =
   ).toEqual(['duel:end_submit', 'duel:join', 'duel:presence', 'duel:resume']);
 });
 
-test('the deadline survives the death of both API processes', async () => {
+test('the deadline is enforced after both API processes are killed', async () => {
   const { id } = await startDuel(host, guest);
   await playEnds(id, 1, [host, 'X X X'], [guest, '9 9 9']);
   await killApiProcesses();

@@ -1,5 +1,6 @@
 import {
   getFaceRadiusMm,
+  hasInnerTen,
   replayTurns,
   type MatchArrow,
   type MatchTarget,
@@ -45,9 +46,7 @@ export function formatMatchStatus(match: OwnMatch): string {
   );
 }
 
-export function formatTargetDistance(
-  target: Omit<MatchTarget, 'faceDiameterCm'>,
-): string {
+export function formatTargetDistance(target: MatchTarget): string {
   return formatDistances([target.distanceM], target.distanceUnit);
 }
 
@@ -69,5 +68,6 @@ export function formatMatchSettings({ format, target }: OwnMatch): string {
     i18n.t(`matches.formats.${format}`),
     formatTargetDistance(target),
     i18n.t('rounds.faceSize', { diameters: target.faceDiameterCm }),
+    hasInnerTen(target) && i18n.t('rounds.setup.innerTen'),
   );
 }

@@ -2,7 +2,10 @@ import { getOtherSide, swapSides } from '../../../core/matches';
 import type { Match } from '../../../core/protocol/matches';
 
 /** A match in which the signed-in archer is side `a`, whether or not they are its host. */
-export interface OwnMatch extends Match {
+export interface OwnMatch extends Omit<
+  Match,
+  'opponentId' | 'setPointsA' | 'setPointsB'
+> {
   isHost: boolean;
 }
 

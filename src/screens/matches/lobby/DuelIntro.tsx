@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { mapSides, MATCH_SCORING_SYSTEM } from '../../../../core/matches';
+import { mapSides } from '../../../../core/matches';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { FaceThumbnail } from '../../../components/face/FaceThumbnail';
@@ -13,10 +13,7 @@ export function DuelIntro() {
   const names = { a: t('matches.you'), b: t('matches.lobby.friend') };
   const archers = mapSides(side => (
     <View style={styles.column}>
-      <FaceThumbnail
-        scoringSystem={MATCH_SCORING_SYSTEM}
-        diameter={FACE_DIAMETER}
-      />
+      <FaceThumbnail scoringSystem="10_zone" diameter={FACE_DIAMETER} />
       <AppText variant="button" isCentered>
         {names[side]}
       </AppText>

@@ -14,7 +14,7 @@ import { formatPercent } from '../../../format/quantities';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { SPACING } from '../../../theme';
 import { MatchRow } from './MatchRow';
-import { findSelectableTarget } from './targetPresets';
+import { findLastTarget } from './targetPresets';
 import { useMatchList } from './useMatchList';
 
 interface Props extends PropsWithChildren {
@@ -30,8 +30,8 @@ export function LobbyScreen({ opponentType, children }: Props) {
     useMatchList(opponentType);
   const { winCount = 0, lossCount = 0 } = record ?? {};
   const resultCount = winCount + lossCount;
-  const lastTarget = findSelectableTarget(
-    sections.flatMap(section => section.data.map(match => match.target)),
+  const lastTarget = findLastTarget(
+    sections.flatMap(section => section.data),
     profile,
   );
 

@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { MATCH_SCORING_SYSTEM } from '../../../../core/matches';
+import {
+  getMatchScoringSystem,
+  hasInnerTen,
+  isIndoorDistance,
+} from '../../../../core/matches';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
@@ -7,6 +11,7 @@ import { createFaceViewport } from '../../../components/face/faceViewport';
 import { TargetFace } from '../../../components/face/TargetFace';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { Field } from '../../../components/form/Field';
+import { SwitchField } from '../../../components/form/SwitchField';
 import { PicturePanel } from '../../../components/PicturePanel';
 import { Screen } from '../../../components/Screen';
 import { formatQuantity } from '../../../format/quantities';
@@ -27,7 +32,8 @@ export function MatchSetupScreen() {
     formats,
     target,
     targetPresets,
-    changeSettings,
+    changeFormat,
+    changeTarget,
     startMatch,
   } = useMatchSetup();
 
@@ -51,7 +57,7 @@ export function MatchSetupScreen() {
       >
         {size => (
           <TargetFace
-            scoringSystem={MATCH_SCORING_SYSTEM}
+            scoringSystem={target.scoringSystem}
             viewport={createFaceViewport(
               size,
               PREVIEW_HEIGHT_CM / target.faceDiameterCm,
@@ -71,7 +77,7 @@ export function MatchSetupScreen() {
               )
             : t(`matches.formats.${option}`)
         }
-        onChange={option => changeSettings({ format: option })}
+        onChange={changeFormat}
       />
       <Field label={t('matches.setup.distance')}>
         <ChipRow role="radiogroup" aria-label={t('matches.setup.distance')}>
@@ -81,7 +87,7 @@ export function MatchSetupScreen() {
               role="radio"
               label={formatTargetDistance(preset)}
               isSelected={preset.distanceM === target.distanceM}
-              onPress={() => changeSettings({ target: preset })}
+              onPress={() => changeTarget(preset)}
             />
           ))}
         </ChipRow>
@@ -93,10 +99,18 @@ export function MatchSetupScreen() {
         getOptionLabel={diameterCm =>
           formatQuantity(diameterCm, t('common.units.cm'))
         }
-        onChange={faceDiameterCm =>
-          changeSettings({ target: { ...target, faceDiameterCm } })
-        }
+        onChange={faceDiameterCm => changeTarget({ faceDiameterCm })}
       />
+      {isIndoorDistance(target.distanceM) && (
+        <SwitchField
+          label={t('rounds.setup.innerTen')}
+          hint={t('rounds.setup.innerTenHint')}
+          value={hasInnerTen(target)}
+          onChange={isInnerTen =>
+            changeTarget({ scoringSystem: getMatchScoringSystem(isInnerTen) })
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -1,67 +1,93 @@
-import type { MatchTarget } from '../../../../core/matches';
+import {
+  getMatchScoringSystem,
+  isIndoorDistance,
+  type MatchTarget,
+} from '../../../../core/matches';
 import type {
   BowType,
   Profile,
 } from '../../../../core/protocol/entities/profile';
 import { convertToMetres, type DistanceUnit } from '../../../../core/units';
+import type { OwnMatch } from '../ownMatch';
 
 export const FACE_DIAMETERS_CM = [40, 60, 80, 122];
 
-function createTarget(
-  distance: number,
-  faceDiameterCm: number,
-  distanceUnit: DistanceUnit = 'm',
-): MatchTarget {
-  return {
-    distanceM: convertToMetres(distance, distanceUnit),
-    distanceUnit,
-    faceDiameterCm,
-  };
+type Preset = [distance: number, unit: DistanceUnit, faceDiameterCm: number];
+
+const PRESET_18_M: Preset = [18, 'm', 40];
+const PRESET_70_M: Preset = [70, 'm', 122];
+
+function get50MetrePreset(bowType: BowType): Preset {
+  return [50, 'm', bowType === 'barebow' ? 122 : 80];
 }
 
-function create50MetreTarget(bowType: BowType): MatchTarget {
-  return createTarget(50, bowType === 'barebow' ? 122 : 80);
-}
-
-/** Each distance, with the face that is usual at it for the archer's bow. */
-export function listTargetPresets({ bowType, units }: Profile): MatchTarget[] {
+function listPresets({ bowType, units }: Profile): Preset[] {
   if (units === 'imperial') {
     return [
-      createTarget(10, 80, 'yd'),
-      createTarget(20, 40, 'yd'),
-      createTarget(30, 80, 'yd'),
-      ...[40, 50, 60, 80].map(distance => createTarget(distance, 122, 'yd')),
+      [10, 'yd', 80],
+      [20, 'yd', 40],
+      [30, 'yd', 80],
+      [40, 'yd', 122],
+      [50, 'yd', 122],
+      [60, 'yd', 122],
+      [80, 'yd', 122],
       // World Archery's match distances are metric in every country.
-      createTarget(18, 40),
-      create50MetreTarget(bowType),
-      createTarget(70, 122),
+      PRESET_18_M,
+      get50MetrePreset(bowType),
+      PRESET_70_M,
     ];
   }
   return [
-    createTarget(10, 80),
-    createTarget(18, 40),
-    createTarget(20, 40, 'yd'),
-    createTarget(25, 60),
-    createTarget(30, 80),
-    createTarget(40, 122),
-    create50MetreTarget(bowType),
-    createTarget(60, 122),
-    createTarget(70, 122),
-    createTarget(90, 122),
+    [10, 'm', 80],
+    PRESET_18_M,
+    [20, 'yd', 40],
+    [25, 'm', 60],
+    [30, 'm', 80],
+    [40, 'm', 122],
+    get50MetrePreset(bowType),
+    [60, 'm', 122],
+    PRESET_70_M,
+    [90, 'm', 122],
   ];
 }
 
-/** The first of `targets` at a preset distance. A friend's duel can be in the other unit. */
-export function findSelectableTarget(
-  targets: readonly MatchTarget[],
+function createTarget(
+  [distance, distanceUnit, faceDiameterCm]: Preset,
+  { bowType }: Profile,
+): MatchTarget {
+  const distanceM = convertToMetres(distance, distanceUnit);
+  const scoringSystem = getMatchScoringSystem(
+    bowType === 'compound' && isIndoorDistance(distanceM),
+  );
+  return { distanceM, distanceUnit, faceDiameterCm, scoringSystem };
+}
+
+/** Each distance, with its standard face and scoring system for the archer's bow. */
+export function listTargetPresets(profile: Profile): MatchTarget[] {
+  return listPresets(profile).map(preset => createTarget(preset, profile));
+}
+
+/**
+ * The target of the first of `matches` that the archer set up, at a distance that is still a
+ * preset. A rematch is skipped, because its target can be the opponent's choice.
+ */
+export function findLastTarget(
+  matches: readonly OwnMatch[],
   profile: Profile,
 ): MatchTarget | undefined {
   const distancesM = listTargetPresets(profile).map(preset => preset.distanceM);
-  return targets.find(target => distancesM.includes(target.distanceM));
+  return matches.find(
+    ({ isHost, rematchOfId, target }) =>
+      isHost && !rematchOfId && distancesM.includes(target.distanceM),
+  )?.target;
 }
 
-export function getDefaultTarget({ bowType, level }: Profile): MatchTarget {
-  if (level === 'beginner') return createTarget(18, 40);
-  if (bowType === 'recurve') return createTarget(70, 122);
-  return create50MetreTarget(bowType);
+export function getDefaultTarget(profile: Profile): MatchTarget {
+  const { bowType, level } = profile;
+  const outdoorPreset =
+    bowType === 'recurve' ? PRESET_70_M : get50MetrePreset(bowType);
+  return createTarget(
+    level === 'beginner' ? PRESET_18_M : outdoorPreset,
+    profile,
+  );
 }

@@ -56,8 +56,14 @@ export function useMatchSetup() {
     formats,
     target,
     targetPresets: listTargetPresets(profile),
-    changeSettings: (changes: Partial<Settings>) =>
-      setSettings({ format, target, ...changes, id: createUuid() }),
+    changeFormat: (newFormat: MatchFormat) =>
+      setSettings({ id: createUuid(), format: newFormat, target }),
+    changeTarget: (changes: Partial<MatchTarget>) =>
+      setSettings({
+        id: createUuid(),
+        format,
+        target: { ...target, ...changes },
+      }),
     async startMatch() {
       const match = await createMatch();
       cacheMatch(match);

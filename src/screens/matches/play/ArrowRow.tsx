@@ -1,8 +1,7 @@
 import { range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MATCH_SCORING_SYSTEM } from '../../../../core/matches';
-import type { ArrowValue } from '../../../../core/scoring';
+import type { ArrowValue, ScoringSystem } from '../../../../core/scoring';
 import { ArrowBadge } from '../../../components/ArrowBadge';
 import { formatArrowValue } from '../../../format/rounds';
 
@@ -12,6 +11,7 @@ interface Props {
   /** The archer who shot `arrows`, for screen readers. */
   name: string;
   arrows: readonly ArrowValue[];
+  scoringSystem: ScoringSystem;
   slotCount: number;
   slotsPerLine?: number;
   badgeSize: number;
@@ -21,6 +21,7 @@ interface Props {
 export function ArrowRow({
   name,
   arrows,
+  scoringSystem,
   slotCount,
   slotsPerLine = slotCount,
   badgeSize,
@@ -41,7 +42,7 @@ export function ArrowRow({
         <ArrowBadge
           key={index}
           arrow={arrows[index] ?? null}
-          scoringSystem={MATCH_SCORING_SYSTEM}
+          scoringSystem={scoringSystem}
           size={badgeSize}
         />
       ))}

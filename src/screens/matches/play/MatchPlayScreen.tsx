@@ -24,6 +24,7 @@ export function MatchPlayScreen({ match }: Props) {
   const { t } = useTranslation();
   const play = useMatchPlay(match);
   const { view, actions } = play;
+  const { scoringSystem } = match.target;
   const { headline, detail } = describePlay(view);
   const isFinished = view.step === 'finished';
   const isMeasuring = view.step === 'entering' && play.phase === 'measurement';
@@ -58,6 +59,7 @@ export function MatchPlayScreen({ match }: Props) {
       </View>
       {isMeasuring ? (
         <MeasurementInput
+          scoringSystem={scoringSystem}
           tiedArrows={view.arrows}
           draftArrows={play.draftArrows}
           onPlot={play.plotShootOffArrow}
@@ -65,7 +67,7 @@ export function MatchPlayScreen({ match }: Props) {
       ) : (
         <>
           {shownTurn?.kind === 'measurement' && (
-            <MeasurementResult turn={shownTurn} />
+            <MeasurementResult scoringSystem={scoringSystem} turn={shownTurn} />
           )}
           {isFinished && <MatchStats match={match} />}
           <TurnTable match={view.match} />

@@ -21,7 +21,7 @@ export function MatchScreen() {
   const isPremium = useIsPremium();
   const { matchId } = useRouteParams<'Match'>();
   const { match, error, refetch } = useMatch(matchId);
-  const isDuel = match?.opponentType === 'friend';
+  const isDuel = match?.mode === 'duel';
   useKeepAwake();
   useDuelPresence(matchId, isDuel && match.status !== 'finished');
   useAwayWarning(isDuel ? match.status : null);

@@ -4,6 +4,7 @@ import {
   buildMatchScorecard,
   countTens,
   countXs,
+  hasInnerTen,
   listSideArrows,
 } from '../../../../core/matches';
 import { StatTiles } from '../../../components/StatTiles';
@@ -16,6 +17,13 @@ interface Props {
 export function MatchStats({ match }: Props) {
   const { t } = useTranslation();
   const arrows = listSideArrows(buildMatchScorecard(match).ends, 'a');
+  const tenCount = countTens(arrows);
+  const tenStats = hasInnerTen(match.target)
+    ? [{ label: t('matches.board.innerTens'), value: tenCount }]
+    : [
+        { label: t('matches.board.tens'), value: tenCount },
+        { label: t('matches.board.xs'), value: countXs(arrows) },
+      ];
   return (
     <StatTiles
       stats={[
@@ -23,8 +31,7 @@ export function MatchStats({ match }: Props) {
           label: t('matches.board.average'),
           value: meanBy(arrows, arrow => arrow.value).toFixed(2),
         },
-        { label: t('matches.board.tens'), value: countTens(arrows) },
-        { label: t('matches.board.xs'), value: countXs(arrows) },
+        ...tenStats,
       ]}
     />
   );

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { MATCH_SCORING_SYSTEM } from '../../../../core/matches';
 import { Button } from '../../../components/Button';
 import { EqualColumns } from '../../../components/EqualColumns';
 import { Keypad } from '../../../components/Keypad';
@@ -9,6 +8,7 @@ import { useOpenMatches } from '../useOpenMatches';
 import type { MatchPlay } from './useMatchPlay';
 
 function EntryControls({
+  view,
   phase,
   draftArrows,
   isDraftComplete,
@@ -21,7 +21,7 @@ function EntryControls({
     <>
       {phase !== 'measurement' && (
         <Keypad
-          scoringSystem={MATCH_SCORING_SYSTEM}
+          scoringSystem={view.match.target.scoringSystem}
           isDisabled={isDraftComplete}
           onPressValue={enterArrow}
         />

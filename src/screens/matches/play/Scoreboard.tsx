@@ -1,10 +1,16 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MATCH_LENGTHS, replayTurns, SIDES } from '../../../../core/matches';
+import {
+  hasInnerTen,
+  MATCH_LENGTHS,
+  replayTurns,
+  SIDES,
+} from '../../../../core/matches';
 import { sumArrowValues } from '../../../../core/scoring';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { joinParts } from '../../../format/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../../theme';
 import { formatMeasurement, formatOpponentName } from '../matchText';
 import { ArrowRow } from './ArrowRow';
@@ -22,6 +28,12 @@ export function Scoreboard({ match, turnIndex, arrows }: PlayView) {
   const { scoreA, scoreB } = replayTurns(match);
   const scores = { a: scoreA, b: scoreB };
   const names = { a: t('matches.you'), b: formatOpponentName(match) };
+  const turnTitle = isShootOff
+    ? t('matches.turns.shootOff')
+    : t(`matches.turns.${format === 'sets' ? 'set' : 'end'}`, {
+        number: turnIndex + 1,
+        endCount,
+      });
   const opponentTag =
     match.opponentType === 'ai'
       ? t('matches.aiTag')
@@ -31,12 +43,10 @@ export function Scoreboard({ match, turnIndex, arrows }: PlayView) {
     <View style={styles.board}>
       <View style={styles.header}>
         <AppText variant="chip" color={isShootOff ? 'warning' : 'text'}>
-          {isShootOff
-            ? t('matches.turns.shootOff')
-            : t(`matches.turns.${format === 'sets' ? 'set' : 'end'}`, {
-                number: turnIndex + 1,
-                endCount,
-              })}
+          {joinParts(
+            turnTitle,
+            hasInnerTen(match.target) && t('rounds.setup.innerTen'),
+          )}
         </AppText>
         <ScoreboardStatus match={match} />
       </View>
@@ -60,6 +70,7 @@ export function Scoreboard({ match, turnIndex, arrows }: PlayView) {
               <ArrowRow
                 name={names[side]}
                 arrows={arrows[side]}
+                scoringSystem={match.target.scoringSystem}
                 slotCount={isShootOff ? 1 : arrowsPerEnd}
                 badgeSize={BADGE_SIZES[format]}
               />

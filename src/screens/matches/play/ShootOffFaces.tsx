@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  MATCH_SCORING_SYSTEM,
   MAX_MATCH_ARROW_VALUE,
   type BySide,
   type MatchArrow,
   type Turn,
 } from '../../../../core/matches';
-import { sumArrowValues, type Point } from '../../../../core/scoring';
+import {
+  sumArrowValues,
+  type Point,
+  type ScoringSystem,
+} from '../../../../core/scoring';
 import { ArrowLayer } from '../../../components/face/ArrowLayer';
 import { createFittedViewport } from '../../../components/face/faceViewport';
 import { PlottingFace } from '../../../components/face/PlottingFace';
@@ -28,12 +31,14 @@ function calculateInitialZoom(value: number): number {
 }
 
 interface InputProps {
+  scoringSystem: ScoringSystem;
   tiedArrows: BySide<MatchArrow[]>;
   draftArrows: MatchArrow[];
   onPlot(position: Point): void;
 }
 
 export function MeasurementInput({
+  scoringSystem,
   tiedArrows,
   draftArrows,
   onPlot,
@@ -47,7 +52,7 @@ export function MeasurementInput({
       {size => (
         <PlottingFace
           size={size}
-          scoringSystem={MATCH_SCORING_SYSTEM}
+          scoringSystem={scoringSystem}
           zoom={zoom}
           onZoomChange={setZoom}
           onPlot={onPlot}
@@ -60,16 +65,17 @@ export function MeasurementInput({
 }
 
 interface ResultProps {
+  scoringSystem: ScoringSystem;
   turn: Turn;
 }
 
-export function MeasurementResult({ turn }: ResultProps) {
+export function MeasurementResult({ scoringSystem, turn }: ResultProps) {
   const { t } = useTranslation();
   const fitOptions = {
-    scoringSystem: MATCH_SCORING_SYSTEM,
+    scoringSystem,
     arrows: listPositions([...turn.a, ...turn.b]),
     isZoomed: true,
-  } as const;
+  };
   return (
     <>
       <PicturePanel
@@ -78,7 +84,7 @@ export function MeasurementResult({ turn }: ResultProps) {
       >
         {size => (
           <TargetFace
-            scoringSystem={MATCH_SCORING_SYSTEM}
+            scoringSystem={scoringSystem}
             viewport={createFittedViewport(size, fitOptions)}
           >
             <ArrowLayer arrows={listPositions(turn.a)} variant="selected" />

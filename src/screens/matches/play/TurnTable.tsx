@@ -67,6 +67,7 @@ export function TurnTable({ match }: Props) {
             <ArrowRow
               name={names[side]}
               arrows={arrows[side]}
+              scoringSystem={match.target.scoringSystem}
               slotCount={arrows[side].length}
               slotsPerLine={BADGES_PER_LINE}
               badgeSize={BADGE_SIZE}

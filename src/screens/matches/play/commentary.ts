@@ -44,7 +44,7 @@ function calculateMissingPoints(
   };
 }
 
-/** The opponent's arrows are hidden, so the total to beat comes from their average. */
+/** The opponent's arrows are hidden, so the required total is an estimate from their average. */
 function describeEntry(view: PlayView, name: string): Commentary {
   const { match, arrows } = view;
   const { phase } = replayTurns(match);
@@ -76,7 +76,7 @@ function describeEntry(view: PlayView, name: string): Commentary {
     'a',
     expectedTotal,
   );
-  const detail = t(isReachable ? 'onForm' : 'usualTotal', {
+  const detail = t(isReachable ? 'assumedTotal' : 'averageTotal', {
     name,
     total: expectedTotal,
   });
@@ -116,7 +116,7 @@ function describeReveal(view: PlayView, name: string): Commentary {
 function describeEndResult({ match, arrows }: PlayView, name: string): string {
   if (match.format !== 'sets') {
     const { scoreA, scoreB } = replayTurns(match);
-    if (scoreA === scoreB) return t('level');
+    if (scoreA === scoreB) return t('tied');
     return t(scoreA > scoreB ? 'leading' : 'trailing', {
       name,
       margin: Math.abs(scoreA - scoreB),

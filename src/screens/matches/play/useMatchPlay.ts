@@ -97,7 +97,7 @@ export function useMatchPlay(match: OwnMatch) {
     plotShootOffArrow(position: Point) {
       const arrow = tiedShootOff?.a[0];
       if (!arrow) return;
-      if (canScoreAt(arrow, position)) {
+      if (canScoreAt(arrow, position, match.target)) {
         triggerHaptic('tap');
         updateDraft(() => [{ ...arrow, position }]);
       } else {

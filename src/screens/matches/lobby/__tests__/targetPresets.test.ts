@@ -4,7 +4,7 @@ import {
   UNIT_SYSTEMS,
 } from '../../../../../core/protocol/entities/profile';
 import {
-  findSelectableTarget,
+  findLastTarget,
   getDefaultTarget,
   listTargetPresets,
 } from '../targetPresets';
@@ -23,13 +23,32 @@ test.each(UNIT_SYSTEMS)(
   },
 );
 
-test('a target at 40 yd is selectable only in imperial units', () => {
-  const targets = [
-    { distanceM: 36.576, distanceUnit: 'yd', faceDiameterCm: 122 },
-    { distanceM: 70, distanceUnit: 'm', faceDiameterCm: 80 },
-  ];
-  const findTarget = units =>
-    findSelectableTarget(targets, { units, bowType: 'compound' });
-  expect(findTarget('imperial')).toBe(targets[0]);
-  expect(findTarget('metric')).toBe(targets[1]);
+test.each([
+  ['compound', 18, '10_zone_compound'],
+  ['compound', 25, '10_zone_compound'],
+  ['compound', 50, '10_zone'],
+  ['recurve', 18, '10_zone'],
+  ['barebow', 18, '10_zone'],
+])('%s at %d m defaults to %s', (bowType, distanceM, scoringSystem) => {
+  expect(listTargetPresets({ units: 'metric', bowType })).toContainEqual(
+    expect.objectContaining({ distanceM, scoringSystem }),
+  );
 });
+
+test.each([
+  ['imperial', 36.576],
+  ['metric', 70],
+])(
+  'the last target is a %s preset that the archer chose',
+  (units, distanceM) => {
+    const matches = [
+      { isHost: false, target: { distanceM: 18 } },
+      { isHost: true, rematchOfId: 'duel', target: { distanceM: 18 } },
+      { isHost: true, target: { distanceM: 36.576 } },
+      { isHost: true, target: { distanceM: 70 } },
+    ];
+    expect(findLastTarget(matches, { units, bowType: 'compound' })).toEqual({
+      distanceM,
+    });
+  },
+);

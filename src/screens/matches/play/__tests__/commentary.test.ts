@@ -10,7 +10,7 @@ const LOST_END = {
 };
 const TIED_END = { ...LOST_END, b: LOST_END.a };
 
-function getHeadline(step, ownLabels, opponentLabels, matchFields) {
+function getCommentary(step, ownLabels, opponentLabels, matchFields) {
   return describePlay({
     step,
     match: {
@@ -21,27 +21,37 @@ function getHeadline(step, ownLabels, opponentLabels, matchFields) {
       ...matchFields,
     },
     arrows: { a: parseArrows(ownLabels), b: parseArrows(opponentLabels) },
-  }).headline;
+  });
 }
 
 test.each([
-  ['', {}, 'You need 28 to win the set'],
-  ['9 9', {}, 'You need 10 more to win the set'],
-  ['9 8', {}, 'You need 10 more to tie the set'],
+  ['', {}, 'You need about 28 to win the set'],
+  ['9 9', {}, 'You need about 10 more to win the set'],
+  ['9 8', {}, 'You need about 10 more to tie the set'],
   ['9 8', { turns: [LOST_END, LOST_END, TIED_END] }, 'Keep the pressure on'],
   ['8 8', {}, 'Keep the pressure on'],
-  ['', { aiRating: 9.9 }, 'You need 30 to tie the set'],
+  ['', { aiRating: 9.9 }, 'You need about 30 to tie the set'],
   [
     '',
     { format: 'cumulative', turns: [LOST_END] },
-    'You need 30 to draw level',
+    'You need about 30 to draw level',
   ],
 ])(
   'the entry headline names the best reachable goal, case %#',
   (labels, matchFields, expected) => {
-    expect(getHeadline('entering', labels, '', matchFields)).toBe(expected);
+    expect(getCommentary('entering', labels, '', matchFields).headline).toBe(
+      expected,
+    );
   },
 );
+
+test("a duel's estimate names the opponent's average that it assumes", () => {
+  const duel = { aiRating: null, turns: [TIED_END, TIED_END, LOST_END] };
+  expect(getCommentary('entering', '', '', duel)).toEqual({
+    headline: 'You need about 29 to win the set',
+    detail: 'If Mira shoots their average, 28',
+  });
+});
 
 test.each([
   ['9 9 9', '', 'Mira needs 28 to win the set'],
@@ -50,6 +60,8 @@ test.each([
 ])(
   'the reveal headline names the best reachable goal, case %#',
   (ownLabels, opponentLabels, expected) => {
-    expect(getHeadline('revealing', ownLabels, opponentLabels)).toBe(expected);
+    expect(getCommentary('revealing', ownLabels, opponentLabels).headline).toBe(
+      expected,
+    );
   },
 );
