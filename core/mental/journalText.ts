@@ -1,5 +1,6 @@
-import { deburr, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import type { JournalEntry } from '../protocol/entities/mental';
+import { normalizeSearchText, splitSearchWords } from '../searchText';
 
 /** Splits on commas and hash signs, so "Wind, #clicker #wind" gives two tags. */
 export function parseTags(text: string): string[] {
@@ -7,17 +8,13 @@ export function parseTags(text: string): string[] {
   return uniq(tags.filter(Boolean));
 }
 
-function normalizeText(text: string): string {
-  return deburr(text).toLowerCase().replace(/['’#]/g, '');
-}
-
 /** The entries whose text or tags contain every word of `query`, ignoring case and accents. */
 export function searchEntries<
   Entry extends Pick<JournalEntry, 'text' | 'tags'>,
 >(entries: readonly Entry[], query: string): Entry[] {
-  const words = normalizeText(query).split(/[\s,]+/);
+  const words = splitSearchWords(query);
   return entries.filter(({ text, tags }) => {
-    const content = normalizeText([text, ...tags].join(' '));
+    const content = normalizeSearchText([text, ...tags].join(' '));
     return words.every(word => content.includes(word));
   });
 }

@@ -21,12 +21,20 @@ import { captureScreen, expect, test } from './fixtures';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
 
+const waitForToastToClose = phone =>
+  phone.page.getByRole('alert').waitFor({ state: 'hidden' });
+
 test('Academy', async ({ openPhone, dependencies }) => {
   await seedAcademy(dependencies);
   const coach = await openPhone(DEMO_COACH);
   await captureScreen(coach, 'academy-coach-home');
   await coach.tapButton(/^Students/);
   await captureScreen(coach, 'academy-students');
+  await coach.fillField('Search', 'lindx');
+  await captureScreen(coach, 'academy-students-no-results');
+  await coach.fillField('Search', 'lind');
+  await expect(coach.getButton(/^Hugo/)).toHaveCount(0);
+  await captureScreen(coach, 'academy-students-search');
   await coach.tapButton(/^Maya/);
   for (const section of ['Rounds', 'Dashboard', 'Form', 'Drills']) {
     await coach.chooseOption(section);
@@ -39,10 +47,14 @@ test('Academy', async ({ openPhone, dependencies }) => {
     .getButton(/^Blank bale/)
     .first()
     .click();
+  await waitForToastToClose(coach);
   await captureScreen(coach, 'academy-assignment');
 
   const student = await openPhone({ email: 'student7@demo.nockline.test' });
   await captureScreen(student, 'academy-student-home');
+  await student.tapButton(/^Blank bale/);
+  await captureScreen(student, 'academy-student-assignment');
+  await student.tapButton('Back');
   await openAcademy(student);
   await captureScreen(student, 'academy-hub');
   await student.tapButton(/^Helen/);
@@ -185,6 +197,7 @@ test('Friends and chat', async ({ createAccount, openPhone, dependencies }) => {
   await phone.tapButton('Done');
 
   await phone.tapButton('Friends');
+  await waitForToastToClose(phone);
   await captureScreen(phone, 'friends-feed');
   await phone.tapButton(/^Tom Okafor/);
   await captureScreen(phone, 'friends-round');
@@ -203,6 +216,7 @@ test('Friends and chat', async ({ createAccount, openPhone, dependencies }) => {
   await expect(phone.getHeading('Friends')).toBeVisible();
   await phone.tapButton('Back');
   await phone.tapButton('Messages');
+  await waitForToastToClose(phone);
   await captureScreen(phone, 'friends-messages');
   await phone.tapButton('Removed and blocked');
   await captureScreen(phone, 'friends-blocked');

@@ -5,6 +5,10 @@ export const chat = {
   unread_other: '{{count}} unread messages',
   you: 'You',
   ownPreview: 'You: {{text}}',
+  attachmentPreviews: {
+    round: 'Shared a round',
+    formReport: 'Shared a form report',
+  },
   placeholder: 'Write a message',
   noMessages: 'No messages yet',
   empty: {

@@ -5,6 +5,11 @@ export const links = {
   roles: { coach: 'Coach', student: 'Student', friend: 'Friend' },
   shotBy: 'Shot by {{name}}',
   ended: 'You are no longer linked.',
+  search: {
+    label: 'Search',
+    placeholder: 'Name, bow or level',
+    noResults: 'Nobody matches. Check the spelling, or type less.',
+  },
   picker: {
     selectAll: 'Select all',
     selectNone: 'Select none',

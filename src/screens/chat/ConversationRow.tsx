@@ -14,7 +14,7 @@ function formatPreview({ lastMessage, peer }: Link): string {
   if (!lastMessage) return i18n.t('chat.noMessages');
   const { attachmentType, preview, senderId } = lastMessage;
   const text = joinParts(
-    attachmentType && i18n.t(`chat.attachments.${attachmentType}`),
+    attachmentType && i18n.t(`chat.attachmentPreviews.${attachmentType}`),
     preview,
   );
   return senderId === peer.id ? text : i18n.t('chat.ownPreview', { text });

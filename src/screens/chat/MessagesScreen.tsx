@@ -1,14 +1,14 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ShieldBan from 'lucide-react-native/icons/shield-ban';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryContent } from '../../components/QueryContent';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { useLinksQuery } from '../../data/links/linkQueries';
 import { useAppNavigation } from '../../navigation/hooks';
 import { EnterCodeButton } from '../links/EnterCodeButton';
+import { PeerList } from '../links/PeerList';
 import { ConversationRow } from './ConversationRow';
 
 export function MessagesScreen() {
@@ -27,22 +27,22 @@ export function MessagesScreen() {
       }
     >
       <QueryContent query={useLinksQuery()}>
-        {links => (
-          <FlatList
-            data={links}
-            contentContainerStyle={LIST_CONTENT_STYLE}
-            renderItem={({ item }) => <ConversationRow link={item} />}
-            ListEmptyComponent={
-              <EmptyState
-                icon={MessageCircle}
-                title={t('chat.empty.title')}
-                message={t('chat.empty.message')}
-              >
-                <EnterCodeButton />
-              </EmptyState>
-            }
-          />
-        )}
+        {links =>
+          links.length === 0 ? (
+            <EmptyState
+              icon={MessageCircle}
+              title={t('chat.empty.title')}
+              message={t('chat.empty.message')}
+            >
+              <EnterCodeButton />
+            </EmptyState>
+          ) : (
+            <PeerList
+              links={links}
+              renderLink={link => <ConversationRow link={link} />}
+            />
+          )
+        }
       </QueryContent>
     </Screen>
   );

@@ -39,8 +39,7 @@ export function ShareAttachmentScreen() {
 function ShareForm({ links }: { links: Link[] }) {
   const { t } = useTranslation();
   const { attachment, peerRole } = useRouteParams<'ShareAttachment'>();
-  const { form, selection } = useShareForm(attachment, links);
-  const count = selection.value.length;
+  const { form, recipientCount: count } = useShareForm(attachment, links);
 
   return (
     <Screen
@@ -54,7 +53,11 @@ function ShareForm({ links }: { links: Link[] }) {
         />
       }
     >
-      <PeerPicker {...selection} title={t('chat.share.recipients')}>
+      <PeerPicker
+        {...form.bindField('linkIds')}
+        links={links}
+        title={t('chat.share.recipients')}
+      >
         {peerRole === 'friend' && (
           <Notice
             tone="info"

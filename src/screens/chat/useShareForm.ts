@@ -8,32 +8,34 @@ import {
   type Attachment,
 } from '../../../core/protocol/chat';
 import type { Link } from '../../../core/protocol/links';
-import { createTextSchema } from '../../../core/protocol/primitives';
+import { createTextSchema, idSchema } from '../../../core/protocol/primitives';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useForm } from '../../components/form/useForm';
 import { useToast } from '../../components/overlays/ToastContext';
 import { useAccount } from '../../data/contexts';
 import { useAppNavigation } from '../../navigation/hooks';
-import { useLinkSelection } from '../links/useLinkSelection';
+import { getInitialLinkIds, omitRevokedLinkIds } from '../links/linkSelection';
 
-const schema = z.object({ body: createTextSchema(MAX_MESSAGE_LENGTH) });
+const schema = z.object({
+  body: createTextSchema(MAX_MESSAGE_LENGTH),
+  linkIds: z.array(idSchema).min(1),
+});
 
 export function useShareForm(attachment: Attachment, links: Link[]) {
   const { t } = useTranslation();
   const { socket, syncScheduler } = useAccount();
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const selection = useLinkSelection(links);
   // One id for every attempt, so that a retry skips the recipients who have the message.
   const [id] = useState(() => createUuid());
   const form = useForm({
     schema,
-    initialValues: { body: '' },
-    async onSubmit({ body }) {
+    initialValues: { body: '', linkIds: getInitialLinkIds(links) },
+    async onSubmit({ body, linkIds }) {
       // The server must hold a round before it can be attached.
       await syncScheduler.syncNow();
       await Promise.all(
-        selection.value.map(linkId =>
+        omitRevokedLinkIds(linkIds, links).map(linkId =>
           socket.sendEvent(sendMessageEvent, { id, linkId, body, attachment }),
         ),
       );
@@ -42,5 +44,6 @@ export function useShareForm(attachment: Attachment, links: Link[]) {
     },
   });
   useDiscardGuard(form.hasUnsavedChanges);
-  return { form, selection };
+  const recipientCount = omitRevokedLinkIds(form.values.linkIds, links).length;
+  return { form, recipientCount };
 }

@@ -27,7 +27,9 @@ export function FeedCard({ archerId, name, comment, round, ends }: FeedItem) {
       }
     >
       <View>
-        <AppText variant="button">{name}</AppText>
+        <AppText variant="button" numberOfLines={1}>
+          {name}
+        </AppText>
         <AppText variant="caption" color="mutedText">
           {joinParts(
             formatRoundTitle(round),

@@ -1,16 +1,16 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChoiceChips } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
 import { EqualColumns } from '../../components/EqualColumns';
 import { QueryContent } from '../../components/QueryContent';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { useLinksQuery } from '../../data/links/linkQueries';
 import { useAppNavigation } from '../../navigation/hooks';
 import { EnterCodeButton } from '../links/EnterCodeButton';
+import { PeerList } from '../links/PeerList';
 import { Feed } from './Feed';
 import { FriendRow } from './FriendRow';
 import { OpenChallenges } from './OpenChallenges';
@@ -58,10 +58,9 @@ export function FriendsScreen() {
               {section === 'feed' ? (
                 <Feed />
               ) : (
-                <FlatList
-                  data={links}
-                  contentContainerStyle={LIST_CONTENT_STYLE}
-                  renderItem={({ item }) => <FriendRow link={item} />}
+                <PeerList
+                  links={links}
+                  renderLink={link => <FriendRow link={link} />}
                 />
               )}
             </>

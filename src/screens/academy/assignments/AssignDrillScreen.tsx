@@ -11,9 +11,8 @@ import { useAssignForm } from './useAssignForm';
 
 export function AssignDrillScreen() {
   const { t } = useTranslation();
-  const { form, selection, today } = useAssignForm();
+  const { form, links, studentCount: count, today } = useAssignForm();
   const { drillId } = form.values;
-  const count = selection.value.length;
 
   if (!drillId) {
     return (
@@ -36,7 +35,11 @@ export function AssignDrillScreen() {
         />
       }
     >
-      <PeerPicker {...selection} title={t('academy.students.title')}>
+      <PeerPicker
+        {...form.bindField('linkIds')}
+        links={links}
+        title={t('academy.students.title')}
+      >
         <DrillRow
           drill={getDrill(drillId)}
           subtitle={t('academy.assignments.changeDrill')}

@@ -1,12 +1,10 @@
+import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { addCalendarDays } from '../../../../core/calendarDate';
 import { DAYS_PER_WEEK } from '../../../../core/durations';
-import {
-  assignmentFieldsSchema,
-  createAssignmentsEndpoint,
-} from '../../../../core/protocol/academy';
+import { createAssignmentsEndpoint } from '../../../../core/protocol/academy';
 import { type DrillId } from '../../../../core/training';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { useForm } from '../../../components/form/useForm';
@@ -15,7 +13,12 @@ import { useAccount } from '../../../data/contexts';
 import { useLinks } from '../../../data/links/linkQueries';
 import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
 import { useToday } from '../../../platform/useToday';
-import { useLinkSelection } from '../../links/useLinkSelection';
+import {
+  getInitialLinkIds,
+  omitRevokedLinkIds,
+} from '../../links/linkSelection';
+
+const schema = createAssignmentsEndpoint.body.omit({ batchId: true });
 
 export function useAssignForm() {
   const { t } = useTranslation();
@@ -24,10 +27,10 @@ export function useAssignForm() {
   const showToast = useToast();
   const today = useToday();
   const { linkId } = useRouteParams<'AssignDrill'>();
-  const selection = useLinkSelection(useLinks('student'), linkId);
+  const links = sortBy(useLinks('student'), [link => link.id !== linkId]);
   const [batchId] = useState(() => createUuid());
   const form = useForm({
-    schema: assignmentFieldsSchema.refine(({ dueDate }) => dueDate >= today, {
+    schema: schema.refine(({ dueDate }) => dueDate >= today, {
       path: ['dueDate'],
       error: t('errors.due_date_past'),
     }),
@@ -35,15 +38,21 @@ export function useAssignForm() {
       drillId: null as DrillId | null,
       dueDate: addCalendarDays(today, DAYS_PER_WEEK),
       note: '',
+      linkIds: getInitialLinkIds(links, linkId),
     },
     async onSubmit(fields) {
       await api.callEndpoint(createAssignmentsEndpoint, {
-        body: { ...fields, batchId, linkIds: selection.value },
+        body: {
+          ...fields,
+          batchId,
+          linkIds: omitRevokedLinkIds(fields.linkIds, links),
+        },
       });
       showToast({ message: t('academy.assignments.assigned') });
       navigation.goBack();
     },
   });
   useDiscardGuard(form.hasUnsavedChanges);
-  return { form, selection, today };
+  const studentCount = omitRevokedLinkIds(form.values.linkIds, links).length;
+  return { form, links, studentCount, today };
 }

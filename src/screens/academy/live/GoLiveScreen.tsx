@@ -1,12 +1,12 @@
 import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { inviteLiveEvent } from '../../../../core/protocol/academy';
 import { AppText } from '../../../components/AppText';
-import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
 import { useLinks } from '../../../data/links/linkQueries';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { formatPeerCategory } from '../../links/linkText';
+import { PeerList } from '../../links/PeerList';
 import { PeerRow } from '../../links/PeerRow';
 import { useLiveEvent } from './useLiveEvent';
 
@@ -24,13 +24,9 @@ export function GoLiveScreen() {
 
   return (
     <Screen title={t('academy.live.start')} layout="fixed">
-      <FlatList
-        data={links}
-        contentContainerStyle={LIST_CONTENT_STYLE}
-        ListHeaderComponent={
-          <AppText color="mutedText">{t('academy.live.pickerHint')}</AppText>
-        }
-        renderItem={({ item: link }) => (
+      <PeerList
+        links={links}
+        renderLink={link => (
           <PeerRow
             name={link.peer.name}
             subtitle={
@@ -41,7 +37,9 @@ export function GoLiveScreen() {
             onPress={() => inviteStudent(link.id)}
           />
         )}
-      />
+      >
+        <AppText color="mutedText">{t('academy.live.pickerHint')}</AppText>
+      </PeerList>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { useProfile } from '../../../data/contexts';
 import { useLinks } from '../../../data/links/linkQueries';
 import { joinParts } from '../../../format/text';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { useStudents } from './useStudents';
+import { needsAttention, useStudents } from './useStudents';
 
 /** Leads to the student list. Renders nothing for an archer who does not coach. */
 export function StudentsCard() {
@@ -19,8 +19,8 @@ export function StudentsCard() {
 function StudentCounts() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { query, flaggedStudents } = useStudents();
-  const flaggedCount = flaggedStudents.length;
+  const { query, students } = useStudents();
+  const flaggedCount = students.filter(needsAttention).length;
   const liveCount = useLinks('student').filter(
     link => link.liveStatus === 'live',
   ).length;
@@ -37,9 +37,7 @@ function StudentCounts() {
       >
         {query.data
           ? joinParts(
-              t('academy.students.count', {
-                count: query.data.students.length,
-              }),
+              t('academy.students.count', { count: students.length }),
               flaggedCount > 0 &&
                 t('academy.students.attentionCount', { count: flaggedCount }),
               liveCount > 0 &&

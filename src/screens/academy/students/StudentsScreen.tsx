@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +11,21 @@ import { QueryContent } from '../../../components/QueryContent';
 import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { PeerSearchField } from '../../links/PeerSearchField';
+import { usePeerSearch } from '../../links/usePeerSearch';
 import { StudentRow } from './StudentRow';
-import { useStudents } from './useStudents';
+import { needsAttention, useStudents } from './useStudents';
 
 export function StudentsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { query, flaggedStudents, otherStudents } = useStudents();
+  const { query, students } = useStudents();
+  const search = usePeerSearch(students.map(student => student.link));
+  const matchingLinks = new Set(search.matchingLinks);
+  const [flaggedStudents, otherStudents] = partition(
+    students.filter(student => matchingLinks.has(student.link)),
+    needsAttention,
+  );
   const sections = [
     { key: 'attentionCount' as const, data: flaggedStudents },
     { key: 'onTrackCount' as const, data: otherStudents },
@@ -31,10 +40,10 @@ export function StudentsScreen() {
       title={t('academy.students.title')}
       layout="fixed"
       headerActions={
-        sections.length > 0 && <IconButton {...inviteProps} icon={UserPlus} />
+        students.length > 0 && <IconButton {...inviteProps} icon={UserPlus} />
       }
       footer={
-        sections.length > 0 && (
+        students.length > 0 && (
           <EqualColumns>
             <Button
               variant="secondary"
@@ -50,29 +59,32 @@ export function StudentsScreen() {
       }
     >
       <QueryContent query={query}>
-        {() => (
-          <SectionList
-            sections={sections}
-            keyExtractor={student => student.link.id}
-            stickySectionHeadersEnabled={false}
-            contentContainerStyle={LIST_CONTENT_STYLE}
-            renderSectionHeader={({ section: { key, data } }) => (
-              <SectionHeader
-                title={t(`academy.students.${key}`, { count: data.length })}
-              />
-            )}
-            renderItem={({ item }) => <StudentRow {...item} />}
-            ListEmptyComponent={
-              <EmptyState
-                icon={GraduationCap}
-                title={t('academy.students.count', { count: 0 })}
-                message={t('academy.students.emptyMessage')}
-              >
-                <Button {...inviteProps} />
-              </EmptyState>
-            }
-          />
-        )}
+        {() =>
+          students.length === 0 ? (
+            <EmptyState
+              icon={GraduationCap}
+              title={t('academy.students.count', { count: 0 })}
+              message={t('academy.students.emptyMessage')}
+            >
+              <Button {...inviteProps} />
+            </EmptyState>
+          ) : (
+            <SectionList
+              sections={sections}
+              keyExtractor={student => student.link.id}
+              stickySectionHeadersEnabled={false}
+              contentContainerStyle={LIST_CONTENT_STYLE}
+              keyboardShouldPersistTaps="handled"
+              ListHeaderComponent={<PeerSearchField {...search} />}
+              renderSectionHeader={({ section: { key, data } }) => (
+                <SectionHeader
+                  title={t(`academy.students.${key}`, { count: data.length })}
+                />
+              )}
+              renderItem={({ item }) => <StudentRow {...item} />}
+            />
+          )
+        }
       </QueryContent>
     </Screen>
   );

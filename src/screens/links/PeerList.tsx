@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import type { Link } from '../../../core/protocol/links';
+import { LIST_CONTENT_STYLE } from '../../components/Screen';
+import { SPACING } from '../../theme';
+import { PeerSearchField } from './PeerSearchField';
+import { usePeerSearch } from './usePeerSearch';
+
+interface Props extends PropsWithChildren {
+  links: Link[];
+  renderLink(link: Link): ReactElement;
+  /** Rendered between the search field and the rows. */
+  renderTitle?(matchingLinks: Link[]): ReactElement;
+}
+
+/** A searchable list of `links`, for a `fixed` screen. `children` scroll above it. */
+export function PeerList({ links, renderLink, renderTitle, children }: Props) {
+  const search = usePeerSearch(links);
+  return (
+    <FlatList
+      data={search.matchingLinks}
+      contentContainerStyle={LIST_CONTENT_STYLE}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={
+        <>
+          {children}
+          <PeerSearchField {...search} />
+          {renderTitle?.(search.matchingLinks)}
+        </>
+      }
+      renderItem={({ item }) => renderLink(item)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+});
