@@ -58,7 +58,7 @@ export const academy = {
     submit_other: 'Assign to {{count}} students',
     assigned: 'Drill assigned.',
     due: 'Due: {{day}}',
-    overdue: 'Overdue · Was due: {{day}}',
+    overdue: 'Overdue: {{day}}',
     done: 'Done: {{day}}',
     from: 'From {{name}}',
     for: 'For {{name}}',
@@ -90,6 +90,11 @@ export const academy = {
     endTotal: 'End {{end}}: {{total}}',
     notPlotted: 'Scored on the keypad, so there are no positions',
     needsArrows: 'The group appears after two arrows',
+    biasNotes: {
+      significant: 'Recent arrows agree: too far out to be chance.',
+      insignificant:
+        'A centred group can scatter this far. Wait for more arrows before moving the sight.',
+    },
     invitationTitle: '{{name}} wants to watch live',
     invitationMessage:
       'They will see each arrow as you score it. Your camera and microphone are not used, and you can stop at any time.',

@@ -6,7 +6,7 @@ import {
   calculateGrouping,
   hasPosition,
 } from '../../../../core/scoring';
-import { calculateBiasEvidence } from '../../../../core/statistics';
+import { isEndBiasSignificant } from '../../../../core/statistics';
 import { AppText } from '../../../components/AppText';
 import { ArrowLayer } from '../../../components/face/ArrowLayer';
 import { createFittedViewport } from '../../../components/face/faceViewport';
@@ -34,12 +34,12 @@ export function LiveRound({ round, ends }: ScoredRound) {
     .filter(other => other.stageIndex === stageIndex)
     .flatMap(other => other.arrows);
   const grouping = calculateGrouping(arrows);
-  const evidence = calculateBiasEvidence(stageArrows);
+  const isBiasSignificant = isEndBiasSignificant(
+    rows.slice(0, row.endNumber),
+    round.sightMoveArrowCounts,
+  );
   const groupText = grouping
-    ? formatGrouping(grouping, stage, {
-        units,
-        isBiasSignificant: evidence?.isSignificant ?? false,
-      })
+    ? formatGrouping(grouping, stage, { units, isBiasSignificant })
     : t(
         `academy.live.${arrows.every(hasPosition) ? 'needsArrows' : 'notPlotted'}`,
       );
@@ -72,6 +72,17 @@ export function LiveRound({ round, ends }: ScoredRound) {
         <EndArrows row={row} badgeSize={34} />
       </View>
       <StatsLine parts={[groupText]} />
+      {grouping?.biasDirection && (
+        <AppText
+          variant="caption"
+          color={isBiasSignificant ? 'warning' : 'mutedText'}
+          isCentered
+        >
+          {t(
+            `academy.live.biasNotes.${isBiasSignificant ? 'significant' : 'insignificant'}`,
+          )}
+        </AppText>
+      )}
     </>
   );
 }

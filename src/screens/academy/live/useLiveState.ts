@@ -7,7 +7,7 @@ import {
 import { useApiQuery } from '../../../data/useApiQuery';
 import { useSocketEvent } from '../../../data/useSocketEvent';
 
-/** Events can overtake each other, and the response that they follow. */
+/** Responses and events can arrive out of order. */
 function selectNewerState(a?: LiveState, b?: LiveState) {
   return a && (!b || a.version > b.version) ? a : b;
 }
