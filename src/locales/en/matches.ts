@@ -25,9 +25,9 @@ export const matches = {
     perArrow: 'per arrow',
     ratedByRounds: 'That is your average over your last five complete rounds.',
     ratedByLevel_one:
-      'Set by your level. Complete one more round on a ten-zone face and it will match your average.',
+      'Set by your level. Complete one more round on a 10-ring face and it will match your average.',
     ratedByLevel_other:
-      'Set by your level. Complete {{count}} more rounds on a ten-zone face and it will match your average.',
+      'Set by your level. Complete {{count}} more rounds on a 10-ring face and it will match your average.',
   },
   lobby: {
     versus: 'VS',
@@ -100,6 +100,7 @@ export const matches = {
     arrowsLabel: '{{name}} shot {{arrows}}',
     hasShot: 'Has shot',
     noArrows: 'nothing yet',
+    columns: { set: 'Set', end: 'End' },
     shootOffShort: 'SO',
     millimetres: 'mm',
     average: 'Your average',
@@ -121,10 +122,10 @@ export const matches = {
     youNeedMore: 'You need about {{total}} more to {{goal}}',
     opponentNeeds: '{{name}} needs {{total}} to {{goal}}',
     opponentNeedsMore: '{{name}} needs {{total}} more to {{goal}}',
-    assumedTotal: 'If {{name}} shoots their average, {{total}}',
+    assumedTotal: 'If they shoot their average of {{total}}',
     ahead: 'You are on course to {{goal}}',
     behind: 'Keep the pressure on',
-    averageTotal: '{{name}} averages {{total}} an end',
+    averageTotal: 'They average {{total}} an end',
     shoot: 'Shoot {{count}} arrows',
     shootOff: 'One-arrow shoot-off',
     shootOffRule: 'The arrow closest to the centre wins.',
@@ -192,7 +193,7 @@ export const matches = {
   wrongPosition: 'That spot does not score {{value}}. Tap where your arrow is.',
   presence: {
     disconnected: 'Needs connection · arrows kept',
-    opponentAway: 'Opponent away · {{time}} to return',
+    opponentAway: 'Opponent away · {{time}}',
     notificationTitle: 'Your duel is live',
     returnWarning: 'Come back within 3 minutes, or the duel is abandoned.',
   },

@@ -21,7 +21,7 @@ import { useMatchSetup } from './useMatchSetup';
 
 /** The height that the preview spans, so that faces are drawn to one scale. */
 const PREVIEW_HEIGHT_CM = 140;
-const PREVIEW_ASPECT_RATIO = 2.2;
+const PREVIEW_ASPECT_RATIO = 2.8;
 
 export function MatchSetupScreen() {
   const { t } = useTranslation();

@@ -1,10 +1,12 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { hasInnerTen } from '../../../../core/matches';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { StatsLine } from '../../../components/StatsLine';
+import { joinParts } from '../../../format/text';
 import { SPACING } from '../../../theme';
 import { formatMatchSettings } from '../matchText';
 import type { OwnMatch } from '../ownMatch';
@@ -32,7 +34,10 @@ export function MatchPlayScreen({ match }: Props) {
 
   return (
     <Screen
-      title={t(`matches.titles.${match.opponentType}`)}
+      title={joinParts(
+        t(`matches.titles.${match.opponentType}`),
+        hasInnerTen(match.target) && t('rounds.setup.innerTen'),
+      )}
       layout={isMeasuring ? 'fixed' : 'scroll'}
       headerActions={
         !isFinished && (

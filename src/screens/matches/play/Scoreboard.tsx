@@ -1,16 +1,10 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  hasInnerTen,
-  MATCH_LENGTHS,
-  replayTurns,
-  SIDES,
-} from '../../../../core/matches';
+import { MATCH_LENGTHS, replayTurns, SIDES } from '../../../../core/matches';
 import { sumArrowValues } from '../../../../core/scoring';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { joinParts } from '../../../format/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../../theme';
 import { formatMeasurement, formatOpponentName } from '../matchText';
 import { ArrowRow } from './ArrowRow';
@@ -43,10 +37,7 @@ export function Scoreboard({ match, turnIndex, arrows }: PlayView) {
     <View style={styles.board}>
       <View style={styles.header}>
         <AppText variant="chip" color={isShootOff ? 'warning' : 'text'}>
-          {joinParts(
-            turnTitle,
-            hasInnerTen(match.target) && t('rounds.setup.innerTen'),
-          )}
+          {turnTitle}
         </AppText>
         <ScoreboardStatus match={match} />
       </View>

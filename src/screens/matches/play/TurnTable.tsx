@@ -5,7 +5,6 @@ import {
   findLeadingSide,
   findShootOffWinner,
   mapSides,
-  SIDES,
 } from '../../../../core/matches';
 import { sumArrowValues } from '../../../../core/scoring';
 import { AppText } from '../../../components/AppText';
@@ -29,6 +28,16 @@ export function TurnTable({ match }: Props) {
   if (ends.length === 0) return null;
 
   const names = { a: t('matches.you'), b: formatOpponentName(match) };
+  const nameCells = mapSides(side => (
+    <AppText
+      variant="chip"
+      color="mutedText"
+      numberOfLines={1}
+      style={[styles.name, side === 'b' && styles.mirroredName]}
+    >
+      {names[side]}
+    </AppText>
+  ));
   const rows = [
     ...ends.map((end, index) => ({
       label: String(index + 1),
@@ -49,17 +58,13 @@ export function TurnTable({ match }: Props) {
   return (
     <View style={styles.table}>
       <View style={styles.header}>
-        {SIDES.map(side => (
-          <AppText
-            key={side}
-            variant="chip"
-            color="mutedText"
-            numberOfLines={1}
-            style={styles.name}
-          >
-            {names[side]}
-          </AppText>
-        ))}
+        {nameCells.a}
+        <AppText variant="chip" color="accent" isCentered style={styles.label}>
+          {t(
+            `matches.board.columns.${match.format === 'sets' ? 'set' : 'end'}`,
+          )}
+        </AppText>
+        {nameCells.b}
       </View>
       {rows.map(({ label, arrows, figures, winner }, index) => {
         const cells = mapSides(side => (
@@ -105,12 +110,9 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.default,
     backgroundColor: colors.surface,
   },
-  header: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingVertical: SPACING.sm,
-  },
-  name: { maxWidth: '50%' },
+  header: { flexDirection: 'row', paddingVertical: SPACING.sm },
+  name: { flex: 1 },
+  mirroredName: { textAlign: 'right' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -45,7 +45,7 @@ function calculateMissingPoints(
 }
 
 /** The opponent's arrows are hidden, so the required total is an estimate from their average. */
-function describeEntry(view: PlayView, name: string): Commentary {
+function describeEntry(view: PlayView): Commentary {
   const { match, arrows } = view;
   const { phase } = replayTurns(match);
   if (phase === 'shootOff')
@@ -77,7 +77,6 @@ function describeEntry(view: PlayView, name: string): Commentary {
     expectedTotal,
   );
   const detail = t(isReachable ? 'assumedTotal' : 'averageTotal', {
-    name,
     total: expectedTotal,
   });
   if (!isReachable) return { headline: t('behind'), detail };

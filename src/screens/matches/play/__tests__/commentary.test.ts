@@ -49,7 +49,7 @@ test("a duel's estimate names the opponent's average that it assumes", () => {
   const duel = { aiRating: null, turns: [TIED_END, TIED_END, LOST_END] };
   expect(getCommentary('entering', '', '', duel)).toEqual({
     headline: 'You need about 29 to win the set',
-    detail: 'If Mira shoots their average, 28',
+    detail: 'If they shoot their average of 28',
   });
 });
 
