@@ -1,10 +1,10 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, TextInput, View } from 'react-native';
-import { removeUnstorableCharacters } from '../../../core/protocol/primitives';
+import { ActivityIndicator, View } from 'react-native';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { useFieldStyles } from '../form/Field';
+import { ThemedTextInput } from '../form/ThemedTextInput';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 
@@ -42,17 +42,13 @@ export function MessageComposer({
         </AppText>
       )}
       <View style={styles.row}>
-        <TextInput
+        <ThemedTextInput
           multiline
           aria-label={t('common.message')}
           value={value}
           placeholder={placeholder}
-          placeholderTextColor={theme.colors.mutedText}
-          keyboardAppearance={theme.name}
-          style={[fieldStyles.box, fieldStyles.text, styles.input]}
-          onChangeText={newText =>
-            onChange(removeUnstorableCharacters(newText))
-          }
+          style={[fieldStyles.box, styles.input]}
+          onChange={onChange}
         />
         <Tappable
           aria-label={t('common.send')}
