@@ -1,18 +1,19 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { SECOND_MS } from '../../../../core/durations';
 import { CLIP_LIMITS } from '../../../../core/formAnalysis';
 import { useErrorToast } from '../../../components/overlays/ToastContext';
 import { useHaptics } from '../../../data/useHaptics';
 import type { Recorder, VideoFile } from '../../../platform/camera';
 import { usePlatform } from '../../../platform/PlatformContext';
+import { useStopwatch } from '../../../platform/useStopwatch';
 
 interface RecordingState {
   phase: 'idle' | 'countdown' | 'recording';
   /** Of the countdown or of the recording. */
-  remainingSeconds: number;
+  durationSeconds: number;
 }
 
-const IDLE_STATE: RecordingState = { phase: 'idle', remainingSeconds: 0 };
+const IDLE_STATE: RecordingState = { phase: 'idle', durationSeconds: 0 };
 
 /** Runs the self-timer and the recording, and hands the clip to `submitVideo`. */
 export function useRecording(submitVideo: (video: VideoFile) => Promise<void>) {
@@ -21,12 +22,22 @@ export function useRecording(submitVideo: (video: VideoFile) => Promise<void>) {
   const triggerHaptic = useHaptics();
   const recorderRef = useRef<Recorder>(null);
   const isDiscardedRef = useRef(false);
-  const [state, setState] = useState(IDLE_STATE);
+  const [{ phase, durationSeconds }, setState] = useState(IDLE_STATE);
+  const stopwatch = useStopwatch(SECOND_MS, elapsedMs => {
+    if (phase === 'countdown' && elapsedMs >= durationSeconds * SECOND_MS)
+      recordClip();
+  });
+
+  function enterPhase(state: RecordingState) {
+    setState(state);
+    if (state.phase === 'idle') stopwatch.stopStopwatch();
+    else stopwatch.startStopwatch(0);
+  }
 
   async function recordClip() {
     const { maxRecordingSeconds } = CLIP_LIMITS;
     isDiscardedRef.current = false;
-    setState({ phase: 'recording', remainingSeconds: maxRecordingSeconds });
+    enterPhase({ phase: 'recording', durationSeconds: maxRecordingSeconds });
     try {
       const video = await recorderRef.current?.recordVideo(maxRecordingSeconds);
       if (!video) return;
@@ -36,27 +47,15 @@ export function useRecording(submitVideo: (video: VideoFile) => Promise<void>) {
     } catch (error) {
       if (!isDiscardedRef.current) showError(error);
     } finally {
-      setState(IDLE_STATE);
+      enterPhase(IDLE_STATE);
     }
   }
 
-  function startCountdown(remainingSeconds: number) {
-    if (remainingSeconds > 0)
-      setState({ phase: 'countdown', remainingSeconds });
+  function startCountdown(durationSeconds: number) {
+    if (durationSeconds > 0)
+      enterPhase({ phase: 'countdown', durationSeconds });
     else recordClip();
   }
-
-  const handleTick = useEffectEvent(() => {
-    const remainingSeconds = Math.max(state.remainingSeconds - 1, 0);
-    if (state.phase === 'countdown') startCountdown(remainingSeconds);
-    else setState(current => ({ ...current, remainingSeconds }));
-  });
-
-  useEffect(() => {
-    if (state.phase === 'idle') return;
-    const timer = setInterval(() => handleTick(), SECOND_MS);
-    return () => clearInterval(timer);
-  }, [state.phase]);
 
   useEffect(
     () => () => {
@@ -68,10 +67,14 @@ export function useRecording(submitVideo: (video: VideoFile) => Promise<void>) {
   const stopRecording = () => recorderRef.current?.stopRecording();
 
   return {
-    ...state,
+    phase,
+    remainingSeconds: Math.max(
+      0,
+      durationSeconds - Math.floor(stopwatch.elapsedMs / SECOND_MS),
+    ),
     recorderRef,
     startCountdown,
-    cancelCountdown: () => setState(IDLE_STATE),
+    cancelCountdown: () => enterPhase(IDLE_STATE),
     stopRecording,
     discardRecording() {
       isDiscardedRef.current = true;

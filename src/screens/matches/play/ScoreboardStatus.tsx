@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Timer from 'lucide-react-native/icons/timer';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,7 +10,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { useAccount } from '../../../data/contexts';
 import { formatCountdown } from '../../../format/countdown';
-import { usePlatform } from '../../../platform/PlatformContext';
+import { useStopwatch } from '../../../platform/useStopwatch';
 import { SPACING } from '../../../theme';
 import type { OwnMatch } from '../ownMatch';
 
@@ -37,24 +37,14 @@ interface CountdownProps {
 
 function AwayCountdown({ remainingMs }: CountdownProps) {
   const { t } = useTranslation();
-  const { clock } = usePlatform();
-  const [displayedMs, setDisplayedMs] = useState(remainingMs);
-
-  useEffect(() => {
-    const deadlineMs = clock.getNow().getTime() + remainingMs;
-    setDisplayedMs(remainingMs);
-    const timer = setInterval(
-      () => setDisplayedMs(Math.max(0, deadlineMs - clock.getNow().getTime())),
-      SECOND_MS,
-    );
-    return () => clearInterval(timer);
-  }, [clock, remainingMs]);
+  const { elapsedMs, startStopwatch } = useStopwatch(SECOND_MS);
+  useEffect(() => startStopwatch(0), [startStopwatch]);
 
   return (
     <StatusWarning
       icon={Timer}
       message={t('matches.presence.opponentAway', {
-        time: formatCountdown(displayedMs),
+        time: formatCountdown(Math.max(0, remainingMs - elapsedMs)),
       })}
     />
   );
@@ -78,7 +68,8 @@ export function ScoreboardStatus({ match }: Props) {
       />
     );
   }
-  if (remainingMs !== null) return <AwayCountdown remainingMs={remainingMs} />;
+  if (remainingMs !== null)
+    return <AwayCountdown key={remainingMs} remainingMs={remainingMs} />;
   return (
     <AppText variant="chip" color="mutedText">
       {t(`matches.board.${match.format === 'sets' ? 'setPoints' : 'total'}`)}

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import {
   HEARTBEAT_INTERVAL_MS,
@@ -7,6 +7,7 @@ import {
 import { reportUnexpectedError } from '../../../crashReporting';
 import { useAccount } from '../../../data/contexts';
 import { usePlatform } from '../../../platform/PlatformContext';
+import { useStopwatch } from '../../../platform/useStopwatch';
 import { useMatchCache } from '../useMatchCache';
 
 /**
@@ -19,21 +20,32 @@ export function useDuelPresence(matchId: string, isEnabled: boolean): void {
   const { isConnected } = useStore(socket.state);
   const { isActive } = useStore(usePlatform().appState);
 
-  useEffect(() => {
-    if (!isEnabled || !isConnected || !isActive) return;
-    function reportPresence(isPresent: boolean) {
+  const reportPresence = useCallback(
+    (isPresent: boolean) => {
       socket
         .sendEvent(reportPresenceEvent, { matchId, isPresent })
         .then(cacheMatch, reportUnexpectedError);
-    }
-    reportPresence(true);
-    const timer = setInterval(
-      () => reportPresence(true),
-      HEARTBEAT_INTERVAL_MS,
-    );
+    },
+    [socket, cacheMatch, matchId],
+  );
+  const { startStopwatch, stopStopwatch } = useStopwatch(
+    HEARTBEAT_INTERVAL_MS,
+    () => reportPresence(true),
+  );
+
+  useEffect(() => {
+    if (!isEnabled || !isConnected || !isActive) return;
+    startStopwatch(0);
     return () => {
-      clearInterval(timer);
+      stopStopwatch();
       reportPresence(false);
     };
-  }, [socket, cacheMatch, matchId, isEnabled, isConnected, isActive]);
+  }, [
+    startStopwatch,
+    stopStopwatch,
+    reportPresence,
+    isEnabled,
+    isConnected,
+    isActive,
+  ]);
 }

@@ -9,6 +9,7 @@ import {
 import { useHaptics } from '../../../data/useHaptics';
 import { usePlatform } from '../../../platform/PlatformContext';
 import type { HapticCue } from '../../../platform/platformServices';
+import { useStopwatch } from '../../../platform/useStopwatch';
 
 const TICK_INTERVAL_MS = 100;
 
@@ -23,55 +24,49 @@ const PHASE_CUES: Record<BreathingPhase['kind'], HapticCue> = {
 type BreathingStatus = 'ready' | 'running' | 'paused' | 'finished';
 
 export function useBreathing(initialPatternId: BreathingPatternId) {
-  const { clock, appState } = usePlatform();
+  const { appState } = usePlatform();
   const triggerHaptic = useHaptics();
   const [patternId, setPatternId] = useState(initialPatternId);
-  const [status, setStatus] = useState<BreathingStatus>('ready');
-  const [elapsedMs, setElapsedMs] = useState(0);
+  const { elapsedMs, isRunning, startStopwatch, stopStopwatch } =
+    useStopwatch(TICK_INTERVAL_MS);
   const pattern = BREATHING_PATTERNS[patternId];
   const position = getBreathingPosition(pattern, elapsedMs);
   const phaseKind = position?.phaseKind;
-  const isRunning = status === 'running';
 
-  useEffect(() => {
-    if (!isRunning) return;
-    let lastTickMs = clock.getNow().getTime();
-    const intervalId = setInterval(() => {
-      const nowMs = clock.getNow().getTime();
-      const stepMs = Math.max(0, nowMs - lastTickMs);
-      lastTickMs = nowMs;
-      setElapsedMs(previousMs => previousMs + stepMs);
-    }, TICK_INTERVAL_MS);
-    const unsubscribe = appState.subscribe(({ isActive }) => {
-      if (!isActive) setStatus('paused');
-    });
-    return () => {
-      clearInterval(intervalId);
-      unsubscribe();
-    };
-  }, [isRunning, clock, appState]);
+  useEffect(
+    () =>
+      appState.subscribe(({ isActive }) => {
+        if (!isActive) stopStopwatch();
+      }),
+    [appState, stopStopwatch],
+  );
 
   useEffect(() => {
     if (!isRunning) return;
     triggerHaptic(phaseKind ? PHASE_CUES[phaseKind] : 'tap');
-    if (!phaseKind) setStatus('finished');
-  }, [isRunning, phaseKind, triggerHaptic]);
+    if (!phaseKind) stopStopwatch();
+  }, [isRunning, phaseKind, triggerHaptic, stopStopwatch]);
+
+  function getStatus(): BreathingStatus {
+    if (!position) return 'finished';
+    if (isRunning) return 'running';
+    return elapsedMs > 0 ? 'paused' : 'ready';
+  }
 
   function selectPattern(newPatternId: BreathingPatternId) {
     setPatternId(newPatternId);
-    setStatus('ready');
-    setElapsedMs(0);
+    stopStopwatch(0);
   }
 
   function toggleRunning() {
-    if (status === 'finished') setElapsedMs(0);
-    setStatus(isRunning ? 'paused' : 'running');
+    if (isRunning) stopStopwatch();
+    else startStopwatch(position ? elapsedMs : 0);
   }
 
   return {
     patternId,
     pattern,
-    status,
+    status: getStatus(),
     position,
     fraction: Math.min(1, elapsedMs / getPatternDurationMs(pattern)),
     selectPattern,

@@ -50,7 +50,7 @@ export function RunningEnd({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [dialArea, handleDialLayout] = useLayoutSize();
-  const { phase, lineIndex, remainingMs, isPaused, timer } =
+  const { phase, lineIndex, remainingMs, isPaused, togglePause, finishLine } =
     useEndTimer(timing);
 
   // Nobody may shoot while the clock is stopped.
@@ -142,7 +142,7 @@ export function RunningEnd({
             <Button
               variant="secondary"
               label={t('training.timer.finishEarly')}
-              onPress={timer.finishLine}
+              onPress={finishLine}
             />
           )}
           {isFinished ? (
@@ -150,7 +150,7 @@ export function RunningEnd({
           ) : (
             <Button
               label={t(`training.timer.${isPaused ? 'resume' : 'pause'}`)}
-              onPress={isPaused ? timer.startTimer : timer.pauseTimer}
+              onPress={togglePause}
             />
           )}
         </EqualColumns>

@@ -1,36 +1,75 @@
-import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
-import type { EndTiming } from '../../../../core/training';
+import { useEffect, useRef, useState } from 'react';
+import { SECOND_MS } from '../../../../core/durations';
+import {
+  getLineDeadlineMs,
+  getTimerReading,
+  listTimerSignals,
+  type EndTiming,
+} from '../../../../core/training';
 import { reportUnexpectedError } from '../../../crashReporting';
 import { useDevice } from '../../../data/contexts';
 import { useHaptics } from '../../../data/useHaptics';
 import { usePlatform } from '../../../platform/PlatformContext';
-import { createEndTimer } from './endTimer';
+import type { BlastCount } from '../../../platform/platformServices';
+import { useStopwatch } from '../../../platform/useStopwatch';
 
-/** Runs one end from the moment of mounting. Later changes of `timing` are ignored. */
+/** A later call to walk up or to shoot would mislead the line. The stop signal always sounds. */
+const MAX_SIGNAL_DELAY_MS = 3 * SECOND_MS;
+
+/** Runs one end from the moment of mounting. */
 export function useEndTimer(timing: EndTiming) {
-  const { clock, appState, playBuzzer } = usePlatform();
+  const { playBuzzer } = usePlatform();
   const { settings } = useDevice();
   const triggerHaptic = useHaptics();
-  const [timer] = useState(() =>
-    createEndTimer({
-      timing,
-      clock,
-      onSignal(blastCount) {
-        triggerHaptic(blastCount === 1 ? 'success' : 'warning');
-        if (settings.getState().isSoundEnabled) {
-          playBuzzer(blastCount).catch(reportUnexpectedError);
-        }
-      },
-      onWarning: () => triggerHaptic('tap'),
-    }),
-  );
+  const [isPaused, setIsPaused] = useState(false);
+  const previousElapsedMsRef = useRef(-1);
+  const stopwatch = useStopwatch(SECOND_MS, handleTick);
+  const { startStopwatch, stopStopwatch } = stopwatch;
+  const reading = getTimerReading(timing, stopwatch.elapsedMs);
+
+  function playSignal(blastCount: BlastCount) {
+    triggerHaptic(blastCount === 1 ? 'success' : 'warning');
+    if (settings.getState().isSoundEnabled)
+      playBuzzer(blastCount).catch(reportUnexpectedError);
+  }
+
+  function handleTick(elapsedMs: number) {
+    const previousElapsedMs = previousElapsedMsRef.current;
+    previousElapsedMsRef.current = elapsedMs;
+    const { phase } = getTimerReading(timing, elapsedMs);
+    const dueSignal = listTimerSignals(timing)
+      .filter(
+        signal =>
+          signal.elapsedMs > previousElapsedMs && signal.elapsedMs <= elapsedMs,
+      )
+      .at(-1);
+
+    if (phase === 'finished') stopStopwatch();
+    if (
+      dueSignal &&
+      (phase === 'finished' ||
+        elapsedMs - dueSignal.elapsedMs <= MAX_SIGNAL_DELAY_MS)
+    ) {
+      playSignal(dueSignal.blastCount);
+    } else if (
+      phase === 'warning' &&
+      getTimerReading(timing, previousElapsedMs).phase === 'shooting'
+    ) {
+      triggerHaptic('tap');
+    }
+  }
 
   useEffect(() => {
-    timer.startTimer();
-    return timer.pauseTimer;
-  }, [timer]);
-  useEffect(() => appState.subscribe(timer.updateReading), [appState, timer]);
+    if (isPaused) stopStopwatch();
+    else startStopwatch();
+  }, [isPaused, startStopwatch, stopStopwatch]);
 
-  return { ...useStore(timer.state), timer };
+  return {
+    ...reading,
+    isPaused,
+    togglePause: () => setIsPaused(!isPaused),
+    /** Calls up the next line or, after the last, closes the end. */
+    finishLine: () =>
+      startStopwatch(getLineDeadlineMs(timing, reading.lineIndex)),
+  };
 }
