@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { BREATHING_PATTERN_IDS } from '../mental/breathing';
 import { TOPICS } from '../mental/topics';
-import { DRILL_IDS } from '../training';
 import { defineEndpoint } from './endpoint';
+import { drillIdSchema } from './entities/training';
 import { routineStepSchema, tagSchema } from './entities/mental';
 import {
   calendarDateSchema,
@@ -24,7 +24,7 @@ export const mentalActionSchema = z.discriminatedUnion('type', [
     step: routineStepSchema,
     position: z.enum(['first', 'last']),
   }),
-  z.object({ type: z.literal('openDrill'), drillId: z.enum(DRILL_IDS) }),
+  z.object({ type: z.literal('openDrill'), drillId: drillIdSchema }),
   z.object({
     type: z.literal('writeJournalEntry'),
     template: z.string(),

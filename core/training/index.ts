@@ -1,4 +1,5 @@
-export { SKILLS, type DrillId, type Skill } from './drills/drillDefinitions';
+export { SKILLS, type DrillKey, type Skill } from './drills/drillDefinitions';
+export * from './drills/drillIds';
 export * from './drills/drillLibrary';
 export * from './plans/generateSessions';
 export * from './plans/planCalendar';

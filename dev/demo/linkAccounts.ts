@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { NewMessage } from '../../core/protocol/chat';
 import type { LinkKind } from '../../core/protocol/links';
+import { DRILL_IDS } from '../../core/training';
 import { storeMessage } from '../../server/chat/messageActions';
 import { getOnlyRow } from '../../server/db/database';
 import { assignments, links, type LinkRow } from '../../server/db/schema/links';
@@ -39,7 +40,7 @@ export function insertAssignment(
     .insert(assignments)
     .values({
       batchId: randomUUID(),
-      drillId: 'blankBale',
+      drillId: DRILL_IDS.blankBale,
       note: '',
       createdAt: getNow().toISOString(),
       ...fields,

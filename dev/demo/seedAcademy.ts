@@ -4,6 +4,7 @@ import { addCalendarDays, toCalendarDate } from '../../core/calendarDate';
 import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
 import { createRandomGenerator } from '../../core/random';
 import { STANDARD_FORMATS } from '../../core/scoring';
+import { DRILL_IDS } from '../../core/training';
 import { upsertAccount } from '../../server/auth/sessions';
 import { accounts } from '../../server/db/schema/accounts';
 import { rounds } from '../../server/db/schema/rounds';
@@ -90,7 +91,7 @@ async function seedCoachLink(
   );
   await insertAssignment(dependencies, {
     linkId,
-    drillId: 'touchPoints',
+    drillId: DRILL_IDS.touchPoints,
     dueDate: addCalendarDays(today, -24),
     doneAt: getOffsetTimestamp(now, -25 * DAY_MS),
   });

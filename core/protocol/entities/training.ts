@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { SKILLS, type DrillId } from '../../training/drills/drillDefinitions';
-import { DRILL_IDS } from '../../training/drills/drillLibrary';
+import { SKILLS } from '../../training/drills/drillDefinitions';
+import { DRILL_IDS, type DrillId } from '../../training/drills/drillIds';
 import { PRIORITIES } from '../../training/topics';
 import { calendarDateSchema, idSchema, timestampSchema } from '../primitives';
 import { defineEntity, type InferRecord } from './defineEntity';
@@ -19,7 +19,7 @@ const arrowCountSchema = z.int().min(0).max(5000);
 export const planFieldsSchema = z.strictObject({
   bowType: z.enum(BOW_TYPES),
   level: z.enum(LEVELS),
-  /** ISO weekdays: Monday is 1. Their number is the plan's days per week. */
+  /** ISO weekdays: Monday is 1. */
   weekdays: z
     .array(z.int().min(1).max(7))
     .min(1)
@@ -75,6 +75,8 @@ export const trainingEntities = {
     storageKey: 'plans',
     clientFields: planFieldsSchema,
     serverFields: {
+      /** The length of `weekdays`. */
+      daysPerWeek: 0,
       /** Whether a session or the priority changed after the last generation. */
       isOutdated: false,
       /** The archer's calendar date at the last generation. */

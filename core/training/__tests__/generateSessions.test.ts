@@ -85,7 +85,7 @@ test('a drill that was done twice gives way to a harder one', () => {
   const model = createPlanModel({ level: 'beginner', priority: 'offCentre' });
   const getPriorityDrill = () => getDrill(model.sessions[2].drillIds[1]);
   model.editSession(model.sessions[0], { status: 'done' });
-  expect(getPriorityDrill().id).toBe('followTheGroup');
+  expect(getPriorityDrill().key).toBe('followTheGroup');
   model.editSession(model.sessions[1], { status: 'done' });
   expect(getPriorityDrill()).toMatchObject({
     level: 'club',

@@ -26,7 +26,7 @@ export type DrillDefinition = [
 
 const FINGER_BOWS: BowType[] = ['recurve', 'barebow'];
 
-/** The keys are drill ids, which plans store: never rename or remove one. */
+/** A key identifies its drill in code and in the locale files only; records store `DRILL_IDS`. */
 export const DRILL_DEFINITIONS = {
   warmUp: {
     jointCircles: ['beginner', 6, 0, []],
@@ -163,6 +163,6 @@ export const DRILL_DEFINITIONS = {
   },
 } satisfies Record<Skill, Record<string, DrillDefinition>>;
 
-export type DrillId = {
+export type DrillKey = {
   [Name in Skill]: keyof (typeof DRILL_DEFINITIONS)[Name];
 }[Skill];

@@ -1,4 +1,4 @@
-import { keyBy, sortBy } from 'es-toolkit';
+import { invariant, keyBy, sortBy } from 'es-toolkit';
 import {
   BOW_TYPES,
   LEVELS,
@@ -10,15 +10,17 @@ import {
   DRILL_DEFINITIONS,
   SKILLS,
   type DrillDefinition,
-  type DrillId,
+  type DrillKey,
   type Skill,
 } from './drillDefinitions';
+import { DRILL_IDS, type DrillId } from './drillIds';
 
 const PRIORITY_DRILL_COUNT = 3;
 
-/** A drill's text is in the locale files, under its id. */
+/** A drill's title, steps and other text are in the locale files, under `key`. */
 export interface Drill {
   id: DrillId;
+  key: DrillKey;
   level: Level;
   skill: Skill;
   durationMin: number;
@@ -34,8 +36,12 @@ export interface ArcherCategory {
 
 export const DRILLS: readonly Drill[] = SKILLS.flatMap(skill =>
   Object.entries<DrillDefinition>(DRILL_DEFINITIONS[skill]).map(
-    ([id, [level, durationMin, arrowCount, topics, bowTypes = BOW_TYPES]]) => ({
-      id: id as DrillId,
+    ([
+      key,
+      [level, durationMin, arrowCount, topics, bowTypes = BOW_TYPES],
+    ]) => ({
+      id: DRILL_IDS[key as DrillKey],
+      key: key as DrillKey,
       level,
       skill,
       durationMin,
@@ -46,12 +52,12 @@ export const DRILLS: readonly Drill[] = SKILLS.flatMap(skill =>
   ),
 );
 
-export const DRILL_IDS = DRILLS.map(drill => drill.id);
-
 const DRILLS_BY_ID = keyBy(DRILLS, drill => drill.id);
 
 export function getDrill(drillId: DrillId): Drill {
-  return DRILLS_BY_ID[drillId];
+  const drill = DRILLS_BY_ID[drillId];
+  invariant(drill, `No drill has id ${drillId}`);
+  return drill;
 }
 
 /** The number of levels by which `drill` is above `level`; negative if it is below. */

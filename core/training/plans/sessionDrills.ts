@@ -4,7 +4,8 @@ import type {
   PlanPhase,
   SessionFields,
 } from '../../protocol/entities/training';
-import type { DrillId, Skill } from '../drills/drillDefinitions';
+import type { Skill } from '../drills/drillDefinitions';
+import { DRILL_IDS, type DrillId } from '../drills/drillIds';
 import {
   DRILLS,
   getDrill,
@@ -132,7 +133,7 @@ export function selectSessionDrills(
     return {
       skill: 'mental',
       priority: null,
-      drillIds: ['bandDraws', 'imaginedEnd'],
+      drillIds: [DRILL_IDS.bandDraws, DRILL_IDS.imaginedEnd],
       carriedDrillId: null,
     };
   }

@@ -3,6 +3,7 @@ import { omit, range } from 'es-toolkit';
 import { Client } from 'pg';
 import { addCalendarDays, toCalendarDate } from '../../../core/calendarDate';
 import { buildDashboard, DEFAULT_FILTER } from '../../../core/statistics';
+import { DRILL_IDS } from '../../../core/training';
 import {
   insertAssignment,
   insertMessage,
@@ -135,7 +136,7 @@ describe('assignments', () => {
     coach.sendRequest('POST /assignments', {
       batchId: randomUUID(),
       linkIds: students.map(student => student.linkId),
-      drillId: 'blankBale',
+      drillId: DRILL_IDS.blankBale,
       dueDate: TODAY,
       note: 'Slowly',
       ...fields,

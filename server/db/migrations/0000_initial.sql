@@ -202,7 +202,7 @@ CREATE TABLE "assignments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"link_id" uuid NOT NULL,
 	"batch_id" uuid NOT NULL,
-	"drill_id" text NOT NULL,
+	"drill_id" uuid NOT NULL,
 	"due_date" date NOT NULL,
 	"note" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -419,8 +419,8 @@ CREATE TABLE "plan_sessions" (
 	"is_light_week" boolean NOT NULL,
 	"skill" text NOT NULL,
 	"priority" text,
-	"drill_ids" text[] NOT NULL,
-	"carried_drill_id" text,
+	"drill_ids" uuid[] NOT NULL,
+	"carried_drill_id" uuid,
 	"arrow_count" integer NOT NULL,
 	CONSTRAINT "plan_sessions_owner_id_id_pk" PRIMARY KEY("owner_id","id")
 );
@@ -433,6 +433,7 @@ CREATE TABLE "plans" (
 	"recovered_version" bigint,
 	"bow_type" text NOT NULL,
 	"level" text NOT NULL,
+	"days_per_week" integer NOT NULL,
 	"weekdays" integer[] NOT NULL,
 	"start_date" date NOT NULL,
 	"event_date" date NOT NULL,

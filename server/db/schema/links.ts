@@ -96,7 +96,7 @@ export const assignments = pgTable(
     linkId: createLinkColumn(),
     /** Shared by the assignments of one request, so that a repeat creates nothing. */
     batchId: uuid().notNull(),
-    drillId: text().$type<DrillId>().notNull(),
+    drillId: uuid().$type<DrillId>().notNull(),
     dueDate: date().notNull(),
     note: text().notNull(),
     createdAt: isoTimestamp().notNull(),

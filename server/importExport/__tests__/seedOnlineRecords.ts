@@ -74,7 +74,7 @@ export async function seedOnlineRecords({ dependencies }, account, peer) {
   });
   await insertRow(assignments, {
     batchId: randomUUID(),
-    drillId: DRILL_IDS[0],
+    drillId: DRILL_IDS.blankBale,
     dueDate: '2026-03-14',
     note: '',
   });

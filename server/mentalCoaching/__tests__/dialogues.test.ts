@@ -2,7 +2,7 @@ import { calculateProgrammeProgress } from '../../../core/mental/programme';
 import { TOPICS } from '../../../core/mental/topics';
 import { BOW_TYPES } from '../../../core/protocol/entities/profile';
 import { mentalActionSchema } from '../../../core/protocol/mentalChat';
-import { getDrill } from '../../../core/training';
+import { DRILL_IDS, getDrill } from '../../../core/training';
 import { listChoices, matchTypedChoice } from '../choices';
 import { DIALOGUES } from '../dialogues';
 import { startDialogue } from '../dialogueTurns';
@@ -23,7 +23,7 @@ const FULL_CONTEXT = {
 const OUTCOME = {
   topic: 'focus',
   summary: 'a drill',
-  action: { type: 'openDrill', drillId: 'cueWord' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.cueWord },
 };
 const ALL_STATES = [
   openConversation(null).state,

@@ -1,3 +1,4 @@
+import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
 
@@ -20,7 +21,7 @@ const shotBreath: Advice = {
     describeScores('Give the pattern a few sessions before you compare.'),
   ],
   summary: 'the same breath on every shot',
-  action: { type: 'openDrill', drillId: 'oneBreath' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.oneBreath },
 };
 
 const breathStep: Advice = {

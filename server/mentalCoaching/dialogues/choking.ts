@@ -1,3 +1,4 @@
+import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
 
@@ -12,7 +13,7 @@ const cueWord: Advice = {
     eventSentence,
   ],
   summary: 'shooting with one cue word',
-  action: { type: 'openDrill', drillId: 'cueWord' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.cueWord },
 };
 
 const lineReset: Advice = {
@@ -43,7 +44,7 @@ const goldStreak: Advice = {
     eventSentence,
   ],
   summary: 'the streak game',
-  action: { type: 'openDrill', drillId: 'goldStreak' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.goldStreak },
 };
 
 export const choking: Dialogue = {

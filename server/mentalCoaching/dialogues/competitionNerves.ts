@@ -1,3 +1,4 @@
+import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
 
@@ -35,7 +36,7 @@ const rehearsal: Advice = {
     'Then your nerves settle by themselves, and it is the start that needs practice. Rehearse a first end that counts until it feels ordinary.',
   ],
   summary: 'practising a first end that counts',
-  action: { type: 'openDrill', drillId: 'firstEndCounts' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.firstEndCounts },
 };
 
 const processGoal: Advice = {

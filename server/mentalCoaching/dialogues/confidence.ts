@@ -1,3 +1,4 @@
+import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
 
@@ -45,7 +46,7 @@ const imagery: Advice = {
     eventSentence,
   ],
   summary: 'shooting an end in your head',
-  action: { type: 'openDrill', drillId: 'imaginedEnd' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.imaginedEnd },
 };
 
 const easyWins: Advice = {
@@ -54,7 +55,7 @@ const easyWins: Advice = {
     eventSentence,
   ],
   summary: 'building up from a distance where you succeed',
-  action: { type: 'openDrill', drillId: 'paperPlate' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.paperPlate },
 };
 
 export const confidence: Dialogue = {

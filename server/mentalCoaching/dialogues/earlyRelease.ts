@@ -1,3 +1,4 @@
+import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
 import {
@@ -39,7 +40,7 @@ const blankBale: Advice = {
     eventSentence,
   ],
   summary: 'checking your draw weight and shooting at a bare boss',
-  action: { type: 'openDrill', drillId: 'blankBale' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.blankBale },
 };
 
 export const earlyRelease: Dialogue = {

@@ -1,3 +1,4 @@
+import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
 
@@ -12,7 +13,7 @@ const letDownRule: Advice = {
     eventSentence,
   ],
   summary: 'letting down when you are distracted',
-  action: { type: 'openDrill', drillId: 'letDownRule' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.letDownRule },
 };
 
 const distractionEnds: Advice = {
@@ -21,7 +22,7 @@ const distractionEnds: Advice = {
     eventSentence,
   ],
   summary: 'training with noise',
-  action: { type: 'openDrill', drillId: 'distractionEnds' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.distractionEnds },
 };
 
 const cueWord: Advice = {
@@ -35,7 +36,7 @@ const cueWord: Advice = {
     eventSentence,
   ],
   summary: 'shooting with one cue word',
-  action: { type: 'openDrill', drillId: 'cueWord' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.cueWord },
 };
 
 const switchOn: Advice = {

@@ -1,3 +1,4 @@
+import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
 import {
@@ -26,7 +27,7 @@ const floatWatching: Advice = {
     eventSentence,
   ],
   summary: 'letting your aim float',
-  action: { type: 'openDrill', drillId: 'floatWatching' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.floatWatching },
 };
 
 const keepMoving: Advice = {

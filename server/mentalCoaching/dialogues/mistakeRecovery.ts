@@ -1,3 +1,4 @@
+import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
 
@@ -40,7 +41,7 @@ const resetDrill: Advice = {
     eventSentence,
   ],
   summary: 'rehearsing your reset',
-  action: { type: 'openDrill', drillId: 'resetRoutine' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.resetRoutine },
 };
 
 const review: Advice = {

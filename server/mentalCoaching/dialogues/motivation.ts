@@ -1,3 +1,4 @@
+import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
 
@@ -10,7 +11,7 @@ const rest: Advice = {
     }),
   ],
   summary: 'a few days off, then an easy dozen',
-  action: { type: 'openDrill', drillId: 'easyDozen' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.easyDozen },
 };
 
 const playGame: Advice = {
@@ -25,7 +26,7 @@ const playGame: Advice = {
     }),
   ],
   summary: 'turning a session into a game',
-  action: { type: 'openDrill', drillId: 'goldStreak' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.goldStreak },
 };
 
 const setGoal: Advice = {

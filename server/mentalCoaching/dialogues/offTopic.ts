@@ -1,3 +1,4 @@
+import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
 import type { Advice, Dialogue } from './dialogue';
 
@@ -17,7 +18,7 @@ const imagery: Advice = {
     }),
   ],
   summary: 'shooting an end in your head',
-  action: { type: 'openDrill', drillId: 'imaginedEnd' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.imaginedEnd },
 };
 
 function createReview(text: string, template: string): Advice {

@@ -1,3 +1,4 @@
+import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
 import { selectByBowType, type Advice, type Dialogue } from './dialogue';
 
@@ -38,7 +39,7 @@ const cueWord: Advice = {
     eventSentence,
   ],
   summary: 'folding your routine into one word',
-  action: { type: 'openDrill', drillId: 'cueWord' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.cueWord },
 };
 
 const timedEnds: Advice = {
@@ -47,7 +48,7 @@ const timedEnds: Advice = {
     eventSentence,
   ],
   summary: 'running your routine against the clock',
-  action: { type: 'openDrill', drillId: 'timedEnds' },
+  action: { type: 'openDrill', drillId: DRILL_IDS.timedEnds },
 };
 
 export const routine: Dialogue = {

@@ -1,4 +1,5 @@
 import { PROGRAMME_STAGES } from '../../../core/mental/programme';
+import { DRILL_IDS } from '../../../core/training';
 import type { Advice, ArcherContext, Sentence } from './dialogue';
 
 function describeProgramme({ programme }: ArcherContext): string {
@@ -29,6 +30,6 @@ export function createAimOnlyAdvice(
   return {
     text: [reason, eventSentence],
     summary: 'aiming without shooting',
-    action: { type: 'openDrill', drillId: 'aimAndLetDown' },
+    action: { type: 'openDrill', drillId: DRILL_IDS.aimAndLetDown },
   };
 }

@@ -4,6 +4,7 @@ import { addCalendarDays, getDateAtOffset } from '../../../core/calendarDate';
 import { DAY_MS } from '../../../core/durations';
 import { pickClientFields } from '../../../core/protocol/entities/applyPatch';
 import { createRandomGenerator } from '../../../core/random';
+import { DRILL_IDS } from '../../../core/training';
 import { saveRounds } from '../../../dev/demo/saveRounds';
 import { simulateDailyRounds } from '../../../dev/demo/simulateEvidence';
 import { startTestBackend } from '../../../dev/testing/testBackend';
@@ -78,6 +79,14 @@ async function createClientWithPlan() {
 test('a plan needs premium', async () => {
   const client = await createClient({ isPremium: false });
   expect((await client.createPlan()).body.code).toBe('premium_required');
+});
+
+test('a plan holds its days per week, and its sessions hold drill UUIDs', async () => {
+  const client = await createClient();
+  await client.createPlan({ weekdays: [1, 3, 5] });
+  const { plans, sessions } = await client.syncRecords();
+  expect(plans[0].daysPerWeek).toBe(3);
+  expect(sessions[0].drillIds[0]).toBe(DRILL_IDS.shoulderActivation);
 });
 
 test('invalid input is rejected and keeps the current plan', async () => {

@@ -9,7 +9,7 @@ const planStorage: EntityStorage<'plan'> = {
   async resolveUpsert({ merged, baseVersion }) {
     if (baseVersion !== null)
       throw new ServiceError('forbidden', 'Only the server writes a plan');
-    return merged;
+    return { ...merged, daysPerWeek: merged.weekdays.length };
   },
   /** A deleted plan keeps its done sessions, which are the archer's history. */
   async updateDerivedRows(writer) {

@@ -9,8 +9,8 @@ test.each([
   ['cliker', 'clicker'],
   ['paper pl', 'paperPlate'],
   ['mirorr ancor', 'mirrorAnchor'],
-])('"%s" finds %s first', (query, expectedId) => {
-  expect(searchDrills(query)[0].id).toBe(expectedId);
+])('"%s" finds %s first', (query, expectedKey) => {
+  expect(searchDrills(query)[0].key).toBe(expectedKey);
 });
 
 test('a misspelt topic finds all of its drills', () => {
@@ -27,6 +27,7 @@ test('a blank query matches every drill, and an unrelated one matches none', () 
 });
 
 test('every drill has a unique title and at least three steps', () => {
-  expect(new Set(DRILL_IDS.map(formatDrillTitle)).size).toBe(DRILL_IDS.length);
-  expect(DRILL_IDS.filter(id => getDrillText(id).steps.length < 3)).toEqual([]);
+  const drillIds = Object.values(DRILL_IDS);
+  expect(new Set(drillIds.map(formatDrillTitle)).size).toBe(DRILLS.length);
+  expect(drillIds.filter(id => getDrillText(id).steps.length < 3)).toEqual([]);
 });

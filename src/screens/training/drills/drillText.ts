@@ -1,11 +1,13 @@
 import { BOW_TYPES } from '../../../../core/protocol/entities/profile';
-import type { Drill, DrillId } from '../../../../core/training';
+import { getDrill, type Drill, type DrillId } from '../../../../core/training';
 import { joinParts } from '../../../format/text';
 import { i18n } from '../../../i18n';
 import type { DrillText } from '../../../locales/en/drills/drillText';
 
 export function getDrillText(drillId: DrillId): DrillText {
-  return i18n.t(`training.drillTexts.${drillId}`, { returnObjects: true });
+  return i18n.t(`training.drillTexts.${getDrill(drillId).key}`, {
+    returnObjects: true,
+  });
 }
 
 export function formatDrillTitle(drillId: DrillId): string {

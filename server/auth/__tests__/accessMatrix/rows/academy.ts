@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { DRILL_IDS } from '../../../../../core/training';
 import { insertAssignment } from '../../../../../dev/demo/linkAccounts';
 import { links } from '../../../../db/schema/links';
 import { insertRound } from '../../../../links/__tests__/linkFixtures';
@@ -66,7 +67,7 @@ export const rows = [
     body: {
       batchId: randomUUID(),
       linkIds: [linkId],
-      drillId: 'blankBale',
+      drillId: DRILL_IDS.blankBale,
       dueDate: FUTURE_DATE,
       note: '',
     },
