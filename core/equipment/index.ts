@@ -1,3 +1,4 @@
+export { calculateSpan } from './ballisticFit';
 export * from './frontOfCenter';
 export * from './markDisagreement';
 export type { MarkPoint } from './markFit';

@@ -1,4 +1,4 @@
-import { round, sumBy } from 'es-toolkit';
+import { round } from 'es-toolkit';
 import { linearRegression, linearRegressionLine } from 'simple-statistics';
 import type { NumberRange } from '../protocol/primitives';
 
@@ -12,7 +12,6 @@ export interface MarkPoint {
 
 export interface MarkFit {
   markedRangeM: NumberRange;
-  residualSquareSum: number;
   getMark(distanceM: number): number;
   /** Whether the slope at `distanceM` opposes the slope at the middle of the marks. */
   isReversed(distanceM: number): boolean;
@@ -58,13 +57,5 @@ export function fitMarks(marks: readonly MarkPoint[], degree: 1 | 2): MarkFit {
     return curvature !== 0 && round(slope, FIT_DECIMALS) * localSlope <= 0;
   }
 
-  return {
-    markedRangeM: { min, max },
-    residualSquareSum: sumBy(
-      marks,
-      ({ distanceM, mark }) => (getMark(distanceM) - mark) ** 2,
-    ),
-    getMark,
-    isReversed,
-  };
+  return { markedRangeM: { min, max }, getMark, isReversed };
 }

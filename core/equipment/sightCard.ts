@@ -13,15 +13,15 @@ const CARD_DISTANCES: Record<DistanceUnit, number[]> = {
 export interface SightSetting extends MarkPoint {
   isMeasured: boolean;
   /** The reason that a prediction is less reliable than an ordinary interpolation. */
-  uncertainty: 'extrapolated' | 'wideGap' | null;
+  uncertainty: 'extrapolated' | 'implausible' | null;
 }
 
 function getUncertainty(
-  { markedRangeM, wideGapM }: SightCurve,
+  { markedRangeM, isImplausible }: SightCurve,
   distanceM: number,
 ): SightSetting['uncertainty'] {
   if (!isInRange(distanceM, markedRangeM)) return 'extrapolated';
-  return wideGapM && isInRange(distanceM, wideGapM) ? 'wideGap' : null;
+  return isImplausible(distanceM) ? 'implausible' : null;
 }
 
 /** The measured mark at `distanceM` if there is one, otherwise the prediction or null. */

@@ -1,6 +1,7 @@
 import { round, sortBy } from 'es-toolkit';
 import { isInRange } from '../isInRange';
 import type { NumberRange } from '../protocol/primitives';
+import { calculateMarkTolerance, fitBallisticCurve } from './ballisticFit';
 import { fitMarks, type MarkFit, type MarkPoint } from './markFit';
 
 const MIN_DISTANCE_FACTOR = 0.5;
@@ -8,8 +9,6 @@ const MAX_DISTANCE_FACTOR = 1.5;
 const DISTANCE_DECIMALS = 8;
 /** Closer marks, such as 18 m and 20 yd, differ by reading error only and determine no slope. */
 const MIN_GAP_M = 0.5;
-/** Above this fraction of the marked range, a gap more than doubles the error of a mark. */
-const WIDE_GAP_FRACTION = 0.9;
 
 interface DatedMark extends MarkPoint {
   /** Without it, a later array element is the newer mark. */
@@ -18,8 +17,8 @@ interface DatedMark extends MarkPoint {
 
 export interface SightCurve extends MarkFit {
   predictionRangeM: NumberRange;
-  /** The gap between two marks in which the quadratic is ill-conditioned. */
-  wideGapM: NumberRange | null;
+  /** Whether the quadratic leaves the ballistic curve through the same marks at `distanceM`. */
+  isImplausible(distanceM: number): boolean;
 }
 
 /** The newest mark at each distance, by ascending distance. */
@@ -35,29 +34,34 @@ export function selectCurrentMarks<Mark extends DatedMark>(
   );
 }
 
-/** The ranges of at least `MIN_GAP_M` between adjacent marks. */
-function listGapsM(currentMarks: readonly MarkPoint[]): NumberRange[] {
-  return currentMarks
-    .map(({ distanceM }, index) => ({
-      min: currentMarks[index - 1]?.distanceM ?? distanceM,
-      max: distanceM,
-    }))
-    .filter(({ min, max }) => max - min >= MIN_GAP_M);
+/** The size of the largest subset of `currentMarks` whose distances differ by `MIN_GAP_M` or more. */
+function countSeparateDistances(currentMarks: readonly MarkPoint[]): number {
+  let distanceCount = 0;
+  let previousDistanceM = -Infinity;
+  for (const { distanceM } of currentMarks) {
+    if (distanceM - previousDistanceM < MIN_GAP_M) continue;
+    distanceCount += 1;
+    previousDistanceM = distanceM;
+  }
+  return distanceCount;
 }
 
 /** Linear through 2 separate distances and quadratic from 3. Returns null below 2. */
 export function fitSightCurve(marks: readonly DatedMark[]): SightCurve | null {
   const currentMarks = selectCurrentMarks(marks);
-  const gapsM = listGapsM(currentMarks);
-  if (gapsM.length === 0) return null;
-  const degree = gapsM.length === 1 ? 1 : 2;
+  const distanceCount = countSeparateDistances(currentMarks);
+  if (distanceCount < 2) return null;
+  const degree = distanceCount === 2 ? 1 : 2;
   const fit = fitMarks(currentMarks, degree);
+  const ballisticFit = fitBallisticCurve(currentMarks);
+  const tolerance = calculateMarkTolerance(currentMarks);
   const { min, max } = fit.markedRangeM;
-  const isWideGap = (gapM: NumberRange) =>
-    degree === 2 && gapM.max - gapM.min > WIDE_GAP_FRACTION * (max - min);
   return {
     ...fit,
-    wideGapM: gapsM.find(isWideGap) ?? null,
+    isImplausible: distanceM =>
+      degree === 2 &&
+      Math.abs(fit.getMark(distanceM) - ballisticFit.getMark(distanceM)) >
+        tolerance,
     predictionRangeM: {
       min: round(min * MIN_DISTANCE_FACTOR, DISTANCE_DECIMALS),
       max: round(max * MAX_DISTANCE_FACTOR, DISTANCE_DECIMALS),

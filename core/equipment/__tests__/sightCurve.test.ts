@@ -44,6 +44,16 @@ test('marks at 18 m and 20 yd determine neither a slope nor a curvature', () => 
   ).toBeCloseTo(4.76);
 });
 
+test('marks at 18 m and 20 yd both enter the quadratic through 3 separate distances', () => {
+  const marks = createMarks({ 18: 2, 18.288: 2.2, 30: 3.3, 50: 6 });
+  expect(predictSightMark(marks, 18.144).mark).toBeCloseTo(2.1);
+});
+
+test('close marks count as separate distances once they span 0.5 m', () => {
+  const marks = createMarks({ 20: 2, 20.4: 2.04, 20.8: 2.08 });
+  expect(predictSightMark(marks, 25).mark).toBeCloseTo(2.5);
+});
+
 test('the newest mark at a distance counts, by createdAt or else by index', () => {
   const marks = [...createMarks({ 30: 2, 50: 6 }), { distanceM: 30, mark: 4 }];
   expect(predictSightMark(marks, 40)).toEqual({ mark: 5 });

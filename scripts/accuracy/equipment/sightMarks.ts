@@ -1,38 +1,34 @@
-import { countBy, median } from 'es-toolkit';
+import { median } from 'es-toolkit';
 import { z } from 'zod';
 import {
-  findMarkDisagreement,
+  calculateSpan,
   predictSightMark,
   type MarkPoint,
 } from '../../../core/equipment';
+import { convertToMetres, DISTANCE_UNITS } from '../../../core/units';
 import type { AccuracyFigure } from '../accuracyReport';
 import { createCountFigure } from './countFigure';
+import { measureMarkDisagreement } from './markDisagreement';
 
 /** The reference errors are rounded to 3 decimals. */
 const ERROR_TOLERANCE = 0.00051;
-/** Fractions of a table's span by which one mark is displaced. */
-const DISPLACEMENTS = [-0.2, 0.2];
 
-const referenceSchema = z.object({
-  tables: z.array(
-    z.object({
-      id: z.string(),
-      marks: z.array(
-        z
-          .tuple([z.number(), z.number()])
-          .transform(([distanceM, mark]) => ({ distanceM, mark })),
-      ),
-      leave_one_out_errors: z.number().array(),
-    }),
-  ),
-});
+const tableSchema = z
+  .object({
+    distance_unit: z.enum(DISTANCE_UNITS),
+    marks: z.tuple([z.number(), z.number()]).array(),
+    leave_one_out_errors: z.number().array(),
+  })
+  .transform(table => ({
+    marks: table.marks.map(([distance, mark]) => ({
+      distanceM: convertToMetres(distance, table.distance_unit),
+      mark,
+    })),
+    expectedErrors: table.leave_one_out_errors,
+  }));
+const referenceSchema = z.object({ tables: tableSchema.array() });
 
-function getSpan(marks: MarkPoint[]): number {
-  const values = marks.map(point => point.mark);
-  return Math.max(...values) - Math.min(...values);
-}
-
-/** Predicted minus recorded; NaN for a refusal. The fit does not depend on the distance unit. */
+/** Predicted minus recorded; NaN for a refusal. */
 function listLeaveOneOutErrors(marks: MarkPoint[]): number[] {
   return marks.map(omitted => {
     const others = marks.filter(point => point !== omitted);
@@ -42,40 +38,18 @@ function listLeaveOneOutErrors(marks: MarkPoint[]): number[] {
   });
 }
 
-function listDisplacementOutcomes(marks: MarkPoint[]): string[] {
-  return marks.flatMap(original =>
-    DISPLACEMENTS.map(fraction => {
-      const displaced = {
-        ...original,
-        mark: original.mark + fraction * getSpan(marks),
-      };
-      const disagreement = findMarkDisagreement(
-        marks.map(point => (point === original ? displaced : point)),
-      );
-      if (!disagreement) return 'missed';
-      if (!disagreement.outlier) return 'warned without naming a mark';
-      return disagreement.outlier === displaced
-        ? 'named'
-        : 'named another mark';
-    }),
-  );
-}
-
 export function measureSightMarks(json: unknown): AccuracyFigure[] {
   const { tables } = referenceSchema.parse(json);
   const results = tables.flatMap(table =>
     listLeaveOneOutErrors(table.marks).map((error, index) => ({
       isReproduced:
-        Math.abs(error - (table.leave_one_out_errors[index] ?? NaN)) <
+        Math.abs(error - (table.expectedErrors[index] ?? NaN)) <
         ERROR_TOLERANCE,
       position:
         index === 0 || index === table.marks.length - 1 ? 'beyond' : 'between',
-      percent: (100 * Math.abs(error)) / getSpan(table.marks),
+      percent: (100 * Math.abs(error)) / calculateSpan(table.marks, 'mark'),
     })),
   );
-  const outcomes = tables
-    .filter(table => !findMarkDisagreement(table.marks))
-    .flatMap(table => listDisplacementOutcomes(table.marks));
 
   return [
     createCountFigure(
@@ -91,18 +65,6 @@ export function measureSightMarks(json: unknown): AccuracyFigure[] {
         measured: `median ${median(percents).toFixed(1)}%, worst ${Math.max(...percents).toFixed(1)}%`,
       };
     }),
-    {
-      name: 'Tables with a disagreement',
-      measured: tables
-        .filter(table => findMarkDisagreement(table.marks))
-        .map(table => table.id)
-        .join(', '),
-    },
-    {
-      name: `One mark displaced by 20% of the span, ${outcomes.length} cases`,
-      measured: Object.entries(countBy(outcomes, outcome => outcome))
-        .map(([outcome, count]) => `${count} ${outcome}`)
-        .join(', '),
-    },
+    ...measureMarkDisagreement(tables.map(table => table.marks)),
   ];
 }

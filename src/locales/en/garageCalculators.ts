@@ -68,8 +68,8 @@ export const sightMarks = {
   uncertainties: {
     extrapolated:
       'This is beyond the distances you have marked, so it is less certain. Shoot a sighter first.',
-    wideGap:
-      'Your marks are bunched, with a wide gap here, so this could be well off. Add a mark in the gap.',
+    implausible:
+      'Your marks bend the curve in a way that an arrow does not fly, so this could be well off. Shoot a mark near this distance.',
   },
   uncertainMark: '({{mark}})',
   approximately: '≈\u00a0{{mark}}',
