@@ -1,5 +1,5 @@
 import type { TuningMethod } from '../protocol/entities/garage';
-import type { Handedness } from '../protocol/entities/profile';
+import type { BowType, Handedness } from '../protocol/entities/profile';
 
 export const RELEASE_TYPES = ['fingers', 'releaseAid'] as const;
 export type ReleaseType = (typeof RELEASE_TYPES)[number];
@@ -15,39 +15,46 @@ export interface TuningObservation {
 
 interface TuningInput extends TuningObservation {
   method: TuningMethod;
+  bowType: BowType;
   handedness: Handedness;
   releaseType: ReleaseType;
 }
 
 // Each list starts with the cheapest and most reversible change.
 const SPINE_ADJUSTMENTS = {
-  stiff: ['increaseDrawWeight', 'useHeavierPoint', 'useWeakerShaft'],
-  weak: ['decreaseDrawWeight', 'useLighterPoint', 'useStifferShaft'],
+  stiff: [
+    'softenPlunger',
+    'checkClearance',
+    'increaseDrawWeight',
+    'useHeavierPoint',
+    'useWeakerShaft',
+  ],
+  weak: [
+    'stiffenPlunger',
+    'checkClearance',
+    'decreaseDrawWeight',
+    'useLighterPoint',
+    'useStifferShaft',
+  ],
 } as const;
 
-export type TuningAdjustment =
+type TuningAdjustment =
   | (typeof SPINE_ADJUSTMENTS)['stiff' | 'weak'][number]
   | `${'raise' | 'lower'}${'NockingPoint' | 'Rest'}`
-  | `${'soften' | 'stiffen'}Plunger`
   | `moveRest${'Left' | 'Right'}`
-  | `check${'Clearance' | 'Tiller' | 'CamTiming' | 'Grip' | 'CamLean'}`;
+  | `check${'Clearance' | 'Tiller' | 'CamTiming' | 'Grip' | 'CamLean' | 'Spine'}`;
 
 export interface TuningFinding {
-  cause:
-    | 'nockHigh'
-    | 'nockLow'
-    | 'stiff'
-    | 'weak'
-    | 'restTooFarLeft'
-    | 'restTooFarRight';
+  cause: 'nockHigh' | 'nockLow' | 'stiff' | 'weak' | 'restMisaligned';
   /** In the order to try them. */
-  adjustments: TuningAdjustment[];
+  adjustments: readonly TuningAdjustment[];
 }
 
 // A bare shaft planes away from its tail, so it lands opposite to the side of a paper tear.
 
 function diagnoseVertical({
   method,
+  bowType,
   vertical,
   releaseType,
 }: TuningInput): TuningFinding {
@@ -59,7 +66,11 @@ function diagnoseVertical({
     cause,
     adjustments:
       releaseType === 'fingers'
-        ? [nockAdjustment, 'checkClearance', 'checkTiller']
+        ? [
+            nockAdjustment,
+            'checkClearance',
+            bowType === 'compound' ? 'checkCamTiming' : 'checkTiller',
+          ]
         : [nockAdjustment, restAdjustment, 'checkClearance', 'checkCamTiming'],
   };
 }
@@ -71,26 +82,19 @@ function diagnoseHorizontal({
   releaseType,
 }: TuningInput): TuningFinding {
   const isTailLeft = (horizontal === 'left') === (method === 'paper');
-  const reaction = isTailLeft === (handedness === 'right') ? 'weak' : 'stiff';
   if (releaseType === 'fingers') {
-    return {
-      cause: reaction,
-      adjustments: [
-        reaction === 'weak' ? 'stiffenPlunger' : 'softenPlunger',
-        'checkClearance',
-        ...SPINE_ADJUSTMENTS[reaction],
-      ],
-    };
+    const cause = isTailLeft === (handedness === 'right') ? 'weak' : 'stiff';
+    return { cause, adjustments: SPINE_ADJUSTMENTS[cause] };
   }
-  // A release aid barely bends the shaft sideways, so alignment precedes spine.
+  // A release aid bends the shaft vertically, so the side does not distinguish stiff from weak.
   return {
-    cause: isTailLeft ? 'restTooFarLeft' : 'restTooFarRight',
+    cause: 'restMisaligned',
     adjustments: [
       isTailLeft ? 'moveRestRight' : 'moveRestLeft',
       'checkGrip',
       'checkClearance',
       'checkCamLean',
-      ...SPINE_ADJUSTMENTS[reaction],
+      'checkSpine',
     ],
   };
 }

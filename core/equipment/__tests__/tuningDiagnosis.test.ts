@@ -2,103 +2,87 @@ import { diagnoseTuning } from '..';
 
 const NOCK_HIGH = ['nockHigh', 'lowerNockingPoint'];
 const NOCK_LOW = ['nockLow', 'raiseNockingPoint'];
-const STIFF_REMEDIES = [
+const STIFF = [
+  'stiff',
+  'softenPlunger',
+  'checkClearance',
   'increaseDrawWeight',
   'useHeavierPoint',
   'useWeakerShaft',
 ];
-const WEAK_REMEDIES = [
+const WEAK = [
+  'weak',
+  'stiffenPlunger',
+  'checkClearance',
   'decreaseDrawWeight',
   'useLighterPoint',
   'useStifferShaft',
 ];
-const STIFF = ['stiff', 'softenPlunger', 'checkClearance', ...STIFF_REMEDIES];
-const WEAK = ['weak', 'stiffenPlunger', 'checkClearance', ...WEAK_REMEDIES];
-const MOVE_RIGHT = [
-  'restTooFarLeft',
-  'moveRestRight',
+const ALIGNMENT_CHECKS = [
   'checkGrip',
   'checkClearance',
   'checkCamLean',
+  'checkSpine',
 ];
-const MOVE_LEFT = [
-  'restTooFarRight',
-  'moveRestLeft',
-  'checkGrip',
-  'checkClearance',
-  'checkCamLean',
-];
-const FINGER_CHECKS = ['checkClearance', 'checkTiller'];
-const RELEASE_AID_CHECKS = ['checkClearance', 'checkCamTiming'];
+const MOVE_RIGHT = ['restMisaligned', 'moveRestRight', ...ALIGNMENT_CHECKS];
+const MOVE_LEFT = ['restMisaligned', 'moveRestLeft', ...ALIGNMENT_CHECKS];
 
 // Each value is the cause, followed by the adjustments.
 const VERTICAL_FINDINGS = {
-  'paper fingers high': [...NOCK_HIGH, ...FINGER_CHECKS],
-  'paper fingers low': [...NOCK_LOW, ...FINGER_CHECKS],
-  'paper releaseAid high': [...NOCK_HIGH, 'raiseRest', ...RELEASE_AID_CHECKS],
-  'paper releaseAid low': [...NOCK_LOW, 'lowerRest', ...RELEASE_AID_CHECKS],
-  'bareShaft fingers high': [...NOCK_LOW, ...FINGER_CHECKS],
-  'bareShaft fingers low': [...NOCK_HIGH, ...FINGER_CHECKS],
-  'bareShaft releaseAid high': [
-    ...NOCK_LOW,
-    'lowerRest',
-    ...RELEASE_AID_CHECKS,
-  ],
-  'bareShaft releaseAid low': [
-    ...NOCK_HIGH,
-    'raiseRest',
-    ...RELEASE_AID_CHECKS,
-  ],
+  'paper fingers high': NOCK_HIGH,
+  'paper fingers low': NOCK_LOW,
+  'paper releaseAid high': [...NOCK_HIGH, 'raiseRest'],
+  'paper releaseAid low': [...NOCK_LOW, 'lowerRest'],
+  'bareShaft fingers high': NOCK_LOW,
+  'bareShaft fingers low': NOCK_HIGH,
+  'bareShaft releaseAid high': [...NOCK_LOW, 'lowerRest'],
+  'bareShaft releaseAid low': [...NOCK_HIGH, 'raiseRest'],
 };
 const HORIZONTAL_FINDINGS = {
   'paper fingers left': { right: WEAK, left: STIFF },
   'paper fingers right': { right: STIFF, left: WEAK },
   'bareShaft fingers left': { right: STIFF, left: WEAK },
   'bareShaft fingers right': { right: WEAK, left: STIFF },
-  'paper releaseAid left': {
-    right: [...MOVE_RIGHT, ...WEAK_REMEDIES],
-    left: [...MOVE_RIGHT, ...STIFF_REMEDIES],
-  },
-  'paper releaseAid right': {
-    right: [...MOVE_LEFT, ...STIFF_REMEDIES],
-    left: [...MOVE_LEFT, ...WEAK_REMEDIES],
-  },
-  'bareShaft releaseAid left': {
-    right: [...MOVE_LEFT, ...STIFF_REMEDIES],
-    left: [...MOVE_LEFT, ...WEAK_REMEDIES],
-  },
-  'bareShaft releaseAid right': {
-    right: [...MOVE_RIGHT, ...WEAK_REMEDIES],
-    left: [...MOVE_RIGHT, ...STIFF_REMEDIES],
-  },
+  'paper releaseAid left': { right: MOVE_RIGHT, left: MOVE_RIGHT },
+  'paper releaseAid right': { right: MOVE_LEFT, left: MOVE_LEFT },
+  'bareShaft releaseAid left': { right: MOVE_LEFT, left: MOVE_LEFT },
+  'bareShaft releaseAid right': { right: MOVE_RIGHT, left: MOVE_RIGHT },
 };
 
-describe.each(['paper', 'bareShaft'])('%s', method => {
-  describe.each(['fingers', 'releaseAid'])('%s', releaseType => {
-    test.each(['right', 'left'])(
-      'all 9 observations, %s-handed',
-      handedness => {
-        for (const vertical of ['high', 'level', 'low']) {
-          for (const horizontal of ['left', 'center', 'right']) {
-            const findings = diagnoseTuning({
-              method,
-              releaseType,
-              handedness,
-              vertical,
-              horizontal,
-            });
-            const expected = [
-              VERTICAL_FINDINGS[`${method} ${releaseType} ${vertical}`],
-              HORIZONTAL_FINDINGS[`${method} ${releaseType} ${horizontal}`]?.[
-                handedness
-              ],
-            ].filter(Boolean);
-            expect(
-              findings.map(({ cause, adjustments }) => [cause, ...adjustments]),
-            ).toEqual(expected);
-          }
-        }
-      },
-    );
+describe.each([
+  ['recurve', 'fingers', 'checkTiller'],
+  ['barebow', 'fingers', 'checkTiller'],
+  ['compound', 'fingers', 'checkCamTiming'],
+  ['compound', 'releaseAid', 'checkCamTiming'],
+])('%s with %s', (bowType, releaseType, limbCheck) => {
+  test.each([
+    ['paper', 'right'],
+    ['paper', 'left'],
+    ['bareShaft', 'right'],
+    ['bareShaft', 'left'],
+  ])('all 9 %s observations, %s-handed', (method, handedness) => {
+    for (const vertical of ['high', 'level', 'low']) {
+      for (const horizontal of ['left', 'center', 'right']) {
+        const findings = diagnoseTuning({
+          method,
+          bowType,
+          releaseType,
+          handedness,
+          vertical,
+          horizontal,
+        });
+        const verticalFinding =
+          VERTICAL_FINDINGS[`${method} ${releaseType} ${vertical}`];
+        const expected = [
+          verticalFinding && [...verticalFinding, 'checkClearance', limbCheck],
+          HORIZONTAL_FINDINGS[`${method} ${releaseType} ${horizontal}`]?.[
+            handedness
+          ],
+        ].filter(Boolean);
+        expect(
+          findings.map(({ cause, adjustments }) => [cause, ...adjustments]),
+        ).toEqual(expected);
+      }
+    }
   });
 });

@@ -26,8 +26,7 @@ export const tuning = {
     nockLow: 'The nocking point is too low',
     stiff: 'The arrow is too stiff',
     weak: 'The arrow is too weak',
-    restTooFarLeft: 'The rest is too far left',
-    restTooFarRight: 'The rest is too far right',
+    restMisaligned: 'The rest is out of line with the string',
   },
   adjustments: {
     lowerNockingPoint:
@@ -48,11 +47,13 @@ export const tuning = {
     stiffenPlunger:
       'If you have a pressure button, stiffen it by a quarter turn.',
     moveRestLeft:
-      'Move the rest left by about 0.5\u00a0mm (1/64\u00a0in). If that makes it worse, go the other way.',
+      'Move the rest left, as you face the target, by about 0.5\u00a0mm (1/64\u00a0in). If that makes it worse, go the other way.',
     moveRestRight:
-      'Move the rest right by about 0.5\u00a0mm (1/64\u00a0in). If that makes it worse, go the other way.',
+      'Move the rest right, as you face the target, by about 0.5\u00a0mm (1/64\u00a0in). If that makes it worse, go the other way.',
     checkGrip: 'Relax your bow hand, so that it does not twist the grip.',
     checkCamLean: 'Have a shop check the cams for lean.',
+    checkSpine:
+      'Check your shafts in the spine calculator. With a release aid, this test cannot tell stiff from weak.',
     increaseDrawWeight: 'Add a little draw weight, within the maker’s limits.',
     decreaseDrawWeight:
       'Take off a little draw weight, within the maker’s limits.',
@@ -71,7 +72,7 @@ export const tuning = {
   steps: {
     prepare: {
       title: 'Set the bow up as you shoot it',
-      text: 'Fit everything you compete with, and set the brace height and the centre shot. Use straight arrows, and warm up first.',
+      text: 'Fit everything you shoot with, set the brace height, and line the arrow up with the string as the bow’s maker says. Use straight arrows, and warm up first. If you string-walk, keep to one crawl.',
     },
     hangPaper: {
       title: 'Hang the paper',

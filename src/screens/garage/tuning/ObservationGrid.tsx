@@ -100,6 +100,9 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 3,
     borderColor: 'transparent',
   },
-  paperCell: { backgroundColor: RING_SWATCHES.white.fill },
+  paperCell: {
+    borderColor: colors.divider,
+    backgroundColor: RING_SWATCHES.white.fill,
+  },
   selectedCell: { borderColor: OVERLAY_COLORS.marker },
 }));

@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
@@ -54,7 +54,7 @@ export function StepCard({ title, text, stepKey, log }: Props) {
           </AppText>
         </Tappable>
         <IconButton
-          icon={isEditing ? Check : NotebookPen}
+          icon={isEditing ? ChevronUp : NotebookPen}
           color="accent"
           label={
             isEditing

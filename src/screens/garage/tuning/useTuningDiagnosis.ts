@@ -33,6 +33,12 @@ export function useTuningDiagnosis(
     releaseTypeProps: { value: releaseType, onChange: setReleaseType },
     findings:
       observation &&
-      diagnoseTuning({ ...observation, method, handedness, releaseType }),
+      diagnoseTuning({
+        ...observation,
+        method,
+        bowType,
+        handedness,
+        releaseType,
+      }),
   };
 }
