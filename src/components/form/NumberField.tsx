@@ -13,12 +13,15 @@ import { useUnitConversion, type UnitProps } from './useUnitConversion';
 
 /** The start of a number, before its first digit. */
 const NUMBER_PREFIX_PATTERN = /^-?[.,]?$/;
+/** "1,000", "1.000", "1 000" or "1’000". */
+const GROUPED_INTEGER_PATTERN = /^\s*[1-9]\d{0,2}([.,'’\s]\d{3})+\s*$/;
 
 /** The value is null when the field is blank, and NaN when its text is not a number. */
 interface Props extends FieldProps, FieldBinding<number | null>, UnitProps {
   range: NumberRange;
   isInteger?: boolean;
   placeholder?: string;
+  autoFocus?: boolean;
 }
 
 function getKeyboardProps(
@@ -54,12 +57,15 @@ export function NumberField({
   const [isFocused, setIsFocused] = useState(false);
 
   function parseText(text: string): number | null {
-    const typedValue = parseFraction(text) ?? parseDecimal(text);
+    const typedValue =
+      isInteger && GROUPED_INTEGER_PATTERN.test(text)
+        ? Number(text.replace(/\D/g, ''))
+        : (parseFraction(text) ?? parseDecimal(text));
     return typedValue === null ? null : toStoredValue(typedValue);
   }
 
   function getText(): string {
-    // The typed text, such as "4,", stays for as long as it stands for the value.
+    // The typed text, such as "4,", is displayed while it parses to `value`.
     if (Object.is(parseText(typedText), value)) return typedText;
     return value === null || Number.isNaN(value)
       ? ''

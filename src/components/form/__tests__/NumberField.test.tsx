@@ -74,6 +74,18 @@ test('a fraction of an inch is converted like a decimal', () => {
   expect(input).toHaveDisplayValue('1/8');
 });
 
+test.each([
+  ['1,000', true, 1000],
+  ['1.200', true, 1200],
+  ['1\u202f200 ', true, 1200],
+  ['12,0', true, 12],
+  ['1,200', false, 1.2],
+])('text %p with isInteger %p is %p', (text, isInteger, expected) => {
+  const { input, handleChange } = renderField('metric', null, { isInteger });
+  fireEvent.changeText(input, text);
+  expect(handleChange).toHaveBeenLastCalledWith(expected);
+});
+
 test('a lone minus sign is an error only after blur', () => {
   const { input } = renderField('metric', null);
   fireEvent(input, 'focus');
