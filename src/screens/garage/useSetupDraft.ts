@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -51,6 +51,8 @@ export function useSetupDraft(setup: BowSetup | null) {
   async function saveEdits() {
     if (!setup) return;
     await store.updateRecord('bowSetup', setup, edits);
+    // Retained edits would mask, and at the next save revert, changes from another phone.
+    setEditsBySetupId(current => omit(current, [setupId]));
     showToast({ message: t('garage.selector.saved', { name: setup.name }) });
   }
 
