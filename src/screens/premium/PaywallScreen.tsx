@@ -6,13 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
 import { ListRow } from '../../components/ListRow';
 import { Logo } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SPACING } from '../../theme';
+import { PurchaseControls } from './PurchaseControls';
 import { usePaywall } from './usePaywall';
 import { usePremiumStatusText } from './usePremiumStatusText';
 
@@ -35,37 +34,7 @@ export function PaywallScreen() {
       footer={
         <>
           {errorMessage && <Notice tone="error" message={errorMessage} />}
-          {!isPremium && (
-            <>
-              <ChipRow
-                role="radiogroup"
-                aria-label={t('premium.plan')}
-                isCentered
-              >
-                {paywall.products.map(({ id, period, priceText }) => (
-                  <Chip
-                    key={id}
-                    role="radio"
-                    label={t(`premium.prices.${period}`, { price: priceText })}
-                    isSelected={id === paywall.productId}
-                    onPress={() => paywall.selectProduct(id)}
-                  />
-                ))}
-              </ChipRow>
-              <AppText variant="caption" color="mutedText" isCentered>
-                {t(
-                  isWaiting
-                    ? 'premium.waitingForStore'
-                    : 'premium.renewalTerms',
-                )}
-              </AppText>
-              <Button
-                label={t('premium.subscribe')}
-                isDisabled={isWaiting || paywall.productId === null}
-                onPress={paywall.purchaseProduct}
-              />
-            </>
-          )}
+          {!isPremium && <PurchaseControls {...paywall} />}
           <Button
             variant="text"
             label={t('premium.restore')}
@@ -75,7 +44,7 @@ export function PaywallScreen() {
         </>
       }
     >
-      <View style={styles.hero}>
+      <View style={styles.header}>
         <Logo size={88} />
         <AppText variant="heading">{t('premium.headline')}</AppText>
       </View>
@@ -100,6 +69,6 @@ export function PaywallScreen() {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  header: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   benefits: { gap: SPACING.xs },
 });

@@ -13,6 +13,7 @@ export function usePaywall() {
   const { t } = useTranslation();
   const account = useAccount();
   const { billing } = usePlatform();
+  const isPremium = useIsPremium();
   const [selectedProductId, selectProduct] = useState<string | null>(null);
   const statusQuery = useQuery({
     queryKey: ['billingStatus'],
@@ -22,34 +23,39 @@ export function usePaywall() {
   const productId = selectedProductId ?? products[0]?.id ?? null;
 
   const transaction = useMutation({
-    async mutationFn(askStore: () => Promise<BillingStatus>) {
+    async mutationFn(runTransaction: () => Promise<BillingStatus>) {
       // Fails before the archer is charged if the server cannot be reached.
       await account.syncScheduler.syncNow();
       return isPremiumActive(
-        await submitReceipt(account, await askStore()),
+        await submitReceipt(account, await runTransaction()),
         account.syncScheduler.serverClock.getNow(),
       );
     },
   });
 
+  // A subscriber, such as one whom an operator granted premium, needs no products.
+  const productsError = isPremium ? null : statusQuery.error;
+
   function getErrorMessage(): string | null {
-    const error = transaction.error ?? statusQuery.error;
+    const error = transaction.error ?? productsError;
     if (error instanceof BillingError)
       return t('premium.storeError', { message: error.message });
     if (error) return formatError(error);
     if (transaction.data === false) return t('premium.nothingToRestore');
-    return statusQuery.isSuccess && products.length === 0
+    return !isPremium && statusQuery.isSuccess && products.length === 0
       ? t('errors.purchases_unavailable')
       : null;
   }
 
   return {
-    isPremium: useIsPremium(),
+    isPremium,
     products,
     productId,
     selectProduct,
     isWaiting: transaction.isPending || statusQuery.isPending,
     errorMessage: getErrorMessage(),
+    /** Null unless loading the products failed. */
+    reloadProducts: productsError && (() => statusQuery.refetch()),
     purchaseProduct: () =>
       productId && transaction.mutate(() => billing.purchase(productId)),
     restorePurchase: () => transaction.mutate(() => billing.restore()),
