@@ -10,16 +10,18 @@ import type { FieldBinding } from './useForm';
 
 interface Props {
   bowType: FieldBinding<BowType | null>;
+  bowTypeHint?: string;
   level: FieldBinding<Level | null>;
 }
 
-export function BowAndLevelFields({ bowType, level }: Props) {
+export function BowAndLevelFields({ bowType, bowTypeHint, level }: Props) {
   const { t } = useTranslation();
   return (
     <>
       <ChoiceField
         {...bowType}
         label={t('profile.fields.bowType')}
+        hint={bowTypeHint}
         options={BOW_TYPES}
         getOptionLabel={option => t(`common.bowTypes.${option}`)}
       />

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../overlays/DialogProvider';
 
-/** Asks before the archer leaves a screen that has unsaved changes. */
+/** Requests confirmation before the screen is removed while `hasUnsavedChanges` is true. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): void {
   const { t } = useTranslation();
   const navigation = useNavigation();

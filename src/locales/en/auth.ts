@@ -11,6 +11,7 @@ export const auth = {
     instructions:
       'We sent a {{length}}-digit code to {{email}}. It works for {{minutes}} minutes.',
     label: 'Code',
+    hint: 'No email after a minute? Look in your spam folder.',
     invalid: 'Enter the {{length}} digits from the email.',
     submit: 'Sign in',
     resend: 'Send a new code',

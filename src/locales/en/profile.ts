@@ -4,16 +4,24 @@ export const profile = {
   fields: {
     name: 'Name',
     bowType: 'Bow type',
+    bowTypeHint:
+      'A compound has wheels. A barebow is a recurve without a sight.',
     level: 'Level',
     handedness: 'Handedness',
     handednessHint: 'The hand that draws the string.',
   },
-  sections: { data: 'Your data', account: 'Account', about: 'About' },
+  sections: {
+    settings: 'Settings',
+    data: 'Your data',
+    account: 'Account',
+    about: 'About',
+  },
   units: 'Units',
   unitSystems: { metric: 'Metric', imperial: 'Imperial' },
   unitHints: {
-    metric: 'Metres, centimetres and m/s. Rounds keep their unit.',
-    imperial: 'Yards, inches and mph. Rounds keep their unit.',
+    metric:
+      'Metres, centimetres and m/s. A round shot in yards stays in yards.',
+    imperial: 'Yards, inches and mph. A round shot in metres stays in metres.',
   },
   theme: 'Theme',
   themes: { dark: 'Dark', light: 'Sunlight', system: 'Match phone' },

@@ -5,7 +5,7 @@ import { LoadingState } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useFirstSync } from './useFirstSync';
 
-/** Shown after sign-in, until the first page says whether the account has a profile. */
+/** Shown after sign-in, until the first sync page determines whether the account has a profile. */
 export function FirstSyncScreen() {
   const { t } = useTranslation();
   const { error, retrySync, signOut } = useFirstSync();

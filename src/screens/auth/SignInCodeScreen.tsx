@@ -30,6 +30,7 @@ export function SignInCodeScreen() {
       <TextField
         {...form.bindField('code')}
         label={t('auth.code.label')}
+        hint={t('auth.code.hint')}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

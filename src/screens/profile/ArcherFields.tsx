@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   HANDEDNESS_VALUES,
   profileFieldsSchema,
@@ -10,6 +11,10 @@ import { BowAndLevelFields } from '../../components/form/BowAndLevelFields';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { TextField } from '../../components/form/TextField';
 import type { Form } from '../../components/form/useForm';
+import { BowPicture } from '../garage/drawings/BowPicture';
+
+/** In a shorter window, the picture would move the last fields out of view. */
+const MIN_PICTURE_WINDOW_HEIGHT = 880;
 
 export const archerSchema = profileFieldsSchema.omit({
   role: true,
@@ -29,8 +34,12 @@ interface Props {
 
 export function ArcherFields({ form }: Props) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   return (
     <>
+      {height >= MIN_PICTURE_WINDOW_HEIGHT && (
+        <BowPicture setup={{ bowType: form.values.bowType ?? 'recurve' }} />
+      )}
       <TextField
         {...form.bindField('name')}
         label={t('profile.fields.name')}
@@ -39,6 +48,7 @@ export function ArcherFields({ form }: Props) {
       />
       <BowAndLevelFields
         bowType={form.bindField('bowType')}
+        bowTypeHint={t('profile.fields.bowTypeHint')}
         level={form.bindField('level')}
       />
       <ChoiceField

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../components/overlays/DialogProvider';
 import { useAccount, useDevice } from '../../data/contexts';
 
-/** Returns a function that signs out after saying whether anything is still unsynced. */
+/** Returns a function that signs out after a confirmation that reports pending mutations. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const { authSession } = useDevice();
