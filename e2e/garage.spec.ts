@@ -37,7 +37,7 @@ test('acceptance 5: two marks predict 5.0 at 40 m and refuse 90 m', async ({
   await expectTexts(phone, '≈ 4.84');
 });
 
-test('sight marks continue in the unit of the newest mark', async ({
+test('a new mark starts from the predicted distance, in the unit of the newest mark', async ({
   garagePhone: phone,
 }) => {
   await phone.tapButton(/^Sight marks/);
@@ -46,7 +46,8 @@ test('sight marks continue in the unit of the newest mark', async ({
   await fillFields(phone, { Distance: '20', Mark: '2' });
   await phone.tapButton('Save');
   await expect(phone.getButton(/^20\syd/)).toBeVisible();
-  await addMarks(phone, { 60: '6' });
+  await phone.fillField('Predict a distance', '60');
+  await submitForm(phone, 'Add a mark', { Mark: '6' });
   await expect(phone.getButton(/^60\syd/)).toBeVisible();
 });
 

@@ -10,6 +10,9 @@ async function openGarage(openPhone, archerName) {
 test('an empty garage and a new setup', async ({ phone }) => {
   await phone.openTab('Garage');
   await captureScreen(phone, 'garage-empty');
+  await phone.tapButton(/^Sight marks/);
+  await captureScreen(phone, 'garage-marks-no-setup');
+  await phone.tapButton('Back');
   await phone.tapButton('Add a setup');
   await phone.chooseOption('Barebow');
   await captureScreen(phone, 'garage-form');
@@ -18,6 +21,7 @@ test('an empty garage and a new setup', async ({ phone }) => {
     Tiller: '-40',
   });
   await phone.tapButton('Save');
+  await phone.getText('Enter a number from').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'garage-form-error');
   await phone.fillField('Tiller', '-4');
   await phone.tapButton('Save');
@@ -31,6 +35,9 @@ test('a compound setup in imperial units', async ({ openPhone }) => {
   await captureScreen(phone, 'garage');
   await phone.tapButton(/^Target bow/);
   await captureScreen(phone, 'garage-setup');
+  await phone.tapButton(/^Paper tuning/);
+  await phone.chooseOption('Tail left');
+  await captureScreen(phone, 'garage-paper-compound');
 });
 
 test('calculators', async ({ openPhone }) => {

@@ -14,7 +14,7 @@ export const spine = {
     'It covers arrows of {{min}} to {{max}}\u00a0in, so there is no suggestion.',
   weightOutside:
     'It covers {{min}} to {{max}}\u00a0lb. This bow and point count as {{weightLb}}\u00a0lb.',
-  matches: {
+  ratings: {
     stiff: 'Your {{spine}} arrows are stiffer than this range.',
     matched: 'Your {{spine}} arrows are in this range.',
     weak: 'Your {{spine}} arrows are weaker than this range.',
@@ -49,7 +49,7 @@ export const foc = {
 export const sightMarks = {
   chart: 'Your sight marks by distance, with the predicted curve',
   picture: 'A sight and its scale',
-  legend: 'Dots are measured · Dashes are predicted',
+  legend: 'Dots are measured · Dashes\u00a0are\u00a0predicted',
   needsSetup: 'Sight marks belong to a setup',
   empty: {
     title: 'No marks yet',
@@ -61,7 +61,8 @@ export const sightMarks = {
   delete: 'Delete mark',
   deleted: 'Mark deleted',
   mark: 'Mark',
-  markHint: 'The number on your sight’s scale, or your crawl.',
+  markHint:
+    'The number on your sight’s scale. Without a sight, your crawl: how far below the arrow you hold the string.',
   predictFor: 'Predict a distance',
   measured: 'Measured',
   predicted: 'Predicted',
@@ -98,7 +99,7 @@ export const wind = {
     'Where to aim on the face, and where the wind takes an arrow aimed at the middle',
   aimMarker: 'Aim here',
   driftMarker: 'Drift',
-  direction: 'Wind from (12 is the target)',
+  direction: 'Wind from (target at 12)',
   hour: '{{hour}} o’clock',
   speed: 'Wind speed',
   speedUnit: 'Speed unit',

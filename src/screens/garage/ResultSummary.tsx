@@ -6,7 +6,7 @@ interface Props extends PropsWithChildren {
   headline?: string;
 }
 
-/** The answer under a picture. Its minimum height keeps the fields below still during typing. */
+/** A calculator's result. Its minimum height prevents a layout shift during typing. */
 export function ResultSummary({ headline, children }: Props) {
   return (
     <View aria-live="polite" style={styles.summary}>

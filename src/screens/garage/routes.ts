@@ -23,6 +23,8 @@ export type GarageParamList = {
   SightMarks: SetupParams;
   SightMarkForm: {
     setupId: string;
+    /** The initial distance of a new mark, in `distanceUnit`. */
+    distance: number | null;
     distanceUnit: DistanceUnit;
     editedMark?: SightMark;
   };

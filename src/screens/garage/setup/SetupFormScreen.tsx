@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EqualColumns } from '../../../components/EqualColumns';
 import { TextField } from '../../../components/form/TextField';
 import { Screen } from '../../../components/Screen';
-import { AppText } from '../../../components/AppText';
 import { BowPicture } from '../drawings/BowPicture';
 import {
   BowDetailFields,

@@ -61,11 +61,13 @@ export function SightCard({ settings, unit }: Props) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  columns: { flexDirection: 'row', gap: SPACING.xl },
+  columns: { flexDirection: 'row', gap: SPACING.lg },
   column: { flex: 1 },
   row: {
     minHeight: 34,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     borderBottomWidth: 1,

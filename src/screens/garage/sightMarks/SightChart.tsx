@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { difference, range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import {
   readSightCurve,
@@ -53,12 +53,16 @@ export function SightChart({
         series={[
           { points: toChartPoints(sampleCurve(curve)), line: 'dashed' },
           {
-            points: toChartPoints(currentMarks),
+            points: toChartPoints(difference(currentMarks, outliers)),
             line: 'none',
             marker: 'filled',
             color: 'text',
           },
-          { points: toChartPoints(outliers), color: 'warning' },
+          {
+            points: toChartPoints(outliers),
+            marker: 'hollow',
+            color: 'warning',
+          },
           { points: toChartPoints(predictions), marker: 'hollow' },
         ]}
       />

@@ -16,7 +16,7 @@ import { getDistanceRange, useSightMarkForm } from './useSightMarkForm';
 
 export function SightMarkFormScreen() {
   const { t } = useTranslation();
-  const { form, editedMark, deleteMark } = useSightMarkForm();
+  const { form, editedMark, autoFocusField, deleteMark } = useSightMarkForm();
   const { distanceUnit, mark } = form.values;
   return (
     <Screen
@@ -45,6 +45,7 @@ export function SightMarkFormScreen() {
           label={t('garage.distance')}
           range={getDistanceRange(distanceUnit)}
           unit={t(`common.units.${distanceUnit}`)}
+          autoFocus={autoFocusField === 'distance'}
         />
         <ChoiceField
           {...form.bindField('distanceUnit')}
@@ -58,6 +59,7 @@ export function SightMarkFormScreen() {
         label={t('garage.sightMarks.mark')}
         hint={t('garage.sightMarks.markHint')}
         range={SIGHT_MARK_RANGE}
+        autoFocus={autoFocusField === 'mark'}
       />
     </Screen>
   );

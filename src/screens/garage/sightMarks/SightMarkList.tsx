@@ -48,6 +48,7 @@ export function SightMarkList({ setupId, marks, selector }: Props) {
   const openForm = (editedMark?: SightMark) =>
     navigation.navigate('SightMarkForm', {
       setupId,
+      distance: distance.baseValue === null ? null : distance.fieldProps.value,
       distanceUnit: distance.unit,
       editedMark,
     });

@@ -57,14 +57,14 @@ export function useSightMarkForm() {
   const { clock } = usePlatform();
   const showToast = useToast();
   const navigation = useAppNavigation();
-  const { setupId, distanceUnit, editedMark } =
+  const { setupId, editedMark, ...initialDistance } =
     useRouteParams<'SightMarkForm'>();
 
   const form = useForm({
     schema: createMarkSchema,
     initialValues: editedMark
       ? getMarkValues(editedMark)
-      : { distance: null, distanceUnit, mark: null },
+      : { ...initialDistance, mark: null },
     async onSubmit({ distance, ...values }) {
       const fields = {
         ...values,
@@ -98,5 +98,12 @@ export function useSightMarkForm() {
     });
   }
 
-  return { form, editedMark, deleteMark };
+  const firstBlankField =
+    initialDistance.distance === null ? 'distance' : 'mark';
+  return {
+    form,
+    editedMark,
+    autoFocusField: editedMark ? null : firstBlankField,
+    deleteMark,
+  };
 }

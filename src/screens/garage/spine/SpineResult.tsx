@@ -48,7 +48,7 @@ export function SpineResult({ input, invalidName, range, ownSpine }: Props) {
     );
   }
 
-  const match = ownSpine === null ? null : classifySpine(ownSpine, range);
+  const rating = ownSpine === null ? null : classifySpine(ownSpine, range);
   const isAdjusted = weightLb !== Math.round(input.drawWeightLb);
   return (
     <ResultSummary
@@ -67,10 +67,10 @@ export function SpineResult({ input, invalidName, range, ownSpine }: Props) {
           }),
         ]}
       />
-      {match && (
+      {rating && (
         <StatsLine
-          color={match === 'matched' ? 'success' : 'warning'}
-          parts={[t(`garage.spine.matches.${match}`, { spine: ownSpine })]}
+          color={rating === 'matched' ? 'success' : 'warning'}
+          parts={[t(`garage.spine.ratings.${rating}`, { spine: ownSpine })]}
         />
       )}
     </ResultSummary>
