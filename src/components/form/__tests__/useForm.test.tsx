@@ -46,7 +46,7 @@ test('a ServiceError appears under submitErrorField, and the values stay unsaved
   await act(result.current.submitForm);
   expect(result.current.bindField('name')).toMatchObject({
     value: 'Indoor',
-    error: expect.stringContaining('connection'),
+    error: expect.stringContaining('You are offline'),
   });
   expect(result.current.hasUnsavedChanges).toBe(true);
 });
