@@ -23,9 +23,11 @@ interface TimerReading {
   remainingMs: number;
 }
 
+export type BlastCount = 1 | 2 | 3;
+
 interface TimerSignal {
   elapsedMs: number;
-  blastCount: 1 | 2 | 3;
+  blastCount: BlastCount;
 }
 
 function getLineDurationMs(timing: EndTiming): number {

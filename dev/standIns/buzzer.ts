@@ -1,6 +1,6 @@
-import type { BlastCount } from '../../src/platform/platformServices';
+import type { BlastCount } from '../../core/training';
 
-const SOUND_URLS = import.meta.glob<string>('../../assets/sounds/raw/*.mp3', {
+const SOUND_URLS = import.meta.glob<string>('../../assets/sounds/raw/*.wav', {
   eager: true,
   import: 'default',
   // Data URLs play offline, as a phone's bundled sounds do.
@@ -9,6 +9,6 @@ const SOUND_URLS = import.meta.glob<string>('../../assets/sounds/raw/*.mp3', {
 
 export function playBuzzer(blastCount: BlastCount): Promise<void> {
   return new Audio(
-    SOUND_URLS[`../../assets/sounds/raw/buzzer_${blastCount}.mp3`],
+    SOUND_URLS[`../../assets/sounds/raw/buzzer_${blastCount}.wav`],
   ).play();
 }

@@ -1,6 +1,7 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
+import type { BlastCount } from '../../core/training';
 import type { Billing } from './billing';
 import type { Camera, VideoFile } from './camera';
 import type { Files, PickedDocument, SharedFile } from './files';
@@ -20,8 +21,6 @@ export interface Clock {
 }
 
 export type HapticCue = 'tap' | 'success' | 'warning';
-
-export type BlastCount = 1 | 2 | 3;
 
 export interface DatePickerProps {
   label: string;

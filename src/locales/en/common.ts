@@ -43,7 +43,12 @@ export const common = {
     numberRange: 'Enter a number from {{min}} to {{max}}.',
     integerRange: 'Enter a whole number from {{min}} to {{max}}.',
   },
-  notificationChannels: { reminders: 'Training reminders', matches: 'Duels' },
+  notificationChannels: {
+    reminders: 'Training reminders',
+    matches: 'Duels',
+    timer_one: 'Shot timer: {{count}} blast',
+    timer_other: 'Shot timer: {{count}} blasts',
+  },
   percent: '{{value}}%',
   quantity: '{{value}}\u00a0{{unit}}',
   units: {

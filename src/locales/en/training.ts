@@ -9,6 +9,8 @@ const { checkpoints } = formAnalysis;
 export const training = {
   sectionTitle: 'Practice',
   minutes: '{{count}}\u00a0min',
+  notificationsDenied:
+    'Allow notifications for Nockline in your phone’s settings, then try again.',
   skills: {
     warmUp: 'Warm-up',
     ...checkpoints,
@@ -87,6 +89,10 @@ export const training = {
       warning: 'Time is short',
       finished: 'Stop and collect',
       paused: 'Paused',
+    },
+    alarmPermission: {
+      title: 'Hear it with your phone locked',
+      message: 'Allow notifications and alarms',
     },
     endNumber: 'End {{endNumber}}',
     start: 'Start',

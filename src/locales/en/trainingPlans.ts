@@ -130,7 +130,5 @@ export const trainingPlans = {
     time: 'Remind me at',
     hour: '{{hour}}:00',
     title: 'Today’s session: {{title}}',
-    denied:
-      'Allow notifications for Nockline in your phone’s settings, then try again.',
   },
 };

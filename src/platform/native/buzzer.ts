@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
-import type { BlastCount } from '../platformServices';
+import type { BlastCount } from '../../../core/training';
 
 function loadSound(fileName: string): Promise<Sound> {
   return new Promise((resolve, reject) => {
@@ -26,7 +26,7 @@ export async function playBuzzer(blastCount: BlastCount): Promise<void> {
   // `mixWithOthers` that only a recording category accepts, and the whole call fails.
   const mixWithOthers = Platform.OS !== 'ios';
   if (!isMicrophoneActive) Sound.setCategory('Playback', mixWithOthers);
-  const sound = await loadSound(`buzzer_${blastCount}.mp3`);
+  const sound = await loadSound(`buzzer_${blastCount}.wav`);
   // On iOS, the library replays an unreleased sound on every audio route change.
   sound.play(() => sound.release());
 }

@@ -1,47 +1,98 @@
 import notifee, {
   AlarmType,
+  AndroidCategory,
   AndroidImportance,
+  AndroidNotificationSetting,
   AuthorizationStatus,
   TriggerType,
+  type NotificationSettings,
+  type TimestampTrigger,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
+import { SECOND_MS } from '../../../core/durations';
 import { i18n } from '../../i18n';
-import type { Notifications } from '../notifications';
+import type { LocalNotification, Notifications } from '../notifications';
+
+/** Notifee rejects a timestamp that has passed by the time it is validated. */
+const MIN_TRIGGER_DELAY_MS = 50;
+
+function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+/** A channel's sound is fixed at its creation, so each buzzer has a channel of its own. */
+function getAndroidChannel({ channel, blastCount }: LocalNotification) {
+  return {
+    id: blastCount ? `${channel}_${blastCount}` : channel,
+    name: i18n.t(`common.notificationChannels.${channel}`, {
+      count: blastCount,
+    }),
+    importance: AndroidImportance.HIGH,
+    // Notifee's default is silence.
+    sound: blastCount ? `buzzer_${blastCount}` : 'default',
+  };
+}
+
+function createTrigger(
+  timestampMs: number,
+  isAlarm: boolean,
+): TimestampTrigger {
+  return {
+    type: TriggerType.TIMESTAMP,
+    // On iOS Notifee truncates to whole seconds, which would fire early or not at all.
+    timestamp:
+      Platform.OS === 'ios'
+        ? Math.ceil(timestampMs / SECOND_MS) * SECOND_MS
+        : timestampMs,
+    // Doze defers the default WorkManager job, and limits the rate of all alarms but an alarm clock.
+    alarmManager: {
+      type: isAlarm
+        ? AlarmType.SET_ALARM_CLOCK
+        : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+    },
+  };
+}
 
 export const notifeeNotifications: Notifications = {
-  async requestPermission() {
-    const { authorizationStatus } = await notifee.requestPermission();
-    return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+  requestPermission: async () =>
+    isAuthorized(await notifee.requestPermission()),
+
+  async hasAlarmPermission() {
+    const settings = await notifee.getNotificationSettings();
+    // `android.alarm` is always enabled on iOS and before Android 12.
+    return (
+      isAuthorized(settings) &&
+      settings.android.alarm === AndroidNotificationSetting.ENABLED
+    );
   },
 
-  async scheduleNotification({ id, channel, title, body, date }) {
-    const channelId = await notifee.createChannel({
-      id: channel,
-      name: i18n.t(`common.notificationChannels.${channel}`),
-      importance: AndroidImportance.HIGH,
-      // Notifee's default is silence, and a channel's sound cannot be changed later.
-      sound: 'default',
-    });
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+
+  async scheduleNotification(localNotification) {
+    const { id, channel, title, body, date, blastCount } = localNotification;
+    const isAlarm = blastCount !== undefined;
+    const androidChannel = getAndroidChannel(localNotification);
+    const { sound } = androidChannel;
     const notification = {
       id: `${channel}:${id}`,
       title,
       body,
       android: {
-        channelId,
+        channelId: await notifee.createChannel(androidChannel),
         smallIcon: 'ic_notification',
         pressAction: { id: 'default' },
         // Android 7 has no channels.
-        sound: 'default',
+        sound,
+        ...(isAlarm && { category: AndroidCategory.ALARM }),
       },
-      ios: { sound: 'default' },
+      ios: { sound: isAlarm ? `${sound}.wav` : sound },
     };
-    const timestamp = date?.getTime() ?? 0;
-    await (timestamp > Date.now()
-      ? notifee.createTriggerNotification(notification, {
-          type: TriggerType.TIMESTAMP,
-          timestamp,
-          // Doze defers the default WorkManager job, and an exact alarm needs a permission.
-          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-        })
+    const timestampMs = date?.getTime() ?? 0;
+    await (timestampMs > Date.now() + MIN_TRIGGER_DELAY_MS
+      ? notifee.createTriggerNotification(
+          notification,
+          createTrigger(timestampMs, isAlarm),
+        )
       : notifee.displayNotification(notification));
   },
 

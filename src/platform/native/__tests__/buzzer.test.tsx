@@ -20,7 +20,7 @@ function mockSound(loadError = null) {
 test('a sound is released once its playback ends', async () => {
   const sound = mockSound();
   await playBuzzer(2);
-  expect(Sound.mock.lastCall[0]).toBe('buzzer_2.mp3');
+  expect(Sound.mock.lastCall[0]).toBe('buzzer_2.wav');
   expect(sound.release).not.toHaveBeenCalled();
 
   const [finishPlayback] = sound.play.mock.lastCall;

@@ -17,7 +17,7 @@ export function ReminderSetting() {
 
   const setIsEnabled = async (isEnabled: boolean) => {
     if (isEnabled && !(await notifications.requestPermission())) {
-      showToast({ message: t('training.reminders.denied'), isError: true });
+      showToast({ message: t('training.notificationsDenied'), isError: true });
     } else {
       await saveSettings({ ...settings, isEnabled });
     }

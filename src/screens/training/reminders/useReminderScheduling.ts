@@ -4,8 +4,9 @@ import { useAccount, useDevice } from '../../../data/contexts';
 import type { Schedule } from '../../../data/training/planQueries';
 import { useIsPremium } from '../../../data/useIsPremium';
 import { usePlatform } from '../../../platform/PlatformContext';
+import { replaceNotifications } from '../../../platform/replaceNotifications';
 import { useToday } from '../../../platform/useToday';
-import { listReminders, replaceReminders } from './reminders';
+import { listReminders } from './reminders';
 import { useReminderSettings } from './useReminderSettings';
 
 /** `schedule` is undefined while it loads. Signing out cancels every reminder. */
@@ -24,7 +25,9 @@ export function useReminderScheduling(
     const sessions =
       schedule && settings.isEnabled && isPremium ? schedule.sessions : [];
     const reminders = listReminders(sessions, settings.hour, clock.getNow());
-    replaceReminders(notifications, reminders).catch(reportUnexpectedError);
+    replaceNotifications(notifications, 'reminders', reminders).catch(
+      reportUnexpectedError,
+    );
   }, [schedule, settings, isPremium, today, clock, notifications]);
 
   useEffect(
@@ -32,7 +35,9 @@ export function useReminderScheduling(
       // Android also unmounts the app when it destroys the activity; reminders must outlive that.
       if (authSession.state.getState().credentials?.accountId === accountId)
         return;
-      replaceReminders(notifications, []).catch(reportUnexpectedError);
+      replaceNotifications(notifications, 'reminders', []).catch(
+        reportUnexpectedError,
+      );
     },
     [authSession, accountId, notifications],
   );

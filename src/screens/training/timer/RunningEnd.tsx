@@ -53,7 +53,6 @@ export function RunningEnd({
   const { phase, lineIndex, remainingMs, isPaused, togglePause, finishLine } =
     useEndTimer(timing);
 
-  // Nobody may shoot while the clock is stopped.
   const light = isPaused ? 'red' : PHASE_LIGHTS[phase];
   const { fill, foreground: color } = SIGNAL_SWATCHES[light];
   const isFinished = phase === 'finished';

@@ -10,6 +10,7 @@ import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
 import { useDevice } from '../../../data/contexts';
 import { useStoredSettings } from '../../../data/useStoredSettings';
+import { AlarmPermissionRow } from './AlarmPermissionRow';
 import { RunningEnd } from './RunningEnd';
 import {
   DEFAULT_TIMER_SETTINGS,
@@ -114,6 +115,7 @@ function ShotTimer(options: ShotTimerOptions) {
         value={isSoundEnabled}
         onChange={isEnabled => updateSettings({ isSoundEnabled: isEnabled })}
       />
+      {isSoundEnabled && <AlarmPermissionRow />}
     </Screen>
   );
 }

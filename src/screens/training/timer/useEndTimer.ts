@@ -1,36 +1,42 @@
 import { useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
 import { SECOND_MS } from '../../../../core/durations';
 import {
   getLineDeadlineMs,
   getTimerReading,
   listTimerSignals,
+  type BlastCount,
   type EndTiming,
 } from '../../../../core/training';
 import { reportUnexpectedError } from '../../../crashReporting';
 import { useDevice } from '../../../data/contexts';
 import { useHaptics } from '../../../data/useHaptics';
 import { usePlatform } from '../../../platform/PlatformContext';
-import type { BlastCount } from '../../../platform/platformServices';
 import { useStopwatch } from '../../../platform/useStopwatch';
+import { useBackgroundSignals } from './useBackgroundSignals';
 
-/** A later call to walk up or to shoot would mislead the line. The stop signal always sounds. */
+/** A later walk-up or shoot signal is dropped. The stop signal has no such limit. */
 const MAX_SIGNAL_DELAY_MS = 3 * SECOND_MS;
 
 /** Runs one end from the moment of mounting. */
 export function useEndTimer(timing: EndTiming) {
   const { playBuzzer } = usePlatform();
-  const { settings } = useDevice();
+  const { isSoundEnabled } = useStore(useDevice().settings);
   const triggerHaptic = useHaptics();
   const [isPaused, setIsPaused] = useState(false);
   const previousElapsedMsRef = useRef(-1);
   const stopwatch = useStopwatch(SECOND_MS, handleTick);
   const { startStopwatch, stopStopwatch } = stopwatch;
   const reading = getTimerReading(timing, stopwatch.elapsedMs);
+  const areSignalsScheduled = useBackgroundSignals(
+    timing,
+    !isPaused && isSoundEnabled,
+    stopwatch.getElapsedMs,
+  );
 
   function playSignal(blastCount: BlastCount) {
     triggerHaptic(blastCount === 1 ? 'success' : 'warning');
-    if (settings.getState().isSoundEnabled)
-      playBuzzer(blastCount).catch(reportUnexpectedError);
+    if (isSoundEnabled) playBuzzer(blastCount).catch(reportUnexpectedError);
   }
 
   function handleTick(elapsedMs: number) {
@@ -45,6 +51,8 @@ export function useEndTimer(timing: EndTiming) {
       .at(-1);
 
     if (phase === 'finished') stopStopwatch();
+    // This includes the tick on returning to the app, which precedes the next render.
+    if (areSignalsScheduled) return;
     if (
       dueSignal &&
       (phase === 'finished' ||
