@@ -20,10 +20,12 @@ export const IMPORT_LIMITS = {
 export const MAX_FILE_NAME_LENGTH = 255;
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+/** The part of the ten ring that scores 10. */
+export const TEN_RINGS = ['inner', 'whole'] as const;
 export const FILE_FORMATS = ['myTargets', 'sheet', 'nockline'] as const;
 
 /** The statuses in which a job is queued or running. */
-export const JOB_STATUSES = ['reading', 'importing', 'undoing'] as const;
+const JOB_STATUSES = ['reading', 'importing', 'undoing'] as const;
 export const IMPORT_STATUSES = [
   'uploading',
   ...JOB_STATUSES,
@@ -34,6 +36,7 @@ export const IMPORT_STATUSES = [
 ] as const;
 
 export type DateOrder = (typeof DATE_ORDERS)[number];
+export type TenRing = (typeof TEN_RINGS)[number];
 export type FileFormat = (typeof FILE_FORMATS)[number];
 export type JobStatus = (typeof JOB_STATUSES)[number];
 export type ImportStatus = (typeof IMPORT_STATUSES)[number];
@@ -66,6 +69,8 @@ const lineErrorSchema = z.object({
     'distance',
     'face',
     'score',
+    'scoringSystem',
+    'ambiguousTotal',
     'position',
     'endNumber',
     'columnCount',
@@ -87,6 +92,7 @@ const importFailureSchema = z.object({
     'noScores',
     'severalArchers',
     'ambiguousDates',
+    'ambiguousTens',
     'unknownArchive',
     'damagedArchive',
     'newerVersion',
@@ -109,7 +115,7 @@ const roundPreviewSchema = z.object({
   arrowCount: z.int(),
 });
 
-/** Except for `existingRoundCount`, the figures cover only what the import adds. */
+/** Except for the existing and the similar rounds, the figures cover only what the import adds. */
 const importSummarySchema = z.object({
   format: z.enum(FILE_FORMATS),
   roundCount: z.int(),
@@ -120,10 +126,21 @@ const importSummarySchema = z.object({
     z.object({ entity: z.enum(ENTITY_NAMES), count: z.int() }),
   ),
   existingRoundCount: z.int(),
+  /** Rounds that are left out because each may be a correction of one in the account. */
+  similarRoundCount: z.int(),
+  /** The newest 20. */
+  similarRounds: z.array(roundPreviewSchema.extend({ storedTotal: z.int() })),
   firstStartedAt: timestampSchema.nullable(),
   /** Newest first. */
   latestRounds: z.array(roundPreviewSchema),
   lineErrorCount: z.int(),
+});
+
+/** The archer's answers where a file is ambiguous. */
+const importChoicesSchema = z.object({
+  dateOrder: z.enum(DATE_ORDERS).optional(),
+  tenRing: z.enum(TEN_RINGS).optional(),
+  addsSimilarRounds: z.boolean().optional(),
 });
 
 const newImportSchema = z.object({
@@ -154,6 +171,7 @@ const importSchema = listedImportSchema.extend({
 export type LineError = z.infer<typeof lineErrorSchema>;
 export type ImportFailure = z.infer<typeof importFailureSchema>;
 export type ImportSummary = z.infer<typeof importSummarySchema>;
+export type ImportChoices = z.infer<typeof importChoicesSchema>;
 export type NewImport = z.infer<typeof newImportSchema>;
 export type ListedImport = z.infer<typeof listedImportSchema>;
 export type FileImport = z.infer<typeof importSchema>;
@@ -196,9 +214,9 @@ export const getImportEndpoint = defineEndpoint({
 export const previewImportEndpoint = defineEndpoint({
   method: 'POST',
   path: '/imports/:id/preview',
-  summary: 'Read the file again, after a failure or with a date order',
+  summary: 'Read the file again, after a failure or with further choices',
   params,
-  body: z.object({ dateOrder: z.enum(DATE_ORDERS).optional() }),
+  body: importChoicesSchema,
   response: importSchema,
 });
 

@@ -10,8 +10,8 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { EntityName } from '../../../core/protocol/entities/registry';
 import {
-  DATE_ORDERS,
   IMPORT_STATUSES,
+  type ImportChoices,
   type ImportFailure,
   type ImportSummary,
   type LineError,
@@ -31,7 +31,7 @@ export const imports = pgTable(
     sizeBytes: integer().notNull(),
     receivedBytes: integer().notNull().default(0),
     timeZone: text().notNull(),
-    dateOrder: text({ enum: DATE_ORDERS }),
+    choices: json().$type<ImportChoices>().notNull().default({}),
     status: text({ enum: IMPORT_STATUSES }).notNull(),
     progress: real().notNull().default(0),
     summary: json().$type<ImportSummary>(),

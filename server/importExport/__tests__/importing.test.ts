@@ -159,6 +159,81 @@ test('an ambiguous date waits for an answer', async () => {
   ]);
 });
 
+test("a compound archer's indoor round waits for its ten ring, and keeps the earlier answer", async () => {
+  account = await backend.createAccount({ bowType: 'compound' });
+  const { id } = await previewFile(
+    account,
+    'Date,Distance,Bow,1\n01/02/2024,18,Old recurve,9\n01/03/2024,18,Hoyt,10',
+  );
+  const { failure } = await runImportStep(account, id, 'preview', {
+    dateOrder: 'dayFirst',
+  });
+  expect(failure).toEqual({ cause: 'ambiguousTens', line: 3 });
+  const { summary } = await runImportStep(account, id, 'preview', {
+    tenRing: 'inner',
+  });
+  expect(
+    summary.latestRounds.map(round => round.stages[0].scoringSystem),
+  ).toEqual(['10_zone_compound', '10_zone']);
+});
+
+describe('a round that is imported again', () => {
+  const SHEET = `Date,Distance,Arrows
+2024-03-14,18,X 9 8
+,,9 9 7
+,,8 7 7
+,,10 9 6`;
+
+  test.each(
+    Object.entries({
+      'an arrow': SHEET.replace('9 9 7', '9 9 9'),
+      'a missing end': SHEET.replace(',,8', ',,5 5 4\n,,8'),
+      'the distance': SHEET.replace(',18,', ',25,'),
+      'the date': SHEET.replace('2024-03', '2024-05'),
+    }),
+  )(
+    'is skipped and reported after a correction of %s',
+    async (_part, correctedSheet) => {
+      await importFile(account, SHEET);
+      const { summary } = await importFile(
+        account,
+        correctedSheet,
+        'Asia/Seoul',
+      );
+      expect(summary).toMatchObject({
+        roundCount: 0,
+        existingRoundCount: 0,
+        similarRoundCount: 1,
+        similarRounds: [{ storedTotal: 99 }],
+      });
+      expect(await listRounds()).toMatchObject([{ total: 99 }]);
+    },
+  );
+
+  test('is added if the archer says that it is another round, or has deleted the first', async () => {
+    const correctedSheet = SHEET.replace('9 9 7', '9 9 9');
+    const firstImport = await importFile(account, SHEET);
+    const { id } = await previewFile(account, correctedSheet);
+    const { summary } = await runImportStep(account, id, 'preview', {
+      addsSimilarRounds: true,
+    });
+    expect(summary).toMatchObject({ roundCount: 1, similarRoundCount: 0 });
+
+    await runImportStep(account, firstImport.id, 'undo');
+    await importFile(account, correctedSheet);
+    expect(await listRounds()).toMatchObject([{ total: 101 }]);
+  });
+
+  test('is told from a second round of the same day', async () => {
+    await importFile(account, SHEET);
+    await importFile(
+      account,
+      'Date,Distance,Arrows\n2024-03-14,18,9 9 7\n,,9 8 7\n,,X 9 8\n,,10 7 6',
+    );
+    expect(await listRounds()).toHaveLength(2);
+  });
+});
+
 test('a failure in a later batch imports nothing, and a retry imports everything', async () => {
   const file = `${createNinesSheet(150)}2024-03-14,18,7`;
   await database.execute(

@@ -3,7 +3,7 @@ import {
   createMyTargetsCsv,
   MY_TARGETS_COLUMNS,
 } from '../../../dev/testing/scoreFiles';
-import { listEndLabels, parseText } from './parseHelpers';
+import { getFailure, listEndLabels, parseText } from './parseHelpers';
 
 const parseRows = (rows, options = undefined) =>
   parseText(createMyTargetsCsv(rows), options);
@@ -182,6 +182,60 @@ test.each([
     ),
   );
   expect(rounds[0].fields.formatId).toBe(formatId);
+});
+
+describe('an indoor round with a compound bow', () => {
+  const options = { isCompoundBow: () => true };
+  const createRound = (labels, cells = {}) =>
+    createMyTargetsCsv(createEnds(Array(20).fill(labels), cells));
+
+  test.each([
+    ['wa18', 'wa18_compound', {}],
+    [
+      'wa18_triple',
+      'wa18_compound_triple',
+      { Target: 'WA Vertical 3 Spot (40cm)' },
+    ],
+    [
+      'portsmouth',
+      'portsmouth_compound',
+      {
+        'Standard round': 'Portsmouth',
+        Distance: '20yd',
+        Target: 'WA Full (60cm)',
+      },
+    ],
+  ])('is %s or %s as tenRing says', (wholeTenId, innerTenId, cells) => {
+    const text = createRound('10 10 9', cells);
+    const getFormatId = tenRing =>
+      parseText(text, { ...options, tenRing }).rounds[0].fields.formatId;
+    expect(getFailure(text, options)).toEqual({
+      cause: 'ambiguousTens',
+      line: 2,
+    });
+    expect(['whole', 'inner'].map(getFormatId)).toEqual([
+      wholeTenId,
+      innerTenId,
+    ]);
+  });
+
+  test.each([
+    ['wa18', 'an X', 'X 10 9', {}],
+    ['wa18', 'tens outside the inner ring', '10 10 10', { x: 0.09 }],
+    ['wa18_compound', 'nines in the ten ring', '9 9 9', { x: 0.09 }],
+    [
+      'wa18_compound',
+      'that name',
+      '10 10 9',
+      { 'Standard round': 'WA 18m Compound' },
+    ],
+  ])(
+    'is %s without tenRing if it has %s',
+    (formatId, _evidence, labels, cells) => {
+      const { rounds } = parseText(createRound(labels, cells), options);
+      expect(rounds[0].fields.formatId).toBe(formatId);
+    },
+  );
 });
 
 test('does not count an X on a field face as 10', () => {

@@ -14,7 +14,7 @@ import { equalsAny, type Queryable } from '../../db/database';
 import { ends, rounds } from '../../db/schema/rounds';
 import { isLiveRecordOf } from '../../sync/liveRecords';
 import { ARROW_COLUMNS, type ArrowColumn } from '../archiveFormat';
-import { selectSetupNames } from '../setupNames';
+import { listSetups } from '../setupQueries';
 import { iteratePages } from './pagination';
 
 const ROUNDS_PER_PAGE = 20;
@@ -82,7 +82,7 @@ export async function* generateArrowsCsv(
     ...CSV_OPTIONS,
     bom: true,
   });
-  const setups = await selectSetupNames(database, accountId);
+  const setups = await listSetups(database, accountId);
   const pages = iteratePages(database, {
     table: rounds,
     condition: isLiveRecordOf(rounds, accountId),

@@ -1,8 +1,6 @@
-import { readFile, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { eq, sql } from 'drizzle-orm';
 import type { JobStatus } from '../../../core/protocol/imports';
-import { getDisplayUnit } from '../../../core/units';
-import { findProfile } from '../../account/profileQueries';
 import { getOnlyRow, type Queryable } from '../../db/database';
 import { accounts } from '../../db/schema/accounts';
 import {
@@ -13,10 +11,10 @@ import {
 import type { BaseDependencies } from '../../dependencies';
 import { writeRecords } from '../../sync/writeRecords';
 import { ImportError } from '../parsing/parseErrors';
-import { parseScoreFile } from '../parsing/parseScoreFile';
 import { applyPlan } from './applyPlan';
 import { getImportFilePath } from './importPaths';
 import { NO_JOB, updateJobImport, type ImportChanges } from './importQueue';
+import { parseUpload } from './parseUpload';
 import { planImport } from './planImport';
 import { removeImportedRecords } from './removeImportedRecords';
 import { summarizePlan } from './summarizePlan';
@@ -39,15 +37,6 @@ async function updateOwnImport(
     throw new ImportError({ cause: 'interrupted' });
 }
 
-async function parseUpload(context: StepContext) {
-  const { database, mediaDirectory, fileImport } = context;
-  const { ownerId, dateOrder, timeZone } = fileImport;
-  const profile = await findProfile(database, ownerId);
-  const distanceUnit = getDisplayUnit('m', profile?.units ?? 'metric');
-  const bytes = await readFile(getImportFilePath(mediaDirectory, fileImport));
-  return parseScoreFile(bytes, { dateOrder, timeZone, distanceUnit });
-}
-
 /** Commits the writes of `runStep` and the changes that it returns together, or neither. */
 function commitStep(
   { database, jobId, fileImport }: StepContext,
@@ -66,8 +55,8 @@ function commitStep(
 
 async function previewFile(context: StepContext): Promise<void> {
   const { database, jobId, fileImport } = context;
-  const file = await parseUpload(context);
-  const plan = await planImport(database, fileImport.ownerId, file);
+  const file = await parseUpload(context, fileImport);
+  const plan = await planImport(database, fileImport, file);
   await updateOwnImport(database, jobId, {
     ...NO_JOB,
     status: 'ready',
@@ -78,11 +67,11 @@ async function previewFile(context: StepContext): Promise<void> {
 
 async function importFile(context: StepContext): Promise<void> {
   const { mediaDirectory, fileImport } = context;
-  const file = await parseUpload(context);
+  const file = await parseUpload(context, fileImport);
   await commitStep(context, async job => {
     const { transaction, accountId } = job;
     // The account may have changed since the preview.
-    const plan = await planImport(transaction, accountId, file);
+    const plan = await planImport(transaction, fileImport, file);
     const recordIds = await applyPlan(job, plan);
     await transaction.insert(importUndoLogs).values({
       importId: fileImport.id,

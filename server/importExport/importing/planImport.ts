@@ -8,8 +8,9 @@ import {
   type EntityName,
 } from '../../../core/protocol/entities/registry';
 import type { RoundFields } from '../../../core/protocol/entities/round';
-import { sumArrowValues } from '../../../core/scoring';
+import { sumArrowValues, tallyRound } from '../../../core/scoring';
 import type { Queryable } from '../../db/database';
+import type { ImportRow } from '../../db/schema/imports';
 import { rounds } from '../../db/schema/rounds';
 import { getEntityStorage } from '../../sync/entities';
 import { isLiveRecordOf } from '../../sync/liveRecords';
@@ -18,12 +19,13 @@ import type {
   ParsedRecord,
   ParsedRound,
 } from '../parsing/parsedFile';
-import { selectSetupNames } from '../setupNames';
+import { createSetupFinder } from '../setupQueries';
+import { createSimilarRoundFinder } from './similarRounds';
 
 /** An account has one record of these entities, which an import must not displace. */
 const SINGLETON_ENTITIES: EntityName[] = ['plan'];
 
-export interface NewRecord {
+interface NewRecord {
   entity: EntityName;
   id: string;
   fields: Fields;
@@ -36,6 +38,8 @@ export interface ImportPlan {
   rounds: NewRound[];
   /** In registry order. */
   records: NewRecord[];
+  /** Left out, because each may be a correction of a stored round. */
+  similarRounds: { round: NewRound; storedTotal: number }[];
 }
 
 /** Equal for copies of one round that arrived by different routes, and so have different ids. */
@@ -46,8 +50,28 @@ function getRoundFingerprint(
   return [startedAt, stages[0].distanceM, ...endTotals].join();
 }
 
+function listStoredRounds(database: Queryable, accountId: string) {
+  const { id, startedAt, stages, total, arrowCount, stageTallies } = rounds;
+  return database
+    .select({ id, startedAt, stages, total, arrowCount, stageTallies })
+    .from(rounds)
+    .where(isLiveRecordOf(rounds, accountId));
+}
+
+type StoredRound = Awaited<ReturnType<typeof listStoredRounds>>[number];
+
+/** A tally reads no id, so none is derived for it. */
+function tallyNewRound({ id, fields: { startedAt, stages }, ends }: NewRound) {
+  const scoredEnds = ends.map(end => ({
+    ...end,
+    id,
+    arrows: end.arrows.map((arrow, index) => ({ ...arrow, id, index })),
+  }));
+  return { startedAt, ...tallyRound(stages, scoredEnds) };
+}
+
 class ImportPlanner {
-  readonly plan: ImportPlan = { rounds: [], records: [] };
+  readonly plan: ImportPlan = { rounds: [], records: [], similarRounds: [] };
   private readonly database: Queryable;
   private readonly accountId: string;
   private readonly file: FileContent;
@@ -75,11 +99,44 @@ class ImportPlanner {
     }
   }
 
-  async planRounds() {
+  async planRounds(skipsSimilarRounds: boolean) {
+    const storedRounds = await listStoredRounds(this.database, this.accountId);
+    const newRounds = await this.selectNewRounds(storedRounds);
+    const matchedIds = new Set(this.idsBySourceId.values());
+    const findSimilarRound = createSimilarRoundFinder(
+      storedRounds.filter(
+        ({ id, arrowCount }) => arrowCount > 0 && !matchedIds.has(id),
+      ),
+    );
+    const findSetup = await createSetupFinder(this.database, this.accountId);
+    for (const round of newRounds) {
+      const similarRound =
+        skipsSimilarRounds &&
+        storedRounds.length > 0 &&
+        findSimilarRound(tallyNewRound(round));
+      if (similarRound) {
+        this.plan.similarRounds.push({
+          round,
+          storedTotal: similarRound.total,
+        });
+        continue;
+      }
+      const fields = this.remapReferences(round.fields) as RoundFields;
+      fields.setupId ??= findSetup(round.setupName)?.id ?? null;
+      this.plan.rounds.push({ ...round, fields });
+    }
+  }
+
+  /** Gives each round of the file its id, and returns those that the account has no copy of. */
+  private async selectNewRounds(storedRounds: StoredRound[]) {
     const liveIds = await this.indexLiveIds('round');
-    const idsByFingerprint = await this.indexRoundFingerprints();
-    const setupIdsByName = await this.indexSetupNames();
-    for (const round of this.file.rounds) {
+    const idsByFingerprint = new Map(
+      storedRounds.map(round => {
+        const endTotals = round.stageTallies.flatMap(tally => tally.endTotals);
+        return [getRoundFingerprint(round, endTotals), round.id];
+      }),
+    );
+    return this.file.rounds.flatMap(round => {
       const id = createNameBasedUuid(round.sourceId, this.accountId);
       const endTotals = round.ends.map(end => sumArrowValues(end.arrows));
       const existingId =
@@ -87,12 +144,8 @@ class ImportPlanner {
         liveIds.get(id) ??
         idsByFingerprint.get(getRoundFingerprint(round.fields, endTotals));
       this.idsBySourceId.set(round.sourceId, existingId ?? id);
-      if (existingId) continue;
-      const fields = this.remapReferences(round.fields) as RoundFields;
-      fields.setupId ??=
-        setupIdsByName.get(round.setupName?.toLowerCase() ?? '') ?? null;
-      this.plan.rounds.push({ ...round, id, fields });
-    }
+      return existingId ? [] : { ...round, id };
+    });
   }
 
   /** Any `…Id` field that holds the source id of an earlier record refers to that record. */
@@ -123,37 +176,21 @@ class ImportPlanner {
     }
     return liveIds;
   }
-
-  private async indexRoundFingerprints() {
-    const { id, startedAt, stages, stageTallies } = rounds;
-    const rows = await this.database
-      .select({ id, startedAt, stages, stageTallies })
-      .from(rounds)
-      .where(isLiveRecordOf(rounds, this.accountId));
-    return new Map(
-      rows.map(round => {
-        const endTotals = round.stageTallies.flatMap(tally => tally.endTotals);
-        return [getRoundFingerprint(round, endTotals), round.id];
-      }),
-    );
-  }
-
-  private async indexSetupNames() {
-    const rows = await selectSetupNames(this.database, this.accountId);
-    return new Map(rows.map(({ id, name }) => [name.toLowerCase(), id]));
-  }
 }
 
 /** Leaves out what the account already holds. A deleted record counts as absent. */
 export async function planImport(
   database: Queryable,
-  accountId: string,
+  { ownerId, choices }: ImportRow,
   file: FileContent,
 ): Promise<ImportPlan> {
-  const planner = new ImportPlanner(database, accountId, file);
+  const planner = new ImportPlanner(database, ownerId, file);
+  // An export identifies its rounds by id.
+  const skipsSimilarRounds =
+    file.format !== 'nockline' && !choices.addsSimilarRounds;
   const recordsByEntity = groupBy(file.records, record => record.entity);
   for (const entity of ENTITY_NAMES) {
-    if (entity === 'round') await planner.planRounds();
+    if (entity === 'round') await planner.planRounds(skipsSimilarRounds);
     else if (entity in recordsByEntity)
       await planner.planRecords(entity, recordsByEntity[entity]);
   }

@@ -8,6 +8,7 @@ import {
   previewImportEndpoint,
   undoImportEndpoint,
   uploadImportChunkEndpoint,
+  type ImportChoices,
   type ImportStatus,
   type JobStatus,
 } from '../../../core/protocol/imports';
@@ -26,7 +27,7 @@ import {
   updateImport,
   type ImportKey,
 } from './importActions';
-import { createJobChanges, type ImportChanges } from './importQueue';
+import { createJobChanges } from './importQueue';
 
 const IMPORT_STEPS_PER_ACCOUNT: RateLimit = {
   name: 'importStepsPerAccount',
@@ -56,13 +57,16 @@ export function registerImportRoutes(context: ServerContext): void {
   async function startJob(
     request: ImportRequest,
     status: JobStatus,
-    changes?: ImportChanges,
+    newChoices?: ImportChoices,
   ) {
     const key = getImportKey(request);
     await enforceRateLimit(context, IMPORT_STEPS_PER_ACCOUNT, key.ownerId);
     return updateImport(database, key, async fileImport =>
       PRECEDING_STATUSES[status].includes(fileImport.status)
-        ? { ...changes, ...createJobChanges(status) }
+        ? {
+            ...createJobChanges(status),
+            choices: { ...fileImport.choices, ...newChoices },
+          }
         : null,
     );
   }

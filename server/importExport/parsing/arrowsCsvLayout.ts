@@ -2,7 +2,6 @@ import { mapValues, memoize, sortBy } from 'es-toolkit';
 import { isTimeZone } from '../../../core/protocol/imports';
 import { SCORING_SYSTEMS } from '../../../core/scoring';
 import { ARROW_COLUMNS, type ArrowColumn } from '../archiveFormat';
-import { buildRounds } from './buildRounds';
 import {
   findLengthUnit,
   NO_POSITION,
@@ -15,6 +14,7 @@ import {
 } from './cellValues';
 import { getCell, type CsvLayout, type CsvRow } from './csvTable';
 import { createDateParser, findTimeOfDayMs } from './dates';
+import { assertScorable } from './inferScoringSystem';
 import type { ParsedArrow } from './parsedFile';
 import { LineRejection } from './parseErrors';
 import type { DraftEnd, DraftTarget, RoundDraft } from './roundDraft';
@@ -83,7 +83,7 @@ export const arrowsCsvLayout: CsvLayout = {
   format: 'nockline',
   matchesHeader: labels =>
     REQUIRED_COLUMNS.every(column => labels.includes(LABELS[column])),
-  readRounds({ labels, rows }, options, errors) {
+  readDrafts({ labels, rows }, options, errors) {
     const columns = mapValues(LABELS, label => labels.indexOf(label));
     const parseDate = createDateParser(rows, columns.date, options.dateOrder);
     const resolveTimeZone = memoize((cell: string) =>
@@ -105,6 +105,7 @@ export const arrowsCsvLayout: CsvLayout = {
       const arrow = parseArrow(getText);
       const round = roundsById.get(sourceId) ?? {
         sourceId,
+        line: row.line,
         date,
         timeOfDayMs: findTimeOfDayMs(getText('time')),
         timeZone: resolveTimeZone(getText('timeZone')),
@@ -119,17 +120,16 @@ export const arrowsCsvLayout: CsvLayout = {
         target: parseTarget(getText),
         arrows: [],
       };
+      assertScorable(end.target.scoringSystems, [arrow]);
       end.arrows.push([arrowNumber, arrow]);
       round.ends.set(endNumber, end);
       roundsById.set(sourceId, round);
     }
 
     for (const row of rows) errors.readLine(row, () => readRow(row));
-    return buildRounds(
-      [...roundsById.values()].map(round => ({
-        ...round,
-        ends: listEnds(round.ends),
-      })),
-    );
+    return [...roundsById.values()].map(round => ({
+      ...round,
+      ends: listEnds(round.ends),
+    }));
   },
 };

@@ -11,8 +11,9 @@ import { hasPosition, sumArrowValues } from '../../../core/scoring';
 import { toTimestamp } from './dates';
 import { inferFormat } from './inferFormat';
 import { createOccurrenceCounter } from './occurrenceCounter';
-import type { ParsedRound } from './parsedFile';
+import type { ParsedRound, ParseOptions } from './parsedFile';
 import type { DraftEnd, RoundDraft } from './roundDraft';
+import { resolveTenRing } from './tenRing';
 import { truncateText } from './text';
 
 /** A round without a time starts at noon, so that it keeps its date in nearby time zones. */
@@ -47,9 +48,14 @@ function buildRound(
   draft: RoundDraft,
   sourceId: string,
   startedAt: string,
+  options: ParseOptions,
 ): ParsedRound {
   const { ends } = draft;
-  const format = inferFormat(ends, draft.formatName);
+  const format = resolveTenRing(
+    inferFormat(ends, draft.formatName),
+    draft,
+    options,
+  );
   const isPlotted = ends.some(end => end.arrows.some(hasPosition));
   const isShortRange = format.stages.every(
     stage => (stage.distanceM ?? Infinity) <= MAX_INDOOR_DISTANCE_M,
@@ -80,7 +86,10 @@ function buildRound(
   };
 }
 
-export function buildRounds(drafts: readonly RoundDraft[]): ParsedRound[] {
+export function buildRounds(
+  drafts: readonly RoundDraft[],
+  options: ParseOptions,
+): ParsedRound[] {
   const countEqualRounds = createOccurrenceCounter();
   const countRoundsOnDate = createOccurrenceCounter();
   return drafts.flatMap(splitLongRound).map(draft => {
@@ -93,6 +102,7 @@ export function buildRounds(drafts: readonly RoundDraft[]): ParsedRound[] {
       draft,
       occurrenceIndex === 0 ? key : `${key}#${occurrenceIndex}`,
       toTimestamp(date, timeOfDayMs, timeZone),
+      options,
     );
   });
 }

@@ -95,13 +95,20 @@ export function parseFaceDiameterCm(text: string): number | null {
   return diameterCm;
 }
 
-export function parseArrowValue(text: string): ArrowValue {
+/** Null if `text` is not the score of an arrow. */
+export function findArrowValue(text: string): ArrowValue | null {
   if (/^(x|10x)$/i.test(text)) return { value: 10, isX: true };
   if (/^(m|miss)$/i.test(text)) return MISS;
   const value = parseNumber(text);
-  if (!Number.isInteger(value) || value < 0 || value > MAX_ARROW_VALUE)
-    throw new LineRejection('score', text);
-  return { value, isX: false };
+  return Number.isInteger(value) && value >= 0 && value <= MAX_ARROW_VALUE
+    ? { value, isX: false }
+    : null;
+}
+
+export function parseArrowValue(text: string): ArrowValue {
+  const arrowValue = findArrowValue(text);
+  if (!arrowValue) throw new LineRejection('score', text);
+  return arrowValue;
 }
 
 /** Multiplies the cell's number by `scale`. */

@@ -1,8 +1,9 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { attempt, dropRightWhile } from 'es-toolkit';
 import type { FileFormat } from '../../../core/protocol/imports';
-import type { ParsedRound, ParseOptions } from './parsedFile';
+import type { ParseOptions } from './parsedFile';
 import { ImportError, type LineErrorCollector } from './parseErrors';
+import type { RoundDraft } from './roundDraft';
 import { normalizeLabel } from './text';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -24,7 +25,7 @@ export interface CsvRow {
   cells: string[];
 }
 
-export interface CsvTable {
+interface CsvTable {
   /** The header's cells after `normalizeLabel`. */
   labels: string[];
   rows: CsvRow[];
@@ -35,11 +36,11 @@ export interface CsvLayout {
   matchesHeader(labels: string[]): boolean;
   /** Turns a line that the source wrote as invalid CSV into valid CSV. */
   repairLine?(line: string, header: CsvHeader): string;
-  readRounds(
+  readDrafts(
     table: CsvTable,
     options: ParseOptions,
     errors: LineErrorCollector,
-  ): ParsedRound[];
+  ): RoundDraft[];
 }
 
 export interface CsvHeader {

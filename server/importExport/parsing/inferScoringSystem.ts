@@ -7,13 +7,14 @@ import {
   type ScoringSystem,
 } from '../../../core/scoring';
 import type { ParsedArrow } from './parsedFile';
+import { LineRejection } from './parseErrors';
 import type { DraftTarget } from './roundDraft';
 
 /** Under ten-zone scoring, this many arrows are all odd about once in 4,000 rounds. */
 const MIN_FIVE_ZONE_ARROW_COUNT = 12;
 
-/** Fewer plotted arrows than this do not overrule the face's likeliest system. */
-const MIN_EVIDENCE_COUNT = 3;
+/** Fewer arrows than this do not overrule the likeliest system. */
+export const MIN_EVIDENCE_COUNT = 3;
 
 /** In face radii: the thickest legal shaft on a 40 cm face, rounded up. */
 const MAX_SHAFT_RADIUS = 0.03;
@@ -30,8 +31,21 @@ export function canScoreArrows(
   );
 }
 
+/** Rejects the line if one of `arrows` has a value that none of `scoringSystems` has. */
+export function assertScorable(
+  scoringSystems: readonly ScoringSystem[],
+  arrows: readonly ParsedArrow[],
+): void {
+  const invalidArrow = arrows.find(
+    arrow => !scoringSystems.some(system => canScoreArrows(system, [arrow])),
+  );
+  if (!invalidArrow) return;
+  const { isX, value } = invalidArrow;
+  throw new LineRejection('scoringSystem', isX ? 'X' : String(value));
+}
+
 /** The number of plotted arrows whose value is impossible in `system`, even as a line cutter. */
-function countConflicts(
+export function countConflicts(
   system: ScoringSystem,
   arrows: readonly ParsedArrow[],
 ): number {

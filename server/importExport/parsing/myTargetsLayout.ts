@@ -1,6 +1,5 @@
 import { dropRightWhile, memoize } from 'es-toolkit';
 import { hasPosition } from '../../../core/scoring';
-import { buildRounds } from './buildRounds';
 import {
   NO_POSITION,
   parseArrowValue,
@@ -127,7 +126,7 @@ export const myTargetsLayout: CsvLayout = {
   format: 'myTargets',
   matchesHeader: labels => findColumns(labels) !== null,
   repairLine: escapeInnerQuotes,
-  readRounds({ labels, rows }, { dateOrder, timeZone }, errors) {
+  readDrafts({ labels, rows }, { dateOrder, timeZone }, errors) {
     const columns = findColumns(labels) as Columns;
     const parseDate = createDateParser(rows, columns.date, dateOrder);
     const getLabel = memoize(normalizeLabel);
@@ -158,6 +157,7 @@ export const myTargetsLayout: CsvLayout = {
       let draft = drafts.at(-1);
       if (!draft || trainingKey !== previous.trainingKey || step < 0) {
         draft = {
+          line: row.line,
           date,
           timeZone,
           timeOfDayMs: findTimeOfDayMs(timestamp),
@@ -178,11 +178,9 @@ export const myTargetsLayout: CsvLayout = {
     }
 
     for (const row of rows) errors.readLine(row, () => readRow(row));
-    return buildRounds(
-      drafts.map(draft => ({
-        ...draft,
-        ends: revalueFieldXs(dropUnshotEnds(draft.ends)),
-      })),
-    );
+    return drafts.map(draft => ({
+      ...draft,
+      ends: revalueFieldXs(dropUnshotEnds(draft.ends)),
+    }));
   },
 };

@@ -19,6 +19,8 @@ const FAILURE_MESSAGES: Record<ImportFailure['cause'], string> = {
   severalArchers: 'The archer column holds more than one name',
   ambiguousDates:
     'The order of day and month is ambiguous. Set dateOrder to dayFirst or monthFirst',
+  ambiguousTens:
+    'A compound round may be inner-ten or ten-zone. Set tenRing to inner or whole',
   unknownArchive:
     'The archive is not a Nockline export. Save a spreadsheet as "CSV UTF-8"',
   damagedArchive: 'The archive is damaged',

@@ -1,5 +1,6 @@
 import { IMPORT_LIMITS } from '../../../core/protocol/imports';
 import { arrowsCsvLayout } from './arrowsCsvLayout';
+import { buildRounds } from './buildRounds';
 import { findHeader, readRows } from './csvTable';
 import { decodeLines } from './decodeLines';
 import { myTargetsLayout } from './myTargetsLayout';
@@ -20,7 +21,10 @@ function readCsv(
   const header = findHeader(lines, LAYOUTS);
   const { layout, labels } = header;
   const rows = readRows(lines, header);
-  const rounds = layout.readRounds({ labels, rows }, options, errors);
+  const rounds = buildRounds(
+    layout.readDrafts({ labels, rows }, options, errors),
+    options,
+  );
   if (rounds.length === 0 && errors.lineErrorCount === 0)
     throw new ImportError({ cause: 'noScores' });
   return { format: layout.format, rounds, records: [] };
@@ -34,6 +38,8 @@ export function parseScoreFile(
   bytes: Uint8Array,
   {
     dateOrder = null,
+    tenRing = null,
+    isCompoundBow = () => false,
     timeZone = 'UTC',
     distanceUnit = 'm',
   }: Partial<ParseOptions> = {},
@@ -43,7 +49,11 @@ export function parseScoreFile(
   const errors = new LineErrorCollector();
   const content = isZipArchive(bytes)
     ? readArchive(bytes, errors)
-    : readCsv(bytes, { dateOrder, timeZone, distanceUnit }, errors);
+    : readCsv(
+        bytes,
+        { dateOrder, tenRing, isCompoundBow, timeZone, distanceUnit },
+        errors,
+      );
   const { lineErrors, lineErrorCount } = errors;
   return { ...content, lineErrors, lineErrorCount };
 }

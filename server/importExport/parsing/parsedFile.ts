@@ -5,6 +5,7 @@ import type {
   DateOrder,
   FileFormat,
   LineError,
+  TenRing,
 } from '../../../core/protocol/imports';
 import type { ArrowValue, OptionalPosition } from '../../../core/scoring';
 import type { DistanceUnit } from '../../../core/units';
@@ -12,6 +13,10 @@ import type { DistanceUnit } from '../../../core/units';
 export interface ParseOptions {
   /** Needed only if no date in the file shows whether the day or the month comes first. */
   dateOrder: DateOrder | null;
+  /** Needed only if a compound bow's indoor round does not show which ring scored 10. */
+  tenRing: TenRing | null;
+  /** `bowName` is empty if the file names no bow. */
+  isCompoundBow(bowName: string): boolean;
   /** For dates and times that name no zone. */
   timeZone: string;
   /** For distances that name no unit. */
@@ -23,7 +28,7 @@ export interface ParsedArrow extends ArrowValue, OptionalPosition {
   index?: number;
 }
 
-export interface ParsedEnd {
+interface ParsedEnd {
   index: number;
   distanceM: number | null;
   arrows: ParsedArrow[];

@@ -20,6 +20,8 @@ export interface DraftEnd {
 export interface RoundDraft {
   /** Derived from the content if the file has no ids. */
   sourceId?: string;
+  /** The round's first line in the file. */
+  line: number;
   date: string;
   timeOfDayMs: number | null;
   timeZone: string;

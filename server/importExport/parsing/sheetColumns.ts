@@ -9,6 +9,7 @@ const COLUMN_PATTERNS = {
     /^(distance|distanz|distancia|dist|range|entfernung|afstand|(?=(yards|yds|metres|meters)$))/,
   unit: /^units?$/,
   face: /^(face|facesize|targetface|targetsize)(cm)?$/,
+  scoring: /^scoring(system|style)?$/,
   name: /^(round|roundname|title|session|event)$/,
   end: /^end(no|nr|number)?$/,
   total: /^(end)?(total|score|sum)$/,

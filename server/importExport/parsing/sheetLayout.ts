@@ -1,10 +1,6 @@
 import { uniq, uniqBy } from 'es-toolkit';
-import { SCORING_SYSTEMS } from '../../../core/scoring';
-import { buildRounds } from './buildRounds';
 import {
   findLengthUnit,
-  NO_POSITION,
-  parseArrowValue,
   parseDistance,
   parseFaceDiameterCm,
   parseNumber,
@@ -13,17 +9,29 @@ import {
 } from './cellValues';
 import { getCell, type CsvLayout, type CsvRow } from './csvTable';
 import { createDateParser, findTimeOfDayMs } from './dates';
-import type { ParsedArrow } from './parsedFile';
-import { ImportError, LineRejection } from './parseErrors';
-import type { DraftTarget, RoundDraft } from './roundDraft';
+import { assertScorable } from './inferScoringSystem';
+import {
+  ImportError,
+  LineRejection,
+  type LineErrorCollector,
+} from './parseErrors';
+import type { DraftEnd, DraftTarget, RoundDraft } from './roundDraft';
+import { createEndParser } from './sheetArrows';
 import { findSheetColumns, type SheetColumns } from './sheetColumns';
+import { findStatedSystems, inferSheetSystems } from './sheetScoring';
 import { normalizeLabel } from './text';
 
 const SUMMARY_LABEL_PATTERN =
   /^((sub|grand |round )?totals?|sum|average|mean):?$/i;
 
-/** A dash separates arrows only between two of them; elsewhere it may mean a miss. */
-const ARROW_SEPARATOR_PATTERN = /(?<=\w)\s*-\s*(?=\w)|[\s,;/]+/;
+interface SheetLine {
+  line: number;
+  ends: DraftEnd[];
+}
+
+interface SheetRound extends Omit<RoundDraft, 'ends'> {
+  lines: SheetLine[];
+}
 
 function isSummaryRow(row: CsvRow, columns: SheetColumns): boolean {
   return [row.cells.find(Boolean) ?? '', getCell(row, columns.end)].some(cell =>
@@ -58,10 +66,10 @@ function parseEndNumber(text: string): number {
 
 /**
  * Fills the cells that people leave blank when they repeat the row above. A round's name,
- * face and bow carry over only within one date.
+ * face, scoring and bow carry over only within one date.
  */
 function fillRepeatedCells(rows: CsvRow[], columns: SheetColumns): CsvRow[] {
-  const { date, distance, unit, face, name, setup } = columns;
+  const { date, distance, unit, face, scoring, name, setup } = columns;
   let previous: CsvRow = { line: 0, cells: [] };
   return rows.map(row => {
     const isSameDate = ['', getCell(previous, date)].includes(
@@ -72,7 +80,7 @@ function fillRepeatedCells(rows: CsvRow[], columns: SheetColumns): CsvRow[] {
       date,
       distance,
       unit,
-      ...(isSameDate ? [face, name, setup] : []),
+      ...(isSameDate ? [face, scoring, name, setup] : []),
     ]) {
       const text = getCell(previous, column);
       if (text !== '') cells[column] ||= text;
@@ -82,26 +90,7 @@ function fillRepeatedCells(rows: CsvRow[], columns: SheetColumns): CsvRow[] {
   });
 }
 
-function parseEnds(row: CsvRow, columns: SheetColumns): ParsedArrow[][] {
-  const ends = columns.arrowsByEnd.map(arrowColumns =>
-    arrowColumns
-      .map(column => getCell(row, column))
-      .flatMap(cell =>
-        columns.isArrowList ? cell.split(ARROW_SEPARATOR_PATTERN) : cell,
-      )
-      .filter(Boolean)
-      .map(text => ({ ...parseArrowValue(text), ...NO_POSITION })),
-  );
-  const arrows = ends.flat();
-  // Beside a larger total, a lone number under "Arrows" is a count of arrows.
-  const isArrowCount =
-    columns.isArrowList &&
-    arrows.length === 1 &&
-    parseNumber(getCell(row, columns.total)) > (arrows[0]?.value ?? 0);
-  if (arrows.length === 0 || isArrowCount) throw new LineRejection('noArrows');
-  return ends.filter(end => end.length > 0);
-}
-
+/** `scoringSystems` is empty unless the row states its scoring. */
 function parseTarget(
   row: CsvRow,
   columns: SheetColumns,
@@ -113,8 +102,29 @@ function parseTarget(
   return {
     ...parseDistance(getCell(row, columns.distance), unit),
     faceDiameterCm: parseFaceDiameterCm(getCell(row, columns.face)),
-    scoringSystems: SCORING_SYSTEMS,
+    scoringSystems: findStatedSystems(getCell(row, columns.scoring)) ?? [],
   };
+}
+
+/** Sets the scoring of each end that states none, and rejects the lines whose values contradict it. */
+function resolveScoring(
+  { lines, ...round }: SheetRound,
+  errors: LineErrorCollector,
+): RoundDraft {
+  const roundSystems = inferSheetSystems(
+    lines.flatMap(line => line.ends),
+    round.formatName,
+  );
+  function resolveEnd({ target, arrows }: DraftEnd): DraftEnd {
+    const scoringSystems =
+      target.scoringSystems.length > 0 ? target.scoringSystems : roundSystems;
+    assertScorable(scoringSystems, arrows);
+    return { target: { ...target, scoringSystems }, arrows };
+  }
+  const ends: DraftEnd[] = [];
+  for (const line of lines)
+    errors.readLine(line, () => ends.push(...line.ends.map(resolveEnd)));
+  return { ...round, ends };
 }
 
 /** A hand-kept sheet: a date, a distance and one end a row. */
@@ -124,7 +134,7 @@ export const sheetLayout: CsvLayout = {
     const { date, distance, arrowsByEnd } = findSheetColumns(labels);
     return date >= 0 && distance >= 0 && arrowsByEnd.flat().length > 0;
   },
-  readRounds(table, { dateOrder, timeZone, distanceUnit }, errors) {
+  readDrafts(table, { dateOrder, timeZone, distanceUnit }, errors) {
     const columns = findSheetColumns(table.labels);
     const rows = fillRepeatedCells(
       table.rows.filter(row => !isSummaryRow(row, columns)),
@@ -133,14 +143,13 @@ export const sheetLayout: CsvLayout = {
     assertSingleArcher(rows, columns);
     const unitsByDistance = findUnitsByDistance(rows, columns);
     const parseDate = createDateParser(rows, columns.date, dateOrder);
-    const drafts: RoundDraft[] = [];
+    const parseEnds = createEndParser(rows, columns);
+    const rounds: SheetRound[] = [];
     let previous = { roundKey: '', endNumber: NaN };
 
     function readRow(row: CsvRow) {
       const dateCell = getCell(row, columns.date);
       const date = parseDate(dateCell);
-      if (row.cells.length > columns.columnCount)
-        throw new LineRejection('columnCount');
       const target = parseTarget(
         row,
         columns,
@@ -148,19 +157,20 @@ export const sheetLayout: CsvLayout = {
           unitsByDistance.get(parseNumber(getCell(row, columns.distance))) ??
           distanceUnit,
       );
-      const ends = parseEnds(row, columns);
+      const ends = parseEnds(row).map(arrows => ({ target, arrows }));
       const name = getCell(row, columns.name);
       const setupName = getCell(row, columns.setup);
       const roundKey = [date, name, setupName].map(normalizeLabel).join();
       const endNumber = parseEndNumber(getCell(row, columns.end));
 
-      let draft = drafts.at(-1);
+      let round = rounds.at(-1);
       // Ends are often numbered afresh at each distance of one round.
       const hasRestarted =
         endNumber < previous.endNumber &&
-        target.distanceM === draft?.ends.at(-1)?.target.distanceM;
-      if (!draft || roundKey !== previous.roundKey || hasRestarted) {
-        draft = {
+        target.distanceM === round?.lines.at(-1)?.ends[0]?.target.distanceM;
+      if (!round || roundKey !== previous.roundKey || hasRestarted) {
+        round = {
+          line: row.line,
           date,
           timeZone,
           // A spreadsheet appends midnight to a date that has no time.
@@ -171,16 +181,18 @@ export const sheetLayout: CsvLayout = {
           isIndoor: null,
           setupName,
           notes: [],
-          ends: [],
+          lines: [],
         };
-        drafts.push(draft);
+        rounds.push(round);
       }
-      draft.ends.push(...ends.map(arrows => ({ target, arrows })));
-      draft.notes.push(getCell(row, columns.notes));
+      round.lines.push({ line: row.line, ends });
+      round.notes.push(getCell(row, columns.notes));
       previous = { roundKey, endNumber };
     }
 
     for (const row of rows) errors.readLine(row, () => readRow(row));
-    return buildRounds(drafts);
+    const drafts = rounds.map(round => resolveScoring(round, errors));
+    errors.lineErrors.sort((a, b) => a.line - b.line);
+    return drafts.filter(draft => draft.ends.length > 0);
   },
 };

@@ -14,8 +14,7 @@ export const importExportErrors = {
 export const importExport = {
   title: 'Import scores',
   subtitle: 'From MyTargets, a spreadsheet or a Nockline export',
-  promise:
-    'You see a preview first. An import only adds to your account, and you can undo it.',
+  hint: 'You see a preview first. An import only adds, and you can undo it.',
   chooseFile: 'Choose a file',
   chooseAnotherFile: 'Choose another file',
   formats: {
@@ -62,6 +61,15 @@ export const importExport = {
     importRecords: 'Import',
     imported: 'Imported. It will be on all your phones shortly.',
   },
+  similarRounds: {
+    notice_one:
+      '{{count, number}} round is skipped: it looks like a corrected copy of one that you have. To use the file’s version, delete yours and import again.',
+    notice_other:
+      '{{count, number}} rounds are skipped: they look like corrected copies of ones that you have. To use the file’s versions, delete yours or undo their import, then import again.',
+    storedTotal: 'Yours has {{total}} points',
+    include_one: 'It is a different round',
+    include_other: 'They are different rounds',
+  },
   entities: {
     profile: 'Profile',
     bowSetup: 'Setups',
@@ -93,6 +101,10 @@ export const importExport = {
       distance: '{{value}} is not a distance. Write it like 18 m or 20 yd.',
       face: '{{value}} is not a face size. Write it like 40 cm.',
       score: '{{value}} is not an arrow score. Use X, M or 0 to 11.',
+      scoringSystem:
+        '{{value}} does not fit the scoring of this round. Correct it, or write 10-zone, 11-zone or 3D in a column named Scoring.',
+      ambiguousTotal:
+        '{{value}} could be an arrow or the end’s total. Give each arrow a column, named 1, 2, 3 and so on.',
       position: '{{value}} is not a position on the face.',
       endNumber: '{{value}} is not the number of an end or an arrow.',
       columnCount: 'Its cells do not line up with the header.',
@@ -114,6 +126,8 @@ export const importExport = {
       'Line {{line, number}} names a second archer. Keep only your own rows and try again. If those are names of rounds, head the column Round.',
     ambiguousDates:
       'Line {{line, number}} has the date {{value}}, which can be read in two ways.',
+    ambiguousTens:
+      'Line {{line, number}} starts an indoor compound round without an X. Your answer sets the handicap of all such rounds. Their totals stay the same.',
     unknownArchive: `That is not a CSV file or a Nockline export. Is it a spreadsheet? ${SAVE_AS_CSV}`,
     damagedArchive:
       'That zip file is damaged or incomplete. Copy or export it again.',
@@ -125,6 +139,11 @@ export const importExport = {
     title: 'Day or month first?',
     dayFirst: 'Day first, like 31/12',
     monthFirst: 'Month first, like 12/31',
+  },
+  tenRing: {
+    title: 'Which ring scored 10?',
+    inner: 'Only the inner ten',
+    whole: 'The whole ten ring',
   },
   undo: {
     action: 'Undo import',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { DATE_ORDERS, type FileImport } from '../../../core/protocol/imports';
+import type { FileImport } from '../../../core/protocol/imports';
 import { Button } from '../../components/Button';
+import { findImportQuestion } from './importQuestions';
 import { hasNewRecords } from './importText';
 import type { ImportDetails } from './useImportDetails';
 
@@ -34,14 +35,15 @@ export function ImportActions({ fileImport, details }: Props) {
       </>
     );
   }
-  if (failure?.cause === 'ambiguousDates') {
+  const question = findImportQuestion(failure);
+  if (question) {
     return (
       <>
-        {DATE_ORDERS.map(dateOrder => (
+        {question.answers.map(({ label, choices }) => (
           <Button
-            key={dateOrder}
-            label={t(`importExport.dateOrder.${dateOrder}`)}
-            onPress={() => details.previewFile(dateOrder)}
+            key={label}
+            label={label}
+            onPress={() => details.previewFile(choices)}
           />
         ))}
         {cancelButton}

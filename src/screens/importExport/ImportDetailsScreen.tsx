@@ -1,4 +1,3 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
 import { isJobStatus, type FileImport } from '../../../core/protocol/imports';
@@ -8,8 +7,9 @@ import { Screen } from '../../components/Screen';
 import { ImportActions } from './ImportActions';
 import { ImportPreview } from './ImportPreview';
 import { ImportProgress } from './ImportProgress';
+import { findImportQuestion } from './importQuestions';
 import { formatFailure } from './importText';
-import { useImportDetails } from './useImportDetails';
+import { useImportDetails, type ImportDetails } from './useImportDetails';
 
 export function ImportDetailsScreen() {
   const { t } = useTranslation();
@@ -27,13 +27,20 @@ export function ImportDetailsScreen() {
       }
     >
       <QueryContent query={query}>
-        {fileImport => <ImportState fileImport={fileImport} />}
+        {fileImport => (
+          <ImportState fileImport={fileImport} details={details} />
+        )}
       </QueryContent>
     </Screen>
   );
 }
 
-function ImportState({ fileImport }: { fileImport: FileImport }) {
+interface Props {
+  fileImport: FileImport;
+  details: ImportDetails;
+}
+
+function ImportState({ fileImport, details }: Props) {
   const { t } = useTranslation();
   const { status, fileName, progress, failure, summary } = fileImport;
   if (isJobStatus(status))
@@ -41,18 +48,24 @@ function ImportState({ fileImport }: { fileImport: FileImport }) {
       <ImportProgress status={status} fileName={fileName} fraction={progress} />
     );
   if (status === 'failed' && failure) {
-    const isQuestion = failure.cause === 'ambiguousDates';
+    const question = findImportQuestion(failure);
     return (
       <EmptyState
-        icon={isQuestion ? CalendarDays : FileX}
-        title={t(
-          isQuestion
-            ? 'importExport.dateOrder.title'
-            : 'importExport.statuses.failed',
-        )}
+        icon={question?.icon ?? FileX}
+        title={question?.title ?? t('importExport.statuses.failed')}
         message={formatFailure(failure)}
       />
     );
   }
-  return summary && <ImportPreview fileImport={fileImport} summary={summary} />;
+  return (
+    summary && (
+      <ImportPreview
+        fileImport={fileImport}
+        summary={summary}
+        onIncludeSimilarRounds={() =>
+          details.previewFile({ addsSimilarRounds: true })
+        }
+      />
+    )
+  );
 }

@@ -9,8 +9,6 @@ import { LIST_CONTENT_STYLE } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StatsLine } from '../../components/StatsLine';
 import { StatTiles } from '../../components/StatTiles';
-import { formatDate } from '../../format/dates';
-import { formatRoundTitle, formatStageDistances } from '../../format/rounds';
 import { joinParts } from '../../format/text';
 import { SPACING } from '../../theme';
 import {
@@ -19,16 +17,23 @@ import {
   formatLineCause,
   getImportNotice,
 } from './importText';
+import { PreviewRoundRow } from './PreviewRoundRow';
+import { SimilarRounds } from './SimilarRounds';
 
 interface Props {
   fileImport: FileImport;
   summary: ImportSummary;
+  onIncludeSimilarRounds(): unknown;
 }
 
 /** What a file adds, and each line that it leaves out. */
-export function ImportPreview({ fileImport, summary }: Props) {
+export function ImportPreview({
+  fileImport,
+  summary,
+  onIncludeSimilarRounds,
+}: Props) {
   const { t } = useTranslation();
-  const { lineErrors } = fileImport;
+  const { status, lineErrors } = fileImport;
   const unlistedCount = summary.lineErrorCount - lineErrors.length;
   return (
     <FlatList
@@ -37,6 +42,10 @@ export function ImportPreview({ fileImport, summary }: Props) {
       ListHeaderComponent={
         <View style={styles.section}>
           <Totals fileImport={fileImport} summary={summary} />
+          <SimilarRounds
+            summary={summary}
+            onInclude={status === 'ready' ? onIncludeSimilarRounds : undefined}
+          />
           <NewRecords summary={summary} />
           {lineErrors.length > 0 && (
             <SectionHeader title={t('importExport.lineErrors.title')} />
@@ -65,7 +74,10 @@ export function ImportPreview({ fileImport, summary }: Props) {
   );
 }
 
-function Totals({ fileImport, summary }: Props) {
+function Totals({
+  fileImport,
+  summary,
+}: Pick<Props, 'fileImport' | 'summary'>) {
   const { t } = useTranslation();
   const { roundCount, arrowCount, total, existingRoundCount } = summary;
   const notice = getImportNotice(fileImport, summary);
@@ -131,16 +143,7 @@ function NewRecords({ summary }: Pick<Props, 'summary'>) {
         <SectionHeader title={t('importExport.preview.latestRounds')} />
       )}
       {latestRounds.map(round => (
-        <ListRow
-          key={round.id}
-          title={formatRoundTitle(round)}
-          subtitle={joinParts(
-            formatDate(round.startedAt),
-            formatStageDistances(round.stages),
-            t('rounds.arrowCount', { count: round.arrowCount }),
-          )}
-          trailing={<AppText variant="figure">{round.total}</AppText>}
-        />
+        <PreviewRoundRow key={round.id} round={round} />
       ))}
       {recordCounts.length > 0 && (
         <SectionHeader title={t('importExport.preview.otherRecords')} />

@@ -39,7 +39,7 @@ export function ImportScreen() {
             <Notice tone="error" message={formatError(error)} />
           ) : (
             <AppText variant="caption" color="mutedText" isCentered>
-              {t(isOnline ? 'importExport.promise' : 'common.needsConnection')}
+              {t(isOnline ? 'importExport.hint' : 'common.needsConnection')}
             </AppText>
           )}
           <Button

@@ -66,7 +66,7 @@ export function getImportNotice(
       tone: 'warning',
       message: i18n.t('importExport.lineErrors.count', { count }),
     } as const;
-  return hasNewRecords(summary)
+  return hasNewRecords(summary) || summary.similarRoundCount > 0
     ? null
     : ({
         tone: 'info',

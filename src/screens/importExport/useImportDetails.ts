@@ -6,8 +6,8 @@ import {
   isJobStatus,
   previewImportEndpoint,
   undoImportEndpoint,
-  type DateOrder,
   type FileImport,
+  type ImportChoices,
 } from '../../../core/protocol/imports';
 import { useDialogs } from '../../components/overlays/DialogProvider';
 import { reportUnexpectedError } from '../../crashReporting';
@@ -39,9 +39,9 @@ export function useImportDetails() {
 
   return {
     query,
-    previewFile: (dateOrder?: DateOrder) =>
+    previewFile: (body: ImportChoices = {}) =>
       api
-        .callEndpoint(previewImportEndpoint, { params, body: { dateOrder } })
+        .callEndpoint(previewImportEndpoint, { params, body })
         .then(cacheImport),
     confirmImport: () =>
       api
