@@ -79,6 +79,14 @@ test.each([[['Arrow numbers']], [['Arrow numbers', 'Timestamp']]])(
   },
 );
 
+test('ignores a total that was added in a spreadsheet', () => {
+  const text = createMyTargetsCsv([{ Title: 'Total' }]);
+  expect(parseText(`${text}Total;;;;;;;;;;;9`)).toMatchObject({
+    rounds: [{ total: 9 }],
+    lineErrors: [],
+  });
+});
+
 test('reads translated headers and labels by position', () => {
   const text = createMyTargetsCsv([
     { Indoor: 'Halle' },

@@ -37,6 +37,7 @@ test.each(
     'upper case': SHEET.toUpperCase(),
     'lower case': SHEET.toLowerCase(),
     'empty rows': SHEET.replaceAll('\n', '\n\n,,,,\n'),
+    'ruled lines': SHEET.replaceAll('\n', '\n---,---\n'),
     'a title': `My "best, scores\nsep=,\n\n${SHEET}`,
     'padded cells': SHEET.replaceAll(',', ' , '),
     'an empty first column': SHEET.replaceAll(',', '\t').replace(/^/gm, '\t'),

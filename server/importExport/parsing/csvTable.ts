@@ -63,6 +63,20 @@ export function getCell({ cells }: CsvRow, columnIndex: number): string {
   return columnIndex < 0 ? '' : (cells[columnIndex] ?? '');
 }
 
+export function isSummaryLabel(cell: string): boolean {
+  return /^((sub|grand |round )?totals?|sum|average|mean):?$/i.test(cell);
+}
+
+/** False for a blank row, a ruled line, a repeat of the header, or a total that was added below the rows. */
+function isDataRow(cells: string[], header: CsvHeader): boolean {
+  const [firstCell = '', secondCell = ''] = cells;
+  return (
+    cells.some(cell => /[\p{L}\p{N}]/u.test(cell)) &&
+    cells.some((cell, index) => cell !== header.cells[index]) &&
+    !(secondCell === '' && isSummaryLabel(firstCell))
+  );
+}
+
 /** Finds the first line that, split by any delimiter, is the header of one of `layouts`. */
 export function findHeader(lines: string[], layouts: CsvLayout[]): CsvHeader {
   const candidates = lines.slice(0, MAX_PREAMBLE_LINE_COUNT);
@@ -85,7 +99,7 @@ export function findHeader(lines: string[], layouts: CsvLayout[]): CsvHeader {
   throw new ImportError({ cause: isEmpty ? 'noScores' : 'unknownColumns' });
 }
 
-/** The rows below `header`, without blank rows and repeats of the header. */
+/** The data rows below `header`. */
 export function readRows(lines: string[], header: CsvHeader): CsvRow[] {
   const { layout, delimiter, lineIndex } = header;
   const headerLine = lineIndex + 1;
@@ -101,7 +115,7 @@ export function readRows(lines: string[], header: CsvHeader): CsvRow[] {
       record_delimiter: '\n',
       on_record(record: string[], context) {
         const cells = trimCells(record);
-        if (cells.some((cell, index) => cell !== header.cells[index]))
+        if (isDataRow(cells, header))
           rows.push({ line: headerLine + context.lines, cells });
         return null;
       },

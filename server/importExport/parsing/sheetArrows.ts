@@ -13,7 +13,7 @@ import { LineRejection } from './parseErrors';
 import type { SheetColumns } from './sheetColumns';
 
 /** A dash separates arrows only between two of them; elsewhere it may mean a miss. */
-const ARROW_SEPARATOR_PATTERN = /(?<=\w)\s*-\s*(?=\w)|[\s,;/+=]+/;
+const ARROW_SEPARATOR_PATTERN = /(?<=\w)\s*-\s*(?=\w)|[\s,;/=]+/;
 
 /** After one arrow, an equal value is far more often a second arrow than a total. */
 const MIN_TOTAL_INDEX = 2;
@@ -84,8 +84,10 @@ function createListParser(rows: CsvRow[], columns: SheetColumns) {
     const arrows = texts.slice(0, totalPosition?.index).map(parseArrow);
     if (totalPosition) {
       const totalText = texts[totalPosition.index] ?? '';
-      const minTotal = Math.min(sumArrowValues(arrows), MAX_ARROW_VALUE + 1);
-      if (!(totalPosition.isCertain && parseNumber(totalText) >= minTotal))
+      const canBeArrow =
+        findArrowValue(totalText) &&
+        !(parseNumber(totalText) >= sumArrowValues(arrows));
+      if (canBeArrow || !totalPosition.isCertain)
         throw new LineRejection('ambiguousTotal', totalText);
     }
     // Beside a larger total, a lone number under "Arrows" is a count of arrows.

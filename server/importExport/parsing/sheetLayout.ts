@@ -7,7 +7,12 @@ import {
   splitLength,
   type LengthUnit,
 } from './cellValues';
-import { getCell, type CsvLayout, type CsvRow } from './csvTable';
+import {
+  getCell,
+  isSummaryLabel,
+  type CsvLayout,
+  type CsvRow,
+} from './csvTable';
 import { createDateParser, findTimeOfDayMs } from './dates';
 import { assertScorable } from './inferScoringSystem';
 import {
@@ -21,9 +26,6 @@ import { findSheetColumns, type SheetColumns } from './sheetColumns';
 import { findStatedSystems, inferSheetSystems } from './sheetScoring';
 import { normalizeLabel } from './text';
 
-const SUMMARY_LABEL_PATTERN =
-  /^((sub|grand |round )?totals?|sum|average|mean):?$/i;
-
 interface SheetLine {
   line: number;
   ends: DraftEnd[];
@@ -34,8 +36,8 @@ interface SheetRound extends Omit<RoundDraft, 'ends'> {
 }
 
 function isSummaryRow(row: CsvRow, columns: SheetColumns): boolean {
-  return [row.cells.find(Boolean) ?? '', getCell(row, columns.end)].some(cell =>
-    SUMMARY_LABEL_PATTERN.test(cell),
+  return [row.cells.find(Boolean) ?? '', getCell(row, columns.end)].some(
+    isSummaryLabel,
   );
 }
 
