@@ -176,7 +176,7 @@ CREATE TABLE "imports" (
 	"size_bytes" integer NOT NULL,
 	"received_bytes" integer DEFAULT 0 NOT NULL,
 	"time_zone" text NOT NULL,
-	"date_order" text,
+	"choices" json DEFAULT '{}'::json NOT NULL,
 	"status" text NOT NULL,
 	"progress" real DEFAULT 0 NOT NULL,
 	"summary" json,
