@@ -1,11 +1,16 @@
-import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
+import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runProgram } from '../dev/testing/subprocess';
 import { CommandError, runCommand } from '../server/command';
+import {
+  PLATFORMS,
+  readAutolinkingConfig,
+  runReactNative,
+  writeReleaseBundle,
+  type Platform,
+} from './releaseBundle';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '..');
-const PLATFORMS = ['android', 'ios'] as const;
 const FORBIDDEN_DIRECTORIES = ['dev', 'e2e', 'scripts', 'server'];
 
 const HERMES_COMPILER_PATHS: Partial<Record<NodeJS.Platform, string>> = {
@@ -14,25 +19,8 @@ const HERMES_COMPILER_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-type Platform = (typeof PLATFORMS)[number];
-
-interface AutolinkingConfig {
-  project: Record<Platform, unknown>;
-  dependencies: Record<string, { platforms: Record<Platform, unknown> }>;
-}
-
-function runReactNative(...cliArguments: string[]): Promise<string> {
-  return runProgram(
-    process.execPath,
-    'node_modules/react-native/cli.js',
-    ...cliArguments,
-  );
-}
-
 async function checkAutolinking(): Promise<void> {
-  const config = JSON.parse(
-    await runReactNative('config'),
-  ) as AutolinkingConfig;
+  const config = await readAutolinkingConfig();
   for (const platform of PLATFORMS) {
     if (!config.project[platform])
       throw new CommandError(`Autolinking found no ${platform} project.`);
@@ -43,19 +31,10 @@ async function checkAutolinking(): Promise<void> {
   }
 }
 
-async function checkBundleSources(sourceMapPath: string): Promise<void> {
-  const { sources } = JSON.parse(await readFile(sourceMapPath, 'utf8')) as {
-    sources: string[];
-  };
-  const relativePaths = sources.map(source =>
-    path.relative(PROJECT_DIRECTORY, source),
-  );
-  if (!relativePaths.includes('App.tsx')) {
-    throw new CommandError(
-      `${sourceMapPath} does not list App.tsx among its sources.`,
-    );
-  }
-  const forbiddenPaths = relativePaths.filter(source =>
+function checkBundleSources(sourcePaths: string[]): void {
+  if (!sourcePaths.includes('App.tsx'))
+    throw new CommandError('The release bundle does not hold App.tsx.');
+  const forbiddenPaths = sourcePaths.filter(source =>
     FORBIDDEN_DIRECTORIES.some(directory =>
       source.startsWith(directory + path.sep),
     ),
@@ -82,17 +61,7 @@ async function checkPlatform(
   console.log(`${platform}: codegen succeeded`);
 
   const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
-  await runReactNative(
-    'bundle',
-    `--platform=${platform}`,
-    '--dev=false',
-    // As in a native release build, Hermes does the minifying.
-    '--minify=false',
-    '--entry-file=index.js',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-  );
-  await checkBundleSources(`${bundlePath}.map`);
+  checkBundleSources(await writeReleaseBundle(platform, bundlePath));
 
   const compilerPath = path.join(
     path.dirname(require.resolve('hermes-compiler/package.json')),

@@ -1,63 +1,72 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { uniq } from 'es-toolkit';
-import { preProcessFile } from 'typescript';
+import { sortBy, uniq, uniqBy } from 'es-toolkit';
 import { runCommand } from '../server/command';
+import {
+  PLATFORMS,
+  PROJECT_DIRECTORY,
+  readAutolinkingConfig,
+  writeReleaseBundle,
+} from './releaseBundle';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_PATH = 'src/screens/profile/licences.json';
-const SOURCE_DIRECTORIES = ['src', 'core'];
-const ENTRY_PATHS = ['App.tsx', 'index.js'];
-/** Shipped in the app without being imported by it. */
-const UNIMPORTED_PACKAGES = [
-  '@expo-google-fonts/inter',
-  'react-native-screens',
-];
+const FONT_PACKAGE = '@expo-google-fonts/inter';
+const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules[\\/](@[^\\/]+[\\/])?[^\\/]+/;
 
-function readProjectFile(...segments: string[]): Promise<string> {
-  return readFile(path.join(PROJECT_DIRECTORY, ...segments), 'utf8');
-}
-
-async function listSourcePaths(directory: string): Promise<string[]> {
-  const names = await readdir(path.join(PROJECT_DIRECTORY, directory), {
-    recursive: true,
-  });
-  return names
-    .filter(name => /\.tsx?$/.test(name) && !name.includes('__tests__'))
-    .map(name => path.join(directory, name));
-}
-
-async function listImportedPackages(sourcePath: string): Promise<string[]> {
-  const { importedFiles } = preProcessFile(await readProjectFile(sourcePath));
-  return importedFiles.flatMap(
-    ({ fileName }) => /^(@[^/]+\/)?[^./][^/]*/.exec(fileName)?.[0] ?? [],
+async function listBundledPackageDirectories(): Promise<string[]> {
+  const outputDirectory = await mkdtemp(
+    path.join(tmpdir(), 'nockline-licences-'),
+  );
+  const sourcePaths: string[] = [];
+  try {
+    for (const platform of PLATFORMS) {
+      const bundlePath = path.join(outputDirectory, platform);
+      sourcePaths.push(...(await writeReleaseBundle(platform, bundlePath)));
+    }
+  } finally {
+    await rm(outputDirectory, { recursive: true });
+  }
+  return sourcePaths.flatMap(
+    sourcePath => PACKAGE_DIRECTORY_PATTERN.exec(sourcePath)?.[0] ?? [],
   );
 }
 
-async function describeLicence(name: string) {
-  const directory = path.join('node_modules', name);
-  const { license } = JSON.parse(
-    await readProjectFile(directory, 'package.json'),
-  ) as { license: string };
-  const fileNames = await readdir(path.join(PROJECT_DIRECTORY, directory));
-  const fileName = fileNames.findLast(other => /^licen[sc]e/i.test(other));
-  const text = fileName ? await readProjectFile(directory, fileName) : '';
+async function describeLicence(packageDirectory: string) {
+  const directory = path.join(PROJECT_DIRECTORY, packageDirectory);
+  const readText = (fileName: string) =>
+    readFile(path.join(directory, fileName), 'utf8');
+  const { name, license } = JSON.parse(
+    await readText('package.json'),
+  ) as Record<'name' | 'license', string>;
+  const fileName = (await readdir(directory)).findLast(other =>
+    /^licen[sc]e/i.test(other),
+  );
+  const text = fileName ? await readText(fileName) : '';
   return {
     name,
     licence: license,
     copyright: /Copyright (\(c\)|©|\d).*/i.exec(text)?.[0].trim() ?? null,
-    url: `https://spdx.org/licenses/${license.split(' ').at(-1)}.html`,
+    url: `https://spdx.org/licenses/${license.match(/[\w.-]+/g)?.at(-1)}.html`,
   };
 }
 
 runCommand(async () => {
-  const sourcePaths = await Promise.all(
-    SOURCE_DIRECTORIES.map(listSourcePaths),
+  const nativePackages = Object.keys(
+    (await readAutolinkingConfig()).dependencies,
   );
-  const names = [...UNIMPORTED_PACKAGES];
-  for (const sourcePath of [...ENTRY_PATHS, ...sourcePaths.flat()])
-    names.push(...(await listImportedPackages(sourcePath)));
-  const licences = await Promise.all(uniq(names).sort().map(describeLicence));
+  const packageDirectories = uniq([
+    ...[FONT_PACKAGE, ...nativePackages].map(name =>
+      path.join('node_modules', name),
+    ),
+    ...(await listBundledPackageDirectories()),
+  ]);
+  const licences = uniqBy(
+    sortBy(await Promise.all(packageDirectories.map(describeLicence)), [
+      'name',
+    ]),
+    licence => licence.name,
+  );
   await writeFile(
     path.join(PROJECT_DIRECTORY, OUTPUT_PATH),
     `${JSON.stringify(licences, null, 2)}\n`,
