@@ -8,13 +8,27 @@ export function parseTags(text: string): string[] {
   return uniq(tags.filter(Boolean));
 }
 
+type SearchableEntry = Pick<JournalEntry, 'text' | 'tags'>;
+
+/** Records are immutable, so each is normalised once, not on every keystroke. */
+const normalizedTexts = new WeakMap<SearchableEntry, string>();
+
+function getNormalizedText(entry: SearchableEntry): string {
+  let text = normalizedTexts.get(entry);
+  if (text === undefined) {
+    text = normalizeSearchText([entry.text, ...entry.tags].join(' '));
+    normalizedTexts.set(entry, text);
+  }
+  return text;
+}
+
 /** The entries whose text or tags contain every word of `query`, ignoring case and accents. */
-export function searchEntries<
-  Entry extends Pick<JournalEntry, 'text' | 'tags'>,
->(entries: readonly Entry[], query: string): Entry[] {
+export function searchEntries<Entry extends SearchableEntry>(
+  entries: readonly Entry[],
+  query: string,
+): Entry[] {
   const words = splitSearchWords(query);
-  return entries.filter(({ text, tags }) => {
-    const content = normalizeSearchText([text, ...tags].join(' '));
-    return words.every(word => content.includes(word));
-  });
+  return entries.filter(entry =>
+    words.every(word => getNormalizedText(entry).includes(word)),
+  );
 }

@@ -1,4 +1,4 @@
-import { orderBy, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { chunk, orderBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { searchEntries } from '../../../core/mental/journalText';
 import {
   calculateMoodTrend,
@@ -15,6 +15,8 @@ import { latestRoundsQuery } from '../rounds/roundQueries';
 import type { LocalQuery } from '../useLocalQuery';
 
 const TAG_SAMPLE_SIZE = 50;
+/** A search reads this many months in one storage call. Input is handled between calls. */
+const SEARCH_BATCH_MONTH_COUNT = 12;
 
 export const routineListQuery: LocalQuery<Routine[]> = {
   key: ['routines'],
@@ -63,15 +65,19 @@ export function createJournalQuery(
     entities: ['journalEntry'],
     async readData(records) {
       const entries: JournalEntry[] = [];
-      for (const month of await records.listMonths('journalEntry')) {
-        if (entries.length >= minCount) return { entries, hasMore: true };
-        const matches = searchEntries(
-          await records.listRecords('journalEntry', month),
-          searchText,
+      const months = await records.listMonths('journalEntry');
+      const batchSize = searchText === '' ? 1 : SEARCH_BATCH_MONTH_COUNT;
+      for (const batch of chunk(months, batchSize)) {
+        const entriesByMonth = await Promise.all(
+          batch.map(month => records.listRecords('journalEntry', month)),
         );
-        entries.push(
-          ...orderBy(matches, ['date', 'createdAt', 'id'], ['desc']),
-        );
+        for (const monthEntries of entriesByMonth) {
+          if (entries.length >= minCount) return { entries, hasMore: true };
+          const matches = searchEntries(monthEntries, searchText);
+          entries.push(
+            ...orderBy(matches, ['date', 'createdAt', 'id'], ['desc']),
+          );
+        }
       }
       return { entries, hasMore: false };
     },

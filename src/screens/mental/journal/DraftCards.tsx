@@ -5,13 +5,11 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { useAccount } from '../../../data/contexts';
+import { useAppNavigation } from '../../../navigation/hooks';
 
-interface Props {
-  onOpen(entryId: string): void;
-}
-
-export function DraftCards({ onOpen }: Props) {
+export function DraftCards() {
   const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
   const drafts = useStore(
     useAccount().drafts.state,
     state => state.journalEntry,
@@ -21,7 +19,7 @@ export function DraftCards({ onOpen }: Props) {
       key={entryId}
       title={t('mental.journalDraft.title')}
       leading={<Icon icon={Pencil} color="warning" size={28} />}
-      onPress={() => onOpen(entryId)}
+      onPress={() => navigate('JournalEntry', { entryId })}
     >
       {values.text !== '' && (
         <AppText color="mutedText" numberOfLines={1}>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JournalEntry } from '../../../../core/protocol/entities/mental';
 import { AppText } from '../../../components/AppText';
@@ -5,18 +6,20 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { formatRelativeDay } from '../../../format/dates';
 import { joinParts } from '../../../format/text';
+import { useAppNavigation } from '../../../navigation/hooks';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { MOOD_ICONS } from './MoodField';
 
 interface Props {
   entry: JournalEntry;
-  onPress(): void;
 }
 
-export function EntryCard({ entry, onPress }: Props) {
+/** Memoised, because the list renders on every keystroke of a search. */
+export const EntryCard = memo(function EntryCard({ entry }: Props) {
   const { t } = useTranslation();
   const { clock } = usePlatform();
-  const { date, mood, text, tags, isConflictCopy } = entry;
+  const { navigate } = useAppNavigation();
+  const { id, date, mood, text, tags, isConflictCopy } = entry;
   return (
     <Card
       title={joinParts(
@@ -24,7 +27,7 @@ export function EntryCard({ entry, onPress }: Props) {
         t(`mental.journal.moods.mood${mood}`),
       )}
       leading={<Icon icon={MOOD_ICONS[mood]} color="accent" size={28} />}
-      onPress={onPress}
+      onPress={() => navigate('JournalEntry', { entryId: id })}
     >
       {text !== '' && (
         <AppText numberOfLines={3}>{text.replace(/\s+/g, ' ')}</AppText>
@@ -41,4 +44,4 @@ export function EntryCard({ entry, onPress }: Props) {
       )}
     </Card>
   );
-}
+});

@@ -16,19 +16,13 @@ import { useJournal } from './useJournal';
 
 export function JournalScreen() {
   const { t } = useTranslation();
-  const {
-    query,
-    searchText,
-    changeSearchText,
-    loadOlderEntries,
-    openEntry,
-    startEntry,
-  } = useJournal();
+  const { query, searchText, changeSearchText, loadOlderEntries, startEntry } =
+    useJournal();
   const isSearching = searchText !== '';
 
   const header = (
     <View style={styles.header}>
-      <DraftCards onOpen={openEntry} />
+      <DraftCards />
       <MoodChart />
     </View>
   );
@@ -68,9 +62,7 @@ export function JournalScreen() {
             keyboardDismissMode="on-drag"
             ListHeaderComponent={isSearching ? null : header}
             ListEmptyComponent={<AfterDownload>{emptyState}</AfterDownload>}
-            renderItem={({ item }) => (
-              <EntryCard entry={item} onPress={() => openEntry(item.id)} />
-            )}
+            renderItem={({ item }) => <EntryCard entry={item} />}
             onEndReached={loadOlderEntries}
           />
         )}

@@ -15,8 +15,6 @@ export function useJournal() {
   const query = useLocalQuery(createJournalQuery(minCount, searchText), {
     keepsPreviousData: true,
   });
-  const openEntry = (entryId: string) =>
-    navigation.navigate('JournalEntry', { entryId });
 
   function loadOlderEntries() {
     if (query.data?.hasMore)
@@ -32,7 +30,7 @@ export function useJournal() {
     changeSearchText: (text: string) =>
       setFilter({ searchText: text, minCount: PAGE_SIZE }),
     loadOlderEntries,
-    openEntry,
-    startEntry: () => openEntry(createUuid()),
+    startEntry: () =>
+      navigation.navigate('JournalEntry', { entryId: createUuid() }),
   };
 }
