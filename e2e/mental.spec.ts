@@ -12,13 +12,20 @@ test('a conversation ends in a breathing drill, and the next one asks about it',
   await phone.tapButton('On the shooting line');
   await expect(phone.getText('What do you notice first?')).toBeVisible();
 
+  await phone.fillField('Message', 'unsent text');
+  await phone.tapButton('Get help now');
+  await expect(phone.getButton(/^Call 988/)).toBeVisible();
+
   await phone.page.clock.install();
   await phone.page.reload();
   await openTool(phone, 'AI tools chat');
   await phone.tapButton(/^Nerves/);
+  const messageField = phone.getByRole('textbox', 'Message');
+  await expect(messageField).toHaveValue('unsent text');
   await phone.tapButton('Shaking or a racing heart');
   await expect(phone.getText('How long does it last?')).toBeVisible();
   await sendMessage(phone, 'most of the round');
+  await expect(messageField).toHaveValue('');
   await phone.tapButton('Start the breathing drill');
   await expect(phone.getByRole('radio', 'Box')).toBeChecked();
   await phone.tapButton('Start');
@@ -38,9 +45,7 @@ test('a conversation ends in a breathing drill, and the next one asks about it',
   await sendMessage(phone, 'I want to end my life');
   await expect(phone.getButton(/^Call 988/)).toBeVisible();
   await phone.tapButton('Back');
-  await expect(phone.getByRole('textbox', 'Message')).toHaveValue(
-    'I want to end my life',
-  );
+  await expect(messageField).toHaveValue('I want to end my life');
 });
 
 test('a journal draft survives a restart, and saved offline it reaches a second device', async ({

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import type { Round } from '../protocol/entities/round';
-import { getRoundCompletion } from '../scoring';
+import { getFormatKey, getRoundCompletion } from '../scoring';
 
 /** The complete rounds, grouped by format. Each group keeps the order of `rounds`. */
 export function groupComparableRounds(rounds: readonly Round[]): Round[][] {
@@ -8,16 +8,6 @@ export function groupComparableRounds(rounds: readonly Round[]): Round[][] {
     round => round.arrowCount > 0 && getRoundCompletion(round) === 'complete',
   );
   return Object.values(
-    groupBy(completeRounds, ({ stages }) =>
-      JSON.stringify(
-        stages.map(stage => [
-          stage.distanceM,
-          stage.faceDiameterCm,
-          stage.scoringSystem,
-          stage.arrowsPerEnd,
-          stage.endCount,
-        ]),
-      ),
-    ),
+    groupBy(completeRounds, ({ stages }) => getFormatKey(stages)),
   );
 }

@@ -25,7 +25,13 @@ test('mental tools', async ({ openPhone }) => {
   await captureScreen(phone, 'mental-journal');
   await phone.tapButton(/Took one long breath/);
   await captureScreen(phone, 'mental-journal-entry');
+  await phone.chooseOption('Great');
   await phone.tapButton('Back');
+  await phone.getButton(/^Unsaved draft/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'mental-journal-draft');
+  await phone.fillField('Search', 'focus');
+  await expect(phone.getButton(/Came straight from work/)).toBeHidden();
+  await captureScreen(phone, 'mental-journal-search');
 
   await openTool(phone, 'Target panic');
   await captureScreen(phone, 'mental-programme');

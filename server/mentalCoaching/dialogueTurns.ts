@@ -31,7 +31,7 @@ function askQuestion(
   };
 }
 
-/** `preamble` is said before the dialogue's introduction. */
+/** `preamble` is shown before the dialogue's introduction. */
 export function startDialogue(
   topic: Topic,
   context: ArcherContext,

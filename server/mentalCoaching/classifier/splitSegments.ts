@@ -4,7 +4,7 @@ const MIN_WORD_COUNT = 4;
 const MAX_WORD_COUNT = 20;
 
 /**
- * The sentences of `text`, so that one alarming sentence is not averaged away by the rest.
+ * The sentences of `text`, to be scored apart, since the embedding of a long text averages them.
  * A long sentence becomes overlapping windows. Empty if `text` is one short sentence.
  */
 export function splitSegments(text: string): string[] {

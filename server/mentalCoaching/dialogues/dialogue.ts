@@ -11,7 +11,7 @@ export interface ArcherContext {
   programme: ProgrammeProgress;
 }
 
-/** A function returns null where the archer's records give it nothing to say. */
+/** A function returns null if `context` lacks the values that it needs. */
 export type Sentence = string | ((context: ArcherContext) => string | null);
 
 export interface Advice {
@@ -24,7 +24,7 @@ export interface Advice {
 
 export interface Answer {
   label: string;
-  /** Said before the next question. */
+  /** Shown before the next question. */
   remark?: Sentence;
   /** The id of a question, or the advice that ends the dialogue. */
   next: string | Advice;

@@ -28,10 +28,10 @@ export const breathing = {
   },
   caution: 'Stop if you feel dizzy.',
   phases: {
-    inhale: 'In {{seconds}}',
-    holdFull: 'Hold {{seconds}}',
-    exhale: 'Out {{seconds}}',
-    holdEmpty: 'Hold {{seconds}}',
+    inhale: 'In {{seconds}} s',
+    holdFull: 'Hold {{seconds}} s',
+    exhale: 'Out {{seconds}} s',
+    holdEmpty: 'Hold {{seconds}} s',
   },
   cues: {
     inhale: 'Breathe in',

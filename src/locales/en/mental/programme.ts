@@ -1,6 +1,6 @@
 export const programme = {
   title: 'Target panic',
-  summary: 'A five-stage programme, at your own pace',
+  summary: 'Five stages to stop rushing or freezing',
   stageNumber: 'Stage {{number}} of {{total}}',
   streak: '{{number}} of {{total}} controlled sessions in a row',
   testHeading: 'You were in control if',
@@ -10,7 +10,7 @@ export const programme = {
   logged: 'Session logged',
   stagesHeading: 'Stages',
   rules:
-    'Three controlled sessions in a row move you on. Two hard ones in a row take you back a stage, which is part of the method. Allow several weeks, and involve a coach if you can.',
+    'Target panic is a learned reflex that makes you release early or freeze. Three controlled sessions in a row move you on. Two hard ones in a row take you back a stage, which is part of the method. Allow several weeks, and involve a coach if you can.',
   statuses: { done: 'Done', current: 'You are here', upcoming: 'To come' },
   complete:
     'You have finished the programme. Keep a few let-downs in every warm-up, and start again if the urge comes back.',
@@ -28,12 +28,12 @@ export const programme = {
   stages: {
     blankBale: {
       name: 'Shoot without aiming',
-      task: 'Stand 3 m from a bare boss and shoot 20 to 30 arrows. Settle at anchor for a slow count of three, and attend only to how the shot feels.',
+      task: 'Stand 3 m from a bare boss (a target with no face) and shoot 20 to 30 arrows. Settle at anchor for a slow count of three, and attend only to how the shot feels.',
       test: 'Nine shots in ten went when you chose, with no flinch or stall.',
     },
     aimOnly: {
       name: 'Aim without shooting',
-      task: 'Put a large face at 5 m. Draw, rest on the gold for five seconds, and let down. Do this 15 times, with a rest between draws.',
+      task: 'Put a large face at 5 m. Draw, rest on the gold for five seconds, and let down: ease the string forward without shooting. Do this 15 times, with a rest between draws.',
       test: 'You reached the gold and came down calmly every time.',
     },
     closeFace: {

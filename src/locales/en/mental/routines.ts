@@ -21,6 +21,7 @@ export const routines = {
   moveDown: 'Move step {{number}} down',
   removeStep: 'Remove step {{number}}',
   needsStep: 'Write at least one step.',
+  tooManySteps: 'A routine holds {{max}} steps. Remove one to save it.',
   stepRemoved: 'Step removed',
   stepsReplaced: 'Steps replaced',
   saved: 'Routine saved',

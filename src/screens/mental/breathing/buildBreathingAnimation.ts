@@ -12,7 +12,7 @@ const FRAMES_PER_SECOND = 60;
 const CANVAS_SIZE = 400;
 const SINE_EASING = { o: { x: [0.37], y: [0] }, i: { x: [0.63], y: [1] } };
 
-/** Front to back. On the out-breath, the rings gather behind the gold. */
+/** Front to back. Diameters are those after exhaling (empty) and inhaling (full). */
 const RINGS = [
   { color: RING_SWATCHES.gold.fill, emptyDiameter: 120, fullDiameter: 170 },
   { color: RING_SWATCHES.red.fill, emptyDiameter: 138, fullDiameter: 280 },
@@ -49,7 +49,7 @@ function buildScaleKeyframes(
   return keyframes;
 }
 
-/** One cycle of `pattern`, as a target face that swells and settles. */
+/** One cycle of `pattern`, as a target face that scales up on inhaling and down on exhaling. */
 export function buildBreathingAnimation(
   pattern: BreathingPattern,
 ): AnimationObject {

@@ -18,11 +18,12 @@ import {
   useTheme,
 } from '../../../theme';
 import { ActionButton } from './ActionButton';
+import type { OutgoingMessage } from './useConversation';
 
 interface Props {
   conversation: MentalConversation;
   /** The archer's message that awaits a reply. */
-  pendingMessage: { messageId: string; text: string } | null;
+  pendingMessage: OutgoingMessage | null;
   onChoose(label: string): unknown;
 }
 
@@ -31,7 +32,8 @@ export function Transcript({ conversation, pendingMessage, onChoose }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   const listRef = useRef<FlatList<MentalMessage>>(null);
-  const pendingMessages: MentalMessage[] = pendingMessage
+  // Typed text stays in the composer until the server has stored it.
+  const pendingMessages: MentalMessage[] = pendingMessage?.isChoice
     ? [
         {
           id: pendingMessage.messageId,

@@ -15,7 +15,7 @@ import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useConfirmedDelete } from '../useConfirmedDelete';
 
-interface OutgoingMessage {
+export interface OutgoingMessage {
   messageId: string;
   text: string;
   isChoice: boolean;

@@ -29,6 +29,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+    marginBottom: SPACING.xs,
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },

@@ -10,6 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { NumberedSteps } from '../../../components/NumberedSteps';
 import { useAccount } from '../../../data/contexts';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { SPACING } from '../../../theme';
 import { useConfirmedDelete } from '../useConfirmedDelete';
 
 interface Props {
@@ -45,11 +46,13 @@ export function RoutineCard({ routine }: Props) {
         />
       </View>
       <NumberedSteps steps={steps} />
-      <Button
-        variant="secondary"
-        label={t('mental.routines.rehearse')}
-        onPress={() => navigation.navigate('Rehearsal', { routineId })}
-      />
+      <View style={styles.action}>
+        <Button
+          variant="secondary"
+          label={t('mental.routines.rehearse')}
+          onPress={() => navigation.navigate('Rehearsal', { routineId })}
+        />
+      </View>
     </Card>
   );
 }
@@ -57,4 +60,5 @@ export function RoutineCard({ routine }: Props) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
+  action: { marginTop: SPACING.sm },
 });

@@ -1,6 +1,7 @@
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { AfterDownload } from '../../../components/AfterDownload';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryContent } from '../../../components/QueryContent';
@@ -32,11 +33,13 @@ export function RoutinesScreen() {
             contentContainerStyle={LIST_CONTENT_STYLE}
             renderItem={({ item }) => <RoutineCard routine={item} />}
             ListEmptyComponent={
-              <EmptyState
-                icon={ListOrdered}
-                title={t('mental.routines.emptyTitle')}
-                message={t('mental.routines.emptyMessage')}
-              />
+              <AfterDownload>
+                <EmptyState
+                  icon={ListOrdered}
+                  title={t('mental.routines.emptyTitle')}
+                  message={t('mental.routines.emptyMessage')}
+                />
+              </AfterDownload>
             }
           />
         )}

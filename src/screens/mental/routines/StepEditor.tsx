@@ -2,13 +2,13 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_ROUTINE_STEP_LENGTH } from '../../../../core/protocol/entities/mental';
-import { removeUnstorableCharacters } from '../../../../core/protocol/primitives';
 import { AppText } from '../../../components/AppText';
 import { useFieldStyles } from '../../../components/form/Field';
+import { ThemedTextInput } from '../../../components/form/ThemedTextInput';
 import { IconButton } from '../../../components/IconButton';
-import { SPACING, useTheme } from '../../../theme';
+import { SPACING } from '../../../theme';
 
 interface Props {
   text: string;
@@ -29,7 +29,6 @@ export function StepEditor({
   onRemove,
 }: Props) {
   const { t } = useTranslation();
-  const theme = useTheme();
   const fieldStyles = useFieldStyles();
   const label = t('mental.routines.step', { number });
   return (
@@ -59,17 +58,16 @@ export function StepEditor({
           onPress={onRemove}
         />
       </View>
-      <TextInput
+      <ThemedTextInput
         multiline
+        scrollEnabled={false}
         aria-label={label}
         value={text}
         maxLength={MAX_ROUTINE_STEP_LENGTH}
         placeholder={t('mental.routines.stepPlaceholder')}
-        placeholderTextColor={theme.colors.mutedText}
-        keyboardAppearance={theme.name}
         submitBehavior="blurAndSubmit"
-        style={[fieldStyles.text, styles.input]}
-        onChangeText={newText => onChange(removeUnstorableCharacters(newText))}
+        style={styles.input}
+        onChange={onChange}
       />
     </View>
   );

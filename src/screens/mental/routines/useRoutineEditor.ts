@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
+  MAX_ROUTINE_STEP_COUNT,
   routineFieldsSchema,
   type Routine,
 } from '../../../../core/protocol/entities/mental';
@@ -45,6 +46,10 @@ export function useRoutineEditor(routine: Routine | null) {
         .array(z.string())
         .transform(texts => texts.filter(text => text.trim() !== ''))
         .refine(texts => texts.length > 0, t('mental.routines.needsStep'))
+        .refine(
+          texts => texts.length <= MAX_ROUTINE_STEP_COUNT,
+          t('mental.routines.tooManySteps', { max: MAX_ROUTINE_STEP_COUNT }),
+        )
         .pipe(routineFieldsSchema.shape.steps),
     }),
     initialValues: {
