@@ -9,6 +9,7 @@ import { SocketClient } from './api/socketClient';
 import { DraftStore } from './drafts/draftStore';
 import { ClipUploader } from './formAnalysis/clipUploader';
 import { cacheSessionChange } from './formAnalysis/sessionCache';
+import { isRemoteQuery, refreshQueries } from './remoteCache';
 import { getAccountStorageName } from './storage/accountStorageName';
 import { openJsonStorage, type JsonStorage } from './storage/jsonStorage';
 import { LocalStore } from './store/localStore';
@@ -45,18 +46,14 @@ interface AccountOptions {
   reportError(error: unknown): void;
 }
 
-async function refetchLocalQueries(
+function refreshLocalQueries(
   queryClient: QueryClient,
   changedEntities: ReadonlySet<EntityName>,
 ): Promise<void> {
-  const filters: Parameters<QueryClient['cancelQueries']>[0] = {
-    predicate: query =>
-      query.meta?.entities?.some(entity => changedEntities.has(entity)) ??
-      false,
-  };
-  // Invalidation alone would let a first fetch that predates the change finish.
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+  return refreshQueries(queryClient, {
+    predicate: ({ meta }) =>
+      meta?.entities?.some(entity => changedEntities.has(entity)) ?? false,
+  });
 }
 
 export async function openAccount({
@@ -108,7 +105,7 @@ export async function openAccount({
   function startServices() {
     const stopFunctions = [
       store.subscribeToChanges(entities =>
-        refetchLocalQueries(queryClient, entities),
+        refreshLocalQueries(queryClient, entities),
       ),
       socket.subscribeToEvent(syncChangedEvent, pullChanges),
       // Events are lost while the socket is down, so everything remote is read again.
@@ -116,9 +113,7 @@ export async function openAccount({
         if (!isConnected) return;
         pullChanges();
         platform.billing.getStatus().then(submitStatus, reportError);
-        queryClient.invalidateQueries({
-          predicate: query => !query.meta?.entities,
-        });
+        queryClient.invalidateQueries({ predicate: isRemoteQuery });
       }),
       platform.billing.addStatusListener(submitStatus),
       syncScheduler.startScheduling(),
