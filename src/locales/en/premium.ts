@@ -6,7 +6,7 @@ export const premium = {
   benefits: {
     form: {
       title: 'Form analysis',
-      detail: 'Film a shot and see five checkpoints scored.',
+      detail: 'Film a shot and see your form scored.',
     },
     coach: {
       title: 'AI coach',

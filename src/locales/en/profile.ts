@@ -10,18 +10,12 @@ export const profile = {
     handedness: 'Handedness',
     handednessHint: 'The hand that draws the string.',
   },
-  sections: {
-    settings: 'Settings',
-    data: 'Your data',
-    account: 'Account',
-    about: 'About',
-  },
+  sections: { data: 'Your data', account: 'Account', about: 'About' },
   units: 'Units',
   unitSystems: { metric: 'Metric', imperial: 'Imperial' },
   unitHints: {
-    metric:
-      'Metres, centimetres and m/s. A round shot in yards stays in yards.',
-    imperial: 'Yards, inches and mph. A round shot in metres stays in metres.',
+    metric: 'Metres, cm and m/s. Yard rounds stay in yards.',
+    imperial: 'Yards, inches and mph. Metric rounds stay metric.',
   },
   theme: 'Theme',
   themes: { dark: 'Dark', light: 'Sunlight', system: 'Match phone' },

@@ -1,9 +1,10 @@
+import { scaleLinear } from 'd3-scale';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Swords from 'lucide-react-native/icons/swords';
 import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
@@ -22,8 +23,12 @@ const BENEFITS = [
   { name: 'arena', icon: Swords },
 ] as const;
 
+/** From the window height, so that every benefit is in view on a small phone. */
+const getLogoSize = scaleLinear([640, 932], [60, 160]).clamp(true);
+
 export function PaywallScreen() {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const paywall = usePaywall();
   const statusText = usePremiumStatusText();
   const { isPremium, isWaiting, errorMessage } = paywall;
@@ -45,7 +50,7 @@ export function PaywallScreen() {
       }
     >
       <View style={styles.header}>
-        <Logo size={88} />
+        <Logo size={getLogoSize(height)} />
         <AppText variant="heading">{t('premium.headline')}</AppText>
       </View>
       {statusText && (

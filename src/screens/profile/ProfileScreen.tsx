@@ -32,8 +32,6 @@ export function ProfileScreen() {
         subtitle={premiumStatusText ?? t('premium.notSubscribed')}
         onPress={() => navigate('Paywall')}
       />
-
-      <SectionHeader title={t('profile.sections.settings')} />
       <SettingsFields />
 
       <SectionHeader title={t('profile.sections.data')} />
