@@ -1,6 +1,7 @@
 import axe from 'axe-core';
 import { expect, test as base } from '../support/fixtures';
 import { emulateFontScale } from './fontScale';
+import { annotateRoutes } from './routeCoverage';
 
 export { expect };
 
@@ -75,4 +76,5 @@ export async function captureScreen({ page }, name) {
     }
   }
   await captureLargeText(page, name);
+  await annotateRoutes(page, test.info());
 }
