@@ -1,12 +1,18 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/chromium';
 
+// Tests compare dates with today, so every process of a run gets one fixed-offset time zone in
+// which midnight is at least an hour away. Workers evaluate this file again.
+process.env.TEST_TIME_ZONE ??=
+  new Date().getUTCHours() === 23 ? 'Etc/GMT+1' : 'UTC';
+process.env.TZ = process.env.TEST_TIME_ZONE;
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
-  reporter: 'list',
+  reporter: [['list'], ['./e2e/screens/routeCoverage.ts']],
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: { launchOptions: getChromiumLaunchOptions() },

@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
+import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
-import { DAY_MS } from '../../core/durations';
 import { createRandomGenerator } from '../../core/random';
 import { saveRounds } from '../../dev/demo/saveRounds';
 import { simulateDailyRounds } from '../../dev/demo/simulateEvidence';
 
 export function formatDayOffset(dayOffset, pattern = 'yyyy-MM-dd') {
-  return format(Date.now() + dayOffset * DAY_MS, pattern);
+  return format(addDays(new Date(), dayOffset), pattern);
 }
 
 /** Matches the label of a day in the plan calendar. */
