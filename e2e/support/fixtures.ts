@@ -3,6 +3,7 @@ import { getTokenStorageKey } from '../../dev/standIns/tokenStorageKey';
 import { createTestAccount } from '../../dev/testing/testAccount';
 import { connectDatabase } from '../../server/db/database';
 import { createLogger } from '../../server/logger';
+import { removeFeaturesAbsentFromHermes } from './hermesLimits';
 import { Phone } from './phone';
 
 export { expect };
@@ -49,7 +50,7 @@ export const test = base.extend({
    */
   openPhone: async ({ browser }, provideFixture, testInfo) => {
     const phones = [];
-    const problems = [];
+    const violations = [];
 
     await provideFixture(
       async ({ email = null, viewport = { width: 360, height: 640 } } = {}) => {
@@ -60,20 +61,21 @@ export const test = base.extend({
           storageState: email ? await createStorageState(email) : undefined,
         });
         context.setDefaultTimeout(20_000);
+        await context.addInitScript(removeFeaturesAbsentFromHermes);
         const phone = new Phone(await context.newPage());
         const checkUrl = target => {
           if (!LOOPBACK_URL.test(target.url()))
-            problems.push(`Request to ${target.url()}`);
+            violations.push(`Request to ${target.url()}`);
         };
         context.on('request', checkUrl);
         phone.page.on('websocket', checkUrl);
-        phone.page.on('pageerror', error => problems.push(error.stack));
+        phone.page.on('pageerror', error => violations.push(error.stack));
         phone.page.on('console', message => {
           const isExpected = phone.expectedErrors.some(pattern =>
             pattern.test(message.text()),
           );
           if (message.type() === 'error' && !isExpected)
-            problems.push(message.text());
+            violations.push(message.text());
         });
         phones.push(phone);
         await phone.page.goto('/');
@@ -89,7 +91,7 @@ export const test = base.extend({
       }
       await page.context().close();
     }
-    expect(problems).toEqual([]);
+    expect(violations).toEqual([]);
   },
 
   account: async ({ createAccount }, provideFixture) =>
