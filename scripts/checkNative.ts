@@ -41,7 +41,7 @@ function checkBundleSources(sourcePaths: string[]): void {
   );
   if (forbiddenPaths.length > 0) {
     throw new CommandError(
-      `The release bundle holds ${forbiddenPaths.join(', ')}.`,
+      `The release bundle contains ${forbiddenPaths.join(', ')}.`,
     );
   }
 }

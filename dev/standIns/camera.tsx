@@ -49,11 +49,12 @@ function CameraPreview({
 
   useEffect(() => {
     const video = videoRef.current as HTMLVideoElement;
-    const opening = openStream(position).then(
+    const pendingStream = openStream(position).then(
       stream => (video.srcObject = stream),
       (error: unknown) => void reportError(error),
     );
-    return () => void opening.then(stream => stream && closeStream(stream));
+    return () =>
+      void pendingStream.then(stream => stream && closeStream(stream));
   }, [position]);
 
   useImperativeHandle(ref, () => ({

@@ -74,16 +74,16 @@ test('SIGKILL during a duel: acknowledged ends remain, and play continues', asyn
   await submitEnd(phone, matchId, 0, 'X X X');
   await submitEnd(guest, matchId, 0, '9 9 9');
   await submitEnd(phone, matchId, 1, 'X X 9');
-  let refusal;
+  let pendingError;
   await deployment.interruptWrite(
     'matches',
     () =>
-      void (refusal = submitEnd(guest, matchId, 1, '8 8 8').catch(
+      void (pendingError = submitEnd(guest, matchId, 1, '8 8 8').catch(
         error => error,
       )),
     killApi,
   );
-  expect(await refusal).toMatchObject({ code: 'server_unavailable' });
+  expect(await pendingError).toMatchObject({ code: 'server_unavailable' });
 
   await api.restartProcess();
   await Promise.all([phone.waitUntilSynced(), guest.waitUntilSynced()]);

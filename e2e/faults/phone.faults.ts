@@ -75,16 +75,16 @@ test('a captive portal acknowledges nothing and signs nobody out', async () => {
   await phone.waitForSyncError('server_unavailable');
   const clipId = await phone.addClip(randomBytes(1000));
   await phone.waitForUploadError(clipId, 'server_unavailable');
-  const refusal = {
+  const expectedError = {
     code: 'server_unavailable',
     message: expect.stringContaining('unexpected body'),
   };
   const { authSession, account } = phone;
   await expect(
     authSession.refreshTokens(account.accountId),
-  ).rejects.toMatchObject(refusal);
+  ).rejects.toMatchObject(expectedError);
   await expect(authSession.requestCode(phone.email)).rejects.toMatchObject(
-    refusal,
+    expectedError,
   );
   expect(account.store.state.getState().pendingCount).toBe(4);
 

@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { getTokenStorageKey } from '../../dev/standIns/tokenStorageKey';
+import { createSignedInState } from '../../dev/testing/signedInState';
 import { createTestAccount } from '../../dev/testing/testAccount';
 import { connectDatabase } from '../../server/db/database';
 import { createLogger } from '../../server/logger';
@@ -15,15 +15,9 @@ async function createStorageState(email) {
   const origin = process.env.TEST_WEB_URL;
   const response = await fetch(
     `${origin}/dev/sign-in?${new URLSearchParams({ email })}`,
-    {
-      method: 'POST',
-    },
+    { method: 'POST' },
   );
-  const tokens = {
-    name: getTokenStorageKey('Browser'),
-    value: await response.text(),
-  };
-  return { cookies: [], origins: [{ origin, localStorage: [tokens] }] };
+  return createSignedInState(origin, await response.json());
 }
 
 export const test = base.extend({
