@@ -38,8 +38,6 @@ export function createServerEnvironment(
     SMTP_URL: smtpUrl,
     TOKEN_SECRET: DEV_TOKEN_SECRET,
     MAIL_FROM: DEV_MAIL_SENDER,
-    // Benchmarks and simulations send far more requests than a phone.
-    ACCOUNT_REQUESTS_PER_MINUTE: String(Number.MAX_SAFE_INTEGER),
     LOG_LEVEL: 'info',
     HOST: '127.0.0.1',
     PORT: '0',
@@ -51,14 +49,15 @@ export function startProductionProcess(
   scriptName: 'server' | 'worker',
   { databaseUrl, dependencies, inbox }: Backend,
 ): Subprocess {
-  return startScript(
-    scriptName,
-    createServerEnvironment(
+  return startScript(scriptName, {
+    ...createServerEnvironment(
       databaseUrl,
       dependencies.mediaDirectory,
       inbox.smtpUrl,
     ),
-  );
+    // Benchmarks and simulations send far more requests than a phone.
+    ACCOUNT_REQUESTS_PER_MINUTE: String(Number.MAX_SAFE_INTEGER),
+  });
 }
 
 export function startApiProcess(backend: Backend): Promise<ServerProcess> {
