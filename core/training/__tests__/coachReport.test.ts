@@ -62,6 +62,18 @@ test('ranks two faults by their points', () => {
   ]);
 });
 
+test('an offset counts only the arrows at its own distance', () => {
+  const offsetRounds = simulateRounds({ fault: OFFSET });
+  const indoorRounds = simulateRounds({ format: STANDARD_FORMATS.wa18 }, 2);
+  const getOffsetPoints = rounds =>
+    buildReport(rounds).findings.find(
+      ({ priority }) => priority === 'offCentre',
+    ).pointsPerRound;
+  expect(getOffsetPoints([...offsetRounds, ...indoorRounds])).toBeCloseTo(
+    getOffsetPoints(offsetRounds) / 2,
+  );
+});
+
 test('ignores an offset that precedes a sight move', () => {
   const rounds = simulateRounds({ fault: OFFSET });
   rounds.at(-1).fields.sightMoveArrowCounts = [66];

@@ -1,8 +1,9 @@
-import { maxBy, minBy, sumBy } from 'es-toolkit';
+import { maxBy, minBy, sum, sumBy } from 'es-toolkit';
 import type { CoachChart } from '../../protocol/coachReports';
 import {
   buildScorecard,
   calculateRadius,
+  getTargetKey,
   type ScorecardRow,
 } from '../../scoring';
 import {
@@ -16,6 +17,7 @@ import {
   type PlottedGroup,
 } from '../../statistics';
 import {
+  listStageTallies,
   scaleToRound,
   type Evidence,
   type EvidenceRound,
@@ -25,7 +27,7 @@ import {
 /** Smaller offsets, in σ, are within a group's drift from day to day. */
 const MIN_OFFSET_IN_SIGMAS = 0.3;
 const MIN_AXIS_RATIO = 1.15;
-/** Leaving out the flyers makes the fitted ratio this much noisier than a plain one. */
+/** Excluding the flyers raises the standard error of the fitted ratio by this factor. */
 const ROBUST_FIT_ERROR_FACTOR = 1.1;
 
 export interface FittedGroup extends PlottedGroup {
@@ -104,6 +106,14 @@ export function measureOffset(evidence: Evidence): Measurement | null {
   const group = minBy(groups, getPValue);
   if (!group) return null;
 
+  // Centring the group gains nothing at the archer's other targets.
+  const targetArrowCount = sumBy(
+    listStageTallies(evidence.rounds),
+    ({ stage, tally }) =>
+      getTargetKey(stage) === getTargetKey(group.stage)
+        ? sum(tally.valueCounts)
+        : 0,
+  );
   const offset = calculateRadius(group.fit.center);
   const sigma = Math.sqrt(group.fit.sigmaX * group.fit.sigmaY);
   return {
@@ -113,10 +123,9 @@ export function measureOffset(evidence: Evidence): Measurement | null {
     isMaterial: offset >= sigma * MIN_OFFSET_IN_SIGMAS,
     // The Bonferroni correction.
     pValue: getPValue(group) * groups.length,
-    pointsPerRound: scaleToRound(
-      evidence,
-      calculateGain(group, { center: { x: 0, y: 0 } }),
-    ),
+    pointsPerRound:
+      calculateGain(group, { center: { x: 0, y: 0 } }) *
+      (targetArrowCount / evidence.rounds.length),
     observed: offset,
     reference: 0,
     chart: createFaceChart(group),
