@@ -64,7 +64,7 @@ export function getTimerReading(
   return { phase, lineIndex, remainingMs };
 }
 
-/** Two blasts call a line up, one starts its shooting, and three close the end. */
+/** Two blasts start a line's walk-up, one starts its shooting time, and three finish the end. */
 export function listTimerSignals(timing: EndTiming): TimerSignal[] {
   const signals: TimerSignal[] = [];
   let elapsedMs = 0;

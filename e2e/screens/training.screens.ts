@@ -34,7 +34,7 @@ test('drills and timer', async ({ phone }) => {
   await captureScreen(phone, 'timer-finished');
 });
 
-test('a plan under way, and its deep-dive', async ({
+test('a plan in progress, and its deep-dive', async ({
   dependencies,
   createAccount,
   openPhone,

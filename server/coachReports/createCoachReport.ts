@@ -8,7 +8,7 @@ import { writeRecords } from '../sync/writeRecords';
 import { selectEvidence } from './evidenceQueries';
 import { selectLatestReport, type CoachReportRow } from './reportQueries';
 
-/** Stores a report unless it equals the latest, and hands its priority to the archer's plan. */
+/** Stores a report unless it equals the latest, and sets its priority on the archer's plan. */
 export async function createCoachReport(
   { database, getNow }: BaseDependencies,
   accountId: string,

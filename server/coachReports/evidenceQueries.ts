@@ -18,7 +18,7 @@ import {
   type ArcherContext,
 } from './volumeQueries';
 
-// These limits keep a report about current shooting, and its cost independent of the history.
+// These limits restrict a report to recent records, and make its cost independent of the history.
 const MAX_ROUND_COUNT = 10;
 const MAX_ROUND_AGE_DAYS = 365;
 const MAX_FORM_REPORT_COUNT = 3;
@@ -100,7 +100,7 @@ function selectRecentFormReports(
     .limit(MAX_FORM_REPORT_COUNT);
 }
 
-/** Weeks before an archer's first round say nothing about how much they shot. */
+/** Whether a round precedes the volume period. Weeks before the first round have no data. */
 async function hasVolumeHistory(
   database: Queryable,
   { accountId, now }: ArcherContext,

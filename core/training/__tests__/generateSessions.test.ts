@@ -81,7 +81,7 @@ test('a move to the event date is rejected', () => {
   ).toThrow(/is outside/);
 });
 
-test('a drill that was done twice gives way to a harder one', () => {
+test('a drill that was done twice is replaced by one of the next level', () => {
   const model = createPlanModel({ level: 'beginner', priority: 'offCentre' });
   const getPriorityDrill = () => getDrill(model.sessions[2].drillIds[1]);
   model.editSession(model.sessions[0], { status: 'done' });

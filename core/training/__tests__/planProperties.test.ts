@@ -64,7 +64,7 @@ function sumTaperArrows(sessions) {
   );
 }
 
-test('no sequence of actions changes a done session, passes the event, doubles a day or loads the taper', () => {
+test('no sequence of actions changes a done session, schedules past the event, duplicates a date or adds arrows to the taper', () => {
   fc.assert(
     fc.property(
       createPlanArbitrary({ min: 1, max: 45 }),
@@ -100,7 +100,7 @@ test('no sequence of actions changes a done session, passes the event, doubles a
   );
 });
 
-test('every session is on a training day, warms up, suits the bow and serves the priority', () => {
+test('every session is on a training day, starts with a warm-up, and matches the bow type and the priority', () => {
   fc.assert(
     fc.property(createPlanArbitrary({ min: 7, max: 100 }), options => {
       const { weekdays, bowType, priority } = options;

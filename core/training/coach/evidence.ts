@@ -38,7 +38,7 @@ export interface Evidence {
   rounds: readonly EvidenceRound[];
   matches: readonly EvidenceMatch[];
   formReports: readonly { createdAt: string; scores: CheckpointScores }[];
-  /** The last four weeks, oldest first; null if the archer's records do not reach that far back. */
+  /** The last four weeks, oldest first; null if the archer has no older round. */
   weeklyArrowCounts: number[] | null;
 }
 
@@ -48,8 +48,8 @@ export interface Measurement {
   value: number;
   standardError: number;
   targetValue: number;
-  /** Whether the effect is large enough to be worth training. */
-  isMaterial: boolean;
+  /** Whether the effect size reaches the threshold for reporting it. */
+  hasMinEffectSize: boolean;
   /** For an archer without the fault; null for a guideline, which has no test. */
   pValue: number | null;
   pointsPerRound: number;

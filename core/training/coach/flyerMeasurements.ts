@@ -19,13 +19,13 @@ import {
   type FittedGroup,
 } from './groupMeasurements';
 
-/** The share of a normal group that `isFlyer` accepts: its tail beyond 3σ. */
+/** The fraction of a normal group that `isFlyer` accepts: its tail beyond 3σ. */
 const NORMAL_FLYER_RATE = Math.exp(-(3 ** 2) / 2);
 /** The test counts arrows beyond 3.5σ, where chance contributes a fifth as many. */
 const TEST_DISTANCE_FACTOR = 3.5 / 3;
 const MIN_EXCESS_RATE = 0.01;
-/** A keypad group's spread is read at the first ring that leaves at most this share outside. */
-const MAX_CORE_TAIL_SHARE = 0.4;
+/** A keypad group's spread is read at the first ring that leaves at most this fraction outside. */
+const MAX_CORE_TAIL_FRACTION = 0.4;
 
 interface FlyerCounts {
   arrowCount: number;
@@ -81,7 +81,7 @@ function countPlottedFlyers(evidence: Evidence): FlyerCounts | null {
 }
 
 /**
- * Finds flyers from values alone. If a share s of a circular normal group lies outside radius r,
+ * Finds flyers from values alone. If a fraction s of a circular normal group lies outside radius r,
  * s^(R²/r²) lies outside R. Flyers lie beyond the first ring at which that falls to the 3σ rate.
  */
 function countScoredFlyers(
@@ -92,18 +92,18 @@ function countScoredFlyers(
   const rings = SCORING_RINGS[scoringSystem].filter(ring => !ring.isX);
   const countArrowsBelow = (value: number) => sum(valueCounts.slice(0, value));
   const coreRing = rings.find(
-    ring => countArrowsBelow(ring.value) <= arrowCount * MAX_CORE_TAIL_SHARE,
+    ring => countArrowsBelow(ring.value) <= arrowCount * MAX_CORE_TAIL_FRACTION,
   );
   if (!coreRing) return null;
 
   // One standard error is added, because the extrapolation magnifies an underestimate.
   const tailCount = countArrowsBelow(coreRing.value);
-  const tailShare = (tailCount + Math.sqrt(tailCount)) / arrowCount;
-  const predictShare = (radius: number) =>
-    tailShare ** ((radius / coreRing.outerRadius) ** 2);
+  const tailFraction = (tailCount + Math.sqrt(tailCount)) / arrowCount;
+  const predictTailFraction = (radius: number) =>
+    tailFraction ** ((radius / coreRing.outerRadius) ** 2);
   const lastRing = rings.find(
     ring =>
-      predictShare(ring.outerRadius) <= NORMAL_FLYER_RATE &&
+      predictTailFraction(ring.outerRadius) <= NORMAL_FLYER_RATE &&
       ring.value < coreRing.value,
   );
   if (!lastRing) return null;
@@ -120,14 +120,14 @@ function countScoredFlyers(
     bin => bin.isFlyer,
   ).map(part => sumBy(part, bin => bin.value * bin.arrowCount));
   const flyerCount = countArrowsBelow(lastRing.value);
-  const expectedCount = arrowCount * predictShare(lastRing.outerRadius);
+  const expectedCount = arrowCount * predictTailFraction(lastRing.outerRadius);
   return {
     arrowCount,
     flyerCount,
     expectedCount,
     lostPoints:
       (flyerCount * otherTotal) / (arrowCount - flyerCount) - flyerTotal,
-    // With a mean of at least 1, one or two stray arrows are never significant.
+    // With a mean of at least 1, one or two outliers are never significant.
     pValue: calculatePoissonTail(flyerCount, Math.max(expectedCount, 1)),
     chart: { kind: 'values', bins },
   };
@@ -166,7 +166,7 @@ export function measureFlyers(evidence: Evidence): Measurement | null {
     value: rate,
     standardError: Math.sqrt(Math.max(flyerCount, 1)) / arrowCount,
     targetValue: (rate + expectedRate) / 2,
-    isMaterial: rate - expectedRate >= MIN_EXCESS_RATE,
+    hasMinEffectSize: rate - expectedRate >= MIN_EXCESS_RATE,
     pValue,
     pointsPerRound: scaleToRound(
       evidence,

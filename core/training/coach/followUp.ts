@@ -2,8 +2,8 @@ import type { CoachTarget, FollowUp } from '../../protocol/coachReports';
 import { filterEvidenceAfter, type Evidence } from './evidence';
 import { measurePriority } from './measurePriority';
 
-/** The one-sided 5% point: a smaller change, in standard errors, could be chance. */
-const MIN_CHANGE_IN_ERRORS = 1.645;
+/** For a one-sided test at the 5% level. */
+const CRITICAL_Z_SCORE = 1.645;
 
 /** Measures the priority of `target` again, on the records that followed it. */
 export function evaluateTarget(
@@ -20,10 +20,9 @@ export function evaluateTarget(
   const { value: currentValue, standardError } = measurement;
   const direction = Math.sign(target.targetValue - target.initialValue);
   const progress = direction * (currentValue - target.initialValue);
-  const noise =
-    MIN_CHANGE_IN_ERRORS *
-    Math.hypot(standardError, target.initialStandardError);
-  if (Math.abs(progress) <= noise)
+  const marginOfError =
+    CRITICAL_Z_SCORE * Math.hypot(standardError, target.initialStandardError);
+  if (Math.abs(progress) <= marginOfError)
     return { target, outcome: 'unchanged', currentValue };
   if (progress < 0) return { target, outcome: 'worse', currentValue };
   const isReached = direction * (currentValue - target.targetValue) >= 0;

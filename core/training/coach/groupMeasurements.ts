@@ -38,7 +38,7 @@ function listRows({ stages, ends }: EvidenceRound): ScorecardRow[] {
   return buildScorecard(stages, ends).rows;
 }
 
-function fitRows(rows: readonly ScorecardRow[]): FittedGroup[] {
+function fitGroups(rows: readonly ScorecardRow[]): FittedGroup[] {
   return listPlottedGroups(rows).flatMap(({ fit, ...group }) =>
     fit && group.arrows.length >= MIN_LOSS_ARROW_COUNT ? { ...group, fit } : [],
   );
@@ -46,7 +46,7 @@ function fitRows(rows: readonly ScorecardRow[]): FittedGroup[] {
 
 /** One group for each distance and face that has enough plotted arrows. */
 export function listFittedGroups({ rounds }: Evidence): FittedGroup[] {
-  return fitRows(rounds.flatMap(listRows));
+  return fitGroups(rounds.flatMap(listRows));
 }
 
 export function createFaceChart({
@@ -100,7 +100,7 @@ function listRowsSinceSightMoves(
 
 /** Each distance has its own sight setting, so the groups are tested separately. */
 export function measureOffset(evidence: Evidence): Measurement | null {
-  const groups = fitRows(listRowsSinceSightMoves(evidence.rounds));
+  const groups = fitGroups(listRowsSinceSightMoves(evidence.rounds));
   const getPValue = ({ arrows }: FittedGroup) =>
     calculateBiasEvidence(arrows)?.pValue ?? 1;
   const group = minBy(groups, getPValue);
@@ -120,7 +120,7 @@ export function measureOffset(evidence: Evidence): Measurement | null {
     value: offset,
     standardError: sigma / Math.sqrt(group.arrows.length),
     targetValue: Math.min(offset / 2, sigma * MIN_OFFSET_IN_SIGMAS),
-    isMaterial: offset >= sigma * MIN_OFFSET_IN_SIGMAS,
+    hasMinEffectSize: offset >= sigma * MIN_OFFSET_IN_SIGMAS,
     // The Bonferroni correction.
     pValue: getPValue(group) * groups.length,
     pointsPerRound:
@@ -165,7 +165,7 @@ export function measureSpread(
     value: ratio,
     standardError: ratio * logError,
     targetValue: (1 + ratio) / 2,
-    isMaterial: ratio >= MIN_AXIS_RATIO,
+    hasMinEffectSize: ratio >= MIN_AXIS_RATIO,
     pValue: calculateNormalCdf(-logRatio / logError),
     pointsPerRound: scaleToRound(evidence, gain / arrowCount),
     observed: size[axis],

@@ -8,21 +8,21 @@ import {
   type Measurement,
 } from './evidence';
 
-// No data links form scores or volume to points. These shares of the dropped points are
+// No data links form scores or volume to points. These fractions of the dropped points are
 // assumptions, chosen so that a fault that shows in the arrows usually ranks higher.
-const FORM_LOSS_SHARE_PER_POINT = 0.0025;
-const VOLUME_LOSS_SHARE = 0.04;
+const FORM_LOSS_FRACTION_PER_POINT = 0.0025;
+const VOLUME_LOSS_FRACTION = 0.04;
 
-const SOUND_FORM_SCORE = 80;
-/** The assumed noise in one report's checkpoint score. */
-const FORM_SCORE_ERROR = 5;
+const TARGET_FORM_SCORE = 80;
+/** Assumed, for one report's checkpoint score. */
+const FORM_SCORE_STANDARD_ERROR = 5;
 
 /** Of the level's lowest planned volume. */
-const LOW_VOLUME_SHARE = 1 / 3;
-const SHARP_RISE_RATIO = 1.5;
-/** One extra round in a week is no sharp rise, however little preceded it. */
+const LOW_VOLUME_FRACTION = 1 / 3;
+const MIN_RISE_RATIO = 1.5;
+/** Exceeds one round, so that a single extra round is never reported on a low baseline. */
 const MIN_RISE_ARROW_COUNT = 150;
-const GRADUAL_RISE_RATIO = 1.2;
+const TARGET_RISE_RATIO = 1.2;
 
 export function measureForm(
   evidence: Evidence,
@@ -41,25 +41,26 @@ export function measureForm(
 
   return {
     value: score,
-    standardError: FORM_SCORE_ERROR / Math.sqrt(listScores(checkpoint).length),
-    targetValue: SOUND_FORM_SCORE,
-    isMaterial: isWeakScore(score),
+    standardError:
+      FORM_SCORE_STANDARD_ERROR / Math.sqrt(listScores(checkpoint).length),
+    targetValue: TARGET_FORM_SCORE,
+    hasMinEffectSize: isWeakScore(score),
     pValue: null,
     pointsPerRound:
       calculateDroppedPoints(evidence) *
-      FORM_LOSS_SHARE_PER_POINT *
-      (SOUND_FORM_SCORE - score),
+      FORM_LOSS_FRACTION_PER_POINT *
+      (TARGET_FORM_SCORE - score),
     observed: score,
-    reference: SOUND_FORM_SCORE,
+    reference: TARGET_FORM_SCORE,
     chart: { kind: 'form', scores },
   };
 }
 
-function describeVolume(evidence: Evidence, arrowCounts: number[]) {
+function createVolumeFields(evidence: Evidence, arrowCounts: number[]) {
   return {
     standardError: 0,
     pValue: null,
-    pointsPerRound: calculateDroppedPoints(evidence) * VOLUME_LOSS_SHARE,
+    pointsPerRound: calculateDroppedPoints(evidence) * VOLUME_LOSS_FRACTION,
     chart: { kind: 'weeks', arrowCounts },
   } as const;
 }
@@ -68,12 +69,13 @@ export function measureLowVolume(evidence: Evidence): Measurement | null {
   const { weeklyArrowCounts, archer } = evidence;
   if (!weeklyArrowCounts) return null;
   const weeklyCount = mean(weeklyArrowCounts);
-  const minCount = INITIAL_WEEKLY_ARROWS[archer.level].min * LOW_VOLUME_SHARE;
+  const minCount =
+    INITIAL_WEEKLY_ARROWS[archer.level].min * LOW_VOLUME_FRACTION;
   return {
-    ...describeVolume(evidence, weeklyArrowCounts),
+    ...createVolumeFields(evidence, weeklyArrowCounts),
     value: weeklyCount,
     targetValue: minCount,
-    isMaterial: weeklyCount < minCount,
+    hasMinEffectSize: weeklyCount < minCount,
     observed: weeklyCount,
     reference: minCount,
   };
@@ -84,23 +86,23 @@ export function measureRisingVolume(evidence: Evidence): Measurement | null {
   const { weeklyArrowCounts, archer } = evidence;
   if (!weeklyArrowCounts) return null;
   const lastCount = weeklyArrowCounts.at(-1) ?? 0;
-  const usualCount = mean(weeklyArrowCounts.slice(0, -1));
-  // The volume at which the planner starts this level is never too much.
-  const safeCount =
-    Math.max(usualCount, INITIAL_WEEKLY_ARROWS[archer.level].min) *
-    GRADUAL_RISE_RATIO;
+  const baselineCount = mean(weeklyArrowCounts.slice(0, -1));
+  // The planner's initial volume for this level is never reported.
+  const targetCount =
+    Math.max(baselineCount, INITIAL_WEEKLY_ARROWS[archer.level].min) *
+    TARGET_RISE_RATIO;
   return {
-    ...describeVolume(evidence, weeklyArrowCounts),
+    ...createVolumeFields(evidence, weeklyArrowCounts),
     value: lastCount,
-    targetValue: safeCount,
-    isMaterial:
+    targetValue: targetCount,
+    hasMinEffectSize:
       lastCount >
       Math.max(
-        safeCount,
-        usualCount * SHARP_RISE_RATIO,
-        usualCount + MIN_RISE_ARROW_COUNT,
+        targetCount,
+        baselineCount * MIN_RISE_RATIO,
+        baselineCount + MIN_RISE_ARROW_COUNT,
       ),
     observed: lastCount,
-    reference: usualCount,
+    reference: baselineCount,
   };
 }

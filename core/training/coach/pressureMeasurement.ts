@@ -32,7 +32,7 @@ import {
 
 const MIN_COMPARED_ARROW_COUNT = 30;
 
-function describeValues(values: number[]): Sample {
+function summarizeSample(values: number[]): Sample {
   return {
     arrowCount: values.length,
     mean: mean(values),
@@ -92,8 +92,8 @@ function listSamplePairs({ rounds, matches }: Evidence): SamplePair[] {
     return Math.min(matchValues.length, target.values.length) >=
       MIN_COMPARED_ARROW_COUNT
       ? {
-          tested: describeValues(matchValues),
-          control: describeValues(target.values),
+          tested: summarizeSample(matchValues),
+          control: summarizeSample(target.values),
         }
       : [];
   });

@@ -37,7 +37,7 @@ export function compareSamples(pairs: readonly SamplePair[]) {
       value: drop,
       standardError,
       targetValue: drop / 2,
-      isMaterial: drop >= MIN_DROP_PER_ARROW,
+      hasMinEffectSize: drop >= MIN_DROP_PER_ARROW,
       pValue: calculateNormalCdf(-standardizeDifference(drop, standardError)),
       observed,
       reference,

@@ -11,8 +11,8 @@ import {
 import type { Evidence, EvidenceRound, Measurement } from './evidence';
 import { compareSamples } from './sampleComparison';
 
-/** The opening of a round is this share of its first distance. */
-const OPENING_SHARE = 1 / 6;
+/** The opening of a round is this fraction of its first distance. */
+const OPENING_FRACTION = 1 / 6;
 const MIN_END_COUNT = 6;
 
 /** The average by end of the most frequent format, at its first distance. */
@@ -74,7 +74,7 @@ export function measureSlowStart({ rounds }: Evidence): Measurement | null {
   if (tallies.length === 0) return null;
 
   const countOpeningEnds = (endCount: number) =>
-    Math.round(endCount * OPENING_SHARE);
+    Math.round(endCount * OPENING_FRACTION);
   const { comparison, lostPoints } = compareSamples(
     tallies.map(tally => {
       const endCount = countOpeningEnds(tally.endTotals.length);

@@ -14,8 +14,8 @@ import {
   type Session,
 } from './sessionEdits';
 
-/** Before the taper, a session keeps this share of its arrows however crowded its week is. */
-const MIN_SESSION_SHARE = 0.5;
+/** Before the taper, a session keeps this fraction of its arrows however many sessions its week has. */
+const MIN_SESSION_FRACTION = 0.5;
 
 type EmptySession = Pick<
   Session,
@@ -79,7 +79,7 @@ interface WeekSchedule {
 
 /**
  * The arrows of each remaining session of a week. Sessions that were moved in divide the
- * week's arrows instead of adding to them, and a missed session's arrows lapse.
+ * week's arrows instead of adding to them, and a missed session's arrows are not reassigned.
  */
 function divideWeeklyArrows(
   { isTaper, trainingDayCount, sessions }: WeekSchedule,
@@ -93,7 +93,7 @@ function divideWeeklyArrows(
   const availableCount =
     (trainingDayCount * fullArrowCount - usedCount) /
     (sessions.length - finalSessions.length);
-  const minCount = isTaper ? 0 : fullArrowCount * MIN_SESSION_SHARE;
+  const minCount = isTaper ? 0 : fullArrowCount * MIN_SESSION_FRACTION;
   return floorToWholeEnds(clamp(availableCount, minCount, fullArrowCount));
 }
 
@@ -101,7 +101,7 @@ function isMissed(session: Session, today: string): boolean {
   return ['skipped', 'missed'].includes(getSessionState(session, today));
 }
 
-/** Today's session may be under way, so it is regenerated only if it was moved here. */
+/** Today's session may be in progress, so it is regenerated only if it was moved here. */
 function isFinal(
   session: Session | EmptySession,
   today: string,

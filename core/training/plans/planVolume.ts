@@ -34,7 +34,7 @@ export function getInitialWeeklyArrowCount(
 }
 
 /**
- * The growth, as a share of the initial volume, after one more session. Full base and
+ * The growth, as a fraction of the initial volume, after one more session. Full base and
  * build weeks raise it, and a missed session lowers it by the same step.
  */
 export function getNextGrowth(

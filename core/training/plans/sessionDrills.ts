@@ -16,7 +16,7 @@ import {
 } from '../drills/drillLibrary';
 import type { PlanWeek } from './planCalendar';
 
-/** The number of done sessions after which a drill gives way to the next. */
+/** The number of done sessions after which a drill is replaced by the next. */
 const COMPLETIONS_TO_ADVANCE = 2;
 
 const PHASE_SKILLS: Record<PlanPhase, Skill[]> = {
@@ -30,7 +30,7 @@ const LIGHT_WEEK_SKILLS: Skill[] = ['recovery', 'mental', 'anchor'];
 interface SessionContext {
   plan: PlanFields;
   week: PlanWeek;
-  /** The position of the session's original date in the plan, so a moved session keeps its drills. */
+  /** The index of the session's original date in the plan, so a moved session keeps its drills. */
   sessionIndex: number;
   arrowCount: number;
   completionCounts: Partial<Record<DrillId, number>>;
@@ -44,7 +44,7 @@ function rotateItems<Item>(items: readonly Item[], offset: number): Item[] {
 }
 
 /** The drills that `isMatch` accepts and that suit the bow, `levelOffset` above the plan's level. */
-function listSuitableDrills(
+function listEligibleDrills(
   plan: PlanFields,
   levelOffset: number,
   isMatch: (drill: Drill) => boolean,
@@ -61,12 +61,12 @@ function listSuitableDrills(
 function advanceDrills(
   { plan, completionCounts }: SessionContext,
   isMatch: (drill: Drill) => boolean,
-  initialDrills = listSuitableDrills(plan, 0, isMatch),
+  initialDrills = listEligibleDrills(plan, 0, isMatch),
 ): Drill[] {
   const progression = union(
     initialDrills,
     [0, 1].flatMap(levelOffset =>
-      listSuitableDrills(plan, levelOffset, isMatch),
+      listEligibleDrills(plan, levelOffset, isMatch),
     ),
   );
   const currentDrills = progression
@@ -75,7 +75,7 @@ function advanceDrills(
   return currentDrills.length > 0 ? currentDrills : progression;
 }
 
-function sortLightestFirst(drills: readonly Drill[]): Drill[] {
+function sortByWorkload(drills: readonly Drill[]): Drill[] {
   return sortBy(drills, ['durationMin', 'arrowCount']);
 }
 
@@ -84,7 +84,7 @@ function selectPriorityDrill(context: SessionContext): Drill | undefined {
   const { priority } = plan;
   if (!priority) return undefined;
   if (week.phase === 'taper')
-    return sortLightestFirst(listDrillsForTopic(priority, plan))[0];
+    return sortByWorkload(listDrillsForTopic(priority, plan))[0];
   const drills = advanceDrills(
     context,
     drill => drill.topics.includes(priority),
@@ -93,28 +93,28 @@ function selectPriorityDrill(context: SessionContext): Drill | undefined {
   return rotateItems(drills, sessionIndex)[0];
 }
 
-/** The session's skill and its drills, best first. The taper introduces nothing harder. */
+/** The session's skill and its drills, best first. The taper uses none above the plan's level. */
 function selectSkill(context: SessionContext): {
   skill: Skill;
   drills: Drill[];
 } {
   const { plan, week, sessionIndex } = context;
   const skills = week.isLight ? LIGHT_WEEK_SKILLS : PHASE_SKILLS[week.phase];
-  const position = sessionIndex % skills.length;
-  const phaseSkill = skills[position] as Skill;
+  const skillIndex = sessionIndex % skills.length;
+  const phaseSkill = skills[skillIndex] as Skill;
   const skill =
     phaseSkill === 'endurance' && plan.priority === 'risingVolume'
       ? 'recovery'
       : phaseSkill;
   const isMatch = (drill: Drill) => drill.skill === skill;
   if (week.phase === 'taper') {
-    const familiarDrills = [0, -1].flatMap(levelOffset =>
-      listSuitableDrills(plan, levelOffset, isMatch),
+    const taperDrills = [0, -1].flatMap(levelOffset =>
+      listEligibleDrills(plan, levelOffset, isMatch),
     );
-    return { skill, drills: sortLightestFirst(familiarDrills) };
+    return { skill, drills: sortByWorkload(taperDrills) };
   }
   const cycleIndex = Math.floor(sessionIndex / skills.length);
-  const isRepeatInCycle = skills.indexOf(phaseSkill) < position;
+  const isRepeatInCycle = skills.indexOf(phaseSkill) < skillIndex;
   return {
     skill,
     drills: rotateItems(
@@ -138,7 +138,7 @@ export function selectSessionDrills(
     };
   }
 
-  const warmUps = listSuitableDrills(
+  const warmUps = listEligibleDrills(
     plan,
     0,
     drill => drill.skill === 'warmUp',

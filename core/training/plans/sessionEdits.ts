@@ -62,7 +62,7 @@ function getPrecedence({ status, rescheduledFrom }: Session): number {
   return rescheduledFrom === null ? 3 : 1;
 }
 
-/** Whether a session that is moved onto the date of `session` takes its place. */
+/** Whether a session that is moved onto the date of `session` replaces it. */
 export function isDisplaceable(session: Session): boolean {
   return getPrecedence(session) > 1;
 }

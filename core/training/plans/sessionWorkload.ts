@@ -14,7 +14,7 @@ interface Workload {
 
 interface SessionWorkload extends Workload {
   blocks: (Workload & { drill: Drill })[];
-  /** The arrows that the drills leave over. */
+  /** The arrows that are not assigned to a drill. */
   freeShooting: Workload;
 }
 

@@ -9,10 +9,10 @@ interface DrillFilters {
   skill: Skill | null;
 }
 
-const NO_FILTERS: DrillFilters = { query: '', level: null, skill: null };
+const DEFAULT_FILTERS: DrillFilters = { query: '', level: null, skill: null };
 
 export function useDrillFilters() {
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const drills = useMemo(() => {
     const { query, level, skill } = filters;
     return searchDrills(query).filter(
@@ -27,6 +27,6 @@ export function useDrillFilters() {
     drills,
     changeFilters: (changes: Partial<DrillFilters>) =>
       setFilters(current => ({ ...current, ...changes })),
-    clearFilters: () => setFilters(NO_FILTERS),
+    clearFilters: () => setFilters(DEFAULT_FILTERS),
   };
 }

@@ -1,8 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { MenuButton } from '../../../components/MenuButton';
 import { ListRow } from '../../../components/ListRow';
+import { MenuButton } from '../../../components/MenuButton';
 import { Screen } from '../../../components/Screen';
 import { StatsLine } from '../../../components/StatsLine';
 import type { Schedule } from '../../../data/training/planQueries';

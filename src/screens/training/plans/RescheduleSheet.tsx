@@ -25,12 +25,12 @@ export function RescheduleSheet({
   onClose,
 }: Props) {
   const { t } = useTranslation();
-  const [chosenDate, setChosenDate] = useState(session.date);
+  const [selectedDate, setSelectedDate] = useState(session.date);
   const findOtherSession = (date: string) =>
     schedule.sessions.find(
       other => other.date === date && other.id !== session.id,
     );
-  const isUnchanged = chosenDate === session.date;
+  const isUnchanged = selectedDate === session.date;
 
   function isDateDisabled(date: string): boolean {
     const otherSession = findOtherSession(date);
@@ -43,22 +43,23 @@ export function RescheduleSheet({
       <PlanCalendar
         schedule={schedule}
         today={today}
-        selectedDate={chosenDate}
+        selectedDate={selectedDate}
         isDateDisabled={isDateDisabled}
-        onSelectDate={setChosenDate}
+        onSelectDate={setSelectedDate}
       />
       <StatsLine
         parts={[
           isUnchanged
             ? t('training.session.chooseDay')
-            : formatLongDay(chosenDate),
-          findOtherSession(chosenDate) && t('training.session.replacesSession'),
+            : formatLongDay(selectedDate),
+          findOtherSession(selectedDate) &&
+            t('training.session.replacesSession'),
         ]}
       />
       <Button
         label={t('training.session.move')}
         isDisabled={isUnchanged}
-        onPress={() => onConfirm(chosenDate)}
+        onPress={() => onConfirm(selectedDate)}
       />
     </Sheet>
   );

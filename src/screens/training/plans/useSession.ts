@@ -27,7 +27,7 @@ export function useSession(session: PlanSession) {
     setIsEdited(true);
   }
 
-  /** A done session never changes, so there is a confirmation in place of an undo. */
+  /** A done session never changes, so there is a confirmation instead of an undo. */
   async function confirmDone() {
     const isConfirmed = await requestConfirmation({
       title: t('training.session.confirmDone.title'),

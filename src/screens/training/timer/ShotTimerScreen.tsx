@@ -22,7 +22,7 @@ import {
 import { TimingPreview } from './TimingPreview';
 import { useShotTimer, type ShotTimerOptions } from './useShotTimer';
 
-const COMMON_ARROW_COUNTS = [6, 3, 1];
+const DEFAULT_ARROW_COUNTS = [6, 3, 1];
 
 export function ShotTimerScreen() {
   const { query, saveSettings } = useStoredSettings(
@@ -99,7 +99,7 @@ function ShotTimer(options: ShotTimerOptions) {
         <ChoiceField
           {...form.bindField('arrowsPerEnd')}
           label={t('training.timer.arrowsPerEnd')}
-          options={union(COMMON_ARROW_COUNTS, [initialArrowsPerEnd])}
+          options={union(DEFAULT_ARROW_COUNTS, [initialArrowsPerEnd])}
           getOptionLabel={count => t('rounds.arrowCount', { count })}
         />
       )}

@@ -76,7 +76,7 @@ export function useEndTimer(timing: EndTiming) {
     ...reading,
     isPaused,
     togglePause: () => setIsPaused(!isPaused),
-    /** Calls up the next line or, after the last, closes the end. */
+    /** Starts the next line's walk-up or, after the last line, finishes the end. */
     finishLine: () =>
       startStopwatch(getLineDeadlineMs(timing, reading.lineIndex)),
   };
