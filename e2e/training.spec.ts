@@ -140,6 +140,9 @@ test('drills and the shot timer work offline without premium', async ({
 
   await phone.tapButton('Shot timer');
   await phone.chooseOption('AB then CD');
+  await phone.tapButton('Back');
+  await phone.tapButton('Shot timer');
+  await expect(phone.getByRole('radio', 'AB then CD')).toBeChecked();
   await phone.page.clock.install();
   await phone.tapButton('Start');
   await expect(phone.getText('To the line')).toBeVisible();

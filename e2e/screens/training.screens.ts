@@ -17,10 +17,15 @@ import { captureScreen, expect, test } from './fixtures';
 test('drills and timer', async ({ phone }) => {
   await openTrainingScreen(phone, 'Drill library');
   await captureScreen(phone, 'drills');
-  await phone.fillField('Search drills', 'bridge');
-  await phone.tapButton(/^Bridge to the target/);
+  await phone.fillField('Search drills', 'xylophone');
+  await captureScreen(phone, 'drills-empty');
+  await phone.fillField('Search drills', 'come down');
+  await phone.tapButton(/^Aim and come down/);
   await captureScreen(phone, 'drill');
   await phone.tapButton('Shot timer');
+  await phone.chooseOption('Custom');
+  await captureScreen(phone, 'timer-custom');
+  await phone.chooseOption('120/60 s');
   await phone.chooseOption('AB then CD');
   await captureScreen(phone, 'timer-settings');
   await phone.page.clock.install();

@@ -1,5 +1,6 @@
 import type { DrillTopic, Skill } from '../../../core/training';
 import { drillTexts } from './drills';
+import { glossary } from './drills/glossary';
 import { formAnalysis } from './formAnalysis';
 import { trainingCoach } from './trainingCoach';
 import { trainingPlans } from './trainingPlans';
@@ -59,6 +60,9 @@ export const training = {
     equipment: 'You need',
     steps: 'Steps',
     success: 'It is working when',
+    glossaryTitle: 'Words in this drill',
+    glossaryEntry: '{{term}}: {{meaning}}',
+    glossary,
   },
   timer: {
     title: 'Shot timer',

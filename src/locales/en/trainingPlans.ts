@@ -57,6 +57,8 @@ export const trainingPlans = {
     sessionCount_one: '{{count}} session',
     sessionCount_other: '{{count}} sessions',
     weekCount: '{{count}}\u00a0wk',
+    phasesHint:
+      'Base works on technique, Build adds arrows, and Taper eases off so that you arrive fresh.',
     submit: 'Create plan',
     replace: { title: 'Replace your current plan?', action: 'Replace plan' },
   },
@@ -89,8 +91,8 @@ export const trainingPlans = {
       carried: '“{{drill}}” comes from the session that you missed.',
     },
     priorityDrill: 'Your priority',
-    shortened_one: 'Just {{count}} arrow',
-    shortened_other: 'Just {{count}} arrows',
+    shortened:
+      '{{durationMin}}\u00a0min · {{arrowCount}}\u00a0of\u00a0its\u00a0{{fullArrowCount}}\u00a0arrows',
     freeShooting: 'Full routine at your event distance',
     movedFrom: 'Moved from {{day}}',
     start: 'Start session',

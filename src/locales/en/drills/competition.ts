@@ -80,7 +80,7 @@ export const competition = {
       'Wait off the line for two minutes.',
       'Set the timer for one arrow and walk up on the signal.',
       'Shoot, and measure from the centre.',
-      'Repeat six times, against a partner or your previous arrow.',
+      'Do this six times, against a partner or your previous arrow.',
     ],
     success: 'All six go on the first draw, in your usual time.',
   },

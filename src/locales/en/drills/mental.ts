@@ -82,7 +82,7 @@ export const mental = {
       'Put down your bow and do thirty seconds of fast step-ups.',
       'Walk to the line and take two long breaths out.',
       'Shoot three arrows in 60 seconds.',
-      'Recover fully, and repeat five times.',
+      'Recover fully. Do this five times.',
     ],
     success: 'Your aim moves more, but your timing stays the same.',
     safety:

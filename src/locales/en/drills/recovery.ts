@@ -6,7 +6,7 @@ export const recovery = {
     steps: [
       'Shoot three relaxed arrows.',
       'Rest for two minutes.',
-      'Repeat four times, with no score.',
+      'Do this four times, with no score.',
       'Stop at twelve, even if it is going well.',
     ],
     success: 'You finish fresher than you started.',

@@ -11,7 +11,7 @@ import { StatsLine } from '../../../components/StatsLine';
 import { joinParts } from '../../../format/text';
 import { SPACING } from '../../../theme';
 import { SKILL_ICONS } from './DrillRow';
-import { formatWorkload, getDrillText } from './drillText';
+import { formatWorkload, getDrillText, listGlossaryEntries } from './drillText';
 
 interface Props {
   drill: Drill;
@@ -22,6 +22,7 @@ export function DrillDetails({ drill }: Props) {
   const { title, purpose, equipment, steps, success, safety } = getDrillText(
     drill.id,
   );
+  const glossaryEntries = listGlossaryEntries(drill);
 
   return (
     <>
@@ -57,6 +58,18 @@ export function DrillDetails({ drill }: Props) {
       </Card>
       <SectionHeader title={t('training.drill.success')} />
       <Notice tone="success" message={success} />
+      {glossaryEntries.length > 0 && (
+        <>
+          <SectionHeader title={t('training.drill.glossaryTitle')} />
+          <Card>
+            {glossaryEntries.map(entry => (
+              <AppText key={entry.term}>
+                {t('training.drill.glossaryEntry', entry)}
+              </AppText>
+            ))}
+          </Card>
+        </>
+      )}
     </>
   );
 }

@@ -11,6 +11,7 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Target from 'lucide-react-native/icons/target';
 import Trophy from 'lucide-react-native/icons/trophy';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Drill, Skill } from '../../../../core/training';
 import { ListRow } from '../../../components/ListRow';
@@ -37,7 +38,7 @@ export const SKILL_ICONS: Record<Skill, LucideIcon> = {
   competition: Trophy,
 };
 
-interface Props {
+interface Props extends PropsWithChildren {
   drill: Drill;
   /** By default, the level, duration, arrows and any specific bow types. */
   subtitle?: string;
@@ -45,7 +46,7 @@ interface Props {
   onPress?(drill: Drill): unknown;
 }
 
-export function DrillRow({ drill, subtitle, onPress }: Props) {
+export function DrillRow({ drill, subtitle, onPress, children }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -65,6 +66,8 @@ export function DrillRow({ drill, subtitle, onPress }: Props) {
           ? onPress(drill)
           : navigation.navigate('Drill', { drillId: drill.id })
       }
-    />
+    >
+      {children}
+    </ListRow>
   );
 }

@@ -14,6 +14,16 @@ export function formatDrillTitle(drillId: DrillId): string {
   return getDrillText(drillId).title;
 }
 
+/** The entries for the terms in the drill's equipment, steps and notes; empty above beginner level. */
+export function listGlossaryEntries({ id, level }: Drill) {
+  if (level !== 'beginner') return [];
+  const { equipment, steps, success, safety } = getDrillText(id);
+  const text = [equipment, ...steps, success, safety].join(' ');
+  return i18n
+    .t('training.drill.glossary', { returnObjects: true })
+    .filter(({ term }) => new RegExp(`\\b${term}`, 'i').test(text));
+}
+
 /** The names of the drill's bow types; empty if it suits them all. */
 export function listSpecificBowTypes({ bowTypes }: Drill): string[] {
   return bowTypes.length < BOW_TYPES.length

@@ -7,6 +7,7 @@ import {
   listTrainingDates,
   MAX_PLAN_DAY_COUNT,
 } from '../../../../core/training';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { BarList } from '../../../components/charts/BarList';
@@ -67,6 +68,9 @@ export function PlanWizardScreen() {
                   };
             })}
           />
+          <AppText variant="caption" color="mutedText">
+            {t('training.wizard.phasesHint')}
+          </AppText>
         </Card>
       )}
     </Screen>

@@ -13,7 +13,7 @@ import type { Schedule } from '../../../data/training/planQueries';
 import { joinParts } from '../../../format/text';
 import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
 import { DrillRow } from '../drills/DrillRow';
-import { formatWorkload } from '../drills/drillText';
+import { formatWorkload, getDrillText } from '../drills/drillText';
 import { ShotTimerButton } from '../timer/ShotTimerButton';
 import { formatSessionReason } from './planText';
 import { PlanUpdateNotice } from './PlanUpdateNotice';
@@ -117,10 +117,15 @@ function SessionDetails({ schedule, session }: Props) {
               ? t('training.session.priorityDrill')
               : t(`training.skills.${drill.skill}`),
             workload.arrowCount < drill.arrowCount
-              ? t('training.session.shortened', { count: workload.arrowCount })
+              ? t('training.session.shortened', {
+                  ...workload,
+                  fullArrowCount: drill.arrowCount,
+                })
               : formatWorkload(workload),
           )}
-        />
+        >
+          <AppText variant="caption">{getDrillText(drill.id).purpose}</AppText>
+        </DrillRow>
       ))}
       {freeShooting.arrowCount > 0 && (
         <ListRow

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { emptySchema } from '../../../../core/protocol/primitives';
 import { useForm } from '../../../components/form/useForm';
-import { useRouteParams } from '../../../navigation/hooks';
+import { useErrorToast } from '../../../components/overlays/ToastContext';
+import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
 import { useKeepAwake } from '../../../platform/useKeepAwake';
 import {
   customTimesSchema,
@@ -20,6 +21,8 @@ export function useShotTimer({
   saveSettings,
 }: ShotTimerOptions) {
   useKeepAwake();
+  const navigation = useAppNavigation();
+  const showError = useErrorToast();
   const arrowsPerEnd =
     useRouteParams<'ShotTimer'>()?.arrowsPerEnd ?? savedSettings.arrowsPerEnd;
   /** Null while the settings are shown. */
@@ -30,6 +33,16 @@ export function useShotTimer({
     initialValues: { ...savedSettings, arrowsPerEnd },
     onSubmit: (): Promise<void> => startEnd(form.values),
   });
+  const timing = getEndTiming(form.values);
+
+  const saveEditedSettings = useEffectEvent(() => {
+    if (timing && endNumber === null)
+      saveSettings(form.values).catch(showError);
+  });
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => saveEditedSettings()),
+    [navigation],
+  );
 
   function startEnd(settings: TimerSettings): Promise<void> {
     form.changeValues(settings);
@@ -40,7 +53,7 @@ export function useShotTimer({
 
   return {
     form,
-    timing: getEndTiming(form.values),
+    timing,
     endNumber,
     initialArrowsPerEnd: arrowsPerEnd,
     startNextEnd: () => startEnd(getNextEndSettings(form.values)),
