@@ -1,66 +1,128 @@
-import { clamp } from 'es-toolkit';
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { getArrowValue, type ScoringSystem } from '../../../core/scoring';
-import { createThemedStyles } from '../../theme';
+import Animated, {
+  clamp,
+  useAnimatedProps,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+import Svg, { Circle, G } from 'react-native-svg';
+import { scheduleOnRN } from 'react-native-worklets';
+import {
+  getArrowValue,
+  isSameArrowValue,
+  type ArrowValue,
+  type ScoringSystem,
+} from '../../../core/scoring';
+import { createThemedStyles, OVERLAY_COLORS } from '../../theme';
 import { ArrowBadge } from '../ArrowBadge';
-import { ArrowLayer } from './ArrowLayer';
 import { toFacePoint, type FaceViewport, type ViewPoint } from './faceViewport';
-import { TargetFace } from './TargetFace';
+import { FaceShapes } from './TargetFace';
 
 const DIAMETER = 104;
+const RADIUS = DIAMETER / 2;
 const MAGNIFICATION = 3;
 const FINGER_CLEARANCE = 36;
 
-/** Above the finger, or beside it where there is no room above. */
-function getLensPosition({ width }: FaceViewport, touch: ViewPoint) {
-  const top = touch.y - FINGER_CLEARANCE - DIAMETER;
-  if (top >= 0)
-    return { top, left: clamp(touch.x - DIAMETER / 2, 0, width - DIAMETER) };
-  const left =
-    touch.x > width / 2
+const AnimatedGroup = Animated.createAnimatedComponent(G);
+
+/** The top left corner: above the finger, or beside it where there is no room above. */
+function getLensPosition(viewWidth: number, touch: ViewPoint): ViewPoint {
+  'worklet';
+  const y = touch.y - FINGER_CLEARANCE - DIAMETER;
+  if (y >= 0) return { x: clamp(touch.x - RADIUS, 0, viewWidth - DIAMETER), y };
+  const x =
+    touch.x > viewWidth / 2
       ? touch.x - FINGER_CLEARANCE - DIAMETER
       : touch.x + FINGER_CLEARANCE;
-  return { top: 0, left };
+  return { x, y: 0 };
 }
 
 interface Props extends PropsWithChildren {
   scoringSystem: ScoringSystem;
   /** The viewport of the face under the finger. */
   viewport: FaceViewport;
-  touch: ViewPoint;
+  touch: SharedValue<ViewPoint>;
+  isPressed: SharedValue<boolean>;
 }
 
-export function Magnifier({ scoringSystem, viewport, touch, children }: Props) {
+/** Follows `touch` on the UI thread. React renders only when the value under it changes. */
+export function Magnifier({ isPressed, ...lensProps }: Props) {
+  const { scoringSystem, viewport, touch } = lensProps;
+  const [arrow, setArrow] = useState<ArrowValue | null>(null);
+
+  function updateArrow(point: ViewPoint | null) {
+    const next =
+      point && getArrowValue(toFacePoint(viewport, point), scoringSystem);
+    setArrow(current =>
+      current && next && isSameArrowValue(current, next) ? current : next,
+    );
+  }
+  useAnimatedReaction(
+    () => (isPressed.get() ? touch.get() : null),
+    point => scheduleOnRN(updateArrow, point),
+  );
+
+  return arrow && <Lens {...lensProps} arrow={arrow} />;
+}
+
+function Lens({
+  scoringSystem,
+  viewport: { width, height, center, scale },
+  touch,
+  arrow,
+  children,
+}: Omit<Props, 'isPressed'> & { arrow: ArrowValue }) {
   const styles = useStyles();
-  const point = toFacePoint(viewport, touch);
-  const lensViewport = {
-    width: DIAMETER,
-    height: DIAMETER,
-    center: point,
-    scale: viewport.scale * MAGNIFICATION,
+  const positionStyle = useAnimatedStyle(() => {
+    const { x, y } = getLensPosition(width, touch.get());
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
+  const faceProps = useAnimatedProps(() => ({
+    transform: [
+      { translateX: RADIUS - touch.get().x * MAGNIFICATION },
+      { translateY: RADIUS - touch.get().y * MAGNIFICATION },
+    ],
+  }));
+  const magnifiedViewport = {
+    center,
+    width: width * MAGNIFICATION,
+    height: height * MAGNIFICATION,
+    scale: scale * MAGNIFICATION,
   };
 
   return (
-    <View
-      testID="magnifier"
-      style={[styles.magnifier, getLensPosition(viewport, touch)]}
-    >
+    <Animated.View testID="magnifier" style={[styles.magnifier, positionStyle]}>
       <View style={styles.lens}>
-        <TargetFace scoringSystem={scoringSystem} viewport={lensViewport}>
-          {children}
-          <ArrowLayer arrows={[point]} />
-        </TargetFace>
+        <Svg width={DIAMETER} height={DIAMETER}>
+          <AnimatedGroup animatedProps={faceProps}>
+            <FaceShapes
+              scoringSystem={scoringSystem}
+              viewport={magnifiedViewport}
+            >
+              {children}
+            </FaceShapes>
+          </AnimatedGroup>
+          <Circle
+            cx={RADIUS}
+            cy={RADIUS}
+            r={5}
+            fill={OVERLAY_COLORS.marker}
+            stroke={OVERLAY_COLORS.markerStroke}
+            strokeWidth={1.5}
+          />
+        </Svg>
       </View>
       <View style={styles.value}>
         <ArrowBadge
-          arrow={getArrowValue(point, scoringSystem)}
+          arrow={arrow}
           scoringSystem={scoringSystem}
           size={32}
           isOutlined
         />
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

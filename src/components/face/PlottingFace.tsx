@@ -3,7 +3,6 @@ import { useRef, useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
-  useLongPressGesture,
   usePinchGesture,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
@@ -13,20 +12,15 @@ import {
   type ScoringSystem,
 } from '../../../core/scoring';
 import type { Size } from '../useLayoutSize';
-import {
-  createFaceViewport,
-  toFacePoint,
-  type ViewPoint,
-} from './faceViewport';
+import { createFaceViewport, toFacePoint } from './faceViewport';
 import { Magnifier } from './Magnifier';
 import { TargetFace } from './TargetFace';
+import { usePlotGesture } from './usePlotGesture';
 
 /** The view reaches this multiple of the scoring radius, so that a miss can be plotted. */
 const MISS_MARGIN_FACTOR = 1.26;
 const FACE_CENTER: Point = { x: 0, y: 0 };
 const MAX_ZOOM = 5;
-/** Larger than any screen: the press continues however far the finger moves. */
-const MAX_DRAG_DISTANCE = 10_000;
 
 interface Props extends PropsWithChildren {
   size: Size;
@@ -47,8 +41,6 @@ export function PlottingFace({
   onPlot,
   children,
 }: Props) {
-  const [touch, setTouch] = useState<ViewPoint | null>(null);
-  const isMultiTouchRef = useRef(false);
   const pinchStartRef = useRef({ zoom, anchor: FACE_CENTER });
   const [pinchedView, setPinchedView] = useState({ zoom, center: FACE_CENTER });
   const fullRadius = getScoringRadius(scoringSystem) * MISS_MARGIN_FACTOR;
@@ -56,27 +48,9 @@ export function PlottingFace({
   const center = pinchedView.zoom === zoom ? pinchedView.center : FACE_CENTER;
   const viewport = createFaceViewport(size, fullRadius / zoom, center);
 
-  const press = useLongPressGesture({
-    runOnJS: true,
-    minDuration: 0,
-    maxDistance: MAX_DRAG_DISTANCE,
-    shouldCancelWhenOutside: false,
-    onTouchesDown: ({ numberOfTouches, changedTouches: [finger] }) => {
-      isMultiTouchRef.current = numberOfTouches > 1;
-      setTouch(isMultiTouchRef.current ? null : (finger ?? null));
-    },
-    onTouchesMove: ({ changedTouches: [finger] }) => {
-      if (finger && !isMultiTouchRef.current) setTouch(finger);
-    },
-    onTouchesUp: ({ changedTouches: [finger] }) => {
-      if (!finger || isMultiTouchRef.current) return;
-      const { x, y } = finger;
-      if (x >= 0 && x <= size.width && y >= 0 && y <= size.height) {
-        onPlot(toFacePoint(viewport, finger));
-      }
-    },
-    onFinalize: () => setTouch(null),
-  });
+  const { gesture: press, ...touchProps } = usePlotGesture(size, touch =>
+    onPlot(toFacePoint(viewport, touch)),
+  );
   const pinch = usePinchGesture({
     runOnJS: true,
     onActivate: ({ focalX: x, focalY: y }) => {
@@ -110,15 +84,13 @@ export function PlottingFace({
         <TargetFace scoringSystem={scoringSystem} viewport={viewport}>
           {children}
         </TargetFace>
-        {touch && (
-          <Magnifier
-            scoringSystem={scoringSystem}
-            viewport={viewport}
-            touch={touch}
-          >
-            {children}
-          </Magnifier>
-        )}
+        <Magnifier
+          {...touchProps}
+          scoringSystem={scoringSystem}
+          viewport={viewport}
+        >
+          {children}
+        </Magnifier>
       </View>
     </GestureDetector>
   );
