@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, uniq, without } from 'es-toolkit';
 import { DAY_MS, getOffsetTimestamp } from '../durations';
 import {
   ROUND_TYPES,
@@ -34,7 +34,7 @@ export const DEFAULT_FILTER: DashboardFilter = {
   formatKey: null,
 };
 
-/** The rounds of one round type and format. */
+/** The rounds of one format, whatever their names and round types. */
 export interface FormatRounds {
   formatKey: string;
   latestRound: Round;
@@ -59,15 +59,19 @@ export function listCompleteRounds(rounds: readonly Round[]): Round[] {
     .sort((a, b) => compareNewestFirst(b, a));
 }
 
-function groupByFormat(rounds: readonly Round[]): FormatRounds[] {
-  return Object.values(groupBy(rounds, round => round.roundType))
-    .flatMap(typeRounds =>
-      Object.entries(groupBy(typeRounds, round => getFormatKey(round.stages))),
-    )
+/** The types that `rounds` were shot as, latest first; `custom` only if there is no other. */
+function listRoundTypes(rounds: readonly Round[]): RoundType[] {
+  const types = uniq(rounds.map(round => round.roundType).reverse());
+  return types.length > 1 ? without(types, 'custom') : types;
+}
+
+function groupByFormat(rounds: readonly Round[]) {
+  return Object.entries(groupBy(rounds, round => getFormatKey(round.stages)))
     .map(([formatKey, formatRounds]) => ({
       formatKey,
       latestRound: formatRounds.at(-1) as Round,
       rounds: formatRounds,
+      roundTypes: listRoundTypes(formatRounds),
     }))
     .sort((a, b) => compareNewestFirst(a.latestRound, b.latestRound));
 }
@@ -92,13 +96,13 @@ export function selectRounds(
   );
 
   const allFormats = groupByFormat(rounds);
-  const listFormats = (type: RoundType | 'all') =>
-    allFormats.filter(format => format.latestRound.roundType === type);
+  const listFormats = (type: RoundType) =>
+    allFormats.filter(format => format.roundTypes.includes(type));
   const roundType =
     filter.roundType ??
-    allFormats.find(hasEnoughRounds)?.latestRound.roundType ??
+    allFormats.find(hasEnoughRounds)?.roundTypes[0] ??
     'all';
-  const formats = listFormats(roundType);
+  const formats = roundType === 'all' ? [] : listFormats(roundType);
 
   return {
     rounds,

@@ -11,7 +11,8 @@ import { buildDashboard, DEFAULT_FILTER } from '..';
 
 /** A Wednesday, in the local time zone. */
 const NOW = new Date(2026, 5, 17, 12);
-const { wa18, wa18_compound } = STANDARD_FORMATS;
+const { wa18, wa18_compound, outdoor70, wa720_70, wa1440_70 } =
+  STANDARD_FORMATS;
 
 function createRound(daysAgo, { value = 8, endCount = 20, ...overrides } = {}) {
   return createScoredRound(Array(endCount).fill([value, value, value]), {
@@ -78,6 +79,32 @@ test('the average arrow keeps to one format, while the handicap spans them', () 
     format: null,
   });
 });
+
+test.each([
+  ['wa18', [wa18, wa18], ['indoor18']],
+  ['wa720_70', [outdoor70, wa720_70], ['outdoor70', 'wa720']],
+  ['metric_i', [wa1440_70, wa1440_70], ['wa1440']],
+])(
+  "the catalogue's %s shares one line and one best with the identical round types",
+  (formatId, formats, roundTypes) => {
+    const createFullRound = (format, value) =>
+      createScoredRound(
+        format.stages.flatMap(stage =>
+          Array(stage.endCount).fill(Array(stage.arrowsPerEnd).fill(value)),
+        ),
+        format,
+      ).round;
+    const best = createFullRound(findCatalogueRound(formatId), 9);
+    const rounds = [...formats.map(format => createFullRound(format, 8)), best];
+    for (const roundType of [null, ...roundTypes]) {
+      expect(getDashboard(rounds, { roundType })).toMatchObject({
+        roundTypes,
+        format: { averageArrow: { roundCount: 3 } },
+        personalBests: [best],
+      });
+    }
+  },
+);
 
 test('period and setup filter the figures, but not the personal best or the forecast', () => {
   const rounds = [

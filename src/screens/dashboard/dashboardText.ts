@@ -2,6 +2,7 @@ import type { Round } from '../../../core/protocol/entities/round';
 import { getExpectedArrowCount } from '../../../core/scoring';
 import {
   MIN_ROUND_COUNT,
+  type Dashboard,
   type ScoreForecast,
   type TrendDirection,
   type TrendSeries,
@@ -56,13 +57,16 @@ export function formatForecastBasis(forecast: ScoreForecast | null): string {
 }
 
 /** For each of `rounds`, the fewest words that tell its format from the others'. */
-export function listFormatLabels(rounds: readonly Round[]): string[] {
+export function listFormatLabels(
+  rounds: readonly Round[],
+  roundType: Dashboard['roundType'],
+): string[] {
   return joinDistinctParts(
     rounds.map(round => {
       const { stages } = round;
       const arrowCount = getExpectedArrowCount(stages);
       return [
-        formatRoundTitle(round),
+        roundType === 'custom' && formatRoundTitle(round),
         formatStageDistances(stages),
         formatFaceSizes(stages),
         i18n.t(`rounds.scoringSystems.${stages[0].scoringSystem}`),

@@ -42,6 +42,7 @@ export function FilterBar({ dashboard, filter, setups, onChange }: Props) {
   const formatKeys = formats.map(option => option.formatKey);
   const formatLabels = listFormatLabels(
     formats.map(option => option.latestRound),
+    roundType,
   );
   const formatChoice: ChoiceProps<string> = {
     label: t('dashboard.filters.format'),
