@@ -15,6 +15,9 @@ test('dashboard of a plotted history', async ({ openPhone }) => {
   await captureScreen(phone, 'dashboard-home');
   await phone.tapButton(/^Dashboard/);
   await captureScreen(phone, 'dashboard');
+  await phone.tapButton('What the figures mean');
+  await captureScreen(phone, 'dashboard-glossary');
+  await phone.tapDialogButton('Done');
   await captureSection(phone, 'Where the points go', 'dashboard-group');
   await phone.tapButton(/^Set a goal/);
   await captureScreen(phone, 'dashboard-goal');

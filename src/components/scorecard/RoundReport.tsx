@@ -23,10 +23,10 @@ import { joinParts } from '../../format/text';
 import { SPACING } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { InfoButton } from '../InfoButton';
 import { StatTiles } from '../StatTiles';
 import { TotalFigure } from '../TotalFigure';
 import { GroupingChart } from './GroupingChart';
-import { HandicapButton } from './HandicapButton';
 import { ScorecardList } from './ScorecardList';
 
 interface Props extends PropsWithChildren {
@@ -66,7 +66,13 @@ export function RoundReport({ round, ends, setupName, children }: Props) {
                 value={round.total}
                 suffix={formatTotalSuffix(round)}
               />
-              {handicap !== null && <HandicapButton handicap={handicap} />}
+              {handicap !== null && (
+                <InfoButton label={t('rounds.summary.handicap', { handicap })}>
+                  <AppText color="mutedText" isCentered>
+                    {t('rounds.summary.handicapExplanation')}
+                  </AppText>
+                </InfoButton>
+              )}
             </View>
             <AppText variant="caption" color="mutedText">
               {joinParts(

@@ -41,6 +41,28 @@ export const dashboard = {
     unclear: 'No clear trend in the last {{count, number}} rounds',
     current: 'Now {{value}}',
   },
+  glossary: {
+    title: 'What the figures mean',
+    consistency: {
+      term: 'Consistency',
+      meaning:
+        'How much your average arrow swings from end to end, in points. Lower is steadier.',
+    },
+    fatigue: {
+      term: 'Fatigue',
+      meaning:
+        'How much lower you score in the last third of a distance than in the first. Below zero, you finish stronger.',
+    },
+    handicap: {
+      term: 'Handicap',
+      meaning:
+        'The Archery GB rating of your last five rounds. It allows for distance and face size, and lower is better.',
+    },
+    flyers: {
+      term: 'Flyers',
+      meaning: 'Stray arrows that land far outside your usual group.',
+    },
+  },
   consistency: 'Consistency',
   fatigue: {
     label: 'Fatigue',
@@ -120,7 +142,7 @@ export const dashboard = {
   personalBests: {
     title: 'Personal bests',
     label: 'Personal best',
-    margin_zero: 'Level with your next best, with more Xs.',
+    margin_zero: 'Level on points with your next best.',
     margin_one: '{{count}} point above your next best.',
     margin_other: '{{count}} points above your next best.',
   },

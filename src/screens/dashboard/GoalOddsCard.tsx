@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Round } from '../../../core/protocol/entities/round';
 import type { NumberRange } from '../../../core/protocol/primitives';
 import { calculateGoalOdds, forecastScore } from '../../../core/statistics';
@@ -10,6 +11,7 @@ import { formatPercent } from '../../format/quantities';
 import { formatForecastBasis, formatGoalOdds } from './dashboardText';
 import { SectionCard } from './sections/SectionCard';
 
+const CHART_HEIGHT_FRACTION = 0.4;
 const CURVE_STEP_COUNT = 60;
 const CURVE_HALF_WIDTH_IN_SCALES = 3.5;
 const MIN_CURVE_HALF_WIDTH = 5;
@@ -23,6 +25,7 @@ interface Props {
 /** The odds of every score near the archer's level, with `goalScore` marked. */
 export function GoalOddsCard({ rounds, goalScore, scoreRange }: Props) {
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   const forecast = forecastScore(rounds);
   if (!forecast)
     return <Notice tone="info" message={formatForecastBasis(null)} />;
@@ -55,7 +58,7 @@ export function GoalOddsCard({ rounds, goalScore, scoreRange }: Props) {
     >
       <LineChart
         label={t('dashboard.goal.curve')}
-        height={200}
+        height={windowHeight * CHART_HEIGHT_FRACTION}
         series={[
           { points: curve },
           { points: [getPoint(goalScore)], color: 'warning' },

@@ -1,9 +1,19 @@
 import { round } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Dashboard } from '../../../../core/statistics';
+import { AppText } from '../../../components/AppText';
+import { InfoButton } from '../../../components/InfoButton';
 import { StatTiles } from '../../../components/StatTiles';
 import { formatPercent } from '../../../format/quantities';
 import { formatCurrentValue } from '../dashboardText';
+
+const GLOSSARY_TERMS = [
+  'consistency',
+  'fatigue',
+  'handicap',
+  'flyers',
+] as const;
 
 interface Props {
   dashboard: Dashboard;
@@ -14,24 +24,38 @@ export function FigureTiles({ dashboard }: Props) {
   const { consistency, fatigue, handicap } = dashboard;
   const noValue = t('dashboard.noValue');
   return (
-    <StatTiles
-      stats={[
-        {
-          label: t('dashboard.consistency'),
-          value: consistency?.toFixed(2) ?? noValue,
-        },
-        {
-          label: t('dashboard.fatigue.label'),
-          // Rounding first keeps a gain below 0.05% from reading "-0.0%".
-          value: fatigue
-            ? formatPercent(round(fatigue.dropPercent, 1).toFixed(1))
-            : noValue,
-        },
-        {
-          label: t('dashboard.trend.metrics.handicap'),
-          value: handicap ? formatCurrentValue(handicap) : noValue,
-        },
-      ]}
-    />
+    <View>
+      <StatTiles
+        stats={[
+          {
+            label: t('dashboard.consistency'),
+            value: consistency?.toFixed(2) ?? noValue,
+          },
+          {
+            label: t('dashboard.fatigue.label'),
+            // Rounding first keeps a gain below 0.05% from reading "-0.0%".
+            value: fatigue
+              ? formatPercent(round(fatigue.dropPercent, 1).toFixed(1))
+              : noValue,
+          },
+          {
+            label: t('dashboard.trend.metrics.handicap'),
+            value: handicap ? formatCurrentValue(handicap) : noValue,
+          },
+        ]}
+      />
+      <InfoButton label={t('dashboard.glossary.title')}>
+        {GLOSSARY_TERMS.map(term => (
+          <View key={term}>
+            <AppText variant="button">
+              {t(`dashboard.glossary.${term}.term`)}
+            </AppText>
+            <AppText variant="stats" color="mutedText">
+              {t(`dashboard.glossary.${term}.meaning`)}
+            </AppText>
+          </View>
+        ))}
+      </InfoButton>
+    </View>
   );
 }

@@ -1,24 +1,23 @@
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Icon } from '../Icon';
-import { Sheet } from '../overlays/Sheet';
-import { Tappable } from '../Tappable';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Sheet } from './overlays/Sheet';
+import { Tappable } from './Tappable';
 
-interface Props {
-  handicap: number;
+interface Props extends PropsWithChildren {
+  label: string;
 }
 
-/** Shows `handicap`, and opens a sheet that explains the term. */
-export function HandicapButton({ handicap }: Props) {
+/** Shows `label`, and opens a sheet with `children` as its explanation. */
+export function InfoButton({ label, children }: Props) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
-  const label = t('rounds.summary.handicap', { handicap });
 
   return (
     <>
@@ -28,9 +27,7 @@ export function HandicapButton({ handicap }: Props) {
       </Tappable>
       {isSheetOpen && (
         <Sheet title={label} onClose={closeSheet}>
-          <AppText color="mutedText" isCentered>
-            {t('rounds.summary.handicapExplanation')}
-          </AppText>
+          {children}
           <Button label={t('common.done')} onPress={closeSheet} />
         </Sheet>
       )}
@@ -43,6 +40,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.xs,
   },
 });
