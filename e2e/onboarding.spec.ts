@@ -9,7 +9,7 @@ async function createProfile(phone, options) {
   await expect(phone.getHeading('Welcome, Robin')).toBeVisible();
 }
 
-test('a compound archer starts in yards, and keeps the inner ten after another round type', async ({
+test('a compound archer starts in yards with the inner ten, and a change to it is remembered', async ({
   openPhone,
 }) => {
   const phone = await openPhone();
@@ -19,6 +19,7 @@ test('a compound archer starts in yards, and keeps the inner ten after another r
 
   await phone.tapButton('Score your first round');
   await expect(innerTenSwitch).toBeInViewport({ ratio: 1 });
+  await expect(innerTenSwitch).toBeChecked();
   await innerTenSwitch.click();
   await phone.tapButton('Start round');
   await expect(phone.getButton('Undo')).toBeVisible();
@@ -30,7 +31,7 @@ test('a compound archer starts in yards, and keeps the inner ten after another r
 
   await phone.tapButton('New round');
   await phone.chooseOption('Indoor 18 m');
-  await expect(innerTenSwitch).toBeChecked();
+  await expect(innerTenSwitch).not.toBeChecked();
 });
 
 test('a barebow archer is advised to adjust the aim, not a sight', async ({

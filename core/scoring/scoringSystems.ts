@@ -113,3 +113,8 @@ export function getScoringRadius(scoringSystem: ScoringSystem): number {
     ...SCORING_RINGS[scoringSystem].map(ring => ring.outerRadius),
   );
 }
+
+/** Whether only the inner ten ring scores 10, as it does for a compound bow indoors. */
+export function isInnerTenScoring(scoringSystem: ScoringSystem): boolean {
+  return scoringSystem.endsWith('_compound');
+}

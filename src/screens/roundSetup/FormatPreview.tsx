@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import {
   getExpectedArrowCount,
@@ -16,18 +17,20 @@ import { joinParts } from '../../format/text';
 import { i18n } from '../../i18n';
 
 function describeFormat({ roundType, stages }: RoundFormat): string {
-  const [{ arrowsPerEnd, endCount }] = stages;
+  const [{ arrowsPerEnd, endCount, scoringSystem }] = stages;
   const arrowCount = getExpectedArrowCount(stages);
-  return joinParts(
-    formatStageDistances(stages),
-    formatFaceSizes(stages),
-    roundType === 'threeD'
-      ? i18n.t('rounds.targetCount', { count: endCount ?? 0 })
-      : i18n.t('rounds.arrowsPerEnd', { count: arrowsPerEnd }),
-    arrowCount !== null && i18n.t('rounds.arrowCount', { count: arrowCount }),
+  return compact([
+    joinParts(formatStageDistances(stages), formatFaceSizes(stages)),
+    i18n.t(`rounds.scoringSystems.${scoringSystem}`),
+    joinParts(
+      roundType === 'threeD'
+        ? i18n.t('rounds.targetCount', { count: endCount ?? 0 })
+        : i18n.t('rounds.arrowsPerEnd', { count: arrowsPerEnd }),
+      arrowCount !== null && i18n.t('rounds.arrowCount', { count: arrowCount }),
+    ),
     arrowCount !== null &&
       i18n.t('rounds.maxScore', { max: getMaxScore(stages) }),
-  );
+  ]).join('\n');
 }
 
 interface Props {

@@ -11,13 +11,10 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenLoader } from '../../components/ScreenLoader';
 import { RoundContextFields } from '../rounds/RoundContextFields';
+import type { RoundSetupDefaults } from './formatDefaults';
 import { FormatFields } from './FormatFields';
 import { FormatPreview } from './FormatPreview';
-import {
-  roundSetupDefaultsQuery,
-  useRoundSetup,
-  type RoundSetupDefaults,
-} from './useRoundSetup';
+import { roundSetupDefaultsQuery, useRoundSetup } from './useRoundSetup';
 
 export function RoundSetupScreen() {
   const { t } = useTranslation();
@@ -33,7 +30,7 @@ export function RoundSetupScreen() {
 
 function RoundSetup(defaults: RoundSetupDefaults) {
   const { t } = useTranslation();
-  const { form, format, selectRoundType, openCatalogue } =
+  const { form, format, selectRoundType, selectSetup, openCatalogue } =
     useRoundSetup(defaults);
   const isCatalogueRound = form.values.catalogueFormatId !== null;
 
@@ -66,7 +63,7 @@ function RoundSetup(defaults: RoundSetupDefaults) {
       />
       <RoundContextFields
         isIndoor={form.bindField('isIndoor')}
-        setupId={form.bindField('setupId')}
+        setupId={{ ...form.bindField('setupId'), onChange: selectSetup }}
         date={form.bindField('date')}
       />
     </Screen>

@@ -13,6 +13,8 @@ const MIN_FUZZY_TERM_LENGTH = 5;
 /** What archers also type for an indexed term, by field. */
 const SYNONYMS: Record<string, Record<string, string[]>> = {
   name: {
+    1: ['i'],
+    2: ['ii'],
     i: ['1'],
     ii: ['2'],
     iii: ['3'],

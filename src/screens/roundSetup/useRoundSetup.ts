@@ -1,27 +1,29 @@
+import { isEqual } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { moveToCalendarDate, toCalendarDate } from '../../../core/calendarDate';
 import {
   roundFieldsSchema,
   type InputMode,
-  type Round,
   type RoundType,
 } from '../../../core/protocol/entities/round';
 import { findCatalogueRound } from '../../../core/scoring';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useForm } from '../../components/form/useForm';
 import { useAccount, useProfile } from '../../data/contexts';
-import { defaultSetupQuery } from '../../data/garage/setupQueries';
+import { garageQuery } from '../../data/garage/setupQueries';
 import { startRound } from '../../data/rounds/roundActions';
-import { latestRoundsQuery } from '../../data/rounds/roundQueries';
+import { createRoundHistoryQuery } from '../../data/rounds/roundQueries';
 import type { LocalQuery } from '../../data/useLocalQuery';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import { usePlatform } from '../../platform/PlatformContext';
 import { createRoundContextSchema } from '../rounds/roundContextSchema';
 import {
-  getFormatSchema,
+  getBowOptions,
   getInitialFormatValues,
-  type FormatValues,
-} from './formatValues';
+  type RoundSetupDefaults,
+} from './formatDefaults';
+import { getFormatSchema, type FormatValues } from './formatValues';
 
 export interface RoundSetupValues extends FormatValues {
   input: InputMode;
@@ -30,32 +32,31 @@ export interface RoundSetupValues extends FormatValues {
   date: string;
 }
 
-export interface RoundSetupDefaults {
-  latestRounds: Round[];
-  setupId: string | null;
-}
+/** Enough that the options of an indoor season survive the outdoor one. */
+const REMEMBERED_ROUND_COUNT = 200;
 
 export const roundSetupDefaultsQuery: LocalQuery<RoundSetupDefaults> = {
   key: ['roundSetupDefaults'],
-  entities: [...latestRoundsQuery.entities, ...defaultSetupQuery.entities],
+  entities: ['round', ...garageQuery.entities],
   async readData(records) {
-    const [latestRounds, defaultSetup] = await Promise.all([
-      latestRoundsQuery.readData(records),
-      defaultSetupQuery.readData(records),
+    const [{ rounds }, { setups, defaultSetupId }] = await Promise.all([
+      createRoundHistoryQuery(REMEMBERED_ROUND_COUNT).readData(records),
+      garageQuery.readData(records),
     ]);
     return {
-      latestRounds,
-      setupId: defaultSetup?.id ?? latestRounds[0]?.setupId ?? null,
+      rounds,
+      setups,
+      setupId: defaultSetupId ?? rounds[0]?.setupId ?? null,
     };
   },
 };
 
-export function useRoundSetup({ latestRounds, setupId }: RoundSetupDefaults) {
+export function useRoundSetup(defaults: RoundSetupDefaults) {
   const { store } = useAccount();
   const { clock } = usePlatform();
   const profile = useProfile();
   const navigation = useAppNavigation();
-  const [lastRound] = latestRounds;
+  const [lastRound] = defaults.rounds;
 
   const form = useForm({
     schema: (values: RoundSetupValues) =>
@@ -66,10 +67,10 @@ export function useRoundSetup({ latestRounds, setupId }: RoundSetupDefaults) {
         }),
       ),
     initialValues: {
-      ...getInitialFormatValues(profile, latestRounds),
+      ...getInitialFormatValues(profile, defaults),
       input: lastRound?.input ?? 'face',
       isIndoor: lastRound?.isIndoor ?? true,
-      setupId,
+      setupId: defaults.setupId,
       date: toCalendarDate(clock.getNow()),
     },
     async onSubmit({ date, ...settings }) {
@@ -79,6 +80,24 @@ export function useRoundSetup({ latestRounds, setupId }: RoundSetupDefaults) {
       });
     },
   });
+
+  useDiscardGuard(
+    form.hasUnsavedChanges &&
+      form.values.roundType === 'custom' &&
+      form.values.catalogueFormatId === null,
+  );
+
+  /** Also applies the new bow's options, unless the archer has changed the previous bow's. */
+  function selectSetup(setupId: string | null) {
+    const getOptions = (id: string | null) =>
+      getBowOptions(profile, { ...defaults, setupId: id });
+    const { isInnerTen, wa720FormatId } = form.values;
+    const isPristine = isEqual(
+      { isInnerTen, wa720FormatId },
+      getOptions(form.values.setupId),
+    );
+    form.changeValues({ setupId, ...(isPristine && getOptions(setupId)) });
+  }
 
   function selectRoundType(roundType: RoundType) {
     const isIndoor =
@@ -103,6 +122,7 @@ export function useRoundSetup({ latestRounds, setupId }: RoundSetupDefaults) {
     form,
     format,
     selectRoundType,
+    selectSetup,
     openCatalogue: () => navigation.navigate('RoundCatalogue'),
   };
 }

@@ -7,9 +7,6 @@ test.each([
   ['  NATIONAL ', 'national'],
   ['st george', 'st_george'],
   ['saint george', 'st_george'],
-  ['bristol 2', 'bristol_ii'],
-  ['bray 1', 'bray_i'],
-  ['metric 3', 'metric_iii'],
   ['fita 18', 'wa18'],
   ['portsmouth 3 spot', 'portsmouth_triple'],
   ['vegas300', 'vegas_300'],
@@ -31,6 +28,23 @@ test.each([
 test('every round is the first match for its own name', () => {
   const names = ROUND_CATALOGUE.map(round => round.name);
   expect(names.map(name => searchCatalogue(name)[0].name)).toEqual(names);
+});
+
+test('a numbered round is the first match in Roman and in Arabic numerals', () => {
+  const romanNumerals = ['I', 'II', 'III', 'IV', 'V'];
+  const swapNumeral = name =>
+    name.replace(
+      / ([IV]+|[1-5])(?= |$)/,
+      (_match, numeral) =>
+        ` ${romanNumerals[numeral - 1] ?? romanNumerals.indexOf(numeral) + 1}`,
+    );
+  const names = ROUND_CATALOGUE.map(round => round.name).filter(
+    name => swapNumeral(name) !== name,
+  );
+  expect(names.map(swapNumeral)).toContain('Australian Indoor II');
+  expect(names.map(name => searchCatalogue(swapNumeral(name))[0].name)).toEqual(
+    names,
+  );
 });
 
 test.each(['zzzz', '(*', '🎯'])('"%s" matches nothing', query => {
