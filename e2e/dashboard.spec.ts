@@ -1,4 +1,8 @@
-import { STANDARD_FORMATS } from '../core/scoring';
+import {
+  findCatalogueRound,
+  pickFormat,
+  STANDARD_FORMATS,
+} from '../core/scoring';
 import { DEMO_ARCHERS } from '../dev/demo/demoArchers';
 import { saveRounds } from '../dev/demo/saveRounds';
 import { simulateHistory } from '../dev/demo/seedDemoAccounts';
@@ -79,7 +83,7 @@ test('equal scores get a readable axis, and every round type fits the screen', a
   await saveHistory(dependencies, account, {
     roundCount: 11,
     formats: [
-      { ...wa18, roundType: 'custom' },
+      pickFormat(findCatalogueRound('portsmouth')),
       wa18,
       { ...wa720_70, roundType: 'outdoor70' },
       wa720_70,
@@ -152,6 +156,20 @@ test('a bias could be chance until the evidence calls for a sight move', async (
   await phone.tapButton('Continue round');
   await shootEnd();
   await expect(phone.getText('Bias right · Could be chance')).toBeVisible();
+});
+
+test("advice is worded for the round's bow, not the profile's", async ({
+  phone,
+}) => {
+  await phone.openTab('Garage');
+  await phone.tapButton('Add a setup');
+  await phone.fillField('Name', 'Field bow');
+  await phone.chooseOption('Barebow');
+  await phone.tapButton(/^Save/);
+  await phone.openTab('Home');
+  await phone.startRound();
+  for (const y of [0, 0.1, -0.1, 0, 0.1, -0.1]) await phone.tapFace(0.3, y);
+  await expect(phone.getButton(/^Adjust aim/)).toBeVisible();
 });
 
 test('a catalogue round gets a handicap, and a better one is a personal best', async ({

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { failStorageWrites } from './support/storage';
 
 const repeatKey = (label, count) => Array(count).fill(label);
 
@@ -113,10 +114,71 @@ test('dragging shows a magnifier clear of the finger and scores where it lifts',
   expect(
     Math.hypot(x + lensRadius - end.x, y + lensRadius - end.y),
   ).toBeGreaterThan(lensRadius + 30);
+  const magnifiedFace = await magnifier.locator('circle').first().boundingBox();
+  const faceRadius = magnifiedFace.width / 2;
+  expect((x + lensRadius - magnifiedFace.x) / faceRadius - 1).toBeCloseTo(
+    0.15,
+    1,
+  );
 
   await mouse.up();
   await expectEnd(phone, 1, ['9']);
   await expect(magnifier).toBeHidden();
+});
+
+test('a double tap on the face scores one arrow', async ({ phone }) => {
+  await phone.startRound();
+  // A fixed clock makes the interval independent of the machine's load.
+  const nowMs = Date.now();
+  await phone.page.clock.setFixedTime(nowMs);
+  await phone.tapFace(0.15, 0);
+  await phone.tapFace(0.16, 0);
+  await phone.tapFace(0.25, 0);
+  await phone.page.clock.setFixedTime(nowMs + 500);
+  await phone.tapFace(0.25, 0);
+  await expectEnd(phone, 1, ['9', '8', '8']);
+});
+
+test('the keypad sheet corrects or moves a plotted arrow', async ({
+  phone,
+}) => {
+  await phone.startRound();
+  for (const x of [0.15, 0.25, 0.35]) await phone.tapFace(x, 0);
+  await phone.tapButton('End 1, arrow 2: 8');
+  await phone.tapDialogButton('9');
+  await expectEnd(phone, 1, ['9', '9', '7']);
+  await expect(phone.getText(/^Spread 1\.[34]\scm/)).toBeVisible();
+
+  await phone.tapButton('End 1, arrow 2: 9');
+  await phone.tapDialogButton('M');
+  await expect(phone.getText(/^Spread (1\.9|2\.[01])\scm/)).toBeVisible();
+
+  await phone.tapButton('End 1, arrow 2: M');
+  await phone.tapDialogButton('Move');
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+  await phone.tapFace(0, 0.45);
+  await expectEnd(phone, 1, ['9', '6', '7']);
+});
+
+test('a failed save is reported below the score, and a failed undo can be retried', async ({
+  phone,
+}) => {
+  await phone.startRound('Keypad');
+  await phone.pressKeys(['9', '8']);
+  await phone.tapButton('End 1, arrow 1: 9');
+  await phone.tapDialogButton('7');
+  await expectEnd(phone, 1, ['7', '8']);
+  const restoreWrites = await failStorageWrites(phone);
+  await phone.tapButton('Undo');
+
+  const toast = await phone.page.getByRole('alert').boundingBox();
+  const total = await phone
+    .getByRole('group', '15, 2 / 60 arrows')
+    .boundingBox();
+  expect(toast.y).toBeGreaterThanOrEqual(total.y + total.height);
+  await restoreWrites();
+  await phone.tapButton('Undo');
+  await expectEnd(phone, 1, ['9', '8']);
 });
 
 test('a zoomed face scores the same, and a line cutter is raised once', async ({
@@ -140,7 +202,7 @@ test('an earlier end can be edited, and undo reverses each change in turn', asyn
   await phone.startRound('Keypad');
   await phone.pressKeys(['X', '9', '8', '7']);
   await phone.tapButton('End 1, arrow 2: 9');
-  await phone.pressKeys(['M']);
+  await phone.tapDialogButton('M');
   await expectEnd(phone, 1, ['X', 'M', '8']);
   await phone.tapButton('End 1, arrow 2: M');
   await phone.tapButton('Remove');
@@ -237,7 +299,8 @@ test('a new distance is announced, and entries stay in view after a correction',
   await phone.pressKeys(repeatKey('9', 13));
   await expect(phone.getButton('End 9, arrow 1: 9')).toBeInViewport();
   await phone.tapButton('End 1, arrow 1: 9');
-  await phone.pressKeys(['8']);
+  await phone.tapDialogButton('8');
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
   await expect(phone.getButton('End 1, arrow 1: 8')).toBeInViewport();
   await phone.pressKeys(['7']);
   await expect(phone.getButton('End 9, arrow 2: 7')).toBeInViewport();

@@ -1,6 +1,7 @@
 import { calculateRadius, type Point } from './point';
 import {
   INNER_TEN_RADIUS,
+  isSameArrowValue,
   MISS,
   SCORING_RINGS,
   toArrowValue,
@@ -38,4 +39,16 @@ export function getLineCutterValue(
     .filter(ring => !isInsideRing(radius, ring))
     .at(-1);
   return innerRing ? toArrowValue(innerRing) : null;
+}
+
+/** Whether an arrow at `point` can score `value`, in its own ring or as a line cutter. */
+export function canScoreValue(
+  point: Point,
+  value: ArrowValue,
+  scoringSystem: ScoringSystem,
+): boolean {
+  return [
+    getArrowValue(point, scoringSystem),
+    getLineCutterValue(point, scoringSystem),
+  ].some(candidate => candidate && isSameArrowValue(candidate, value));
 }

@@ -15,7 +15,7 @@ export interface ScorecardRow {
   endIndex: number;
   endNumber: number;
   /** The row's index in `rows`. It differs from `endIndex` after a gap or a duplicate. */
-  position: number;
+  rowIndex: number;
   stage: Stage;
   stageIndex: number;
   arrows: readonly Arrow[];
@@ -114,7 +114,7 @@ export function buildScorecard(
         endId: id,
         endIndex: index,
         endNumber: index + 1,
-        position: rows.length,
+        rowIndex: rows.length,
         stage,
         stageIndex,
         arrows,

@@ -1,6 +1,8 @@
+import { failStorageWrites } from '../support/storage';
 import { captureScreen, test } from './fixtures';
 
 const MAYA = { email: 'maya@demo.nockline.test' };
+const TOM = { email: 'tom@demo.nockline.test' };
 
 test('round setup and scoring', async ({ openPhone }) => {
   const phone = await openPhone(MAYA);
@@ -17,6 +19,10 @@ test('round setup and scoring', async ({ openPhone }) => {
     );
   }
   await captureScreen(phone, 'scoring-face');
+  await phone.tapButton(/^End 3, arrow 2/);
+  await captureScreen(phone, 'scoring-arrow-sheet');
+  await phone.tapDialogButton('Move');
+  await captureScreen(phone, 'scoring-move-arrow');
   await phone.tapButton('Switch to keypad');
   await phone.pressKeys(['X', '6', '3', 'M']);
   await captureScreen(phone, 'scoring-keypad');
@@ -27,10 +33,27 @@ test('round setup and scoring', async ({ openPhone }) => {
   await captureScreen(phone, 'home');
 });
 
+test('inner ten, magnifier and full storage', async ({ openPhone }) => {
+  const phone = await openPhone(TOM);
+  await phone.tapButton('New round');
+  await phone.chooseOption('Indoor 18 m');
+  await captureScreen(phone, 'round-setup-inner-ten');
+  await phone.chooseOption('Target face');
+  await phone.tapButton('Start round');
+  await phone.tapFace(0.1, 0.1);
+  const { x, y } = await phone.locateOnFace(0.15, 0);
+  await phone.page.mouse.move(x, y);
+  await phone.page.mouse.down();
+  await captureScreen(phone, 'scoring-magnifier');
+  await failStorageWrites(phone);
+  await phone.page.mouse.up();
+  await captureScreen(phone, 'scoring-storage-full');
+  await phone.tapButton('Switch to keypad');
+  await captureScreen(phone, 'scoring-storage-full-keypad');
+});
+
 test('history and round summary', async ({ openPhone }) => {
   const phone = await openPhone(MAYA);
-  await phone.openTab('Profile');
-  await captureScreen(phone, 'profile');
   await phone.openTab('Score');
   await captureScreen(phone, 'history');
   await phone

@@ -27,3 +27,15 @@ export async function blockSync(phone) {
   phone.expectConsoleError(/ERR_FAILED/);
   await phone.page.route('**/sync', route => route.abort());
 }
+
+/** Makes every storage write fail. Returns the function that restores writes. */
+export async function failStorageWrites({ page }) {
+  const restoreHandle = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Quota exceeded', 'QuotaExceededError');
+    };
+    return () => void (IDBObjectStore.prototype.put = put);
+  });
+  return () => restoreHandle.evaluate(restoreWrites => restoreWrites());
+}

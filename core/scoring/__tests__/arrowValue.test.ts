@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {
+  canScoreValue,
   getArrowValue,
   getLineCutterValue,
   listArrowValues,
@@ -74,4 +75,11 @@ describe('getLineCutterValue', () => {
       { seed: 1, numRuns: 500 },
     );
   });
+});
+
+test('an arrow in the 8 ring can score only 8 or 9', () => {
+  const values = listArrowValues('10_zone').filter(value =>
+    canScoreValue({ x: 0.25, y: 0 }, value, '10_zone'),
+  );
+  expect(values.map(({ value }) => value)).toEqual([9, 8]);
 });

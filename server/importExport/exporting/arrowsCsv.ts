@@ -43,7 +43,7 @@ function listArrowRows(
   const date = format(startedAt, 'yyyy-MM-dd');
   const time = format(startedAt, 'HH:mm:ss');
   return buildScorecard(round.stages, roundEnds).rows.flatMap(
-    ({ stage, position, arrows }) =>
+    ({ stage, rowIndex, arrows }) =>
       arrows.map((arrow, index) => {
         const cells: Record<ArrowColumn, Cell> = {
           date,
@@ -59,7 +59,7 @@ function listArrowRows(
           distanceUnit: stage.distanceUnit,
           faceDiameterCm: stage.faceDiameterCm,
           scoringSystem: stage.scoringSystem,
-          endNumber: position + 1,
+          endNumber: rowIndex + 1,
           arrowNumber: index + 1,
           score: formatScore(arrow),
           points: arrow.value,

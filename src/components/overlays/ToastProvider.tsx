@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useReducer, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createRequiredContext } from '../../createRequiredContext';
 import {
   createThemedStyles,
   MIN_TOUCH_SIZE,
@@ -21,10 +23,24 @@ function selectToast(current: Toast | null, next: Toast | null) {
   return current && next?.isLowPriority ? current : next;
 }
 
+interface ToastState {
+  toast: Toast | null;
+  dismissToast(): void;
+  /** Adds `delta` to the number of focused outlets. */
+  adjustOutletCount(delta: number): void;
+}
+
+const [ToastStateContext, useToastState] =
+  createRequiredContext<ToastState>('ToastStateContext');
+
 export function ToastProvider({ children }: PropsWithChildren) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useReducer(selectToast, null);
+  const [outletCount, adjustOutletCount] = useReducer(
+    (count: number, delta: number) => count + delta,
+    0,
+  );
 
   useEffect(() => {
     if (!toast) return;
@@ -35,40 +51,71 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && (
-        <View
-          role="alert"
-          style={[
-            styles.toast,
-            toast.isError && styles.errorToast,
-            !toast.action && styles.inert,
-            { top: insets.top + TOP_OFFSET },
-          ]}
-        >
-          {toast.isError && <Icon icon={CircleAlert} color="error" />}
-          <AppText style={styles.message}>{toast.message}</AppText>
-          {toast.action && (
-            <Button
-              variant="text"
-              label={toast.action.label}
-              onPress={() => {
-                setToast(null);
-                return toast.action?.onPress();
-              }}
-            />
-          )}
-        </View>
-      )}
+      <ToastStateContext
+        value={{ toast, adjustOutletCount, dismissToast: () => setToast(null) }}
+      >
+        {children}
+        {outletCount === 0 && (
+          <ToastCard
+            style={[styles.floating, { top: insets.top + TOP_OFFSET }]}
+          />
+        )}
+      </ToastStateContext>
     </ToastContext>
   );
 }
 
+/** While its screen is focused, toasts appear here instead of under the header. */
+export function ToastOutlet({ style }: Pick<ViewProps, 'style'>) {
+  const { adjustOutletCount } = useToastState();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    adjustOutletCount(1);
+    return () => adjustOutletCount(-1);
+  }, [adjustOutletCount, isFocused]);
+  return isFocused && <ToastCard style={style} />;
+}
+
+function ToastCard({ style }: Pick<ViewProps, 'style'>) {
+  const styles = useStyles();
+  const { toast, dismissToast } = useToastState();
+  if (!toast) return null;
+  const { message, isError, action } = toast;
+
+  return (
+    <View
+      role="alert"
+      style={[
+        styles.toast,
+        isError && styles.errorToast,
+        !action && styles.inert,
+        style,
+      ]}
+    >
+      {isError && <Icon icon={CircleAlert} color="error" />}
+      <AppText style={styles.message}>{message}</AppText>
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          onPress={() => {
+            dismissToast();
+            return action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(colors => ({
-  toast: {
+  floating: {
     position: 'absolute',
     left: SPACING.md,
     right: SPACING.md,
+  },
+  toast: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

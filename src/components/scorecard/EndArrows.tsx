@@ -32,8 +32,8 @@ export function EndArrows({
 
   return (
     <View style={styles.arrows}>
-      {range(Math.max(arrowsPerEnd, row.arrows.length)).map(position => {
-        const arrow = row.arrows[position] ?? null;
+      {range(Math.max(arrowsPerEnd, row.arrows.length)).map(slotIndex => {
+        const arrow = row.arrows[slotIndex] ?? null;
         const badge = (
           <ArrowBadge
             arrow={arrow}
@@ -44,19 +44,19 @@ export function EndArrows({
         );
         if (!arrow)
           return (
-            <View key={position} style={cellStyle}>
+            <View key={slotIndex} style={cellStyle}>
               {badge}
             </View>
           );
 
         const label = t('rounds.scorecard.arrow', {
           end: row.endNumber,
-          arrow: position + 1,
+          arrow: slotIndex + 1,
           value: formatArrowValue(arrow),
         });
         return onSelectArrow ? (
           <Tappable
-            key={position}
+            key={slotIndex}
             aria-label={label}
             isRepeatable
             style={cellStyle}
@@ -66,7 +66,7 @@ export function EndArrows({
           </Tappable>
         ) : (
           <View
-            key={position}
+            key={slotIndex}
             accessible
             role="img"
             aria-label={label}

@@ -25,8 +25,8 @@ export function ScorecardList({
   onSelectArrow,
   ...listProps
 }: Props) {
-  function getHeading({ stage, stageIndex, position }: ScorecardRow) {
-    const startsStage = rows[position - 1]?.stageIndex !== stageIndex;
+  function getHeading({ stage, stageIndex, rowIndex }: ScorecardRow) {
+    const startsStage = rows[rowIndex - 1]?.stageIndex !== stageIndex;
     if (round.stages.length === 1 || !startsStage) return null;
     const subtotal = sum(round.stageTallies[stageIndex]?.endTotals ?? []);
     return joinParts(formatStageDistances([stage]), String(subtotal));

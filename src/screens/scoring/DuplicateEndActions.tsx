@@ -1,22 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import type { ScorecardRow } from '../../../core/scoring';
 import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
 import { useDialogs } from '../../components/overlays/DialogProvider';
-import type { ArrowLocation } from '../../data/rounds/arrowActions';
 import { formatArrowValue } from '../../format/rounds';
 import { joinParts } from '../../format/text';
 import type { ArrowEditor } from './useArrowEditor';
 
 interface Props {
   editor: ArrowEditor;
-  selection: ArrowLocation;
+  row: ScorecardRow;
 }
 
 /** The choices for an end that two phones both scored. */
-export function DuplicateEndActions({
-  editor,
-  selection: { row, arrow },
-}: Props) {
+export function DuplicateEndActions({ editor, row }: Props) {
   const { t } = useTranslation();
   const { requestConfirmation } = useDialogs();
   const freeEndIndex = row.duplicate?.freeEndIndex ?? null;
@@ -47,7 +44,7 @@ export function DuplicateEndActions({
       <Button
         variant="secondary"
         label={t('common.cancel')}
-        onPress={() => editor.toggleSelection(arrow.id)}
+        onPress={editor.clearSelection}
       />
     </EqualColumns>
   );

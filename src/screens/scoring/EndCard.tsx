@@ -22,16 +22,18 @@ export function EndCard({ round, scorecard, editor }: Scoring) {
           icon={ChevronLeft}
           label={t('scoring.showPreviousEnd')}
           isRepeatable
-          isDisabled={row.position === 0}
-          onPress={() => editor.showRow(row.position - 1)}
+          isDisabled={row.rowIndex === 0}
+          onPress={() => editor.showRow(row.rowIndex - 1)}
         />
-        <AppText variant="stats">{formatEndPosition(round, row)}</AppText>
+        <AppText variant="stats" maxFontSizeMultiplier={1.15}>
+          {formatEndPosition(round, row)}
+        </AppText>
         <IconButton
           icon={ChevronRight}
           label={t('scoring.showFollowingEnd')}
           isRepeatable
           isDisabled={row === scorecard.rows.at(-1)}
-          onPress={() => editor.showRow(row.position + 1)}
+          onPress={() => editor.showRow(row.rowIndex + 1)}
         />
       </View>
       <View style={[styles.row, styles.arrowRow]}>
@@ -39,7 +41,7 @@ export function EndCard({ round, scorecard, editor }: Scoring) {
           row={row}
           badgeSize={36}
           selectedArrowId={editor.selection?.arrow.id}
-          onSelectArrow={editor.toggleSelection}
+          onSelectArrow={editor.selectArrow}
         />
         <View
           accessible

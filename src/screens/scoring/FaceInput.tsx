@@ -1,15 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { calculateGrouping } from '../../../core/scoring';
 import { LayerChips } from '../../components/ChipRow';
 import { ArrowLayer } from '../../components/face/ArrowLayer';
 import { GroupLayer } from '../../components/face/GroupLayer';
 import { PlottingFace } from '../../components/face/PlottingFace';
 import { useErrorToast } from '../../components/overlays/ToastContext';
+import { ToastOutlet } from '../../components/overlays/ToastProvider';
 import { PicturePanel } from '../../components/PicturePanel';
 import { StatsLine } from '../../components/StatsLine';
 import { useProfile } from '../../data/contexts';
 import { formatGrouping } from '../../format/groups';
+import { SPACING } from '../../theme';
 import { EndCard } from './EndCard';
 import { formatEditingHint } from './scoringText';
 import type { Scoring } from './useScoring';
@@ -39,7 +42,7 @@ export function FaceInput(scoring: Scoring) {
     .flatMap(row => row.arrows);
   const grouping =
     arrows.length >= stage.arrowsPerEnd ? calculateGrouping(arrows) : null;
-  const editingHint = formatEditingHint(scorecard, selection);
+  const editingHint = formatEditingHint(scorecard, editor);
   const inputHintKey =
     round.arrowCount === 1 && editor.raiseLineCutter
       ? 'scoring.lineCutterHint'
@@ -77,19 +80,34 @@ export function FaceInput(scoring: Scoring) {
           </PlottingFace>
         )}
       </PicturePanel>
-      <LayerChips
-        layers={{ ...layers, zoom: zoom > 1 }}
-        getLayerLabel={layer => t(`rounds.layers.${layer}`)}
-        onChange={({ zoom: isZoomed, ...otherLayers }) => {
-          setLayers(otherLayers);
-          if (isZoomed !== zoom > 1) setZoom(isZoomed ? CHIP_ZOOM : 1);
-        }}
-      />
-      {(!editingHint || (grouping && !selection)) && (
-        <StatsLine parts={[statusText]} />
-      )}
-      {editingHint && <StatsLine parts={[editingHint]} color="warning" />}
+      <View style={styles.status}>
+        <LayerChips
+          layers={{ ...layers, zoom: zoom > 1 }}
+          getLayerLabel={layer => t(`rounds.layers.${layer}`)}
+          onChange={({ zoom: isZoomed, ...otherLayers }) => {
+            setLayers(otherLayers);
+            if (isZoomed !== zoom > 1) setZoom(isZoomed ? CHIP_ZOOM : 1);
+          }}
+        />
+        {(!editingHint || (grouping && !selection)) && (
+          <StatsLine parts={[statusText]} />
+        )}
+        {editingHint && <StatsLine parts={[editingHint]} color="warning" />}
+        <ToastOutlet style={styles.toast} />
+      </View>
       <EndCard {...scoring} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { gap: SPACING.xs },
+  // Over the chips, so that the face does not move and both totals stay visible.
+  toast: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    minHeight: '100%',
+  },
+});

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type FlatList } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import type { ScorecardRow } from '../../../core/scoring';
 import { Keypad } from '../../components/Keypad';
+import { ToastOutlet } from '../../components/overlays/ToastProvider';
 import { ScorecardList } from '../../components/scorecard/ScorecardList';
 import { StatsLine } from '../../components/StatsLine';
 import { RADIUS } from '../../theme';
@@ -14,29 +15,32 @@ export function KeypadInput({ round, scorecard, editor }: Scoring) {
   const listRef = useRef<FlatList<ScorecardRow>>(null);
   const { rows, nextRow } = scorecard;
   const { selection, inputRow } = editor;
-  const editingHint = formatEditingHint(scorecard, selection);
+  const editingHint = formatEditingHint(scorecard, editor);
   const statusText = nextRow
     ? formatEndPosition(round, nextRow)
     : t('scoring.fullHint');
 
-  const revealInputRow = useEffectEvent(() =>
+  function scrollToInputRow() {
     listRef.current?.scrollToIndex({
-      index: inputRow.position,
+      index: inputRow.rowIndex,
       viewPosition: 0.5,
       animated: false,
-    }),
-  );
-  useEffect(() => revealInputRow(), [round.arrowCount]);
+    });
+  }
+  const handleArrowCountChange = useEffectEvent(scrollToInputRow);
+  useEffect(() => handleArrowCountChange(), [round.arrowCount]);
 
   return (
     <>
+      <ToastOutlet />
       <ScorecardList
         ref={listRef}
         round={round}
         rows={rows}
         selectedArrowId={selection?.arrow.id}
         style={styles.scorecard}
-        onSelectArrow={editor.toggleSelection}
+        onSelectArrow={editor.selectArrow}
+        onLayout={scrollToInputRow}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           listRef.current?.scrollToOffset({
             offset: index * averageItemLength,
@@ -56,12 +60,13 @@ export function KeypadInput({ round, scorecard, editor }: Scoring) {
         parts={[editingHint ?? statusText]}
         color={editingHint ? 'warning' : 'mutedText'}
       />
-      <Keypad
-        scoringSystem={inputRow.stage.scoringSystem}
-        isDisabled={!nextRow && !selection}
-        isRepeatable={!selection}
-        onPressValue={editor.enterValue}
-      />
+      <View aria-hidden={selection !== null}>
+        <Keypad
+          scoringSystem={inputRow.stage.scoringSystem}
+          isDisabled={!nextRow || selection !== null}
+          onPressValue={editor.enterValue}
+        />
+      </View>
     </>
   );
 }

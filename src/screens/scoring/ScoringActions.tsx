@@ -16,32 +16,15 @@ export function ScoringActions({
   const { selection, viewedRow, raiseLineCutter } = editor;
   const isFaceInput = input === 'face';
 
-  const lineCutterButton = isFaceInput && (
-    <Button
-      variant="secondary"
-      label={t('scoring.lineCutter')}
-      isDisabled={!raiseLineCutter}
-      onPress={() => raiseLineCutter?.()}
-    />
-  );
-
   if (selection?.row.duplicate)
-    return <DuplicateEndActions editor={editor} selection={selection} />;
-  if (selection) {
+    return <DuplicateEndActions editor={editor} row={selection.row} />;
+  if (selection && editor.isMoving) {
     return (
-      <EqualColumns>
-        <Button
-          variant="destructive"
-          label={t('scoring.removeArrow')}
-          onPress={editor.removeSelectedArrow}
-        />
-        {lineCutterButton}
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={() => editor.toggleSelection(selection.arrow.id)}
-        />
-      </EqualColumns>
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={editor.clearSelection}
+      />
     );
   }
 
@@ -54,7 +37,14 @@ export function ScoringActions({
         isDisabled={round.arrowCount === 0}
         onPress={editor.undoChange}
       />
-      {lineCutterButton}
+      {isFaceInput && (
+        <Button
+          variant="secondary"
+          label={t('scoring.lineCutter')}
+          isDisabled={!raiseLineCutter}
+          onPress={() => raiseLineCutter?.()}
+        />
+      )}
       {isFaceInput && nextRow && nextRow !== viewedRow ? (
         <Button
           label={t(
@@ -62,7 +52,7 @@ export function ScoringActions({
               ? 'scoring.nextTarget'
               : 'scoring.nextEnd',
           )}
-          onPress={() => editor.showRow(nextRow.position)}
+          onPress={() => editor.showRow(nextRow.rowIndex)}
         />
       ) : (
         <Button

@@ -12,6 +12,7 @@ import { formatArrowProgress, formatRoundTitle } from '../../format/rounds';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import { LiveBanner } from '../academy/live/LiveBanner';
 import { RoundLoader } from '../rounds/RoundLoader';
+import { ArrowSheet } from './ArrowSheet';
 import { FaceInput } from './FaceInput';
 import { KeypadInput } from './KeypadInput';
 import { ScoringActions } from './ScoringActions';
@@ -28,7 +29,9 @@ export function ScoringScreen() {
 function RoundScoring(props: RoundWithEnds) {
   const { t } = useTranslation();
   const scoring = useScoring(props);
-  const { round, sight, input, otherInput, switchInput, openMenu } = scoring;
+  const { round, editor, sight, input, otherInput, switchInput, openMenu } =
+    scoring;
+  const { selection } = editor;
 
   return (
     <Screen
@@ -52,6 +55,7 @@ function RoundScoring(props: RoundWithEnds) {
         {sight.advice ? (
           <SightAdviceButton
             advice={sight.advice}
+            bowType={sight.bowType}
             onPress={sight.explainAdvice}
           />
         ) : (
@@ -64,6 +68,13 @@ function RoundScoring(props: RoundWithEnds) {
         <FaceInput {...scoring} />
       ) : (
         <KeypadInput {...scoring} />
+      )}
+      {selection && !selection.row.duplicate && !editor.isMoving && (
+        <ArrowSheet
+          editor={editor}
+          selection={selection}
+          canMove={input === 'face'}
+        />
       )}
     </Screen>
   );

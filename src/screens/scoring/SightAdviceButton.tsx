@@ -1,6 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { BowType } from '../../../core/protocol/entities/profile';
 import { calculateRadius } from '../../../core/scoring';
 import type { SightAdvice } from '../../../core/statistics';
 import { AppText } from '../../components/AppText';
@@ -17,15 +18,18 @@ import {
 
 interface Props {
   advice: SightAdvice;
+  bowType: BowType;
   onPress(advice: SightAdvice): unknown;
 }
 
-export function SightAdviceButton({ advice, onPress }: Props) {
+export function SightAdviceButton({ advice, bowType, onPress }: Props) {
   const { t } = useTranslation();
-  const { units, bowType } = useProfile();
+  const { units } = useProfile();
   const styles = useStyles();
   const { offsetCm } = advice;
-  const rotate = `${-Math.atan2(offsetCm.y, offsetCm.x)}rad`;
+  // A sight moves toward the group; a barebow's point of aim moves away from it.
+  const sign = bowType === 'barebow' ? -1 : 1;
+  const rotate = `${-Math.atan2(sign * offsetCm.y, sign * offsetCm.x)}rad`;
 
   return (
     <Tappable style={styles.button} onPress={() => onPress(advice)}>

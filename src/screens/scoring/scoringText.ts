@@ -6,6 +6,7 @@ import {
   calculateRadius,
   getDirection,
   getExpectedEndCount,
+  isInnerTenScoring,
   type Point,
   type Scorecard,
   type ScorecardRow,
@@ -15,6 +16,7 @@ import { formatLength } from '../../format/quantities';
 import { formatFaceSizes, formatStageDistances } from '../../format/rounds';
 import { joinParts } from '../../format/text';
 import { i18n } from '../../i18n';
+import type { ArrowEditor } from './useArrowEditor';
 
 /** An offset's component below this share of its length is not worth a sight move. */
 const MIN_COMPONENT_SHARE = 0.2;
@@ -32,6 +34,7 @@ export function formatEndPosition(
       ? i18n.t('scoring.end', { number: endNumber })
       : i18n.t(key, { number: endNumber, count }),
     formatStageDistances([stage]),
+    isInnerTenScoring(stage.scoringSystem) && i18n.t('rounds.setup.innerTen'),
   );
 }
 
@@ -45,21 +48,20 @@ export function formatPace(round: Round): string | null {
     : i18n.t('scoring.average', { average: average.toFixed(2) });
 }
 
+/** The one-based numbers of an arrow and its end, as translation options. */
+export function getArrowNumbers({ row, arrow }: ArrowLocation) {
+  return { arrow: row.arrows.indexOf(arrow) + 1, end: row.endNumber };
+}
+
 /** What the archer needs to know before the next tap, if anything. */
 export function formatEditingHint(
   { rows, nextRow }: Scorecard,
-  selection: ArrowLocation | null,
+  { selection, isMoving }: Pick<ArrowEditor, 'selection' | 'isMoving'>,
 ): string | null {
-  if (selection) {
-    const { row, arrow } = selection;
-    return i18n.t(
-      row.duplicate ? 'scoring.duplicate.selectedHint' : 'scoring.replaceHint',
-      {
-        arrow: row.arrows.indexOf(arrow) + 1,
-        end: row.endNumber,
-      },
-    );
-  }
+  if (selection?.row.duplicate)
+    return i18n.t('scoring.duplicate.selectedHint', getArrowNumbers(selection));
+  if (selection && isMoving)
+    return i18n.t('scoring.moveHint', getArrowNumbers(selection));
   const overfullRow = rows.find(row => row.isOverfull);
   if (overfullRow) {
     return i18n.t(
@@ -71,9 +73,9 @@ export function formatEditingHint(
   if (rows.some(row => row.endIndex > nextRow.endIndex))
     return i18n.t('scoring.gapHint', { end: nextRow.endNumber });
 
-  const { position, stage, stageIndex, arrows } = nextRow;
+  const { rowIndex, stage, stageIndex, arrows } = nextRow;
   const startsStage =
-    arrows.length === 0 && (rows[position - 1]?.stageIndex ?? 0) < stageIndex;
+    arrows.length === 0 && (rows[rowIndex - 1]?.stageIndex ?? 0) < stageIndex;
   return startsStage
     ? i18n.t('scoring.stageHint', {
         stage: joinParts(

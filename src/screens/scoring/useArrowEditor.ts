@@ -3,6 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Arrow } from '../../../core/protocol/entities/end';
 import {
+  canScoreValue,
   getArrowValue,
   getLineCutterValue,
   hasPosition,
@@ -23,12 +24,14 @@ import {
   revertArrowChange,
   updateArrow,
   type ArrowChange,
-  type Shot,
+  type ArrowLocation,
 } from '../../data/rounds/arrowActions';
 import { useHaptics } from '../../data/useHaptics';
 import { formatArrowValue } from '../../format/rounds';
 
-/** Points `history` at the new id of an arrow that an undo has brought back. */
+const NO_POSITION = { x: null, y: null };
+
+/** Replaces `oldId` in `history`, after an undo has restored its arrow under `newId`. */
 function replaceArrowId(
   history: ArrowChange[],
   oldId: string,
@@ -57,8 +60,9 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
   const [enqueueEdit] = useState(createEditQueue);
   const historyRef = useRef<ArrowChange[]>([]);
   const [selectedArrowId, setSelectedArrowId] = useState<string | null>(null);
+  const [isMoving, setIsMoving] = useState(false);
   const [focus, setFocus] = useState<{
-    position: number;
+    rowIndex: number;
     arrowId?: string;
   } | null>(null);
 
@@ -67,15 +71,14 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
   // A scorecard always has a row: its first end exists before its first arrow.
   const currentRow = nextRow ?? (rows.at(-1) as ScorecardRow);
   const viewedRow =
-    selection?.row ?? (focus && rows[focus.position]) ?? currentRow;
+    selection?.row ?? (focus && rows[focus.rowIndex]) ?? currentRow;
   const inputRow = selection?.row ?? currentRow;
   const isReviewing =
     !selection &&
     viewedRow !== currentRow &&
-    viewedRow.position !== currentRow.position - 1;
+    viewedRow.rowIndex !== currentRow.rowIndex - 1;
 
   const focusedArrow =
-    selection?.arrow ??
     viewedRow.arrows.find(arrow => arrow.id === focus?.arrowId) ??
     viewedRow.arrows.at(-1);
   const lineCutterValue =
@@ -83,9 +86,10 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
       ? getLineCutterValue(focusedArrow, viewedRow.stage.scoringSystem)
       : null;
 
+  const clearSelection = () => setSelectedArrowId(null);
+
   function showChange({ row, after }: ArrowChange) {
-    setSelectedArrowId(null);
-    setFocus({ position: row.position, arrowId: after?.id });
+    setFocus({ rowIndex: row.rowIndex, arrowId: after?.id });
   }
 
   function recordChange(change: ArrowChange | null) {
@@ -99,23 +103,40 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
   }
 
   function enqueueChange(saveChange: () => Promise<ArrowChange | null>) {
+    clearSelection();
     return enqueueEdit(async () => recordChange(await saveChange()));
   }
 
-  function enterShot(shot: Shot) {
-    return enqueueChange(() =>
+  async function enterPoint(point: Point) {
+    if (isReviewing) return triggerHaptic('warning');
+    const shot = {
+      ...getArrowValue(point, inputRow.stage.scoringSystem),
+      ...point,
+    };
+    await enqueueChange(() =>
       selection
         ? updateArrow(store, roundId, selection.arrow.id, shot)
         : addArrow(store, roundId, shot),
     );
   }
 
+  /** Keeps the arrow's position unless it contradicts `value`. */
+  function correctValue({ row, arrow }: ArrowLocation, value: ArrowValue) {
+    const keepsPosition =
+      hasPosition(arrow) &&
+      canScoreValue(arrow, value, row.stage.scoringSystem);
+    const changes = keepsPosition ? value : { ...value, ...NO_POSITION };
+    return enqueueChange(() => updateArrow(store, roundId, arrow.id, changes));
+  }
+
   /** Reverses the last change made on this screen; with none left, removes the last arrow. */
   async function undoChange() {
-    const change = historyRef.current.pop();
+    const change = historyRef.current.at(-1);
     const reversal = change
       ? await revertArrowChange(store, roundId, change)
       : await removeArrow(store, roundId);
+    // After the save, so that an undo that failed can be retried.
+    historyRef.current.pop();
     if (!reversal) return;
     if (change?.before && reversal.after) {
       historyRef.current = replaceArrowId(
@@ -142,22 +163,23 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
 
   return {
     selection,
+    /** Whether the next point on the face repositions the selected arrow. */
+    isMoving,
+    startMove: () => setIsMoving(true),
+    clearSelection,
     /** The end that the face shows. It stays on a finished end, so that its group can be read. */
     viewedRow,
     /** The end that the next entry changes. */
     inputRow,
-    enterValue: (arrow: ArrowValue) =>
-      enterShot({ ...arrow, x: null, y: null }),
+    enterValue: (value: ArrowValue) =>
+      enqueueChange(() =>
+        addArrow(store, roundId, { ...value, ...NO_POSITION }),
+      ),
+    correctValue,
     /** Whether the face shows an end away from the current one, and so takes no new arrow. */
     isReviewing,
-    async enterPoint(point: Point) {
-      if (isReviewing) return triggerHaptic('warning');
-      await enterShot({
-        ...getArrowValue(point, inputRow.stage.scoringSystem),
-        ...point,
-      });
-    },
-    /** Null unless the latest or selected arrow can be raised. */
+    enterPoint,
+    /** Null unless the latest changed arrow can be raised. */
     raiseLineCutter:
       focusedArrow &&
       lineCutterValue &&
@@ -167,29 +189,27 @@ export function useArrowEditor(roundId: string, scorecard: Scorecard) {
               updateArrow(store, roundId, focusedArrow.id, lineCutterValue),
             )
         : null,
-    removeSelectedArrow: () =>
-      selection &&
-      enqueueChange(() => removeArrow(store, roundId, selection.arrow.id)),
+    removeArrow: ({ arrow }: ArrowLocation) =>
+      enqueueChange(() => removeArrow(store, roundId, arrow.id)),
     undoChange: () => enqueueEdit(undoChange),
     /** Resolves once every earlier tap is saved, which can be before it is rendered. */
     waitForEdits: () => enqueueEdit(asyncNoop),
     /** Removes a duplicate end, or keeps it as the end with `newEndIndex`. */
     async resolveDuplicate(row: ScorecardRow, newEndIndex: number | null) {
       historyRef.current = [];
-      setSelectedArrowId(null);
+      clearSelection();
       setFocus(null);
       await (newEndIndex === null
         ? removeEnd(store, roundId, row)
         : moveEnd(store, roundId, row, newEndIndex));
     },
-    toggleSelection: useCallback(
-      (arrowId: string) =>
-        setSelectedArrowId(current => (current === arrowId ? null : arrowId)),
-      [],
-    ),
-    showRow(position: number) {
-      setSelectedArrowId(null);
-      setFocus({ position });
+    selectArrow: useCallback((arrowId: string) => {
+      setSelectedArrowId(arrowId);
+      setIsMoving(false);
+    }, []),
+    showRow(rowIndex: number) {
+      clearSelection();
+      setFocus({ rowIndex });
     },
   };
 }

@@ -98,6 +98,7 @@ export function useScoring({ round, ends }: RoundWithEnds) {
     input,
     otherInput,
     switchInput() {
+      editor.clearSelection();
       setInput(otherInput);
       return store.updateRecord('round', round, { input: otherInput });
     },

@@ -13,14 +13,20 @@ import {
 import { useDialogs } from '../../components/overlays/DialogProvider';
 import { useToast } from '../../components/overlays/ToastContext';
 import { useAccount, useProfile } from '../../data/contexts';
+import { setupListQuery } from '../../data/garage/setupQueries';
+import { getBowType } from '../../data/rounds/getBowType';
 import { recordSightMove } from '../../data/rounds/roundActions';
+import { useLocalQuery } from '../../data/useLocalQuery';
 import { formatSightOffset } from './scoringText';
 
 export function useSightAdvice(round: Round, { rows, nextRow }: Scorecard) {
   const { t } = useTranslation();
   const { store } = useAccount();
+  const profile = useProfile();
+  const { data: setups = [] } = useLocalQuery(setupListQuery);
+  const bowType = getBowType(round.setupId, setups, profile);
   // The i18next context selects the wording for a bow without a sight.
-  const { units, bowType: context } = useProfile();
+  const context = bowType;
   const { requestConfirmation } = useDialogs();
   const showToast = useToast();
   const recordMoveLabel = t('scoring.sight.moved', { context });
@@ -44,7 +50,7 @@ export function useSightAdvice(round: Round, { rows, nextRow }: Scorecard) {
       message: t('scoring.sight.message', {
         context,
         count: arrowCount,
-        offset: formatSightOffset(offsetCm, units),
+        offset: formatSightOffset(offsetCm, profile.units),
       }),
       confirmLabel: recordMoveLabel,
       cancelLabel: t('scoring.sight.notNow'),
@@ -55,14 +61,15 @@ export function useSightAdvice(round: Round, { rows, nextRow }: Scorecard) {
   return {
     /** For the end about to be shot, so it lapses when the distance changes. */
     advice: getSightAdvice(
-      rows.slice(0, nextRow?.endNumber),
+      nextRow ? rows.slice(0, nextRow.rowIndex + 1) : rows,
       round.sightMoveArrowCounts,
     ),
     isBiasSignificant: (row: ScorecardRow) =>
       isEndBiasSignificant(
-        rows.slice(0, row.position + 1),
+        rows.slice(0, row.rowIndex + 1),
         round.sightMoveArrowCounts,
       ),
+    bowType,
     explainAdvice,
     recordMove,
     recordMoveLabel,

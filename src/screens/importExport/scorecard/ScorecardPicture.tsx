@@ -106,7 +106,7 @@ export function ScorecardPicture({ round, ends, width, ref }: Props) {
         />
       ))}
       {layout.ends.map(end => (
-        <CardEnd key={end.row.position} {...end} />
+        <CardEnd key={end.row.rowIndex} {...end} />
       ))}
       <CardText x={CARD_PADDING} y={footerY} weight="medium" fontSize={13}>
         {ellipsizeText(name, MAX_NAME_LENGTH)}
