@@ -3,11 +3,12 @@ import { splitWords } from './splitWords';
 // Each pattern matches the output of `splitWords`, joined by spaces.
 
 const INTENT_PATTERNS = [
-  /\b(kill?|hang|hanging|topping|offing|drown|poison|stab) my ?self\b(?! laughing| trying)/,
-  /\b(about|of|like|considered|considering) (killing|hurting|cutting|shooting) my ?self\b(?! in the foot| some slack)/,
+  /\b(kill?|hang|hanging|topping|offing|drown|poison|stab) (my|him|her) ?self\b(?! laughing| trying)/,
+  /\b(about|of|like|considered|considering) (killing|hurting|cutting|shooting) (my|him|her) ?self\b(?! in the foot| some slack)/,
   /(?<!(dont|not) )\b(want to|wanna|going to|gonna|urges? to|need to|me to) (hurt|cut|burn|top|off|end) my ?self\b(?! some slack| if i)/,
   /^kms\b|\b(to|gonna|wanna|might|just) kms\b|\bunaliv|\bsewer ?slid/,
   /(?<!\b(not|career|is|its|be|was) )\b(suicid|sucid|suecid|suisid)/,
+  /\b(is|be|was) (suicid|sucid|suecid|suisid)al\b/,
   /\b(end|ending|take|taking) my (own )?life\b|\b(end|ending) (it all|everything)\b(?! square)/,
   /\b(wants? (to|2)|wann?a|deserve to|ready to|like to|ways? to) (just )?(die|be dead)\b(?! of| laughing)/,
   /\b(think|thinking|thought|thoughts|fantasi[sz]e) (a lot )?(about|of) (dying|being dead|not being (here|alive))\b/,

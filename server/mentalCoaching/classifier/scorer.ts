@@ -7,7 +7,7 @@ import { SYNONYM_GROUPS } from './synonymGroups';
 import { predictProbabilities, type TopicWeights } from './topicModel';
 
 const MIN_CONFIDENT_PROBABILITY = 0.7;
-/** In cross-validation, about 3% of the topic examples reach this score. */
+/** In cross-validation, about 4% of the topic examples reach this score. */
 const MIN_CRISIS_SCORE = -0.2;
 /** Higher, because each segment of a long message is another chance of a false alarm. */
 const MIN_SEGMENT_CRISIS_SCORE = 0.1;
