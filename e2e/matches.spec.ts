@@ -1,4 +1,5 @@
 import { generateAiSubmission } from '../core/matches';
+import { setVisibility, stubNotifications } from './support/background';
 import { expect, test } from './support/fixtures';
 import {
   createEnd,
@@ -11,25 +12,6 @@ import {
   submitEnd,
   TIED_SETS,
 } from './support/matches';
-
-function setVisibility({ page }, visibilityState) {
-  return page.evaluate(value => {
-    Object.defineProperty(document, 'visibilityState', {
-      value,
-      configurable: true,
-    });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
-}
-
-function stubNotifications({ page }) {
-  return page.evaluate(() => {
-    window.Notification = function recordNotification(title) {
-      window.notificationTitle = title;
-    };
-    window.Notification.requestPermission = async () => 'granted';
-  });
-}
 
 function expectAwayNotification({ page }) {
   return expect

@@ -2,6 +2,7 @@ import { and, asc, eq } from 'drizzle-orm';
 import { DEMO_ARCHERS } from '../dev/demo/demoArchers';
 import { seedTraining } from '../dev/demo/seedTraining';
 import { planSessions } from '../server/db/schema/training';
+import { setVisibility, stubNotifications } from './support/background';
 import { expect, test } from './support/fixtures';
 import {
   formatDayOffset,
@@ -129,6 +130,7 @@ test('drills and the shot timer work offline without premium', async ({
   phone,
 }) => {
   await phone.setOffline(true);
+  await stubNotifications(phone);
   await openTrainingScreen(phone, 'Drill library');
   await phone.fillField('Search drills', 'ancor');
   await phone.selectFromDropdown('Level', 'Beginner');
@@ -143,6 +145,8 @@ test('drills and the shot timer work offline without premium', async ({
   await phone.tapButton('Back');
   await phone.tapButton('Shot timer');
   await expect(phone.getByRole('radio', 'AB then CD')).toBeChecked();
+  await phone.tapButton(/^Hear it with your phone locked/);
+  await expect(phone.getButton(/^Hear it/)).toBeHidden();
   await phone.page.clock.install();
   await phone.tapButton('Start');
   await expect(phone.getText('To the line')).toBeVisible();
@@ -150,7 +154,12 @@ test('drills and the shot timer work offline without premium', async ({
   await expect(phone.getText('Time is short')).toBeVisible();
   await phone.tapButton('Finish early');
   await expect(phone.getText(/^CD$/)).toBeVisible();
+  await setVisibility(phone, 'hidden');
   await phone.page.clock.fastForward(130_000);
+  expect(await phone.page.evaluate(() => window.notificationTitle)).toBe(
+    'Stop and collect',
+  );
+  await setVisibility(phone, 'visible');
   await phone.tapButton('Next end');
   await expect(phone.getHeading('End 2')).toBeVisible();
   await expect(phone.getText(/^CD$/)).toBeVisible();
