@@ -51,7 +51,7 @@ export const training = {
     count_other: '{{count}} drills',
     empty: {
       title: 'No drills match',
-      message: 'Try fewer words, or another level or skill.',
+      message: 'Try fewer words or other filters.',
       action: 'Show all drills',
     },
   },

@@ -3,7 +3,7 @@ import type { Skill } from '../../../core/training';
 export const trainingPlans = {
   plan: {
     title: 'Training plan',
-    summary: 'Sessions that lead up to your next event',
+    summary: 'Prepare for your next event',
     create: 'Build a plan',
     createNext: 'Plan for your next event',
     open: 'Open your plan',
@@ -92,7 +92,7 @@ export const trainingPlans = {
     },
     priorityDrill: 'Your priority',
     shortened:
-      '{{durationMin}}\u00a0min · {{arrowCount}}\u00a0of\u00a0its\u00a0{{fullArrowCount}}\u00a0arrows',
+      '{{arrowCount}}\u00a0of\u00a0its\u00a0{{fullArrowCount}}\u00a0arrows',
     freeShooting: 'Full routine at your event distance',
     movedFrom: 'Moved from {{day}}',
     start: 'Start session',

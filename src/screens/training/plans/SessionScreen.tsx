@@ -118,7 +118,7 @@ function SessionDetails({ schedule, session }: Props) {
               : t(`training.skills.${drill.skill}`),
             workload.arrowCount < drill.arrowCount
               ? t('training.session.shortened', {
-                  ...workload,
+                  arrowCount: workload.arrowCount,
                   fullArrowCount: drill.arrowCount,
                 })
               : formatWorkload(workload),
