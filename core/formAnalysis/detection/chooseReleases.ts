@@ -1,5 +1,4 @@
 import { uniqWith } from 'es-toolkit';
-import { isSeenAcrossArrow } from '../shotPoses';
 import { isSharpOnset, type ReleaseCandidate } from './releaseCandidates';
 import {
   sampleFinish,
@@ -7,11 +6,8 @@ import {
   type PoseSampler,
   type ReleaseMoment,
 } from './sampleShot';
-import {
-  isAtFullDraw,
-  verifyRelease,
-  type ReleaseVerdict,
-} from './verifyRelease';
+import { verifyRelease, type ReleaseVerdict } from './verifyRelease';
+import { verifySnapShot } from './verifySnapShot';
 
 /** It bounds the model's work on a period of movement that is not archery. */
 const MAX_REJECTION_COUNT = 6;
@@ -19,6 +15,8 @@ const MAX_REJECTION_COUNT = 6;
 const DECISIVE_MARGIN = 2;
 /** In real seconds. Nobody draws, holds and releases again this soon. */
 const MIN_REDRAW_SECONDS = 2.5;
+/** Candidates closer together than this are one onset. */
+const MAX_ONSET_SECONDS = 0.25;
 
 export interface DetectedRelease extends ReleaseMoment {
   isCertain: boolean;
@@ -30,11 +28,8 @@ async function evaluateCandidate(
   sampler: PoseSampler,
   candidate: ReleaseCandidate,
 ): Promise<ReleaseVerdict> {
-  const fullDraw = await sampleFullDraw(
-    sampler,
-    candidate,
-    candidate.followsHold ? isAtFullDraw : isSeenAcrossArrow,
-  );
+  if (candidate.isSnapShot) return verifySnapShot(sampler, candidate);
+  const fullDraw = await sampleFullDraw(sampler, candidate);
   if (!fullDraw) return 'rejected';
   return verifyRelease(
     candidate,
@@ -50,28 +45,35 @@ function isSameDraw(first: ReleaseMoment, second: ReleaseMoment): boolean {
   );
 }
 
+function isSameOnset(first: ReleaseMoment, second: ReleaseMoment): boolean {
+  return Math.abs(first.timeSeconds - second.timeSeconds) < MAX_ONSET_SECONDS;
+}
+
 /** True when the pixels and the landmarks each show a release. */
 function isEvident(candidate: VerifiedCandidate): boolean {
   return candidate.verdict === 'confirmed' && isSharpOnset(candidate);
 }
 
-/** Lowering the bow is an onset too, so a later one is no rival to a confirmed release. */
+/** Lowering the bow is an onset too, so a later one never competes with a confirmed release. */
 function isOutranked(
   candidate: ReleaseCandidate,
-  stronger: VerifiedCandidate,
+  accepted: VerifiedCandidate,
 ): boolean {
-  if (stronger.verdict !== 'confirmed') return false;
-  if (!isSameDraw(candidate, stronger))
-    return isEvident(stronger) && !isSharpOnset(candidate);
+  if (isSameOnset(candidate, accepted)) return isSharpOnset(accepted);
+  if (accepted.verdict !== 'confirmed') return false;
+  if (candidate.isSnapShot && !accepted.isSnapShot && isEvident(accepted))
+    return true;
+  if (!isSameDraw(candidate, accepted))
+    return isEvident(accepted) && !isSharpOnset(candidate);
   return (
-    stronger.timeSeconds <= candidate.timeSeconds ||
-    stronger.strength > DECISIVE_MARGIN * candidate.strength
+    accepted.timeSeconds <= candidate.timeSeconds ||
+    accepted.strength > DECISIVE_MARGIN * candidate.strength
   );
 }
 
 /**
- * The releases among one episode's `candidates`, which come strongest first: every evident one,
- * or else the strongest that is not rejected. A let-down has none.
+ * The releases among one episode's `candidates`, which come in order of preference: every
+ * evident one, or else the first that is not rejected. A let-down has none.
  */
 export async function chooseReleases(
   sampler: PoseSampler,
@@ -81,7 +83,7 @@ export async function chooseReleases(
   let rejectionCount = 0;
   for (const candidate of candidates) {
     if (rejectionCount > MAX_REJECTION_COUNT * (1 + accepted.length)) break;
-    if (accepted.some(stronger => isOutranked(candidate, stronger))) continue;
+    if (accepted.some(other => isOutranked(candidate, other))) continue;
     const verdict = await evaluateCandidate(sampler, candidate);
     if (verdict === 'rejected') rejectionCount += 1;
     else accepted.push({ ...candidate, verdict });
@@ -89,15 +91,19 @@ export async function chooseReleases(
 
   const evident = uniqWith(accepted.filter(isEvident), isSameDraw);
   return (evident.length > 0 ? evident : accepted.slice(0, 1)).map(chosen => {
-    const hasRival = accepted.some(
+    const isAmbiguous = accepted.some(
       other =>
-        other !== chosen && (evident.length === 0 || isSameDraw(chosen, other)),
+        !isSameOnset(chosen, other) &&
+        (evident.length === 0 || isSameDraw(chosen, other)),
     );
     const { timeSeconds, timeScale } = chosen;
     return {
       timeSeconds,
       timeScale,
-      isCertain: !hasRival && timeScale === 1 && isSharpOnset(chosen),
+      isCertain:
+        !isAmbiguous &&
+        timeScale === 1 &&
+        (chosen.isSnapShot ? isEvident(chosen) : isSharpOnset(chosen)),
     };
   });
 }

@@ -2,11 +2,8 @@ import type { PoseSample } from '../pose';
 import { chooseReleases, type DetectedRelease } from './chooseReleases';
 import { findDrawEpisodes, type DrawEpisode } from './drawEpisodes';
 import type { Recording } from './measureMotion';
-import {
-  findReleaseCandidates,
-  isSharpOnset,
-  measureReleaseSignals,
-} from './releaseCandidates';
+import { findReleaseCandidates } from './releaseCandidates';
+import { measureReleaseSignals } from './releaseSignals';
 import type { PoseSampler } from './sampleShot';
 import { estimateTimeScale, TIME_SCALES } from './timeScale';
 
@@ -26,10 +23,7 @@ async function findEpisodeReleases(
     const candidates = findReleaseCandidates(
       measureReleaseSignals(recording, episode, sampler.handedness, timeScale),
     );
-    const releases = await chooseReleases(
-      sampler,
-      timeScale === 1 ? candidates : candidates.filter(isSharpOnset),
-    );
+    const releases = await chooseReleases(sampler, candidates);
     if (releases.length > 0) return releases;
   }
   return [];

@@ -9,7 +9,6 @@ import {
   type ShotPoses,
 } from '../shotPoses';
 import type { DetectedRelease } from './chooseReleases';
-
 import { sampleFinish, sampleHold, type PoseSampler } from './sampleShot';
 
 const MAX_FOLLOW_THROUGH_SECONDS = 1.5;

@@ -13,7 +13,9 @@ import { isAtAnchor, isAtFullDraw } from './verifyRelease';
 
 // Seconds before the release.
 const FULL_DRAW_OFFSETS = [0.07, 0.17];
-const MIN_HOLD_SECONDS = 0.3;
+const ANCHOR_SEARCH_START_SECONDS = 0.3;
+/** The end of a draw is slow enough to be within the anchor's tolerance for nearly this long. */
+const MIN_HOLD_SECONDS = 0.5;
 const MEASURED_HOLD_SECONDS = 1;
 const ANCHOR_SEARCH_STEP_SECONDS = 0.5;
 
@@ -40,7 +42,9 @@ interface Hold {
   anchorTimeSeconds: number | null;
 }
 
-function samplePose(
+const NO_HOLD = { holdPoses: [], anchorTimeSeconds: null };
+
+export function samplePose(
   sampler: PoseSampler,
   release: ReleaseMoment,
   offsetSeconds: number,
@@ -84,7 +88,7 @@ export async function sampleHold(
   release: ReleaseMoment,
 ): Promise<Hold | null> {
   const drawnPoses = [];
-  for (const offset of [...FULL_DRAW_OFFSETS, MIN_HOLD_SECONDS]) {
+  for (const offset of [...FULL_DRAW_OFFSETS, ANCHOR_SEARCH_START_SECONDS]) {
     const pose = await samplePose(sampler, release, -offset);
     if (pose && isAtFullDraw(describeFullDraw([pose], sampler)))
       drawnPoses.push(pose);
@@ -101,17 +105,13 @@ export async function sampleHold(
       release,
       each => isSeenAcrossArrow(each) || isAtFullDraw(each),
     );
-    return (
-      lastDraw && { fullDraw: lastDraw, holdPoses: [], anchorTimeSeconds: null }
-    );
+    return lastDraw && { ...NO_HOLD, fullDraw: lastDraw };
   }
 
-  const maxSeconds = release.timeSeconds / release.timeScale;
-  let holdSeconds = Math.min(MIN_HOLD_SECONDS, maxSeconds);
+  let holdSeconds = ANCHOR_SEARCH_START_SECONDS;
   const extendHold = async (stepSeconds: number): Promise<boolean> => {
     const offset = holdSeconds + stepSeconds;
-    const pose =
-      offset <= maxSeconds ? await samplePose(sampler, release, -offset) : null;
+    const pose = await samplePose(sampler, release, -offset);
     if (!pose || !isAtAnchor(fullDraw, pose)) return false;
     if (offset <= MEASURED_HOLD_SECONDS) holdPoses.push(pose);
     holdSeconds = offset;
@@ -119,6 +119,8 @@ export async function sampleHold(
   };
   while (await extendHold(ANCHOR_SEARCH_STEP_SECONDS));
   await extendHold(ANCHOR_SEARCH_STEP_SECONDS / 2);
+  if (holdSeconds < MIN_HOLD_SECONDS)
+    return { ...NO_HOLD, fullDraw: describeFullDraw([lastPose], sampler) };
   return {
     fullDraw,
     holdPoses,

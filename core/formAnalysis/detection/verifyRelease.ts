@@ -1,6 +1,5 @@
 import {
   getArms,
-  isBowArmExtended,
   isDrawArmAtFace,
   isRaised,
   resemblesFullDraw,
@@ -22,8 +21,6 @@ const MAX_AXIAL_SHOULDER_WIDTH = 0.5;
 const MAX_ANCHOR_SHIFT = 0.1;
 const MIN_RECOIL = 0.06;
 export const MIN_CLEAR_RECOIL = 0.12;
-const MIN_SNAP_TRAVEL = 0.3;
-const MIN_SNAP_FINISH_TO_NOSE = 0.45;
 const MIN_LET_DOWN_ADVANCE = 0.25;
 
 /** `confirmed`: the draw arm recoiled. `plausible`: it did not, as in a dead release. */
@@ -35,7 +32,7 @@ export function isUpperBodyInFrame(pose: Pose): boolean {
   );
 }
 
-function isBehindNose(
+export function isBehindNose(
   { handedness, targetDirection }: FullDraw,
   pose: Pose,
 ): boolean {
@@ -75,22 +72,6 @@ export function isAtAnchor(fullDraw: FullDraw, pose: Pose): boolean {
   );
 }
 
-/** Without a pause, a shot is a hand that sweeps back past the face while the bow stays up. */
-function isSnapShot(fullDraw: FullDraw, recoil: Pose | null): boolean {
-  const { pose, handedness, draw } = fullDraw;
-  return (
-    recoil !== null &&
-    [pose, recoil].every(
-      each => isUpperBodyInFrame(each) && isBowArmExtended(each, handedness),
-    ) &&
-    isRaised(pose, draw.wrist) &&
-    calculateDrawArmShift(fullDraw, recoil, 'wrist').x < -MIN_SNAP_TRAVEL &&
-    calculateDistance(getArms(recoil, handedness).draw.wrist, recoil.nose) >
-      MIN_SNAP_FINISH_TO_NOSE * fullDraw.torsoLength &&
-    isBehindNose(fullDraw, recoil)
-  );
-}
-
 function hasRecoiled(
   fullDraw: FullDraw,
   pose: Pose | null,
@@ -103,14 +84,18 @@ function hasRecoiled(
 }
 
 /** In a let-down the hand follows the string back to the bow. */
-function hasFollowedString(fullDraw: FullDraw, pose: Pose | null): boolean {
+function hasFollowedString(
+  fullDraw: FullDraw,
+  pose: Pose | null,
+  minDistance: number,
+): boolean {
   if (!pose || fullDraw.view === 'axial') return false;
   const { bow, draw } = getArms(pose, fullDraw.handedness);
   const isOnArrowLine =
     isRaised(pose, draw.wrist) || draw.wrist.y < bow.wrist.y;
   return (
     isOnArrowLine &&
-    calculateDrawArmShift(fullDraw, pose, 'wrist').x > MIN_LET_DOWN_ADVANCE
+    calculateDrawArmShift(fullDraw, pose, 'wrist').x > minDistance
   );
 }
 
@@ -120,15 +105,11 @@ export function verifyRelease(
   finishPoses: FinishPoses,
 ): ReleaseVerdict {
   const { reaction, recoil, finish, rest } = finishPoses;
-  if (!candidate.followsHold)
-    return [recoil, finish].some(pose => isSnapShot(fullDraw, pose))
-      ? 'confirmed'
-      : 'rejected';
-
   if (!isSharpOnset(candidate) || candidate.timeScale > 1) {
-    // The landmarks must make up for what the pixels lack.
+    // A weak onset needs stronger evidence from the landmarks.
     const isClear =
       fullDraw.view !== 'axial' &&
+      !hasFollowedString(fullDraw, reaction, MIN_CLEAR_RECOIL) &&
       [recoil, finish ?? recoil].every(pose =>
         hasRecoiled(fullDraw, pose, MIN_CLEAR_RECOIL),
       );
@@ -137,7 +118,7 @@ export function verifyRelease(
   if ([reaction, recoil].some(pose => hasRecoiled(fullDraw, pose, MIN_RECOIL)))
     return 'confirmed';
   const isLetDown = [finish, rest].some(pose =>
-    hasFollowedString(fullDraw, pose),
+    hasFollowedString(fullDraw, pose, MIN_LET_DOWN_ADVANCE),
   );
   return reaction && !isLetDown ? 'plausible' : 'rejected';
 }

@@ -1,5 +1,6 @@
 import { median, minBy } from 'es-toolkit';
 import { getArms, isRaised, type Arm } from '../archerPose';
+import { isAtFullDraw } from '../detection/verifyRelease';
 import {
   calculateDistance,
   calculateLength,
@@ -39,7 +40,9 @@ function calculateMovement(
 /** The model hangs an arm that it cannot see at the archer's side, with low confidence. */
 function findRecoilShift(shot: ShotPoses, joint: keyof Arm): Vector | null {
   const { recoil } = shot.finishPoses;
-  if (!recoil || shot.holdPoses.length === 0) return null;
+  if (!recoil) return null;
+  // Short of full draw, the travel would include the rest of the draw.
+  if (shot.holdPoses.length === 0 && !isAtFullDraw(shot)) return null;
   const isFollowed = [shot.pose, recoil].every(pose => {
     const landmark = getArms(pose, shot.handedness).draw[joint];
     return isRaised(pose, landmark)

@@ -48,6 +48,13 @@ export const SUBSTITUTE_MEASURES: readonly MeasureName[] = [
   'drawElbowTravel',
 ];
 
+/** These need a hold, whatever the view. */
+export const HOLD_MEASURES: readonly MeasureName[] = [
+  'bodySway',
+  'anchorDrift',
+  'bowHandDrift',
+];
+
 /** These refine a checkpoint's score, but say too little to give one by themselves. */
 export const SUPPORTING_MEASURES: readonly MeasureName[] = [
   'bodySway',

@@ -21,7 +21,12 @@ import {
 } from '../result';
 import type { ShotPoses } from '../shotPoses';
 import { findVisibleAnkles } from './holdMeasures';
-import { MEASURES, SUBSTITUTE_MEASURES, SUPPORTING_MEASURES } from './measures';
+import {
+  HOLD_MEASURES,
+  MEASURES,
+  SUBSTITUTE_MEASURES,
+  SUPPORTING_MEASURES,
+} from './measures';
 import { getReference } from './references';
 
 /** The odds of the score at a reference's bound: 9 to 1 is a score of 90. */
@@ -128,9 +133,12 @@ function createNotVisibleNote(
 function appendCoverageNote(
   checkpoint: Checkpoint,
   notes: MeasurementNote[],
+  shots: ShotPoses[],
 ): FormNote[] {
+  const hasHold = shots.some(shot => shot.holdPoses.length > 0);
   const missingMeasures = difference(listMeasures(checkpoint), [
     ...SUBSTITUTE_MEASURES,
+    ...(hasHold ? [] : HOLD_MEASURES),
     ...notes.map(note => note.measure),
   ]);
   return missingMeasures.length === 0
@@ -159,7 +167,7 @@ export function scoreShots(
     if (scores.length > 0) {
       return {
         score: Math.round(median(scores)),
-        notes: appendCoverageNote(checkpoint, notes),
+        notes: appendCoverageNote(checkpoint, notes, poses),
       };
     }
     // A fault in the part that was seen is still worth a note.
