@@ -52,6 +52,8 @@ const formSessionSchema = newFormSessionSchema.extend({
   ownerId: idSchema,
   createdAt: timestampSchema,
   status: z.enum(FORM_SESSION_STATUSES),
+  /** The replay, relative to the API and signed for the caller for 15 minutes. Null without a report. */
+  videoUrl: z.string().startsWith('/').nullable(),
   receivedBytes: z.int(),
   /** Set while the status is `analysing`. */
   progress: jobProgressSchema.nullable(),
@@ -67,6 +69,7 @@ const historyEntrySchema = reportSummarySchema.extend({
 });
 
 const formReportSchema = formAnalysisSchema.extend({
+  sessionId: idSchema,
   /** Earlier clips with the same angle and handedness, oldest first. */
   history: z.array(historyEntrySchema),
 });
@@ -127,14 +130,6 @@ export const getFormReportEndpoint = defineEndpoint({
   summary: "Read a form session's report",
   params: formSessionParamsSchema,
   response: formReportSchema,
-});
-
-export const getReplayLinkEndpoint = defineEndpoint({
-  method: 'GET',
-  path: '/form-sessions/:id/replay-link',
-  summary: 'Sign a short-lived path to the replay video',
-  params: formSessionParamsSchema,
-  response: z.object({ path: z.string().startsWith('/') }),
 });
 
 export const retryAnalysisEndpoint = defineEndpoint({

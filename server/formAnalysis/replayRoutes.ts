@@ -1,28 +1,36 @@
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import {
   formSessionParamsSchema,
-  getReplayLinkEndpoint,
+  type FormSession,
 } from '../../core/protocol/formSessions';
+import type { Caller } from '../auth/authentication';
 import {
   authenticateSignedPath,
   signedQuerySchema,
   signPath,
 } from '../auth/signedPaths';
 import type { ServerContext } from '../context';
-import { registerEndpoint } from '../http/registerEndpoint';
 import { sendPrivateFile } from '../http/sendPrivateFile';
 import { getClipPaths } from './clipPaths';
-import { getReadableSession } from './sessionQueries';
+import { getReadableSession, type StoredSession } from './sessionQueries';
 
 const getReplayUrlPath = (id: string) => `/form-sessions/${id}/replay.mp4`;
 
+export function addVideoUrl(
+  context: ServerContext,
+  caller: Caller,
+  session: StoredSession,
+): FormSession {
+  return {
+    ...session,
+    videoUrl:
+      session.summary &&
+      signPath(context, getReplayUrlPath(session.id), caller),
+  };
+}
+
 export function registerReplayRoutes(context: ServerContext): void {
   const { app, database, mediaDirectory } = context;
-
-  registerEndpoint(app, getReplayLinkEndpoint, async ({ caller, params }) => {
-    await getReadableSession(database, caller.accountId, params.id);
-    return { path: signPath(context, getReplayUrlPath(params.id), caller) };
-  });
 
   app.withTypeProvider<ZodTypeProvider>().get(
     getReplayUrlPath(':id'),

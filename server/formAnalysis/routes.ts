@@ -14,7 +14,7 @@ import { enforceRateLimit, type RateLimit } from '../auth/rateLimit';
 import type { ServerContext } from '../context';
 import { parseChunk } from '../http/chunkedUpload';
 import { registerEndpoint } from '../http/registerEndpoint';
-import { registerReplayRoutes } from './replayRoutes';
+import { addVideoUrl, registerReplayRoutes } from './replayRoutes';
 import {
   createFormSession,
   deleteFormSession,
@@ -30,15 +30,25 @@ const ANALYSES_PER_ACCOUNT: RateLimit = {
   windowMs: HOUR_MS,
 };
 
-function registerReaderRoutes({ app, database }: ServerContext): void {
+function registerReaderRoutes(context: ServerContext): void {
+  const { app, database } = context;
+
   registerEndpoint(app, listFormSessionsEndpoint, async ({ caller, query }) => {
     const { archerId = caller.accountId, cursor } = query;
     await assertCanReadArcher(database, caller.accountId, archerId);
-    return listSessions(database, archerId, cursor);
+    const page = await listSessions(database, archerId, cursor);
+    const sessions = page.sessions.map(session =>
+      addVideoUrl(context, caller, session),
+    );
+    return { ...page, sessions };
   });
 
-  registerEndpoint(app, getFormSessionEndpoint, ({ caller, params }) =>
-    getReadableSession(database, caller.accountId, params.id),
+  registerEndpoint(app, getFormSessionEndpoint, async ({ caller, params }) =>
+    addVideoUrl(
+      context,
+      caller,
+      await getReadableSession(database, caller.accountId, params.id),
+    ),
   );
 
   registerEndpoint(app, getFormReportEndpoint, async ({ caller, params }) =>
@@ -54,18 +64,26 @@ function registerOwnerRoutes(context: ServerContext): void {
 
   registerEndpoint(app, createFormSessionEndpoint, async ({ caller, body }) => {
     await enforceRateLimit(context, ANALYSES_PER_ACCOUNT, caller.accountId);
-    return createFormSession(context, caller.accountId, body);
+    const session = await createFormSession(context, caller.accountId, body);
+    return addVideoUrl(context, caller, session);
   });
 
   registerEndpoint(app, uploadVideoChunkEndpoint, async request => {
     const { caller, params } = request;
     const chunk = parseChunk(request);
-    return storeVideoChunk(context, caller.accountId, params.id, chunk);
+    const session = await storeVideoChunk(
+      context,
+      caller.accountId,
+      params.id,
+      chunk,
+    );
+    return addVideoUrl(context, caller, session);
   });
 
   registerEndpoint(app, retryAnalysisEndpoint, async ({ caller, params }) => {
     await enforceRateLimit(context, ANALYSES_PER_ACCOUNT, caller.accountId);
-    return retryAnalysis(context, caller.accountId, params.id);
+    const session = await retryAnalysis(context, caller.accountId, params.id);
+    return addVideoUrl(context, caller, session);
   });
 
   registerEndpoint(
@@ -73,7 +91,13 @@ function registerOwnerRoutes(context: ServerContext): void {
     moveReleaseEndpoint,
     async ({ caller, params, body }) => {
       await enforceRateLimit(context, ANALYSES_PER_ACCOUNT, caller.accountId);
-      return rescoreSession(context, caller.accountId, params.id, body);
+      const session = await rescoreSession(
+        context,
+        caller.accountId,
+        params.id,
+        body,
+      );
+      return addVideoUrl(context, caller, session);
     },
   );
 

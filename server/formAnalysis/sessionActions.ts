@@ -3,10 +3,7 @@ import { and, eq, lt, type SQL } from 'drizzle-orm';
 import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
 import { moveRelease } from '../../core/formReplay';
 import { ServiceError } from '../../core/protocol/errors';
-import type {
-  FormSession,
-  NewFormSession,
-} from '../../core/protocol/formSessions';
+import type { NewFormSession } from '../../core/protocol/formSessions';
 import { formSessions } from '../db/schema/formAnalysis';
 import type { BaseDependencies } from '../dependencies';
 import { appendChunk, type Chunk } from '../http/chunkedUpload';
@@ -17,7 +14,12 @@ import {
 } from './accountLimits';
 import { enqueueAnalysis } from './analysisQueue';
 import { getClipPaths } from './clipPaths';
-import { getAnalysis, lockOwnSession, matchOwnSession } from './sessionQueries';
+import {
+  getAnalysis,
+  lockOwnSession,
+  matchOwnSession,
+  type StoredSession,
+} from './sessionQueries';
 
 const UPLOAD_LIFETIME_MS = 7 * DAY_MS;
 
@@ -25,7 +27,7 @@ export function createFormSession(
   { database, getNow }: BaseDependencies,
   ownerId: string,
   newSession: NewFormSession,
-): Promise<FormSession> {
+): Promise<StoredSession> {
   return database.transaction(async transaction => {
     const usage = await lockUsage(transaction, ownerId);
     const createdAt = getNow().toISOString();
@@ -46,7 +48,7 @@ export function storeVideoChunk(
   ownerId: string,
   id: string,
   chunk: Chunk,
-): Promise<FormSession> {
+): Promise<StoredSession> {
   return database.transaction(async transaction => {
     const session = await lockOwnSession(transaction, ownerId, id);
     if (session.status !== 'uploading') return session;
@@ -70,7 +72,7 @@ export function retryAnalysis(
   { database }: BaseDependencies,
   ownerId: string,
   id: string,
-): Promise<FormSession> {
+): Promise<StoredSession> {
   return database.transaction(async transaction => {
     const usage = await lockUsage(transaction, ownerId);
     const session = await lockOwnSession(transaction, ownerId, id);
@@ -85,7 +87,7 @@ export function rescoreSession(
   ownerId: string,
   id: string,
   move: { shotIndex: number; releaseTimeSeconds: number },
-): Promise<FormSession> {
+): Promise<StoredSession> {
   const { shotIndex, releaseTimeSeconds } = move;
   return database.transaction(async transaction => {
     assertQueueCapacity(await lockUsage(transaction, ownerId));

@@ -1,6 +1,6 @@
 import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
 import { ServiceError } from '../../core/protocol/errors';
-import type { FormReport } from '../../core/protocol/formSessions';
+import type { FormReport, FormSession } from '../../core/protocol/formSessions';
 import { getReadAccess, type ReadAccess } from '../auth/accessPolicy';
 import type { Queryable } from '../db/database';
 import {
@@ -19,6 +19,8 @@ const SUMMARY_COLUMNS = {
 };
 
 const IS_SESSION_REPORT = eq(formReports.sessionId, formSessions.id);
+
+export type StoredSession = Omit<FormSession, 'videoUrl'>;
 
 function getFoundRow<Row>([row]: Row[]): Row {
   if (!row) throw new ServiceError('not_found', 'No such record');

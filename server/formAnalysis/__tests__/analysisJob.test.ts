@@ -8,11 +8,11 @@ import {
   renderArcherClip,
   runTrustedFfmpeg,
 } from '../../../dev/testing/archerClip';
-import { FFMPEG_SKIP_REASON } from '../../../dev/testing/ffmpegSupport';
 import { startTestBackend } from '../../../dev/testing/testBackend';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { revokeSession } from '../../auth/sessions';
 import { createJobLogger } from '../../jobs/jobLogger';
+import { describeWithFfmpeg } from '../analysis/__tests__/support/clipFixture';
 import { createAnalyser } from '../analysis/analyser';
 import { runAnalysisJob } from '../analysisJob';
 import { ANALYSIS_TASK, unlockStaleAnalyses } from '../analysisQueue';
@@ -21,9 +21,7 @@ import { getSession, uploadClip } from './clipRequests';
 
 const PRIVATE_METADATA = 'filmed-at-home';
 
-const describeWithFfmpeg = FFMPEG_SKIP_REASON ? describe.skip : describe;
-
-describeWithFfmpeg(FFMPEG_SKIP_REASON ?? 'the analysis job', () => {
+describeWithFfmpeg('the analysis job', () => {
   let backend;
   let analyser;
   let account;
@@ -61,8 +59,9 @@ describeWithFfmpeg(FFMPEG_SKIP_REASON ?? 'the analysis job', () => {
     backend.dependencies.database.$client.query(text, values);
   const readResource = async (id, name) =>
     (await account.sendRequest(`GET /form-sessions/${id}/${name}`)).body;
-  const requestReplay = (link, headers = {}) =>
-    backend.app.inject({ url: link.path, headers });
+  const getVideoUrl = async id => (await getSession(account, id)).videoUrl;
+  const requestReplay = (url, headers = {}) =>
+    backend.app.inject({ url, headers });
   const moveRelease = (id, releaseTimeSeconds) =>
     account.sendRequest(`POST /form-sessions/${id}/rescore`, {
       shotIndex: 0,
@@ -125,7 +124,8 @@ describeWithFfmpeg(FFMPEG_SKIP_REASON ?? 'the analysis job', () => {
     );
     await runQueuedJobs(analyser.analyseVideo);
 
-    const { shots, scores } = await readResource(id, 'report');
+    const { sessionId, shots, scores } = await readResource(id, 'report');
+    expect(sessionId).toBe(id);
     expect(
       Math.abs(shots[0].releaseTimeSeconds - ARCHER_CLIP_RELEASE_SECONDS),
     ).toBeLessThanOrEqual(0.1);
@@ -231,16 +231,15 @@ describeWithFfmpeg(FFMPEG_SKIP_REASON ?? 'the analysis job', () => {
         anchorPose: { leftWrist: { x: expect.any(Number) } },
       },
     ]);
-    expect(
-      (await requestReplay(await readResource(lastId, 'replay-link')))
-        .statusCode,
-    ).toBe(200);
+    expect((await requestReplay(await getVideoUrl(lastId))).statusCode).toBe(
+      200,
+    );
   });
 
   test('the replay is private, has no metadata, and supports Range', async () => {
-    const link = await readResource(await createReport(), 'replay-link');
-    const { headers, rawPayload } = await requestReplay(link);
-    const part = await requestReplay(link, { range: 'bytes=100-199' });
+    const videoUrl = await getVideoUrl(await createReport());
+    const { headers, rawPayload } = await requestReplay(videoUrl);
+    const part = await requestReplay(videoUrl, { range: 'bytes=100-199' });
 
     expect(headers).toMatchObject({
       'content-type': 'video/mp4',
@@ -256,28 +255,28 @@ describeWithFfmpeg(FFMPEG_SKIP_REASON ?? 'the analysis job', () => {
     expect(part.rawPayload).toEqual(rawPayload.subarray(100, 200));
   });
 
-  test('a replay link serves one clip, until it expires, the clip is deleted or its sign-in ends', async () => {
+  test('a videoUrl serves one clip, until it expires, the clip is deleted or its sign-in ends', async () => {
     const id = await createReport();
     const otherId = await uploadClip(account, clip);
-    const link = await readResource(id, 'replay-link');
-    const otherLink = await readResource(otherId, 'replay-link');
+    const videoUrl = await getVideoUrl(id);
     const getStatus = async target => (await requestReplay(target)).statusCode;
 
-    expect(await getStatus(otherLink)).toBe(404);
+    expect(await getVideoUrl(otherId)).toBeNull();
     await runQueuedJobs();
-    expect(await getStatus(otherLink)).toBe(200);
-    expect(await getStatus({ path: link.path.replace(id, otherId) })).toBe(401);
-    expect(await getStatus({ path: link.path.split('?')[0] })).toBe(401);
+    const otherUrl = await getVideoUrl(otherId);
+    expect(await getStatus(otherUrl)).toBe(200);
+    expect(await getStatus(videoUrl.replace(id, otherId))).toBe(401);
+    expect(await getStatus(videoUrl.split('?')[0])).toBe(401);
     await account.sendRequest(`DELETE /form-sessions/${otherId}`);
-    expect(await getStatus(otherLink)).toBe(404);
+    expect(await getStatus(otherUrl)).toBe(404);
 
     await revokeSession(backend.dependencies, account.refreshToken);
-    expect(await getStatus(link)).toBe(401);
+    expect(await getStatus(videoUrl)).toBe(401);
 
     backend.advanceClock(MINUTE_MS);
-    const newLink = await readResource(id, 'replay-link');
-    expect(await getStatus(newLink)).toBe(200);
+    const newUrl = await getVideoUrl(id);
+    expect(await getStatus(newUrl)).toBe(200);
     backend.advanceClock(15 * MINUTE_MS);
-    expect(await getStatus(newLink)).toBe(401);
+    expect(await getStatus(newUrl)).toBe(401);
   });
 });

@@ -172,12 +172,11 @@ test('another account can neither read nor change a session', async () => {
     await sendRange(other, session.id, FILE),
     await other.sendRequest(`GET /form-sessions?archerId=${account.accountId}`),
     await other.sendRequest(`GET ${path}`),
-    await other.sendRequest(`GET ${path}/replay-link`),
     await other.sendRequest(`POST ${path}/retry`, {}),
   ];
   await other.sendRequest(`DELETE ${path}`);
 
-  expect(countBy(responses, ({ status }) => status)).toEqual({ 404: 6 });
+  expect(countBy(responses, ({ status }) => status)).toEqual({ 404: 5 });
   expect(await getSession(account, session.id)).toEqual(session);
 });
 

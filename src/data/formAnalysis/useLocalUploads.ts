@@ -21,6 +21,7 @@ export function useLocalUploads() {
       ...upload,
       ownerId: accountId,
       status: 'uploading',
+      videoUrl: null,
       receivedBytes,
       progress: null,
       failureReason: null,

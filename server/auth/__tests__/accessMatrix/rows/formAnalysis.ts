@@ -38,7 +38,6 @@ export const rows = [
   ),
   ...createReadRows('GET /form-sessions/:id'),
   ...createReadRows('GET /form-sessions/:id/report'),
-  ...createReadRows('GET /form-sessions/:id/replay-link'),
   ...createReadRows(
     'GET /form-sessions/:id/replay.mp4',
     async (id, { getSignedQuery }, actor) => ({
