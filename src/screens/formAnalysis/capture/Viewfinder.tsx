@@ -7,7 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { PicturePanel } from '../../../components/PicturePanel';
 import { useProfile } from '../../../data/contexts';
 import { usePlatform } from '../../../platform/PlatformContext';
-import { OVERLAY_COLORS, RING_SWATCHES, SPACING } from '../../../theme';
+import { OVERLAY_COLORS, RADIUS, RING_SWATCHES, SPACING } from '../../../theme';
 import { getGuidePose, GUIDE_FRAME } from '../pose/guidePoses';
 import { Skeleton } from '../pose/Skeleton';
 import { VideoBadge } from '../VideoBadge';
@@ -62,14 +62,15 @@ export function Viewfinder({ camera, recording, angle }: Props) {
         </View>
       )}
       {phase === 'recording' && (
-        <VideoBadge
-          label={t('formAnalysis.capture.recording', {
-            seconds: remainingSeconds,
-          })}
-          style={styles.recordingBadge}
-        >
-          <View style={styles.recordingLight} />
-        </VideoBadge>
+        <View style={styles.recordingFrame}>
+          <VideoBadge
+            label={t('formAnalysis.capture.recording', {
+              seconds: remainingSeconds,
+            })}
+          >
+            <View style={styles.recordingLight} />
+          </VideoBadge>
+        </View>
       )}
     </View>
   );
@@ -83,17 +84,19 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: RADIUS.default,
+    backgroundColor: `${OVERLAY_COLORS.outline}88`,
   },
-  // Legible from the shooting line.
-  countdownDigits: {
-    fontSize: 180,
-    textShadowColor: OVERLAY_COLORS.outline,
-    textShadowRadius: 12,
-  },
-  recordingBadge: {
+  // The digits and the border must be visible from the shooting line.
+  countdownDigits: { fontSize: 180 },
+  recordingFrame: {
     position: 'absolute',
-    top: SPACING.sm,
-    alignSelf: 'center',
+    inset: 0,
+    alignItems: 'center',
+    padding: SPACING.sm,
+    borderWidth: 6,
+    borderRadius: RADIUS.default,
+    borderColor: RING_SWATCHES.red.fill,
   },
   recordingLight: {
     width: 10,

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { SECOND_MS } from '../../../../core/durations';
 import { CLIP_LIMITS } from '../../../../core/formAnalysis';
 import { useErrorToast } from '../../../components/overlays/ToastContext';
+import { useBuzzer } from '../../../data/useBuzzer';
 import { useHaptics } from '../../../data/useHaptics';
 import type { Recorder, VideoFile } from '../../../platform/camera';
 import { usePlatform } from '../../../platform/PlatformContext';
@@ -14,18 +15,23 @@ interface RecordingState {
 }
 
 const IDLE_STATE: RecordingState = { phase: 'idle', durationSeconds: 0 };
+/** The range's walk-up and shoot signals. The end has none: three blasts mean "collect arrows". */
+const BLAST_COUNTS = { countdown: 2, recording: 1 } as const;
 
 /** Runs the self-timer and the recording, and hands the clip to `submitVideo`. */
 export function useRecording(submitVideo: (video: VideoFile) => Promise<void>) {
   const { files } = usePlatform();
   const showError = useErrorToast();
+  const playBuzzer = useBuzzer();
   const triggerHaptic = useHaptics();
   const recorderRef = useRef<Recorder>(null);
   const isDiscardedRef = useRef(false);
   const [{ phase, durationSeconds }, setState] = useState(IDLE_STATE);
   const stopwatch = useStopwatch(SECOND_MS, elapsedMs => {
-    if (phase === 'countdown' && elapsedMs >= durationSeconds * SECOND_MS)
-      recordClip();
+    if (phase !== 'countdown' || elapsedMs < durationSeconds * SECOND_MS)
+      return;
+    playBuzzer(BLAST_COUNTS.recording);
+    recordClip();
   });
 
   function enterPhase(state: RecordingState) {
@@ -52,9 +58,12 @@ export function useRecording(submitVideo: (video: VideoFile) => Promise<void>) {
   }
 
   function startCountdown(durationSeconds: number) {
-    if (durationSeconds > 0)
+    if (durationSeconds > 0) {
+      playBuzzer(BLAST_COUNTS.countdown);
       enterPhase({ phase: 'countdown', durationSeconds });
-    else recordClip();
+    } else {
+      recordClip();
+    }
   }
 
   useEffect(

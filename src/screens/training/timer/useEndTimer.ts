@@ -8,10 +8,9 @@ import {
   type BlastCount,
   type EndTiming,
 } from '../../../../core/training';
-import { reportUnexpectedError } from '../../../crashReporting';
 import { useDevice } from '../../../data/contexts';
+import { useBuzzer } from '../../../data/useBuzzer';
 import { useHaptics } from '../../../data/useHaptics';
-import { usePlatform } from '../../../platform/PlatformContext';
 import { useStopwatch } from '../../../platform/useStopwatch';
 import { useBackgroundSignals } from './useBackgroundSignals';
 
@@ -20,7 +19,7 @@ const MAX_SIGNAL_DELAY_MS = 3 * SECOND_MS;
 
 /** Runs one end from the moment of mounting. */
 export function useEndTimer(timing: EndTiming) {
-  const { playBuzzer } = usePlatform();
+  const playBuzzer = useBuzzer();
   const { isSoundEnabled } = useStore(useDevice().settings);
   const triggerHaptic = useHaptics();
   const [isPaused, setIsPaused] = useState(false);
@@ -36,7 +35,7 @@ export function useEndTimer(timing: EndTiming) {
 
   function playSignal(blastCount: BlastCount) {
     triggerHaptic(blastCount === 1 ? 'success' : 'warning');
-    if (isSoundEnabled) playBuzzer(blastCount).catch(reportUnexpectedError);
+    playBuzzer(blastCount);
   }
 
   function handleTick(elapsedMs: number) {
