@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { FormSession } from '../../../core/protocol/formSessions';
+import { refreshQueries } from '../remoteCache';
 
 export const SESSION_LIST_KEY = 'formSessions';
 
@@ -10,6 +11,11 @@ export async function cacheSessionChange(
   queryClient: QueryClient,
   session: FormSession | null,
 ): Promise<void> {
-  if (session) queryClient.setQueryData(getSessionKey(session.id), session);
-  await queryClient.invalidateQueries({ queryKey: [SESSION_LIST_KEY] });
+  if (session) {
+    const queryKey = getSessionKey(session.id);
+    // A response that predates the change would overwrite `session` and end the polling.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, session);
+  }
+  await refreshQueries(queryClient, { queryKey: [SESSION_LIST_KEY] });
 }

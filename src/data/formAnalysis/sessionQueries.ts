@@ -15,7 +15,7 @@ const SESSION_POLL_INTERVAL_MS = SECOND_MS / 2;
 const LIST_POLL_INTERVAL_MS = 2 * SECOND_MS;
 const REMOTE_UPLOAD_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
-function getPollInterval(
+function getPollIntervalMs(
   sessions: readonly FormSession[],
   analysisIntervalMs: number,
 ): number | false {
@@ -36,7 +36,7 @@ export function useFormSessionQuery(
     enabled: isEnabled,
     subscribed: useIsFocused(),
     refetchInterval: ({ state: { data } }) =>
-      getPollInterval(data ? [data] : [], SESSION_POLL_INTERVAL_MS),
+      getPollIntervalMs(data ? [data] : [], SESSION_POLL_INTERVAL_MS),
   });
 }
 
@@ -50,7 +50,7 @@ export function useFormSessionsQuery(archerId: string) {
         query: { archerId, cursor },
       }),
     pages =>
-      getPollInterval(
+      getPollIntervalMs(
         pages.flatMap(page => page.sessions),
         LIST_POLL_INTERVAL_MS,
       ),
