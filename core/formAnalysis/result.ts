@@ -53,6 +53,8 @@ export const shotSchema = z.object({
   releaseTimeSeconds: z.number(),
   followThroughEndTimeSeconds: z.number(),
   isReleaseCertain: z.boolean(),
+  /** Seconds of the replay per real second: above 1 in slow motion. */
+  timeScale: z.number(),
 });
 export type Shot = z.infer<typeof shotSchema>;
 export type Release = Pick<Shot, 'releaseTimeSeconds' | 'isReleaseCertain'>;

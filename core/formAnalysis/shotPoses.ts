@@ -38,8 +38,8 @@ export interface FullDraw {
   isBowTowardsCamera: boolean;
 }
 
-/** Seconds after the release. */
-export const FINISH_OFFSETS = {
+/** Relative to the release. */
+export const FINISH_OFFSETS_SECONDS = {
   reaction: 0.1,
   recoil: 0.2,
   finish: 0.4,
@@ -47,7 +47,10 @@ export const FINISH_OFFSETS = {
 };
 
 /** A pose is null when the clip has ended or the archer is lost. */
-export type FinishPoses = Record<keyof typeof FINISH_OFFSETS, Pose | null>;
+export type FinishPoses = Record<
+  keyof typeof FINISH_OFFSETS_SECONDS,
+  Pose | null
+>;
 
 export interface ShotPoses extends FullDraw {
   /** Up to the last second at anchor. Empty for a shot without a pause. */

@@ -21,6 +21,17 @@ export function listPartialCheckpoints(
     .map(note => note.checkpoint);
 }
 
+export function isSnapShotNote(note: FormNote): boolean {
+  return note.kind === 'notVisible' && note.cause === 'noHold';
+}
+
+/** The checkpoints that have no score because no shot has a hold. */
+export function listSnapShotCheckpoints(
+  notes: readonly FormNote[],
+): Checkpoint[] {
+  return notes.filter(isSnapShotNote).map(note => note.checkpoint);
+}
+
 /** The weak checkpoint with the lowest score; on a tie, the earliest in the shot. */
 export function findPriority(scores: CheckpointScores): Checkpoint | null {
   const weakCheckpoints = CHECKPOINTS.filter(name => isWeakScore(scores[name]));

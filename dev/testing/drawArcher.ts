@@ -12,7 +12,7 @@ const COLORS = {
 };
 
 // In pixels from the hip centre, for a right-handed archer seen from the chest.
-const HIP_CENTRE = { x: 270, y: 275 };
+const HIP_CENTER = { x: 270, y: 275 };
 const BOW_SHOULDER = { x: 36, y: -112 };
 const DRAW_SHOULDER = { x: -36, y: -112 };
 const UPPER_ARM_LENGTH = 58;
@@ -43,14 +43,13 @@ function movePoint(
   };
 }
 
-function drawLine(points: Vector[], colour: string, width: number): string {
-  return `<polyline points="${points.map(({ x, y }) => `${x},${y}`).join(' ')}" fill="none" stroke="${colour}" stroke-width="${width}"/>`;
+function drawLine(points: Vector[], color: string, width: number): string {
+  return `<polyline points="${points.map(({ x, y }) => `${x},${y}`).join(' ')}" fill="none" stroke="${color}" stroke-width="${width}"/>`;
 }
 
-function drawLimb(points: Vector[], colour: string, width: number): string {
+function drawLimb(points: Vector[], color: string, width: number): string {
   return (
-    drawLine(points, COLORS.outline, width + 3) +
-    drawLine(points, colour, width)
+    drawLine(points, COLORS.outline, width + 3) + drawLine(points, color, width)
   );
 }
 
@@ -149,7 +148,7 @@ export function drawArcher(posture: ArcherPosture): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <rect width="${width}" height="${height}" fill="#d9e4ec"/>
     <rect y="390" width="${width}" height="${height}" fill="#8fae72"/>
-    <g transform="translate(${HIP_CENTRE.x} ${HIP_CENTRE.y})" stroke-linecap="round" stroke-linejoin="round">
+    <g transform="translate(${HIP_CENTER.x} ${HIP_CENTER.y})" stroke-linecap="round" stroke-linejoin="round">
       ${drawLeg(-1)}${drawLeg(1)}
       <g transform="rotate(${-leanDegrees})">
         ${TRUNK_AND_HEAD}

@@ -36,6 +36,7 @@ export async function insertFormReport(
         releaseTimeSeconds: 3,
         followThroughEndTimeSeconds: 4,
         isReleaseCertain: true,
+        timeScale: 1,
       },
     ],
     scores: {

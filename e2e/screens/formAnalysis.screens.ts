@@ -107,3 +107,17 @@ test('partial report', async ({ openPhone, createAccount }, testInfo) => {
   await scrollToTop(phone.getButton('Move release'));
   await captureScreen(phone, 'form-report-partial');
 });
+
+test('snap shot', async ({ openPhone, createAccount }, testInfo) => {
+  const phone = await openPhone(await createAccount({ isPremium: true }));
+  const clipPath = testInfo.outputPath('shot.mp4');
+  await renderArcherClip(clipPath, {
+    holdSeconds: 0,
+    faults: { recoilFraction: 0 },
+  });
+  await openCapture(phone);
+  await chooseVideo(phone, clipPath);
+  await waitForReport(phone);
+  await scrollToTop(phone.getButton('Move release'));
+  await captureScreen(phone, 'form-report-snap-shot');
+});

@@ -38,11 +38,11 @@ export interface Outcome {
   analysis: FormAnalysis | null;
 }
 
-function createShareFigure(
+function createFractionFigure(
   name: string,
   results: boolean[],
   description: string,
-  isMet: (share: number) => boolean,
+  isMet: (fraction: number) => boolean,
 ): AccuracyFigure {
   const count = results.filter(Boolean).length;
   return {
@@ -77,7 +77,7 @@ export function measureDetection(outcomes: Outcome[]): AccuracyFigure[] {
   const detections = clips.flatMap(({ found, expected }) =>
     found.map(shot => ({
       ...shot,
-      match: expected.find(each => isSameRelease(shot, each)),
+      match: expected.find(labelledShot => isSameRelease(shot, labelledShot)),
     })),
   );
   const anchorErrors = detections.flatMap(({ anchorTimeSeconds, match }) =>
@@ -86,45 +86,50 @@ export function measureDetection(outcomes: Outcome[]): AccuracyFigure[] {
       : [],
   );
   return [
-    createShareFigure(
+    createFractionFigure(
       'Releases found within 0.1 s',
       clips.flatMap(({ found, expected }) =>
-        expected.map(each => found.some(shot => isSameRelease(shot, each))),
+        expected.map(labelledShot =>
+          found.some(shot => isSameRelease(shot, labelledShot)),
+        ),
       ),
       'at least 80%',
-      share => share >= 0.8,
+      fraction => fraction >= 0.8,
     ),
-    createShareFigure(
+    createFractionFigure(
       'Wrong releases marked certain',
       detections.map(shot => shot.isReleaseCertain && !shot.match),
       'none',
-      share => share === 0,
+      fraction => fraction === 0,
     ),
-    createShareFigure(
+    createFractionFigure(
       'Releases marked uncertain',
       detections.map(shot => !shot.isReleaseCertain),
       'at most 30%',
-      share => share <= 0.3,
+      fraction => fraction <= 0.3,
     ),
-    createShareFigure(
+    createFractionFigure(
       'Negative and out-of-frame clips refused',
       clips
         .filter(({ label }) => !label.isAnalysable)
         .map(({ found }) => found.length === 0),
       'all',
-      share => share === 1,
+      fraction => fraction === 1,
     ),
-    createShareFigure(
+    createFractionFigure(
       'Let-downs counted as shots',
       clips
         .filter(({ label }) =>
           label.shots.some(shot => shot.releaseTimeSeconds === null),
         )
         .map(({ found, expected }) =>
-          found.some(shot => !expected.some(each => isSameRelease(shot, each))),
+          found.some(
+            shot =>
+              !expected.some(labelledShot => isSameRelease(shot, labelledShot)),
+          ),
         ),
       'none',
-      share => share === 0,
+      fraction => fraction === 0,
     ),
     {
       name: 'Median error of anchor times',

@@ -12,7 +12,10 @@ interface FormNoteText {
   advice: string;
 }
 
-function formatValue(value: number, unit: MeasurementNote['unit']): string {
+export function formatMeasureValue(
+  value: number,
+  unit: MeasurementNote['unit'],
+): string {
   const rounded = Math.round(unit === 'degrees' ? value : value * 100);
   return i18n.t(`formNotes.units.${unit}`, {
     value: rounded < 0 ? `−${-rounded}` : String(rounded),
@@ -25,8 +28,8 @@ function formatReference({
 }: MeasurementNote): string {
   const bounds = min === null ? 'atMost' : max === null ? 'atLeast' : 'between';
   return i18n.t(`formNotes.reference.${bounds}`, {
-    min: formatValue(min ?? 0, unit),
-    max: formatValue(max ?? 0, unit),
+    min: formatMeasureValue(min ?? 0, unit),
+    max: formatMeasureValue(max ?? 0, unit),
   });
 }
 
@@ -37,7 +40,9 @@ export function formatFormNote(note: FormNote): FormNoteText {
         ? note.checkpoint
         : note.cause;
     return {
-      title: i18n.t('formNotes.notVisible.title'),
+      title: i18n.t(
+        `formNotes.notVisible.${note.cause === 'noHold' ? 'noHoldTitle' : 'title'}`,
+      ),
       finding: i18n.t(`formNotes.notVisible.causes.${note.cause}`),
       reference: null,
       reason: null,
@@ -61,7 +66,7 @@ export function formatFormNote(note: FormNote): FormNoteText {
   // Only a measure with two directions has `negativeFinding` and `lowAdvice`.
   const findingKey = note.value < 0 ? 'negativeFinding' : 'finding';
   const adviceKey = note.verdict === 'low' ? 'lowAdvice' : 'advice';
-  const value = formatValue(Math.abs(note.value), note.unit);
+  const value = formatMeasureValue(Math.abs(note.value), note.unit);
   return {
     title: i18n.t(`${key}.title`),
     finding: i18n.t(`${key}.${findingKey}`, {

@@ -65,7 +65,7 @@ describe('findReleaseCandidates', () => {
 
   test('finds the frame at which the bow and the draw arm start together', () => {
     expect(findCandidates(getRelease)).toMatchObject([
-      { timeSeconds: 2, isImpulsive: true, followsHold: true },
+      { timeSeconds: 2, isImpulsive: true, isSnapShot: false },
     ]);
   });
 
@@ -77,6 +77,15 @@ describe('findReleaseCandidates', () => {
     expect(heard.strength).toBeGreaterThan(
       findCandidates(getRelease)[0].strength,
     );
+  });
+
+  test('finds a jump of the bow during a draw, also between two still periods', () => {
+    expect(
+      findCandidates(index => ({
+        drawArm: index >= 30 && index <= 60 ? 0.05 : 0,
+        bow: index === 60 ? 0.1 : 0,
+      })),
+    ).toMatchObject([{ timeSeconds: 2, isSnapShot: true }]);
   });
 
   test('ignores a flash, and movement behind a bow that stays still', () => {
@@ -92,12 +101,12 @@ describe('findReleaseCandidates', () => {
 });
 
 describe('chooseReleases', () => {
-  const createCandidate = (timeSeconds, strength) => ({
+  const createCandidate = ([timeSeconds, strength, isSnapShot = false]) => ({
     timeSeconds,
     strength,
     timeScale: 1,
     isImpulsive: true,
-    followsHold: true,
+    isSnapShot,
   });
   const listReleases = async (getOverrides, ...candidates) => {
     const sampler = {
@@ -107,7 +116,7 @@ describe('chooseReleases', () => {
     };
     const releases = await chooseReleases(
       sampler,
-      candidates.map(([time, strength]) => createCandidate(time, strength)),
+      candidates.map(createCandidate),
     );
     return releases.map(({ timeSeconds, isCertain }) => [
       timeSeconds,
@@ -123,7 +132,7 @@ describe('chooseReleases', () => {
     ]);
   });
 
-  test('marks a faint release uncertain', async () => {
+  test('marks a weak onset uncertain', async () => {
     expect(await listReleases(getShotEvery4Seconds, [2, 3])).toEqual([
       [2, false],
     ]);
@@ -135,8 +144,48 @@ describe('chooseReleases', () => {
     ]);
   });
 
-  test('accepts a dead release, in which the hand stays put', async () => {
+  test('accepts a dead release, in which the hand does not move', async () => {
     expect(await listReleases(() => ({}), [2, 9])).toEqual([[2, true]]);
+  });
+
+  /** The wrist's x is 370 at the bow and 284 at anchor. It reaches `releaseX` every 2 s. */
+  const simulateDraw = (releaseX, finishX) => timeSeconds => {
+    const cycleSeconds = timeSeconds % 2;
+    const x = cycleSeconds < 1 ? finishX : cycleSeconds < 1.7 ? 370 : releaseX;
+    return { rightWrist: [x, 190] };
+  };
+
+  test.each([
+    ['a recoil', 284, 248, 9, [[2, true]]],
+    ['a short draw with a recoil', 330, 248, 2, [[2, false]]],
+    ['a dead release', 284, 284, 9, [[2, false]]],
+    ['a weak onset on reaching the anchor', 284, 284, 4, []],
+    ['a draw that continues to the anchor', 330, 284, 4, []],
+    ['a let-down', 284, 350, 30, []],
+  ])(
+    'classifies %s without a hold',
+    async (_name, releaseX, finishX, strength, expected) => {
+      expect(
+        await listReleases(simulateDraw(releaseX, finishX), [
+          2,
+          strength,
+          true,
+        ]),
+      ).toEqual(expected);
+    },
+  );
+
+  test('finds two snap shots that are 2 s apart', async () => {
+    expect(
+      await listReleases(simulateDraw(284, 248), [2, 9, true], [4, 8, true]),
+    ).toEqual([
+      [2, true],
+      [4, true],
+    ]);
+  });
+
+  test('rejects a snap shot that no draw precedes', async () => {
+    expect(await listReleases(() => ({}), [2, 9, true])).toEqual([]);
   });
 
   test('rejects an abrupt let-down', async () => {

@@ -56,6 +56,14 @@ test('a short recoil is a fault with a recurve but not with a compound', () => {
   expect(scoreShot(options, 'compound').scores.release).toBeGreaterThan(90);
 });
 
+test('a snap shot lacks only the anchor score, and has no partlyVisible note', () => {
+  const result = scoreShot({ hasHold: false });
+  expect(listUnscored(result)).toEqual(['anchor']);
+  expect(result.notes.filter(note => note.kind !== 'measurement')).toEqual([
+    { kind: 'notVisible', checkpoint: 'anchor', cause: 'noHold' },
+  ]);
+});
+
 test('a clip scores the median of its shots', () => {
   const shots = [{}, { held: BENT_ELBOW }, {}].map(createObservedShot);
   expect(scoreShots(shots, 'recurve')).toEqual(scoreShot());

@@ -16,7 +16,7 @@ import { isUpperBodyInFrame } from './verifyRelease';
 
 /** In torso lengths. Two people cannot stand this close together. */
 const SAME_POSITION_DISTANCE = 0.4;
-/** The model sees people in scenery, but not upright for this share of a clip. */
+/** A false detection is not upright for this fraction of a clip. */
 const MIN_PRESENCE_FRACTION = 0.25;
 const MIN_TRUNK_ELEVATION_DEGREES = 45;
 /** A head nearer to a side than this fraction of the frame leaves an arm cut off. */
@@ -35,7 +35,7 @@ function calculateProminence(pose: Pose, { width }: FrameSize): number {
 }
 
 /**
- * The tracks of the largest and most central person who shoots, the main one first. Someone
+ * The tracks of the largest and most central person who shoots. Someone
  * who walks past can split a track, so others that shoot from the same position join it.
  */
 export function chooseArcher<Person extends TrackedPerson<PoseSample>>(

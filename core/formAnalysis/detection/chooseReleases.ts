@@ -15,6 +15,7 @@ const MAX_REJECTION_COUNT = 6;
 const DECISIVE_MARGIN = 2;
 /** In real seconds. Nobody draws, holds and releases again this soon. */
 const MIN_REDRAW_SECONDS = 2.5;
+const MIN_SNAP_REDRAW_SECONDS = 1.2;
 /** Candidates closer together than this are one onset. */
 const MAX_ONSET_SECONDS = 0.25;
 
@@ -38,10 +39,17 @@ async function evaluateCandidate(
   );
 }
 
-function isSameDraw(first: ReleaseMoment, second: ReleaseMoment): boolean {
+function isSameDraw(
+  first: ReleaseCandidate,
+  second: ReleaseCandidate,
+): boolean {
+  const minIntervalSeconds =
+    first.isSnapShot && second.isSnapShot
+      ? MIN_SNAP_REDRAW_SECONDS
+      : MIN_REDRAW_SECONDS;
   return (
     Math.abs(first.timeSeconds - second.timeSeconds) <
-    MIN_REDRAW_SECONDS * first.timeScale
+    minIntervalSeconds * first.timeScale
   );
 }
 

@@ -4,7 +4,7 @@ import type { PoseSample } from '../pose';
 import type { Shot } from '../result';
 import {
   calculateDrawArmShift,
-  FINISH_OFFSETS,
+  FINISH_OFFSETS_SECONDS,
   type FullDraw,
   type ShotPoses,
 } from '../shotPoses';
@@ -21,7 +21,7 @@ export interface ObservedShot {
   shot: Shot;
   /** Null when the release time shows no archer with a raised bow. */
   poses: ShotPoses | null;
-  isCutShort: boolean;
+  isTruncated: boolean;
 }
 
 function findDrawStart(
@@ -47,7 +47,7 @@ export async function observeShot(
   const isBowRaised = ({ pose }: PoseSample) =>
     isBowArmExtended(pose, handedness) || resemblesFullDraw(pose, handedness);
 
-  const finishSeconds = timeSeconds + FINISH_OFFSETS.finish * timeScale;
+  const finishSeconds = timeSeconds + FINISH_OFFSETS_SECONDS.finish * timeScale;
   const firstLowered = track.find(
     sample => sample.timeSeconds >= finishSeconds && !isBowRaised(sample),
   );
@@ -73,12 +73,13 @@ export async function observeShot(
         timeSeconds + MAX_FOLLOW_THROUGH_SECONDS * timeScale,
       ),
       isReleaseCertain: release.isCertain,
+      timeScale,
     },
     poses: hold && {
       ...hold.fullDraw,
       holdPoses: hold.holdPoses,
       finishPoses: await sampleFinish(sampler, release, hold.fullDraw),
     },
-    isCutShort: finishSeconds > durationSeconds,
+    isTruncated: finishSeconds > durationSeconds,
   };
 }

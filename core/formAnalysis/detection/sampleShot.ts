@@ -4,7 +4,7 @@ import type { CameraAngle } from '../clip';
 import { comparePoses, type Pose } from '../pose';
 import {
   describeFullDraw,
-  FINISH_OFFSETS,
+  FINISH_OFFSETS_SECONDS,
   isSeenAcrossArrow,
   type FinishPoses,
   type FullDraw,
@@ -12,7 +12,7 @@ import {
 import { isAtAnchor, isAtFullDraw } from './verifyRelease';
 
 // Seconds before the release.
-const FULL_DRAW_OFFSETS = [0.07, 0.17];
+const FULL_DRAW_OFFSETS_SECONDS = [0.07, 0.17];
 const ANCHOR_SEARCH_START_SECONDS = 0.3;
 /** The end of a draw is slow enough to be within the anchor's tolerance for nearly this long. */
 const MIN_HOLD_SECONDS = 0.5;
@@ -60,7 +60,7 @@ export async function sampleFullDraw(
   release: ReleaseMoment,
   isExpected = isAtFullDraw,
 ): Promise<FullDraw | null> {
-  for (const offset of FULL_DRAW_OFFSETS) {
+  for (const offset of FULL_DRAW_OFFSETS_SECONDS) {
     const pose = await samplePose(sampler, release, -offset);
     const fullDraw = pose && describeFullDraw([pose], sampler);
     if (fullDraw && isExpected(fullDraw)) return fullDraw;
@@ -73,9 +73,13 @@ export async function sampleFinish(
   release: ReleaseMoment,
   fullDraw: FullDraw,
 ): Promise<FinishPoses> {
-  const poses: FinishPoses = mapValues(FINISH_OFFSETS, () => null);
+  const poses: FinishPoses = mapValues(FINISH_OFFSETS_SECONDS, () => null);
   for (const name of Object.keys(poses) as (keyof FinishPoses)[]) {
-    const pose = await samplePose(sampler, release, FINISH_OFFSETS[name]);
+    const pose = await samplePose(
+      sampler,
+      release,
+      FINISH_OFFSETS_SECONDS[name],
+    );
     if (pose && comparePoses(pose, fullDraw.pose) < MAX_BODY_SHIFT)
       poses[name] = pose;
   }
@@ -88,7 +92,10 @@ export async function sampleHold(
   release: ReleaseMoment,
 ): Promise<Hold | null> {
   const drawnPoses = [];
-  for (const offset of [...FULL_DRAW_OFFSETS, ANCHOR_SEARCH_START_SECONDS]) {
+  for (const offset of [
+    ...FULL_DRAW_OFFSETS_SECONDS,
+    ANCHOR_SEARCH_START_SECONDS,
+  ]) {
     const pose = await samplePose(sampler, release, -offset);
     if (pose && isAtFullDraw(describeFullDraw([pose], sampler)))
       drawnPoses.push(pose);
@@ -103,7 +110,7 @@ export async function sampleHold(
     const lastDraw = await sampleFullDraw(
       sampler,
       release,
-      each => isSeenAcrossArrow(each) || isAtFullDraw(each),
+      draw => isSeenAcrossArrow(draw) || isAtFullDraw(draw),
     );
     return lastDraw && { ...NO_HOLD, fullDraw: lastDraw };
   }

@@ -11,9 +11,9 @@ import { MIN_CLEAR_RECOIL } from './verifyRelease';
 /** Real time, and 120 and 240 frames a second played at 30. An export does not say which it is. */
 export const TIME_SCALES = [1, 4, 8];
 
-/** At real speed, the hand covers well over this share of its recoil within 0.2 s. */
+/** At real speed, the hand covers well over this fraction of its recoil within 0.2 s. */
 const MIN_EARLY_RECOIL_FRACTION = 0.45;
-/** A hand that covers less than this share within 0.4 s was pulled back after the shot. */
+/** A hand that covers less than this fraction within 0.4 s was pulled back after the shot. */
 const MIN_STEADY_RECOIL_FRACTION = 0.3;
 /** In torso lengths. */
 const MAX_BOW_HAND_FALL = 0.3;

@@ -18,7 +18,7 @@ import {
 import { calculateDrawArmShift, type ShotPoses } from '../shotPoses';
 import { convertToShoulderWidths } from './references';
 
-/** In torso lengths. It stands in for the length of a foreshortened arm. */
+/** In torso lengths. The substitute for the length of a foreshortened arm. */
 const MIN_ARM_LENGTH = 0.95;
 
 // Each measure is null where the view does not show it.
@@ -37,7 +37,7 @@ function calculateMovement(
   return minBy([inImage, subtractVectors(inImage, hipShift)], calculateLength);
 }
 
-/** The model hangs an arm that it cannot see at the archer's side, with low confidence. */
+/** The model estimates an occluded arm as lowered, with low confidence. */
 function findRecoilShift(shot: ShotPoses, joint: keyof Arm): Vector | null {
   const { recoil } = shot.finishPoses;
   if (!recoil) return null;
@@ -58,7 +58,7 @@ export function measureDrawHandTravel(shot: ShotPoses): number | null {
   return shift && convertToShoulderWidths(-shift.x);
 }
 
-/** Stands in for the hand's travel where that is hidden or foreshortened. */
+/** Replaces the hand's travel where that is hidden or foreshortened. */
 export function measureDrawElbowTravel(shot: ShotPoses): number | null {
   const shift =
     measureDrawHandTravel(shot) === null
@@ -84,7 +84,8 @@ export function measureHeadMovement({
 export function measureBowArmDrop(shot: ShotPoses): number | null {
   const { pose, bow } = shot;
   const { reaction, recoil } = shot.finishPoses;
-  const getBowWrist = (each: Pose) => getArms(each, shot.handedness).bow.wrist;
+  const getBowWrist = (finishPose: Pose) =>
+    getArms(finishPose, shot.handedness).bow.wrist;
   if (shot.view === 'axial' || !reaction) return null;
   if (!bow.wrist.isInFrame || !getBowWrist(reaction).isInFrame) return null;
   const drops = [reaction, recoil ?? reaction].map(

@@ -119,12 +119,12 @@ function createNotVisibleNote(
     return { ...note, cause: 'feetHidden' };
   if (
     ['anchor', 'release'].includes(checkpoint) &&
-    shots.every(({ shot }) => shot.anchorTimeSeconds === null)
+    shots.every(shot => shot.poses?.holdPoses.length === 0)
   )
     return { ...note, cause: 'noHold' };
   if (
     ['release', 'followThrough'].includes(checkpoint) &&
-    shots.every(shot => shot.isCutShort)
+    shots.every(shot => shot.isTruncated)
   )
     return { ...note, cause: 'clipEndsEarly' };
   return { ...note, cause: 'hiddenFromCamera' };

@@ -110,8 +110,8 @@ export async function analyseFrames(
       releases: await findReleases(recording, track, sampler),
     });
   }
-  const archer = chooseArcher(people, video);
-  if (archer.length === 0) {
+  const archerTracks = chooseArcher(people, video);
+  if (archerTracks.length === 0) {
     throw new AnalysisError(
       explainMissingShot(tracks, durationSeconds * SAMPLES_PER_SECOND, video),
       `None of ${tracks.length} tracks has a release.`,
@@ -120,7 +120,7 @@ export async function analyseFrames(
 
   reportProgress({ stage: 'measuring', fraction: (1 + TRACKING_FRACTION) / 2 });
   const detected = uniqWith(
-    archer.flatMap(person =>
+    archerTracks.flatMap(person =>
       person.releases.map(release => ({ person, release })),
     ),
     (first, second) =>
@@ -132,7 +132,7 @@ export async function analyseFrames(
     : detected;
   const shots = [];
   for (const { person, release } of sortBy(releases, [
-    each => each.release.timeSeconds,
+    entry => entry.release.timeSeconds,
   ]))
     shots.push(
       await observeShot(person.sampler, person.track, release, durationSeconds),
@@ -153,8 +153,8 @@ export async function analyseFrames(
     shots: separateShots(shots.map(({ shot }) => shot)),
     ...scoreShots(shots, request.bowType),
     keypoints: createKeypoints(
-      mergeTracks(archer.map(person => person.track)),
-      mergeTracks(archer.map(person => person.sampler.listSamples())),
+      mergeTracks(archerTracks.map(person => person.track)),
+      mergeTracks(archerTracks.map(person => person.sampler.listSamples())),
       { ...video, durationSeconds },
       handedness,
     ),

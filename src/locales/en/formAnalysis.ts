@@ -29,7 +29,6 @@ export const formAnalysis = {
     followThrough: 'Follow-through',
   },
   seconds: '{{value}}\u00a0s',
-  degrees: '{{value}}°',
   dayAndTime: '{{day}}, {{time}}',
   capture: {
     title: 'Form capture',
@@ -66,9 +65,9 @@ export const formAnalysis = {
     emptyTitle: 'No form reports yet',
     emptyMessage: 'Each filmed shot appears here with its replay and scores.',
     film: 'Film a shot',
-    priority: 'Work on: {{checkpoint}} {{score}}',
+    priority: 'Work on: {{checkpoint}} ({{score}}/100)',
     noPriority: 'No weak checkpoint',
-    partial: 'Only partly visible',
+    partial: 'Only partly scored',
     failed: 'Could not be analysed',
   },
   status: {
@@ -179,6 +178,7 @@ export const formAnalysis = {
     uncertain:
       'This release was hard to see, and the scores depend on it. Check that it is marked in the right place.',
     hold: 'Hold {{value}}\u00a0s',
+    noHold: 'No hold',
     time: 'Release {{time}}',
     move: 'Move release',
     instruction: 'Drag or step to the first frame where the string has gone.',
@@ -187,7 +187,7 @@ export const formAnalysis = {
   report: {
     title: 'Form report',
     median: 'Median of {{count}} shots',
-    faults_zero: 'Within the reference',
+    faults_zero: 'Looks good',
     faults_one: '{{count}} thing to work on',
     faults_other: '{{count}} things to work on',
     partialScore: '{{score}}*',

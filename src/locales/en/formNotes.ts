@@ -7,11 +7,13 @@ export const formNotes = {
   },
   notVisible: {
     title: 'Not visible',
+    noHoldTitle: 'No pause at full draw',
     causes: {
       hiddenFromCamera:
         'The camera could not see this clearly from where it stood.',
       feetHidden: 'A stance score needs your feet, and they were not in view.',
-      noHold: 'The clip shows no pause at full draw to measure.',
+      noHold:
+        'The clip shows less than half a second at anchor, so there is nothing to score. Letting go that soon changes your draw length from shot to shot.',
       clipEndsEarly: 'The clip ends too soon after the release.',
     },
     advice: {
@@ -26,7 +28,7 @@ export const formNotes = {
       followThrough:
         'Film facing your chest, with room around your bow hand, and keep the camera on you after the shot.',
       noHold:
-        'Start filming before you draw, and settle at your anchor for a second before you release.',
+        'Draw, anchor, count to two and let down. Then shoot with the same count.',
       clipEndsEarly: 'Keep filming for two seconds after the arrow has gone.',
     },
   },

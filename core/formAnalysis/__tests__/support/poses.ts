@@ -36,16 +36,16 @@ export function createObservedShot({
   held = {},
   released = RECOIL,
   angle = 'side',
+  hasHold = true,
   transformPose = pose => pose,
 } = {}) {
   const pose = transformPose(createPose(held));
   const finish = transformPose(createPose({ ...held, ...released }));
   return {
-    shot: { anchorTimeSeconds: 1 },
-    isCutShort: false,
+    isTruncated: false,
     poses: {
       ...describeFullDraw([pose], { angle, handedness: 'right' }),
-      holdPoses: [pose, pose],
+      holdPoses: hasHold ? [pose, pose] : [],
       finishPoses: { reaction: finish, recoil: finish, finish, rest: finish },
     },
   };

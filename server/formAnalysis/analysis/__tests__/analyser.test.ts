@@ -78,7 +78,7 @@ describeWithFfmpeg('the analyser', () => {
     });
   });
 
-  test('hears a sound at its own frame', async () => {
+  test('loudness peaks at the frame index of a sound', async () => {
     await convertClip(
       'sound.mp4',
       '-f lavfi -i sine=frequency=3000:duration=0.02,adelay=2005,apad=whole_dur=3',

@@ -115,18 +115,37 @@ describeWithFfmpeg('the real model on a drawn archer', () => {
     });
   });
 
-  test('a let-down is not a shot', async () => {
-    expect(await analyseDrawing({ isLetDown: true })).toEqual({
-      status: 'failed',
-      failureReason: 'noShot',
+  test('a snap shot with a dead release is found, and has no anchor', async () => {
+    const { analysis } = await analyseDrawing({
+      holdSeconds: 0,
+      faults: { recoilFraction: 0 },
     });
+    expect(analysis.shots).toMatchObject([
+      {
+        anchorTimeSeconds: null,
+        releaseTimeSeconds: expect.closeTo(ARCHER_CLIP_RELEASE_SECONDS, 1),
+      },
+    ]);
+    expect(analysis.scores.anchor).toBeNull();
+    expect(analysis.scores.release).toBeLessThan(good.scores.release - 20);
   });
+
+  test.each([1.2, 0])(
+    'a let-down with holdSeconds %d is not a shot',
+    async holdSeconds => {
+      expect(await analyseDrawing({ holdSeconds, isLetDown: true })).toEqual({
+        status: 'failed',
+        failureReason: 'noShot',
+      });
+    },
+  );
 
   test('slow motion is measured in real time', async () => {
     const { analysis } = await analyseDrawing({ timeScale: 4 });
     expect(listReleaseTimes(analysis)).toEqual([
       expect.closeTo(4 * ARCHER_CLIP_RELEASE_SECONDS, 1),
     ]);
+    expect(analysis.shots[0].timeScale).toBe(4);
     expectGoodScores(analysis);
   });
 

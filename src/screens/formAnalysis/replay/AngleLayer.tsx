@@ -1,7 +1,7 @@
 import { G, Rect, Text } from 'react-native-svg';
-import { useTranslation } from 'react-i18next';
 import { listAngleMarks, type VisiblePose } from '../../../../core/formReplay';
 import type { Handedness } from '../../../../core/protocol/entities/profile';
+import { formatMeasureValue } from '../../../format/formNotes';
 import { FONTS, OVERLAY_COLORS } from '../../../theme';
 import { OutlinedPath } from '../pose/OutlinedPath';
 
@@ -21,7 +21,6 @@ interface Props {
 }
 
 export function AngleLayer({ pose, handedness }: Props) {
-  const { t } = useTranslation();
   return listAngleMarks(pose, handedness).map(
     ({ name, position: { x, y }, degrees }) => {
       const { labelX, labelY, referencePath } = MARK_LAYOUTS[name];
@@ -48,9 +47,7 @@ export function AngleLayer({ pose, handedness }: Props) {
             fontSize={12}
             fill={OVERLAY_COLORS.markerStroke}
           >
-            {t('formAnalysis.degrees', {
-              value: String(Math.round(degrees)).replace('-', '−'),
-            })}
+            {formatMeasureValue(degrees, 'degrees')}
           </Text>
         </G>
       );

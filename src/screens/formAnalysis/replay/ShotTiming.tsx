@@ -13,16 +13,20 @@ interface Props {
 
 export function ShotTiming({ shot, onMoveRelease }: Props) {
   const { t } = useTranslation();
-  const { anchorTimeSeconds, releaseTimeSeconds } = shot;
+  const { anchorTimeSeconds, releaseTimeSeconds, timeScale } = shot;
   return (
     <>
       <View style={styles.row}>
         <StatsLine
           parts={[
-            anchorTimeSeconds !== null &&
-              t('formAnalysis.release.hold', {
-                value: (releaseTimeSeconds - anchorTimeSeconds).toFixed(1),
-              }),
+            anchorTimeSeconds === null
+              ? t('formAnalysis.release.noHold')
+              : t('formAnalysis.release.hold', {
+                  value: (
+                    (releaseTimeSeconds - anchorTimeSeconds) /
+                    timeScale
+                  ).toFixed(1),
+                }),
             t('formAnalysis.release.time', {
               time: formatReplayTime(releaseTimeSeconds),
             }),

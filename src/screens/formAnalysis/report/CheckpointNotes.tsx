@@ -12,7 +12,7 @@ import type {
   FormNote,
 } from '../../../../core/formAnalysis';
 import {
-  findPriority,
+  isSnapShotNote,
   listPartialCheckpoints,
 } from '../../../../core/formReplay';
 import { AppText } from '../../../components/AppText';
@@ -21,12 +21,18 @@ import { Tappable } from '../../../components/Tappable';
 import { formatFormNote } from '../../../format/formNotes';
 import { createThemedStyles, RADIUS, SPACING } from '../../../theme';
 
+function isFaultNote(note: FormNote): boolean {
+  return note.kind === 'measurement'
+    ? note.verdict !== 'good'
+    : isSnapShotNote(note);
+}
+
 function getNoteIcon(note: FormNote) {
-  if (note.kind !== 'measurement')
-    return { icon: EyeOff, color: 'mutedText' } as const;
-  return note.verdict === 'good'
+  if (isFaultNote(note))
+    return { icon: TriangleAlert, color: 'warning' } as const;
+  return note.kind === 'measurement'
     ? ({ icon: CircleCheck, color: 'success' } as const)
-    : ({ icon: TriangleAlert, color: 'warning' } as const);
+    : ({ icon: EyeOff, color: 'mutedText' } as const);
 }
 
 function NoteText({ note }: { note: FormNote }) {
@@ -58,21 +64,25 @@ function NoteText({ note }: { note: FormNote }) {
 interface Props extends PropsWithChildren {
   checkpoint: Checkpoint;
   analysis: FormAnalysis;
+  isPriority: boolean;
 }
 
-/** A checkpoint's notes and `children`, collapsed unless it is the one to work on first. */
-export function CheckpointNotes({ checkpoint, analysis, children }: Props) {
+/** A checkpoint's notes and `children`, collapsed unless `isPriority`. */
+export function CheckpointNotes({
+  checkpoint,
+  analysis,
+  isPriority,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isPriority = findPriority(analysis.scores) === checkpoint;
   const [isExpanded, setIsExpanded] = useState(isPriority);
   const notes = analysis.notes.filter(note => note.checkpoint === checkpoint);
-  const faultCount = notes.filter(
-    note => note.kind === 'measurement' && note.verdict !== 'good',
-  ).length;
+  const faultCount = notes.filter(isFaultNote).length;
 
   function getSubtitle() {
     if (isPriority) return t('formAnalysis.report.priority');
+    if (notes.some(isSnapShotNote)) return t('formAnalysis.release.noHold');
     if (analysis.scores[checkpoint] === null)
       return t('formAnalysis.report.howToFilm');
     return listPartialCheckpoints(notes).includes(checkpoint)

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CHECKPOINTS } from '../../../../core/formAnalysis';
 import {
   findPriority,
+  isSnapShotNote,
   isWeakScore,
   listPartialCheckpoints,
 } from '../../../../core/formReplay';
@@ -26,10 +27,9 @@ export function ReportView({
 }: ReplayPlayerProps) {
   const { t } = useTranslation();
   const { clock } = usePlatform();
-  const { scores, shots } = report;
+  const { scores, shots, notes } = report;
   const { progress, createdAt } = session;
-  const priority = findPriority(scores);
-  const partialCheckpoints = listPartialCheckpoints(report.notes);
+  const priority = notes.some(isSnapShotNote) ? 'anchor' : findPriority(scores);
 
   return (
     <>
@@ -50,11 +50,8 @@ export function ReportView({
         <Notice tone="error" message={t('formAnalysis.status.rescoreFailed')} />
       )}
       <Card>
-        <CheckpointBars
-          scores={scores}
-          partialCheckpoints={partialCheckpoints}
-        />
-        {partialCheckpoints.length > 0 && (
+        <CheckpointBars scores={scores} notes={notes} />
+        {listPartialCheckpoints(notes).length > 0 && (
           <AppText variant="caption" color="warning">
             {t('formAnalysis.report.partialWarning')}
           </AppText>
@@ -74,8 +71,9 @@ export function ReportView({
           key={checkpoint}
           checkpoint={checkpoint}
           analysis={report}
+          isPriority={checkpoint === priority}
         >
-          {isWeakScore(scores[checkpoint]) && (
+          {(checkpoint === priority || isWeakScore(scores[checkpoint])) && (
             <CheckpointDrills
               checkpoint={checkpoint}
               bowType={session.bowType}
