@@ -7,10 +7,14 @@ import { openDatabase } from '../../server/db/openDatabase';
 import { createLogger } from '../../server/logger';
 
 export function getDevDatabaseUrl(): string {
-  const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
-  return (
-    process.env.DATABASE_URL ?? `postgres://${user}@localhost/nockline_dev`
+  const url = parseDatabaseUrl(
+    process.env.DATABASE_URL ?? 'postgres://localhost/nockline_dev',
   );
+  // As in psql. node-postgres reads USER instead, which a container may not set.
+  url.username ||= encodeURIComponent(
+    process.env.PGUSER ?? userInfo().username,
+  );
+  return url.href;
 }
 
 function parseDatabaseUrl(databaseUrl: string): URL {
