@@ -16,6 +16,9 @@ import type { LocalNotification, Notifications } from '../notifications';
 /** Notifee rejects a timestamp that has passed by the time it is validated. */
 const MIN_TRIGGER_DELAY_MS = 50;
 
+// Without a handler, Notifee logs a warning for each delivery in the background.
+notifee.onBackgroundEvent(async () => {});
+
 function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
