@@ -1,11 +1,14 @@
-import { stat } from '@dr.pogodin/react-native-fs';
+import { readDir, stat, unlink } from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { pickDocument } from '../documentPicker';
 import { pickVideo } from '../videoPicker';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
+  readDir: jest.fn(),
   stat: jest.fn(async () => ({ size: 512 })),
+  unlink: jest.fn(),
 }));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
@@ -56,6 +59,28 @@ describe('pickVideo', () => {
   test('resolves to null on cancellation', async () => {
     launchImageLibrary.mockResolvedValue({ didCancel: true });
     expect(await pickVideo()).toBeNull();
+  });
+
+  test('on Android, deletes only the extra copies of the video', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    launchImageLibrary.mockResolvedValue({
+      assets: [{ uri: 'file:///cache/returned.mp4', fileSize: 4096 }],
+    });
+    readDir.mockResolvedValue(
+      [
+        ['returned.mp4', 4096, true],
+        ['extra.mp4', 4096, true],
+        ['recorded.mp4', 5000, true],
+        ['shared', 4096, false],
+      ].map(([name, size, isFile]) => ({
+        name,
+        size,
+        path: `/cache/${name}`,
+        isFile: () => isFile,
+      })),
+    );
+    await pickVideo().finally(() => platform.restore());
+    expect(unlink.mock.calls).toEqual([['/cache/extra.mp4']]);
   });
 
   test('rejects with the errorCode', async () => {
