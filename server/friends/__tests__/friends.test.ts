@@ -1,9 +1,8 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { promisify } from 'node:util';
 import { range } from 'es-toolkit';
 import { linkAccounts } from '../../../dev/demo/linkAccounts';
 import { insertFormReport } from '../../../dev/testing/formReports';
+import { startScript } from '../../../dev/testing/subprocess';
 import { startTestBackend } from '../../../dev/testing/testBackend';
 import {
   createLinkedPair,
@@ -115,11 +114,9 @@ test('the operator command lists a report made after removal, with escaped text'
     reason: 'bullying',
     details: 'It keeps happening',
   });
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'scripts/listReports.ts'],
-    { env: { ...process.env, DATABASE_URL: backend.databaseUrl } },
-  );
+  const stdout = await startScript('list-reports', {
+    DATABASE_URL: backend.databaseUrl,
+  }).readStdout();
   for (const text of [
     owner.email,
     friend.email,

@@ -1,9 +1,8 @@
-import { execFile } from 'node:child_process';
 import { readFile, truncate, writeFile } from 'node:fs/promises';
-import { promisify } from 'node:util';
 import { once } from 'es-toolkit';
 import { CLIP_LIMITS } from '../../../../core/formAnalysis';
 import { runTrustedFfmpeg } from '../../../../dev/testing/archerClip';
+import { startModule } from '../../../../dev/testing/subprocess';
 import { createAnalyser } from '../analyser';
 import { decodeLoudness } from '../video/decodeLoudness';
 import { probeVideo } from '../video/probeVideo';
@@ -127,13 +126,9 @@ describeWithFfmpeg('the analyser', () => {
 });
 
 test('analyse-video says when FFmpeg is missing', async () => {
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    ['--require', 'tsx/cjs', 'scripts/analyseVideo.ts', __filename],
-    {
-      env: { ...process.env, PATH: __dirname },
-    },
-  );
+  const stdout = await startModule('scripts/analyseVideo.ts', [__filename], {
+    env: { PATH: __dirname },
+  }).readStdout();
   expect(JSON.parse(stdout)).toMatchObject({
     status: 'failed',
     failureReason: 'ffmpegMissing',
