@@ -18,6 +18,8 @@ import { defineClientEvent, defineServerEvent } from './socketEvent';
 /** From one coach to one student. */
 export const MAX_OPEN_ASSIGNMENT_COUNT = 100;
 
+export const ASSIGNMENT_STATUSES = ['open', 'done'] as const;
+
 const studentSchema = z.object({
   link: linkSchema,
   lastActivityAt: timestampSchema.nullable(),
@@ -26,7 +28,7 @@ const studentSchema = z.object({
   attentionReasons: z.array(z.enum(ATTENTION_REASONS)),
 });
 
-export const assignmentFieldsSchema = z.object({
+const assignmentFieldsSchema = z.object({
   drillId: drillIdSchema,
   dueDate: calendarDateSchema,
   note: createTextSchema(1000),
@@ -35,6 +37,7 @@ export const assignmentFieldsSchema = z.object({
 const assignmentSchema = assignmentFieldsSchema.extend({
   id: idSchema,
   linkId: idSchema,
+  status: z.enum(ASSIGNMENT_STATUSES),
   /** Null while the assignment is open. */
   doneAt: timestampSchema.nullable(),
 });
@@ -94,7 +97,7 @@ export const setAssignmentStatusEndpoint = defineEndpoint({
   path: '/assignments/:assignmentId/status',
   summary: 'Mark an assignment done or open, as its student',
   params: assignmentParamsSchema,
-  body: z.object({ status: z.enum(['open', 'done']) }),
+  body: assignmentSchema.pick({ status: true }),
   response: emptySchema,
 });
 

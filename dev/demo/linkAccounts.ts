@@ -1,13 +1,14 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import type { NewMessage } from '../../core/protocol/chat';
 import type { LinkKind } from '../../core/protocol/links';
+import { generateShortCode } from '../../core/shortCode';
 import { DRILL_IDS } from '../../core/training';
 import { storeMessage } from '../../server/chat/messageActions';
 import { getOnlyRow } from '../../server/db/database';
 import { assignments, links, type LinkRow } from '../../server/db/schema/links';
 import type { BaseDependencies } from '../../server/dependencies';
 
-/** Links two accounts without a code. In a coach link, `issuerId` is the coach. */
+/** Links two accounts without issuing a code. In a coach link, `issuerId` is the coach. */
 export function linkAccounts(
   { database, getNow }: BaseDependencies,
   kind: LinkKind,
@@ -15,9 +16,10 @@ export function linkAccounts(
   redeemerId: string,
 ): Promise<LinkRow> {
   const linkedAt = getNow().toISOString();
+  const code = generateShortCode(randomInt);
   return database
     .insert(links)
-    .values({ kind, issuerId, redeemerId, status: 'active', linkedAt })
+    .values({ kind, issuerId, redeemerId, code, status: 'active', linkedAt })
     .returning()
     .then(getOnlyRow);
 }

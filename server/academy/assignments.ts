@@ -6,7 +6,6 @@ import {
   getTableColumns,
   gt,
   inArray,
-  isNull,
 } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { getDateAtOffset } from '../../core/calendarDate';
@@ -39,7 +38,7 @@ async function assertWithinOpenLimit(
     .select({ id: assignments.linkId })
     .from(assignments)
     .where(
-      and(inArray(assignments.linkId, linkIds), isNull(assignments.doneAt)),
+      and(inArray(assignments.linkId, linkIds), eq(assignments.status, 'open')),
     )
     .groupBy(assignments.linkId)
     .having(gt(count(), MAX_OPEN_ASSIGNMENT_COUNT));
@@ -95,7 +94,7 @@ export function listOpenAssignments(
     .from(assignments)
     .innerJoin(links, IS_ASSIGNMENT_LINK)
     .where(
-      and(isActiveLinkOf(studentId, 'student'), isNull(assignments.doneAt)),
+      and(isActiveLinkOf(studentId, 'student'), eq(assignments.status, 'open')),
     )
     .orderBy(assignments.dueDate, assignments.createdAt);
 }

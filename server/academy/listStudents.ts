@@ -1,14 +1,4 @@
-import {
-  and,
-  desc,
-  eq,
-  getTableColumns,
-  isNull,
-  lt,
-  max,
-  not,
-  sql,
-} from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, max, not, sql } from 'drizzle-orm';
 import { groupBy, keyBy, omit } from 'es-toolkit';
 import {
   calculateUrgency,
@@ -34,17 +24,17 @@ const IS_STUDENT_ROUND = and(
 
 /** A trend needs only totals, so the per-end tallies are not read. */
 async function listRecentRounds(database: Queryable, coachId: string) {
-  const recent = database
+  const recentRounds = database
     .select(omit(getTableColumns(rounds), ['stageTallies']))
     .from(rounds)
     .where(and(IS_STUDENT_ROUND, eq(rounds.status, 'closed')))
     .orderBy(desc(rounds.startedAt))
     .limit(TREND_ROUND_COUNT)
-    .as('recent');
+    .as('recent_rounds');
   const rows = await database
-    .select(recent._.selectedFields)
+    .select(recentRounds._.selectedFields)
     .from(links)
-    .crossJoinLateral(recent)
+    .crossJoinLateral(recentRounds)
     .where(isActiveLinkOf(coachId, 'coach'));
   return rows.map(round => ({ ...round, stageTallies: [] }));
 }
@@ -75,7 +65,7 @@ function listActivities(database: Queryable, coachId: string, today: string) {
         assignments,
         and(
           isLinkAssignment,
-          isNull(assignments.doneAt),
+          eq(assignments.status, 'open'),
           lt(assignments.dueDate, today),
         ),
       ),

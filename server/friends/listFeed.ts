@@ -29,16 +29,16 @@ export async function listFeed(
   readerId: string,
   cursor?: string,
 ) {
-  const later = alias(messages, 'later');
+  const laterMessages = alias(messages, 'later_messages');
   const laterShares = database
-    .select({ id: later.id })
-    .from(later)
+    .select({ id: laterMessages.id })
+    .from(laterMessages)
     .where(
       and(
-        eq(later.linkId, messages.linkId),
-        eq(later.senderId, messages.senderId),
-        eq(later.attachmentId, messages.attachmentId),
-        gt(later.sequence, messages.sequence),
+        eq(laterMessages.linkId, messages.linkId),
+        eq(laterMessages.senderId, messages.senderId),
+        eq(laterMessages.attachmentId, messages.attachmentId),
+        gt(laterMessages.sequence, messages.sequence),
       ),
     );
   const rows = await database

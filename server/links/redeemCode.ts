@@ -92,10 +92,10 @@ export async function previewCode(
 async function activateLink(
   transaction: Queryable,
   members: LinkMembers,
-  linkedAt: string,
+  activation: Pick<LinkRow, 'code' | 'linkedAt'>,
 ): Promise<LinkRow> {
   const { kind, issuerId, redeemerId } = members;
-  const state = { status: 'active', linkedAt } as const;
+  const state = { ...activation, status: 'active' } as const;
   const [restoredLink] = await transaction
     .update(links)
     .set(state)
@@ -132,6 +132,10 @@ export function redeemCode(
       .update(linkCodes)
       .set({ usedAt })
       .where(eq(linkCodes.code, code));
-    return activateLink(transaction, { kind, issuerId, redeemerId }, usedAt);
+    return activateLink(
+      transaction,
+      { kind, issuerId, redeemerId },
+      { code, linkedAt: usedAt },
+    );
   });
 }

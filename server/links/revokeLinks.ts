@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { assertFound, isBlock, isLinkOf } from '../auth/accessPolicy';
 import type { Queryable } from '../db/database';
 import { assignments, blocks, links, type LinkRow } from '../db/schema/links';
@@ -34,7 +34,7 @@ async function revokeMatchingLinks(
   await transaction
     .delete(assignments)
     .where(
-      and(inArray(assignments.linkId, linkIds), isNull(assignments.doneAt)),
+      and(inArray(assignments.linkId, linkIds), eq(assignments.status, 'open')),
     );
   return revokedLinks;
 }

@@ -52,18 +52,18 @@ const listStudents = async () =>
 
 test('students who need attention come first, with their reasons', async () => {
   const { dependencies } = backend;
-  const onTrack = await createStudent('Ann');
+  const activeStudent = await createStudent('Ann');
   await createStudent('Bob', 'improving', 0);
   await createStudent('Cat', 'inactive');
   await createStudent('Dev', 'declining');
-  const late = await createStudent('Eve');
+  const overdueStudent = await createStudent('Eve');
   const { accountId, linkId } = await createStudent('Fay');
   await insertAssignment(dependencies, {
-    linkId: onTrack.linkId,
+    linkId: activeStudent.linkId,
     dueDate: TODAY,
   });
   await insertAssignment(dependencies, {
-    linkId: late.linkId,
+    linkId: overdueStudent.linkId,
     dueDate: addCalendarDays(TODAY, -1),
   });
   await insertMessage(dependencies, accountId, { linkId, body: 'Help' });
@@ -84,7 +84,7 @@ test('students who need attention come first, with their reasons', async () => {
   ]);
   expect(students.slice(-2)).toMatchObject([
     {
-      lastActivityAt: onTrack.rounds[0].fields.startedAt,
+      lastActivityAt: activeStudent.rounds[0].fields.startedAt,
       trend: { direction: 'improving' },
     },
     { lastActivityAt: null, trend: null },
@@ -110,14 +110,14 @@ test('the student list makes as many queries for 100 students as for 3', async (
   expect([smallCount, await countQueries(100)]).toEqual([4, 4]);
 });
 
-test("a student's rounds page, and give the dashboard that the coach receives", async () => {
+test("the coach's dashboard equals one built from the pages of the student's rounds", async () => {
   const { accountId, rounds } = await createStudent('Ann', 'improving', 35);
-  const first = await getBody(coach, `/archers/${accountId}/rounds`);
-  const second = await getBody(
+  const firstPage = await getBody(coach, `/archers/${accountId}/rounds`);
+  const secondPage = await getBody(
     coach,
-    `/archers/${accountId}/rounds?cursor=${first.nextCursor}`,
+    `/archers/${accountId}/rounds?cursor=${firstPage.nextCursor}`,
   );
-  const listedRounds = [...first.rounds, ...second.rounds];
+  const listedRounds = [...firstPage.rounds, ...secondPage.rounds];
   expect(listedRounds.map(({ id }) => id)).toEqual(rounds.map(({ id }) => id));
 
   const { dashboard, plots } = await getBody(
@@ -148,7 +148,9 @@ describe('assignments', () => {
     const batchId = randomUUID();
     await Promise.all(range(2).map(() => assignDrill([ann, bob], { batchId })));
     const { assignments } = await getBody(ann, '/assignments');
-    expect(assignments).toMatchObject([{ note: 'Slowly', doneAt: null }]);
+    expect(assignments).toMatchObject([
+      { note: 'Slowly', status: 'open', doneAt: null },
+    ]);
 
     await ann.sendRequest(`PUT /assignments/${assignments[0].id}/status`, {
       status: 'done',
@@ -158,7 +160,7 @@ describe('assignments', () => {
     expect(
       await getBody(coach, `/links/${ann.linkId}/assignments`),
     ).toMatchObject({
-      assignments: [{ doneAt: expect.any(String) }],
+      assignments: [{ status: 'done', doneAt: expect.any(String) }],
     });
   });
 

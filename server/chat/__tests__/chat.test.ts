@@ -43,12 +43,12 @@ test('concurrent messages get consecutive sequences, and pages hold each once', 
 
 test('a repeated send is stored and delivered once', async () => {
   const id = randomUUID();
-  const [first, second] = await Promise.all(
+  const [message, repeatedMessage] = await Promise.all(
     range(2).map(() => student.sendMessage('Hello', { id })),
   );
-  expect(second).toEqual(first);
+  expect(repeatedMessage).toEqual(message);
   await coach.flushEvents();
-  expect(coach.listPayloads('chat:message')).toEqual([first]);
+  expect(coach.listPayloads('chat:message')).toEqual([message]);
   expect(await student.sendMessage('Next')).toMatchObject({ sequence: 2 });
 });
 

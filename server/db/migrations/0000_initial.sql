@@ -207,6 +207,7 @@ CREATE TABLE "assignments" (
 	"note" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"done_at" timestamp (3) with time zone,
+	"status" text GENERATED ALWAYS AS (case when done_at is null then 'open' else 'done' end) STORED NOT NULL,
 	CONSTRAINT "assignments_linkId_batchId_unique" UNIQUE("link_id","batch_id")
 );
 --> statement-breakpoint
@@ -229,6 +230,7 @@ CREATE TABLE "links" (
 	"kind" text NOT NULL,
 	"issuer_id" uuid NOT NULL,
 	"redeemer_id" uuid NOT NULL,
+	"code" text NOT NULL,
 	"status" text NOT NULL,
 	"linked_at" timestamp (3) with time zone NOT NULL,
 	"last_sequence" integer DEFAULT 0 NOT NULL,

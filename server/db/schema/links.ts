@@ -10,6 +10,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { ASSIGNMENT_STATUSES } from '../../../core/protocol/academy';
 import {
   ATTACHMENT_TYPES,
   LINK_KINDS,
@@ -41,6 +42,8 @@ export const links = pgTable(
     kind: text({ enum: LINK_KINDS }).notNull(),
     issuerId: createAccountColumn(),
     redeemerId: createAccountColumn(),
+    /** The code that last activated the link. */
+    code: text().notNull(),
     status: text({ enum: ['active', 'revoked'] }).notNull(),
     linkedAt: isoTimestamp().notNull(),
     lastSequence: integer().notNull().default(0),
@@ -102,6 +105,11 @@ export const assignments = pgTable(
     createdAt: isoTimestamp().notNull(),
     /** Null while the assignment is open. */
     doneAt: isoTimestamp(),
+    status: text({ enum: ASSIGNMENT_STATUSES })
+      .notNull()
+      .generatedAlwaysAs(
+        sql`case when done_at is null then 'open' else 'done' end`,
+      ),
   },
   table => [unique().on(table.linkId, table.batchId)],
 );

@@ -67,11 +67,13 @@ test('a shared form report omits the scores of other clips', async () => {
 test('the feed pages, and lists a round that was shared twice once', async () => {
   const roundIds = await Promise.all(range(17).map(createRound));
   await Promise.all([...roundIds, roundIds[0]].map(shareRound));
-  const first = await friend.getBody('/feed');
-  const second = await friend.getBody(`/feed?cursor=${first.nextCursor}`);
-  const items = [...first.items, ...second.items];
+  const firstPage = await friend.getBody('/feed');
+  const secondPage = await friend.getBody(
+    `/feed?cursor=${firstPage.nextCursor}`,
+  );
+  const items = [...firstPage.items, ...secondPage.items];
   expect(items.map(item => item.round.id).sort()).toEqual(roundIds.sort());
-  expect(second.nextCursor).toBeNull();
+  expect(secondPage.nextCursor).toBeNull();
   expect(await friend.getBody('/feed?cursor=x')).toMatchObject({
     code: 'invalid_request',
   });

@@ -62,6 +62,7 @@ export async function seedOnlineRecords({ dependencies }, account, peer) {
     kind: 'coach',
     issuerId: ownerId,
     redeemerId: peer.accountId,
+    code: 'ACDEFH',
     status: 'active',
     linkedAt: now,
   });

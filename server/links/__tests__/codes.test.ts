@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../core/durations';
 import { startTestBackend } from '../../../dev/testing/testBackend';
+import { links } from '../../db/schema/links';
 import { deleteExpiredLinkCodes } from '../issueCodes';
 
 let backend;
@@ -43,21 +45,35 @@ test('a code links once, however it is typed, and a preview does not use it', as
   expect(await listLinks(student)).toMatchObject([
     { peerRole: 'coach', peer: { name: 'Helen' } },
   ]);
+  expect(
+    await backend.dependencies.database
+      .select()
+      .from(links)
+      .where(eq(links.code, coach.code)),
+  ).toMatchObject([
+    {
+      issuerId: coach.accountId,
+      redeemerId: student.accountId,
+      status: 'active',
+    },
+  ]);
 });
 
 test('each refusal has its own error code, and leaves the code usable', async () => {
   const coach = await createIssuer('coach', 3);
-  const [first, second, cancelled] = coach.codes;
+  const [firstCode, secondCode, cancelledCode] = coach.codes;
   const student = await backend.createAccount();
-  await coach.sendRequest('POST /link-codes/cancellation', { code: cancelled });
+  await coach.sendRequest('POST /link-codes/cancellation', {
+    code: cancelledCode,
+  });
 
-  expect(await redeemCode(coach, first)).toBe('link_code_own');
+  expect(await redeemCode(coach, firstCode)).toBe('link_code_own');
   expect(await redeemCode(student, '000000')).toBe('link_code_unknown');
-  expect(await redeemCode(student, cancelled)).toBe('link_code_expired');
-  expect(await redeemCode(student, first)).toBe('linked');
-  expect(await redeemCode(student, second)).toBe('already_linked');
+  expect(await redeemCode(student, cancelledCode)).toBe('link_code_expired');
+  expect(await redeemCode(student, firstCode)).toBe('linked');
+  expect(await redeemCode(student, secondCode)).toBe('already_linked');
   const { body } = await coach.sendRequest('GET /link-codes?kind=coach');
-  expect(body.codes).toMatchObject([{ code: second }]);
+  expect(body.codes).toMatchObject([{ code: secondCode }]);
 });
 
 test('a batch holds distinct codes, and only a coach issues coach codes', async () => {
@@ -96,10 +112,10 @@ test('simultaneous entries cannot give a student a fourth coach', async () => {
   expect(results.filter(result => result === 'too_many_coaches')).toHaveLength(
     5,
   );
-  const links = await listLinks(student);
-  expect(links).toHaveLength(3);
+  const coachLinks = await listLinks(student);
+  expect(coachLinks).toHaveLength(3);
 
-  await student.sendRequest(`DELETE /links/${links[0].id}`);
+  await student.sendRequest(`DELETE /links/${coachLinks[0].id}`);
   const { code } = coaches[results.indexOf('too_many_coaches')];
   expect(await redeemCode(student, code)).toBe('linked');
 });

@@ -73,14 +73,14 @@ test.each([
 test("an end is revealed only after the archer's own, and a retry gives the same arrows", async () => {
   const match = await createMatch();
   expect(JSON.stringify(match)).not.toMatch(/seed|isX/);
-  const [first, retry] = await Promise.all([
+  const [response, retryResponse] = await Promise.all([
     submitArrows(match.id, 0, '9 9 9'),
     submitArrows(match.id, 0, '9 9 9'),
   ]);
-  expect(first.turns).toHaveLength(1);
-  expect(first.turns[0].b).toHaveLength(3);
-  expect(retry).toEqual(first);
-  expect(await submitArrows(match.id, 0, 'X X X')).toEqual(first);
+  expect(response.turns).toHaveLength(1);
+  expect(response.turns[0].b).toHaveLength(3);
+  expect(retryResponse).toEqual(response);
+  expect(await submitArrows(match.id, 0, 'X X X')).toEqual(response);
 });
 
 test('neither side scores an X on an inner-ten target', async () => {
