@@ -1,6 +1,7 @@
-import { linkAccounts } from '../dev/demo/linkAccounts';
+import { insertAssignment, linkAccounts } from '../dev/demo/linkAccounts';
 import { saveRounds } from '../dev/demo/saveRounds';
 import { simulateStudentRounds } from '../dev/demo/seedAcademy';
+import { revokeLink } from '../server/links/revokeLinks';
 import {
   chooseDrill,
   createCode,
@@ -52,12 +53,9 @@ test('acceptance 8: a code links once; the coach then assigns, chats, goes live 
     await student.tapButton('Back');
     await expectText(student, 'From Helen Marsh · Eyes closed');
     await student.openTab('Home');
-    await student.setOffline(true);
     await student.tapButton(/^Blank bale/);
-    await expect(student.getButton('Mark as done')).toBeVisible();
-    await expectText(student, 'Eyes closed');
-    await student.setOffline(false);
     await student.tapButton('Mark as done');
+    await expect(student.getButton('Mark as not done')).toBeVisible();
     await expectText(coach, 'Done: Today');
     await student.tapButton('Back');
   });
@@ -101,6 +99,50 @@ test('acceptance 8: a code links once; the coach then assigns, chats, goes live 
     await expect(coach.getHeading('No students yet')).toBeVisible();
     await expect(student.getHeading('Nobody to message yet')).toBeVisible();
   });
+});
+
+test('assigned drills open after a restart without the API, until their link is revoked', async ({
+  createAccount,
+  openPhone,
+  dependencies,
+}) => {
+  const { accountId: coachId } = await createAccount({ name: 'Helen Marsh' });
+  const account = await createAccount();
+  const link = await linkAccounts(
+    dependencies,
+    'coach',
+    coachId,
+    account.accountId,
+  );
+  await insertAssignment(dependencies, {
+    linkId: link.id,
+    dueDate: '2099-01-01',
+    note: 'Eyes closed',
+  });
+  const student = await openPhone(account);
+  await student.waitUntilSynced();
+  await expect(student.getButton(/^Blank bale/)).toBeVisible();
+
+  async function restartWithoutApi() {
+    student.expectConsoleError(/ERR_FAILED/);
+    await student.page.route(/\/(links|assignments)$/, route => route.abort());
+    await student.page.reload();
+    await student.waitUntilSynced();
+  }
+
+  await restartWithoutApi();
+  await student.tapButton(/^Blank bale From Helen Marsh/);
+  await expect(student.getButton('Mark as done')).toBeVisible();
+  await expectText(student, 'Eyes closed');
+
+  await revokeLink(dependencies, link);
+  await student.tapButton('Back');
+  await student.page.unrouteAll();
+  await student.page.reload();
+  await student.waitUntilSynced();
+  await expect(student.getButton(/^Blank bale/)).toHaveCount(0);
+  await restartWithoutApi();
+  await expect(student.getButton(/^Blank bale/)).toHaveCount(0);
 });
 
 test('the live view keeps a draft for each student, and a screen closes with its session or link', async ({

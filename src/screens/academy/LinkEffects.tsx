@@ -1,4 +1,5 @@
 import { useLinks } from '../../data/links/linkQueries';
+import { useOpenAssignmentSync } from '../../data/links/openAssignments';
 import { useLinkEvents } from '../../data/links/useLinkEvents';
 import { LiveInvitation } from './live/LiveInvitation';
 import { useImmediateSync } from './live/useImmediateSync';
@@ -7,6 +8,7 @@ import { useImmediateSync } from './live/useImmediateSync';
 export function LinkEffects() {
   const coachLinks = useLinks('coach');
   const invitation = coachLinks.find(link => link.liveStatus === 'invited');
+  useOpenAssignmentSync();
   useLinkEvents();
   useImmediateSync(coachLinks.some(link => link.liveStatus === 'live'));
   return invitation && <LiveInvitation key={invitation.id} link={invitation} />;

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { listOpenAssignmentsEndpoint } from '../../../../core/protocol/academy';
 import { ListRow } from '../../../components/ListRow';
-import { useLinks } from '../../../data/links/linkQueries';
-import { useApiQuery } from '../../../data/useApiQuery';
+import { useOpenAssignmentsQuery } from '../../../data/links/openAssignments';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { AssignmentCard } from './AssignmentCard';
 
@@ -12,18 +10,12 @@ const MAX_CARD_COUNT = 2;
 export function AssignedDrills() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const hasCoach = useLinks('coach').length > 0;
-  const { data } = useApiQuery(
-    listOpenAssignmentsEndpoint,
-    {},
-    { enabled: hasCoach },
-  );
-  if (!hasCoach || !data) return null;
-  const count = data.assignments.length;
+  const { data: assignments = [] } = useOpenAssignmentsQuery();
+  const count = assignments.length;
 
   return (
     <>
-      {data.assignments.slice(0, MAX_CARD_COUNT).map(assignment => (
+      {assignments.slice(0, MAX_CARD_COUNT).map(assignment => (
         <AssignmentCard key={assignment.id} assignment={assignment} />
       ))}
       {count > MAX_CARD_COUNT && (

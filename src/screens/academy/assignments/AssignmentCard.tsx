@@ -6,20 +6,28 @@ import { getDrill } from '../../../../core/training';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { useLinks } from '../../../data/links/linkQueries';
 import { joinParts } from '../../../format/text';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { SKILL_ICONS } from '../../training/drills/DrillRow';
 import { formatDrillTitle } from '../../training/drills/drillText';
 import { AssignmentStatus } from './AssignmentStatus';
 
-export function AssignmentCard({ assignment }: { assignment: Assignment }) {
+export interface ListedAssignment extends Assignment {
+  /** Set in a list that can hold the assignments of several coaches. */
+  coachName?: string;
+}
+
+export function AssignmentCard({
+  assignment,
+}: {
+  assignment: ListedAssignment;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id: assignmentId, linkId, drillId, note, doneAt } = assignment;
-  const coach = useLinks('coach').find(link => link.id === linkId)?.peer;
+  const { id: assignmentId, linkId, drillId, note, coachName } = assignment;
+  const isDone = assignment.status === 'done';
   const details = joinParts(
-    coach && t('academy.assignments.from', { name: coach.name }),
+    coachName && t('academy.assignments.from', { name: coachName }),
     note,
   );
 
@@ -27,8 +35,8 @@ export function AssignmentCard({ assignment }: { assignment: Assignment }) {
     <Card
       leading={
         <Icon
-          icon={doneAt ? CircleCheck : SKILL_ICONS[getDrill(drillId).skill]}
-          color={doneAt ? 'success' : 'accent'}
+          icon={isDone ? CircleCheck : SKILL_ICONS[getDrill(drillId).skill]}
+          color={isDone ? 'success' : 'accent'}
           size={28}
         />
       }

@@ -1,10 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import {
-  listLinkAssignmentsEndpoint,
-  type Assignment,
-} from '../../../../core/protocol/academy';
+import { listLinkAssignmentsEndpoint } from '../../../../core/protocol/academy';
 import { EmptyState } from '../../../components/EmptyState';
 import {
   QueryContent,
@@ -13,17 +10,17 @@ import {
 import { LIST_CONTENT_STYLE } from '../../../components/Screen';
 import { useApiQuery } from '../../../data/useApiQuery';
 import type { LinkProps } from '../../links/LinkLoader';
-import { AssignmentCard } from './AssignmentCard';
+import { AssignmentCard, type ListedAssignment } from './AssignmentCard';
 
 interface Props {
-  query: QueryResult<{ assignments: Assignment[] }>;
+  query: QueryResult<ListedAssignment[]>;
 }
 
 export function AssignmentList({ query }: Props) {
   const { t } = useTranslation();
   return (
     <QueryContent query={query}>
-      {({ assignments }) => (
+      {assignments => (
         <FlatList
           data={assignments}
           contentContainerStyle={LIST_CONTENT_STYLE}
@@ -42,8 +39,8 @@ export function AssignmentList({ query }: Props) {
 }
 
 export function LinkAssignments({ link }: LinkProps) {
-  const query = useApiQuery(listLinkAssignmentsEndpoint, {
+  const { data, error, refetch } = useApiQuery(listLinkAssignmentsEndpoint, {
     params: { linkId: link.id },
   });
-  return <AssignmentList query={query} />;
+  return <AssignmentList query={{ data: data?.assignments, error, refetch }} />;
 }

@@ -7,7 +7,6 @@ import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
 import { UnavailableState } from '../../../components/UnavailableState';
 import { Avatar } from '../../links/Avatar';
-import { LinkLoader, type LinkProps } from '../../links/LinkLoader';
 import { DrillDetails } from '../../training/drills/DrillDetails';
 import { ShotTimerButton } from '../../training/timer/ShotTimerButton';
 import { AssignmentStatus } from './AssignmentStatus';
@@ -15,21 +14,9 @@ import { useAssignment } from './useAssignment';
 
 export function AssignmentScreen() {
   const { t } = useTranslation();
-  return (
-    <LinkLoader
-      title={t('academy.assignments.detailsTitle')}
-      component={AssignmentDetails}
-    />
-  );
-}
-
-function AssignmentDetails({ link }: LinkProps) {
-  const { t } = useTranslation();
-  const { query, assignment, toggleStatus, deleteAssignment } =
-    useAssignment(link);
-  const { name } = link.peer;
-  const isStudent = link.peerRole === 'coach';
-  const isDone = Boolean(assignment?.doneAt);
+  const { query, assignment, isStudent, toggleStatus, deleteAssignment } =
+    useAssignment();
+  const isDone = assignment?.status === 'done';
   const action = isStudent ? (
     <Button
       variant={isDone ? 'secondary' : 'primary'}
@@ -54,9 +41,9 @@ function AssignmentDetails({ link }: LinkProps) {
         <>
           <Card
             title={t(`academy.assignments.${isStudent ? 'from' : 'for'}`, {
-              name,
+              name: assignment.peerName,
             })}
-            leading={<Avatar name={name} />}
+            leading={<Avatar name={assignment.peerName} />}
           >
             {assignment.note !== '' && <AppText>{assignment.note}</AppText>}
             <AssignmentStatus {...assignment} />

@@ -5,48 +5,55 @@ import {
   listOpenAssignmentsEndpoint,
   setAssignmentStatusEndpoint,
 } from '../../../../core/protocol/academy';
-import type { Link } from '../../../../core/protocol/links';
 import { useDialogs } from '../../../components/overlays/DialogProvider';
 import { useAccount } from '../../../data/contexts';
+import { useLinks } from '../../../data/links/linkQueries';
+import { useOpenAssignmentsQuery } from '../../../data/links/openAssignments';
 import { useApiQuery } from '../../../data/useApiQuery';
+import { useRefreshEndpoints } from '../../../data/useRefreshEndpoints';
 import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
 
-export function useAssignment({ id: linkId, peer: { name }, peerRole }: Link) {
+/** Offline, a student has only the stored copy: neither the link nor `query` has loaded. */
+export function useAssignment() {
   const { t } = useTranslation();
   const { api } = useAccount();
   const { requestConfirmation } = useDialogs();
   const navigation = useAppNavigation();
-  const { assignmentId } = useRouteParams<'Assignment'>();
+  const refreshEndpoints = useRefreshEndpoints();
+  const { linkId, assignmentId } = useRouteParams<'Assignment'>();
+  const link = useLinks().find(({ id }) => id === linkId);
   const query = useApiQuery(listLinkAssignmentsEndpoint, {
     params: { linkId },
   });
-  // Home has cached this list, so its card opens without a connection.
-  const openQuery = useApiQuery(
-    listOpenAssignmentsEndpoint,
-    {},
-    { enabled: peerRole === 'coach' },
+  const storedAssignment = useOpenAssignmentsQuery().data?.find(
+    ({ id }) => id === assignmentId,
   );
-  const assignment = [query, openQuery]
-    .flatMap(({ data }) => data?.assignments ?? [])
-    .find(({ id }) => id === assignmentId);
+  const assignment =
+    storedAssignment ??
+    query.data?.assignments.find(({ id }) => id === assignmentId);
+  const peerName = storedAssignment?.coachName ?? link?.peer.name;
   const params = { assignmentId };
 
   return {
     query,
-    assignment,
+    assignment: assignment && peerName ? { ...assignment, peerName } : null,
+    isStudent: link?.peerRole !== 'student',
 
     async toggleStatus() {
       await api.callEndpoint(setAssignmentStatusEndpoint, {
         params,
-        body: { status: assignment?.doneAt ? 'open' : 'done' },
+        body: { status: assignment?.status === 'done' ? 'open' : 'done' },
       });
-      await query.refetch();
+      await refreshEndpoints(
+        listLinkAssignmentsEndpoint,
+        listOpenAssignmentsEndpoint,
+      );
     },
 
     async deleteAssignment() {
       const isConfirmed = await requestConfirmation({
         title: t('academy.assignments.removeTitle'),
-        message: t('academy.assignments.removeMessage', { name }),
+        message: t('academy.assignments.removeMessage', { name: peerName }),
         confirmLabel: t('academy.assignments.remove'),
         isDestructive: true,
       });
