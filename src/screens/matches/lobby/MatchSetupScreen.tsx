@@ -19,8 +19,8 @@ import { formatTargetDistance } from '../matchText';
 import { FACE_DIAMETERS_CM } from './targetPresets';
 import { useMatchSetup } from './useMatchSetup';
 
-/** The height that the preview spans, so that faces are drawn to one scale. */
-const PREVIEW_HEIGHT_CM = 140;
+/** In face radii. */
+const PREVIEW_RADIUS = 1.1;
 const PREVIEW_ASPECT_RATIO = 2.8;
 
 export function MatchSetupScreen() {
@@ -58,10 +58,7 @@ export function MatchSetupScreen() {
         {size => (
           <TargetFace
             scoringSystem={target.scoringSystem}
-            viewport={createFaceViewport(
-              size,
-              PREVIEW_HEIGHT_CM / target.faceDiameterCm,
-            )}
+            viewport={createFaceViewport(size, PREVIEW_RADIUS)}
           />
         )}
       </PicturePanel>
