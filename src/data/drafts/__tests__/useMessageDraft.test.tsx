@@ -6,6 +6,8 @@ import { JsonStorage } from '../../storage/jsonStorage';
 import { DraftStore } from '../draftStore';
 import { useMessageDraft } from '../useMessageDraft';
 
+jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }));
+
 /** A second call with the same `storedValues` simulates a restart. */
 async function renderDraft(storedValues = new Map()) {
   const drafts = await DraftStore.openStore(
