@@ -1,7 +1,5 @@
 import {
   calculateRadius,
-  getArrowValue,
-  getLineCutterValue,
   isSameArrowValue,
   type ArrowValue,
   type Point,
@@ -46,16 +44,4 @@ export function getFaceRadiusMm({ faceDiameterCm }: MatchTarget): number {
 export function measureRadius(position: Point, target: MatchTarget): number {
   const faceRadiusMm = getFaceRadiusMm(target);
   return Math.round(calculateRadius(position) * faceRadiusMm) / faceRadiusMm;
-}
-
-/** Whether an arrow centred on `position` can score `arrow`, if only by cutting a line. */
-export function canScoreAt(
-  arrow: ArrowValue,
-  position: Point,
-  { scoringSystem }: MatchTarget,
-): boolean {
-  return [
-    getArrowValue(position, scoringSystem),
-    getLineCutterValue(position, scoringSystem),
-  ].some(value => value !== null && isSameArrowValue(value, arrow));
 }

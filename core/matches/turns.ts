@@ -1,5 +1,10 @@
 import { isSubsetWith } from 'es-toolkit';
-import { isSameArrowValue, listArrowValues, toArrowValue } from '../scoring';
+import {
+  canScoreValue,
+  isSameArrowValue,
+  listArrowValues,
+  toArrowValue,
+} from '../scoring';
 import {
   MATCH_LENGTHS,
   type MatchFormat,
@@ -11,7 +16,7 @@ import {
   type MatchScorecard,
   type MatchState,
 } from './matchState';
-import { canScoreAt, measureRadius, type MatchArrow } from './shootOff';
+import { measureRadius, type MatchArrow } from './shootOff';
 import type { BySide, Side } from './sides';
 
 export const TURN_KINDS = ['end', 'shootOff', 'measurement'] as const;
@@ -78,7 +83,7 @@ export function parseSubmission(
   if (!arrow?.position || !lockedArrow) return null;
   const { position } = arrow;
   return isSameArrowValue(arrow, lockedArrow) &&
-    canScoreAt(arrow, position, target)
+    canScoreValue(position, arrow, target.scoringSystem)
     ? [{ ...lockedArrow, position, radius: measureRadius(position, target) }]
     : null;
 }

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import {
-  canScoreAt,
   getTurnArrowCount,
   replayTurns,
   type BySide,
   type MatchArrow,
 } from '../../../../core/matches';
-import type { ArrowValue, Point } from '../../../../core/scoring';
+import {
+  canScoreValue,
+  type ArrowValue,
+  type Point,
+} from '../../../../core/scoring';
 import { useToast } from '../../../components/overlays/ToastContext';
 import { useHaptics } from '../../../data/useHaptics';
 import { formatArrowValue } from '../../../format/rounds';
@@ -97,7 +100,7 @@ export function useMatchPlay(match: OwnMatch) {
     plotShootOffArrow(position: Point) {
       const arrow = tiedShootOff?.a[0];
       if (!arrow) return;
-      if (canScoreAt(arrow, position, match.target)) {
+      if (canScoreValue(position, arrow, match.target.scoringSystem)) {
         triggerHaptic('tap');
         updateDraft(() => [{ ...arrow, position }]);
       } else {
