@@ -43,11 +43,23 @@ const LIGHT_COLORS: Colors = {
 interface Theme {
   name: 'dark' | 'light';
   colors: Colors;
+  /** For lines and bars, which need a contrast of only 3:1 and so can differ more in hue. */
+  chartColors: Colors;
 }
 
 export const THEMES: Record<Theme['name'], Theme> = {
-  dark: { name: 'dark', colors: DARK_COLORS },
-  light: { name: 'light', colors: LIGHT_COLORS },
+  dark: { name: 'dark', colors: DARK_COLORS, chartColors: DARK_COLORS },
+  light: {
+    name: 'light',
+    colors: LIGHT_COLORS,
+    chartColors: {
+      ...LIGHT_COLORS,
+      accent: '#2266CC',
+      mutedText: '#70747B',
+      warning: '#BF5700',
+      success: '#00854A',
+    },
+  },
 };
 
 export interface Swatch {

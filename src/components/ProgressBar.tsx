@@ -12,7 +12,7 @@ interface Props {
 
 export function ProgressBar({ label, fraction, color = 'accent' }: Props) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { chartColors } = useTheme();
   const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
@@ -27,7 +27,7 @@ export function ProgressBar({ label, fraction, color = 'accent' }: Props) {
       <View
         style={[
           styles.fill,
-          { width: `${percent}%`, backgroundColor: colors[color] },
+          { width: `${percent}%`, backgroundColor: chartColors[color] },
         ]}
       />
     </View>

@@ -36,7 +36,7 @@ function getExtent(
 }
 
 export function LineChart({ series, xAxis, yAxis, ...frameProps }: Props) {
-  const { colors } = useTheme();
+  const { colors, chartColors } = useTheme();
   return (
     <ChartFrame
       {...frameProps}
@@ -53,7 +53,7 @@ export function LineChart({ series, xAxis, yAxis, ...frameProps }: Props) {
             return (
               <G
                 key={index}
-                stroke={colors[color]}
+                stroke={chartColors[color]}
                 strokeWidth={2}
                 strokeLinejoin="round"
               >
@@ -70,7 +70,9 @@ export function LineChart({ series, xAxis, yAxis, ...frameProps }: Props) {
                       viewPoints,
                       MARKER_RADII[marker ?? 'filled'],
                     )}
-                    fill={marker === 'hollow' ? colors.surface : colors[color]}
+                    fill={
+                      marker === 'hollow' ? colors.surface : chartColors[color]
+                    }
                   />
                 )}
               </G>

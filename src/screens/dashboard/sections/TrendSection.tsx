@@ -24,7 +24,7 @@ interface Props {
 
 export function TrendSection({ dashboard: { format, handicap } }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { chartColors } = useTheme();
   const [selectedMetric, setSelectedMetric] =
     useState<TrendMetric>('averageArrow');
   const trends = compact([format?.averageArrow, handicap]);
@@ -51,10 +51,13 @@ export function TrendSection({ dashboard: { format, handicap } }: Props) {
         {trend.metric === 'handicap' && (
           <ChartLegend
             entries={[
-              { label: t('dashboard.trend.eachRound'), fill: colors.mutedText },
+              {
+                label: t('dashboard.trend.eachRound'),
+                fill: chartColors.mutedText,
+              },
               {
                 label: t('dashboard.trend.movingAverage'),
-                fill: colors.accent,
+                fill: chartColors.accent,
               },
             ]}
           />

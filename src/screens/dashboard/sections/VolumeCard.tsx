@@ -26,15 +26,18 @@ interface Props {
 
 export function VolumeCard({ weeks, actions }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { chartColors } = useTheme();
   const styles = useStyles();
   const formatDate = createDateTickFormatter(weeks.map(week => week.startDate));
   const totals = weeks.map(week => week.scoredCount + week.unscoredCount);
   const title = t('dashboard.volume.title');
-  const scored = { label: t('dashboard.volume.scored'), fill: colors.accent };
+  const scored = {
+    label: t('dashboard.volume.scored'),
+    fill: chartColors.accent,
+  };
   const unscored = {
     label: t('dashboard.volume.unscored'),
-    fill: colors.border,
+    fill: chartColors.border,
   };
 
   return (

@@ -61,7 +61,7 @@ export function EvidenceChart({
 
 function ValueChart({ chart: { bins } }: Props<'values'>) {
   const { t } = useTranslation();
-  const { accent, warning } = useTheme().colors;
+  const { accent, warning } = useTheme().chartColors;
   return (
     <>
       <ColumnChart

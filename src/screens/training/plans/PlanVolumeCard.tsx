@@ -30,7 +30,7 @@ interface Props {
 
 export function PlanVolumeCard({ schedule: { plan, sessions }, today }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { chartColors } = useTheme();
   const sessionsByWeek = groupBy(
     sessions.filter(session =>
       ['pending', 'done'].includes(getSessionState(session, today)),
@@ -42,7 +42,7 @@ export function PlanVolumeCard({ schedule: { plan, sessions }, today }: Props) {
     week => week.index,
   ).map(week => ({
     ...week,
-    fill: colors[PHASE_COLORS[week.phase]],
+    fill: chartColors[PHASE_COLORS[week.phase]],
     arrowCount: sumBy(
       sessionsByWeek[week.index] ?? [],
       session => session.arrowCount,
