@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { eq } from 'drizzle-orm';
 import { memoize } from 'es-toolkit';
 import { DAY_MS } from '../../core/durations';
@@ -12,10 +9,7 @@ import {
   createFormSession,
   storeVideoChunk,
 } from '../../server/formAnalysis/sessionActions';
-import {
-  renderArcherClip,
-  type ArcherClipOptions,
-} from '../testing/archerClip';
+import { renderClipBytes } from '../testing/renderClipBytes';
 import { DEMO_ARCHERS } from './demoArchers';
 
 /** Oldest first. The faults decrease, and the last clip still has a weak checkpoint. */
@@ -24,17 +18,6 @@ const DEMO_CLIPS = [
   { ageDays: 16, faults: { bowElbowDegrees: 150, leanDegrees: 6 } },
   { ageDays: 2, faults: { bowElbowDegrees: 154 } },
 ];
-
-async function renderClipBytes(options: ArcherClipOptions): Promise<Buffer> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'nockline-demo-'));
-  const clipPath = path.join(directory, 'shot.mp4');
-  try {
-    await renderArcherClip(clipPath, options);
-    return await readFile(clipPath);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
-}
 
 /**
  * Uploads drawn clips for each premium demo account that has no form session. Resolves once

@@ -1,23 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from './contexts';
+import { readStoredSettings, type StoredSettings } from './storedSettings';
 
 /** Settings of this account that stay on this phone, under `storageKey`. */
-export function useStoredSettings<Settings extends object>(
-  storageKey: string,
-  defaultSettings: Settings,
+export function useStoredSettings<Key extends keyof StoredSettings>(
+  storageKey: Key,
 ) {
   const { storage, queryClient } = useAccount();
   const queryKey = ['storedSettings', storageKey];
   const query = useQuery({
     queryKey,
-    queryFn: async (): Promise<Settings> => ({
-      ...defaultSettings,
-      ...(await storage.readValue<Partial<Settings>>(storageKey)),
-    }),
+    queryFn: () => readStoredSettings(storage, storageKey),
     staleTime: 'static',
   });
 
-  async function saveSettings(settings: Settings) {
+  async function saveSettings(settings: StoredSettings[Key]) {
     await storage.writeValue(storageKey, settings);
     queryClient.setQueryData(queryKey, settings);
   }

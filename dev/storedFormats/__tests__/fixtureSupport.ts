@@ -1,8 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { sortBy } from 'es-toolkit';
 import {
   ENTITY_NAMES,
   getEntityDefinition,
 } from '../../../core/protocol/entities/registry';
+import { DraftStore } from '../../../src/data/drafts/draftStore';
+import {
+  DEFAULT_STORED_SETTINGS,
+  readStoredSettings,
+} from '../../../src/data/storedSettings';
+import { requestExportPath } from '../../testing/importRequests';
 
 /** The server's time when fixtures are written and opened, so that their premium never expires. */
 export const getFixtureTime = () => new Date('2026-06-15T12:00:00Z');
@@ -25,4 +32,33 @@ export async function listAllRecords(reader) {
     recordsByEntity[entity] = sortBy(records.flat(), ['id']);
   }
   return recordsByEntity;
+}
+
+/** Every kind of draft and settings, as the app reads it. */
+export async function readLocalValues(storage) {
+  const settings = {};
+  for (const key of Object.keys(DEFAULT_STORED_SETTINGS))
+    settings[key] = await readStoredSettings(storage, key);
+  const drafts = (await DraftStore.openStore(storage)).state.getState();
+  return { drafts, settings };
+}
+
+/** Rejects unless the response has status 200. */
+export async function requestBody(client, route, payload = undefined) {
+  const { status, body } = await client.sendRequest(route, payload);
+  if (status !== 200)
+    throw new Error(`${route} has status ${status}: ${body.message}`);
+  return body;
+}
+
+export function sendMentalMessage(account, conversationId, text, isChoice) {
+  return requestBody(
+    account,
+    `POST /mental-conversations/${conversationId}/messages`,
+    { messageId: randomUUID(), text, isChoice, today: '2026-06-15' },
+  );
+}
+
+export async function downloadExport({ app }, account) {
+  return (await app.inject(await requestExportPath(account))).rawPayload;
 }

@@ -1,6 +1,8 @@
-import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import AdmZip from 'adm-zip';
+import { omit } from 'es-toolkit';
 import {
   create3dFormat,
   createCustomFormat,
@@ -9,9 +11,20 @@ import {
 import { createFullAccount } from '../../../server/importExport/__tests__/accountRecords';
 import { SimulatedPhone } from '../../../src/data/__tests__/simulatedPhone';
 import { DraftStore } from '../../../src/data/drafts/draftStore';
-import { requestExportPath } from '../../testing/importRequests';
+import { ClipUploader } from '../../../src/data/formAnalysis/clipUploader';
+import { openJsonStorage } from '../../../src/data/storage/jsonStorage';
+import { parseArrowLabels } from '../../testing/arrowLabels';
+import { createMemoryStorage } from '../../testing/memoryStorage';
+import { runProgram } from '../../testing/subprocess';
 import { startTestBackend } from '../../testing/testBackend';
-import { getFixtureTime, listAllRecords } from './fixtureSupport';
+import { createOnlineRecords } from './createOnlineRecords';
+import {
+  downloadExport,
+  getFixtureTime,
+  listAllRecords,
+  readLocalValues,
+  requestBody,
+} from './fixtureSupport';
 
 const { wa18 } = STANDARD_FORMATS;
 const SHORT_HISTORY = {
@@ -23,58 +36,144 @@ const SHORT_HISTORY = {
   ],
 };
 
-/** Leaves a new record, arrows, an update and a delete in the outbox, and a journal draft. */
-async function writeOfflineChanges(phone) {
-  const { store, storage } = phone;
+/** Leaves a new record, arrows, an update and a delete in the outbox. */
+async function writeOutbox(phone, { routine, sightMark }) {
   const roundId = await phone.startRound();
   for (const value of [10, 9, 8, 7]) await phone.addArrow(roundId, value);
-  const { routine, sightMark } = await listAllRecords(store.records);
-  await store.updateRecord('routine', routine[0], { name: 'Finals' });
-  await store.deleteRecord('sightMark', sightMark[0]);
+  await phone.store.updateRecord('routine', routine[0], { name: 'Finals' });
+  await phone.store.deleteRecord('sightMark', sightMark[0]);
+}
+
+async function writeDraftsAndSettings(storage, { journalEntry: [entry] }) {
   const drafts = await DraftStore.openStore(storage);
-  await drafts.setDraft('journalEntry', 'new', {
-    baseEntry: null,
-    values: { date: '2026-06-15', mood: 4, text: 'Steady', tags: '', roundId },
+  await drafts.setDraft('journalEntry', entry.id, {
+    baseEntry: entry,
+    values: {
+      date: entry.date,
+      mood: 4,
+      text: 'Steady',
+      tags: 'wind, focus',
+      roundId: entry.roundId,
+    },
+  });
+  await drafts.setDraft('matchTurn', randomUUID(), {
+    turnIndex: 1,
+    arrows: parseArrowLabels('X 9'),
+  });
+  await drafts.setDraft('message', randomUUID(), {
+    text: 'See you at six',
+    unconfirmedMessage: { id: randomUUID(), body: 'See you' },
+  });
+  await storage.writeValues({
+    captureSettings: { angle: 'rear', timerSeconds: 10 },
+    reminders: { isEnabled: true, hour: 18 },
+    shotTimer: {
+      preset: 'custom',
+      arrowsPerEnd: 3,
+      lineOrder: 'cdFirst',
+      shootingSeconds: 90,
+      walkUpSeconds: 20,
+    },
   });
 }
 
-function dumpRows(databaseUrl) {
-  const dump = execFileSync('pg_dump', [
+/** Resolves to the text of each file that the uploader stored, by name. */
+async function writePendingUpload(storage) {
+  const text = 'clip';
+  const storedFiles = {};
+  const uploader = await ClipUploader.openUploader({
+    storage,
+    clock: { getNow: getFixtureTime },
+    files: { storeFile: async (_file, name) => (storedFiles[name] = text) },
+  });
+  await uploader.addClip(
+    { sizeBytes: text.length },
+    { angle: 'rear', handedness: 'left', bowType: 'barebow' },
+  );
+  return storedFiles;
+}
+
+async function createDeviceStorage() {
+  const values = new Map();
+  const storage = await openJsonStorage(createMemoryStorage(values));
+  await storage.writeValue('settings', {
+    theme: 'light',
+    isHapticsEnabled: false,
+    isSoundEnabled: false,
+  });
+  return Object.fromEntries(values);
+}
+
+async function dumpRows(databaseUrl) {
+  const dump = await runProgram(
+    'pg_dump',
     '--data-only',
     '--column-inserts',
     '--rows-per-insert=1000',
     '--schema=public',
-    '--exclude-table=sessions',
-    '--exclude-table=rate_limits',
+    '--exclude-table=socket_io_attachments',
     databaseUrl,
-  ]);
-  return String(dump).replace(/^((--|\\|SET |.*set_config).*)?\n/gm, '');
+  );
+  return dump.replace(/^((--|\\|SET |.*set_config).*)?\n/gm, '');
+}
+
+/** Resolves to the content of each file, by name. */
+async function createFixtures(backend) {
+  const account = await createFullAccount(backend, SHORT_HISTORY);
+  const responses = {};
+  for (const route of await createOnlineRecords(backend, account)) {
+    // The export holds the keypoints too, and they are large.
+    responses[route] = omit(await requestBody(account, route), ['keypoints']);
+  }
+  const deletedAccount = await backend.createAccount();
+  await requestBody(deletedAccount, 'DELETE /account');
+  await requestBody(backend, 'POST /auth/code', { email: account.email });
+
+  const phone = await SimulatedPhone.openPhone(account);
+  await phone.store.createRecord('arrowLog', {
+    date: '2026-06-14',
+    arrowCount: 30,
+  });
+  await phone.runSync();
+  const records = await listAllRecords(phone.store.records);
+  await writeOutbox(phone, records);
+  await writeDraftsAndSettings(phone.storage, records);
+  const storedFiles = await writePendingUpload(phone.storage);
+
+  const media = new AdmZip();
+  media.addLocalFolder(backend.dependencies.mediaDirectory);
+  return {
+    'phone.json': JSON.stringify(
+      {
+        tokens: JSON.stringify(await backend.createCredentials(account.email)),
+        deviceStorage: await createDeviceStorage(),
+        accountStorage: Object.fromEntries(phone.storedValues),
+        storedFiles,
+      },
+      null,
+      2,
+    ),
+    'export.zip': await downloadExport(backend, account),
+    'media.zip': media.toBuffer(),
+    'database.sql': await dumpRows(backend.databaseUrl),
+    'expected.json': JSON.stringify({
+      records,
+      responses,
+      localValues: await readLocalValues(phone.storage),
+      deletedRefreshToken: deletedAccount.refreshToken,
+    }),
+  };
 }
 
 async function writeFixtures(outputDirectory) {
-  await mkdir(outputDirectory);
+  await mkdir(outputDirectory, { recursive: true });
   const backend = await startTestBackend({
+    hasWorker: true,
     overrides: { getNow: getFixtureTime },
   });
-  try {
-    const account = await createFullAccount(backend, SHORT_HISTORY);
-    const phone = await SimulatedPhone.openPhone(account);
-    await phone.runSync();
-    const records = await listAllRecords(phone.store.records);
-    await writeOfflineChanges(phone);
-    const response = await backend.app.inject(await requestExportPath(account));
-    const storedValues = Object.fromEntries(phone.storedValues);
-    const files = {
-      'database.sql': dumpRows(backend.databaseUrl),
-      'expectedRecords.json': JSON.stringify(records),
-      'export.zip': response.rawPayload,
-      'phoneStorage.json': JSON.stringify(storedValues, null, 2),
-    };
-    for (const [name, content] of Object.entries(files))
-      await writeFile(path.join(outputDirectory, name), content);
-  } finally {
-    await backend.stop();
-  }
+  const contentsByName = await createFixtures(backend).finally(backend.stop);
+  for (const [name, content] of Object.entries(contentsByName))
+    await writeFile(path.join(outputDirectory, name), content);
 }
 
 writeFixtures(process.argv[2]);

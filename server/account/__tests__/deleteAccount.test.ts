@@ -1,9 +1,7 @@
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { readdir } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
-import { renderArcherClip } from '../../../dev/testing/archerClip';
 import { previewFile } from '../../../dev/testing/importRequests';
+import { renderClipBytes } from '../../../dev/testing/renderClipBytes';
 import { createNinesSheet } from '../../../dev/testing/scoreFiles';
 import { startTestBackend } from '../../../dev/testing/testBackend';
 import { waitUntil } from '../../../dev/testing/waitUntil';
@@ -56,13 +54,6 @@ async function listTablesWithTraces(traces) {
     .map(([table]) => table);
 }
 
-async function renderClip() {
-  const directory = await mkdtemp(path.join(tmpdir(), 'nockline-clip-'));
-  const clipPath = path.join(directory, 'clip.mp4');
-  await renderArcherClip(clipPath);
-  return readFile(clipPath).finally(() => rm(directory, { recursive: true }));
-}
-
 const refreshTokens = ({ refreshToken }) =>
   backend.sendRequest('POST /auth/refresh', { refreshToken });
 
@@ -75,7 +66,7 @@ test('no trace of the account remains, even with an analysis and an import runni
   await backend.sendRequest('POST /auth/code', { email: account.email });
   expect((await listTablesWithTraces(traces)).length).toBeGreaterThan(25);
 
-  const clip = await renderClip();
+  const clip = await renderClipBytes();
   const { id: importId } = await previewFile(account, createNinesSheet(3000));
   await account.sendRequest(`POST /imports/${importId}/confirm`, {});
   await waitUntil(async () => {

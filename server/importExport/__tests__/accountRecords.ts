@@ -21,6 +21,9 @@ import { VERSION_ONE_RECORDS } from './versionOneExport';
 
 export const FORMULA_NAME = '=SUM(1,2); "Ünï"';
 
+/** The server's own state, which an import does not read from a file. */
+const BOOKKEEPING_FIELDS = ['ownerId', 'version', 'isOutdated'];
+
 export function listRecords({ dependencies }, { accountId }, entity) {
   const { table } = getEntityStorage(entity);
   return dependencies.database
@@ -36,7 +39,7 @@ export async function describeRecords(backend, account) {
   for (const entity of ENTITY_NAMES.filter(name => name !== 'profile')) {
     const texts = (await listRecords(backend, account, entity)).map(row => {
       const text = JSON.stringify(
-        omit(row, ['ownerId', 'version']),
+        omit(row, BOOKKEEPING_FIELDS),
         (key, value) =>
           key === 'id' ? undefined : (descriptionsById.get(value) ?? value),
       );

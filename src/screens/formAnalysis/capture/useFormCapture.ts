@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  findExceededLimit,
-  type CameraAngle,
-} from '../../../../core/formAnalysis';
+import { findExceededLimit } from '../../../../core/formAnalysis';
 import { useToast } from '../../../components/overlays/ToastContext';
 import { useAccount, useProfile } from '../../../data/contexts';
+import { DEFAULT_STORED_SETTINGS } from '../../../data/storedSettings';
 import { useStoredSettings } from '../../../data/useStoredSettings';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { VideoFile } from '../../../platform/camera';
@@ -14,8 +12,6 @@ import { useKeepAwake } from '../../../platform/useKeepAwake';
 import { useCameraAccess } from './useCameraAccess';
 import { useRecording } from './useRecording';
 
-const DEFAULT_SETTINGS = { angle: 'side' as CameraAngle, timerSeconds: 0 };
-
 export function useFormCapture() {
   const { t } = useTranslation();
   const { files, pickVideo } = usePlatform();
@@ -23,11 +19,8 @@ export function useFormCapture() {
   const { handedness, bowType: usualBowType } = useProfile();
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const { query, saveSettings } = useStoredSettings(
-    'captureSettings',
-    DEFAULT_SETTINGS,
-  );
-  const settings = query.data ?? DEFAULT_SETTINGS;
+  const { query, saveSettings } = useStoredSettings('captureSettings');
+  const settings = query.data ?? DEFAULT_STORED_SETTINGS.captureSettings;
   const [bowType, setBowType] = useState(usualBowType);
   useKeepAwake();
 

@@ -3,7 +3,8 @@ import { act, renderHook } from '@testing-library/react-native';
 import { createStore } from 'zustand/vanilla';
 import { DeviceContext } from '../../../data/contexts';
 import { PlatformContext } from '../../../platform/PlatformContext';
-import { DEFAULT_TIMER_SETTINGS, getEndTiming } from '../timer/timerSettings';
+import { DEFAULT_STORED_SETTINGS } from '../../../data/storedSettings';
+import { getEndTiming } from '../timer/timerSettings';
 import { useEndTimer } from '../timer/useEndTimer';
 
 jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }));
@@ -42,7 +43,10 @@ async function renderTimer({
       isHapticsEnabled: true,
     })),
   };
-  const timing = getEndTiming({ ...DEFAULT_TIMER_SETTINGS, ...settings });
+  const timing = getEndTiming({
+    ...DEFAULT_STORED_SETTINGS.shotTimer,
+    ...settings,
+  });
   const queryClient = new QueryClient({
     defaultOptions: { queries: { gcTime: Infinity } },
   });
@@ -86,7 +90,11 @@ test.each([
   'the %s preset allows %i s for 6 arrows and %i s for 3',
   (preset, ...expected) => {
     const timings = [6, 3].map(arrowsPerEnd =>
-      getEndTiming({ ...DEFAULT_TIMER_SETTINGS, preset, arrowsPerEnd }),
+      getEndTiming({
+        ...DEFAULT_STORED_SETTINGS.shotTimer,
+        preset,
+        arrowsPerEnd,
+      }),
     );
     expect(timings.map(timing => timing.shootingSeconds)).toEqual(expected);
   },

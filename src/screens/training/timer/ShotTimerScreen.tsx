@@ -13,7 +13,6 @@ import { useStoredSettings } from '../../../data/useStoredSettings';
 import { AlarmPermissionRow } from './AlarmPermissionRow';
 import { RunningEnd } from './RunningEnd';
 import {
-  DEFAULT_TIMER_SETTINGS,
   LINE_ORDERS,
   SHOOTING_RANGE_SECONDS,
   TIMER_PRESETS,
@@ -25,10 +24,7 @@ import { useShotTimer, type ShotTimerOptions } from './useShotTimer';
 const DEFAULT_ARROW_COUNTS = [6, 3, 1];
 
 export function ShotTimerScreen() {
-  const { query, saveSettings } = useStoredSettings(
-    'shotTimer',
-    DEFAULT_TIMER_SETTINGS,
-  );
+  const { query, saveSettings } = useStoredSettings('shotTimer');
   return (
     <QueryContent query={query}>
       {settings => (

@@ -5,6 +5,7 @@ import {
   PRESET_SECONDS_PER_ARROW,
   type EndTiming,
 } from '../../../../core/training';
+import type { StoredSettings } from '../../../data/storedSettings';
 
 export const TIMER_PRESETS = [
   'standard',
@@ -25,22 +26,7 @@ export const NEXT_LINE_ORDERS: Record<LineOrder, LineOrder> = {
   cdFirst: 'abFirst',
 };
 
-export interface TimerSettings {
-  preset: (typeof TIMER_PRESETS)[number];
-  arrowsPerEnd: number;
-  lineOrder: LineOrder;
-  /** Like `walkUpSeconds`, applies only to the `custom` preset. */
-  shootingSeconds: number | null;
-  walkUpSeconds: number | null;
-}
-
-export const DEFAULT_TIMER_SETTINGS: TimerSettings = {
-  preset: 'standard',
-  arrowsPerEnd: 6,
-  lineOrder: 'single',
-  shootingSeconds: 150,
-  walkUpSeconds: DEFAULT_WALK_UP_SECONDS,
-};
+export type TimerSettings = StoredSettings['shotTimer'];
 
 export const customTimesSchema = z.object({
   shootingSeconds: createRangeSchema(SHOOTING_RANGE_SECONDS).int(),
