@@ -14,6 +14,7 @@ import { createLogger } from '../../../server/logger';
 import { SimulatedPhone } from '../../../src/data/__tests__/simulatedPhone';
 import { AuthSession } from '../../../src/data/api/authSession';
 import { createRequestSender } from '../../../src/data/api/httpClient';
+import { openDevice } from '../../../src/data/device';
 import { ClipUploader } from '../../../src/data/formAnalysis/clipUploader';
 import {
   createDatabaseIfMissing,
@@ -32,6 +33,8 @@ import {
   requestBody,
   sendMentalMessage,
 } from './fixtureSupport';
+
+jest.mock('@sentry/react-native', () => ({}));
 
 /** The number of migrations that had been applied when `database.sql` was written. */
 const MIGRATION_COUNT = 1;
@@ -187,6 +190,21 @@ test('a version 1 match, conversation, coach report and import can be continued'
   expect((await pullRecords()).round).toHaveLength(
     expected.records.round.length - 1,
   );
+});
+
+test('a version 1 phone stays signed in and keeps its settings', async () => {
+  const { deviceStorage, tokens } = phoneFixture;
+  const storagesByName = { device: new Map(Object.entries(deviceStorage)) };
+  const { authSession, settings } = await openDevice({
+    openStorage: name => createMemoryStorage(storagesByName[name]),
+    tokenStore: { readTokens: async () => tokens },
+  });
+  expect(authSession.state.getState().credentials).toEqual(JSON.parse(tokens));
+  expect(settings.getState()).toEqual({
+    theme: 'light',
+    isHapticsEnabled: false,
+    isSoundEnabled: false,
+  });
 });
 
 test('a version 1 pending clip is uploaded with the stored tokens', async () => {
