@@ -2,8 +2,8 @@ import { memoize, minBy } from 'es-toolkit';
 import {
   getArrowValue,
   hasPosition,
-  isSameArrowValue,
   listArrowValues,
+  type ArrowValue,
   type ScoringSystem,
 } from '../../../core/scoring';
 import type { ParsedArrow } from './parsedFile';
@@ -19,16 +19,18 @@ export const MIN_EVIDENCE_COUNT = 3;
 /** In face radii: the thickest legal shaft on a 40 cm face, rounded up. */
 const MAX_SHAFT_RADIUS = 0.03;
 
-const getArrowValues = memoize(listArrowValues);
+const getLabel = ({ value, isX }: ArrowValue) => (isX ? 'X' : value);
+
+const getSystemLabels = memoize(
+  (system: ScoringSystem) => new Set(listArrowValues(system).map(getLabel)),
+);
 
 export function canScoreArrows(
   scoringSystem: ScoringSystem,
   arrows: readonly ParsedArrow[],
 ): boolean {
-  const values = getArrowValues(scoringSystem);
-  return arrows.every(arrow =>
-    values.some(value => isSameArrowValue(value, arrow)),
-  );
+  const labels = getSystemLabels(scoringSystem);
+  return arrows.every(arrow => labels.has(getLabel(arrow)));
 }
 
 /** Rejects the line if one of `arrows` has a value that none of `scoringSystems` has. */
@@ -39,9 +41,8 @@ export function assertScorable(
   const invalidArrow = arrows.find(
     arrow => !scoringSystems.some(system => canScoreArrows(system, [arrow])),
   );
-  if (!invalidArrow) return;
-  const { isX, value } = invalidArrow;
-  throw new LineRejection('scoringSystem', isX ? 'X' : String(value));
+  if (invalidArrow)
+    throw new LineRejection('scoringSystem', String(getLabel(invalidArrow)));
 }
 
 /** The number of plotted arrows whose value is impossible in `system`, even as a line cutter. */

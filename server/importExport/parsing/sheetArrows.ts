@@ -27,7 +27,8 @@ interface TotalPosition {
 }
 
 function parseArrow(text: string): ParsedArrow {
-  return { ...parseArrowValue(text), ...NO_POSITION };
+  const { value, isX } = parseArrowValue(text);
+  return { value, isX, ...NO_POSITION };
 }
 
 const parsePoints = (text: string) => findArrowValue(text)?.value ?? NaN;
