@@ -87,6 +87,13 @@ test('ignores a total that was added in a spreadsheet', () => {
   });
 });
 
+test('reads English columns in any order', () => {
+  const rows = createEnds(['X 9 8', '7 6 5'], { x: 0.1, y: 0.2 });
+  expect(
+    parseText(createMyTargetsCsv(rows, MY_TARGETS_COLUMNS.toReversed())),
+  ).toEqual(parseRows(rows));
+});
+
 test('reads translated headers and labels by position', () => {
   const text = createMyTargetsCsv([
     { Indoor: 'Halle' },

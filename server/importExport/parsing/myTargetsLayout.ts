@@ -1,4 +1,10 @@
-import { dropRightWhile, memoize } from 'es-toolkit';
+import {
+  difference,
+  dropRightWhile,
+  isSubset,
+  mapValues,
+  memoize,
+} from 'es-toolkit';
 import { hasPosition } from '../../../core/scoring';
 import {
   NO_POSITION,
@@ -21,35 +27,55 @@ import { LineRejection } from './parseErrors';
 import type { DraftEnd, RoundDraft } from './roundDraft';
 import { normalizeLabel } from './text';
 
-/** Headers are translated, so columns are read by position. `x` and `y` are the last two. */
-const COLUMNS = {
-  title: 0,
-  date: 1,
-  standardRound: 2,
-  location: 3,
-  bow: 4,
-  arrow: 5,
-  block: 6,
-  distance: 7,
-  target: 8,
-  end: 9,
+/** The `normalizeLabel` of each English header, in the order of the file. */
+const LABELS = {
+  title: 'title',
+  date: 'date',
+  standardRound: 'standardround',
+  location: 'indoor',
+  bow: 'bow',
+  arrow: 'arrow',
+  block: 'round',
+  distance: 'distance',
+  target: 'target',
+  end: 'end',
+  timestamp: 'timestamp',
+  points: 'points',
+  arrowNumbers: 'arrownumbers',
+  x: 'x',
+  y: 'y',
 };
 
-/** By the index of `x`: older files lack Arrow numbers, or Timestamp too. */
-const VERSION_COLUMNS = new Map([
-  [11, { timestamp: -1, points: 10 }],
-  [12, { timestamp: 10, points: 11 }],
-  [13, { timestamp: 10, points: 11 }],
-]);
+/** Older files lack Arrow numbers, or Timestamp too. */
+const VERSION_HEADERS = [
+  [],
+  [LABELS.arrowNumbers],
+  [LABELS.arrowNumbers, LABELS.timestamp],
+].map(missingLabels => difference(Object.values(LABELS), missingLabels));
+
+/** With the date, these tell one training from the next. */
+const TRAINING_COLUMNS = [
+  'title',
+  'standardRound',
+  'location',
+  'bow',
+  'arrow',
+] as const;
 
 /** The values of an X on the field and five-spot faces. */
 const FIELD_X_RANGE = { min: 5, max: 7 };
 
+/** English columns are found by name, and translated ones by position. Only `x` and `y` are never translated. */
 function findColumns(labels: string[]) {
-  const x = labels.indexOf('x');
-  const versionColumns = VERSION_COLUMNS.get(x);
-  return versionColumns && labels[x + 1] === 'y'
-    ? { ...COLUMNS, ...versionColumns, x, y: x + 1 }
+  const englishLabels = VERSION_HEADERS.some(header => isSubset(labels, header))
+    ? labels
+    : VERSION_HEADERS.find(header =>
+        ['x', 'y'].every(
+          label => labels.indexOf(label) === header.indexOf(label),
+        ),
+      );
+  return englishLabels
+    ? mapValues(LABELS, label => englishLabels.indexOf(label))
     : null;
 }
 
@@ -148,10 +174,10 @@ export const myTargetsLayout: CsvLayout = {
       const block = parseOrdinal(getText('block'));
       const end = parseOrdinal(getText('end'));
       const timestamp = getText('timestamp');
-      const trainingKey = row.cells
-        .slice(0, columns.block)
-        .map((cell, index) => (index === columns.date ? date : getLabel(cell)))
-        .join();
+      const trainingKey = [
+        date,
+        ...TRAINING_COLUMNS.map(column => getLabel(getText(column))),
+      ].join();
 
       const step = block - previous.block || end - previous.end;
       let draft = drafts.at(-1);
