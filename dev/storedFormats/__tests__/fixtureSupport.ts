@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { QueryClient } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit';
 import {
   ENTITY_NAMES,
   getEntityDefinition,
 } from '../../../core/protocol/entities/registry';
 import { DraftStore } from '../../../src/data/drafts/draftStore';
+import { getOpenAssignmentsOptions } from '../../../src/data/links/assignmentStorage';
 import {
   DEFAULT_STORED_SETTINGS,
   readStoredSettings,
@@ -34,13 +36,16 @@ export async function listAllRecords(reader) {
   return recordsByEntity;
 }
 
-/** Every kind of draft and settings, as the app reads it. */
+/** The drafts, settings and assigned drills, as the app reads them. */
 export async function readLocalValues(storage) {
   const settings = {};
   for (const key of Object.keys(DEFAULT_STORED_SETTINGS))
     settings[key] = await readStoredSettings(storage, key);
   const drafts = (await DraftStore.openStore(storage)).state.getState();
-  return { drafts, settings };
+  const assignments = await new QueryClient().fetchQuery(
+    getOpenAssignmentsOptions(storage),
+  );
+  return { drafts, settings, assignments };
 }
 
 /** Rejects unless the response has status 200. */

@@ -22,6 +22,7 @@ import {
 } from '../../server/databases';
 import { parseArrowLabels } from '../../testing/arrowLabels';
 import { importFile, runImportStep } from '../../testing/importRequests';
+import { createMemoryStorage } from '../../testing/memoryStorage';
 import { startTestBackend } from '../../testing/testBackend';
 import expected from '../version1/expected.json';
 import phoneFixture from '../version1/phone.json';
@@ -150,13 +151,10 @@ test('a version 1 database migrates and serves every record and video', async ()
   );
 
   const [{ id }] = expected.responses['GET /form-sessions'].sessions;
-  const replayLink = await requestBody(
-    account,
-    `GET /form-sessions/${id}/replay-link`,
+  const { videoUrl } = await requestBody(account, `GET /form-sessions/${id}`);
+  expect((await backend.app.inject(videoUrl)).headers['content-type']).toBe(
+    'video/mp4',
   );
-  expect(
-    (await backend.app.inject(replayLink.path)).headers['content-type'],
-  ).toBe('video/mp4');
   const { body } = await backend.sendRequest('POST /auth/refresh', {
     refreshToken: expected.deletedRefreshToken,
   });

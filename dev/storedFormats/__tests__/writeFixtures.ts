@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { QueryClient } from '@tanstack/react-query';
 import AdmZip from 'adm-zip';
-import { omit } from 'es-toolkit';
 import {
   create3dFormat,
   createCustomFormat,
@@ -12,6 +12,7 @@ import { createFullAccount } from '../../../server/importExport/__tests__/accoun
 import { SimulatedPhone } from '../../../src/data/__tests__/simulatedPhone';
 import { DraftStore } from '../../../src/data/drafts/draftStore';
 import { ClipUploader } from '../../../src/data/formAnalysis/clipUploader';
+import { storeOpenAssignments } from '../../../src/data/links/assignmentStorage';
 import { openJsonStorage } from '../../../src/data/storage/jsonStorage';
 import { parseArrowLabels } from '../../testing/arrowLabels';
 import { createMemoryStorage } from '../../testing/memoryStorage';
@@ -117,14 +118,25 @@ async function dumpRows(databaseUrl) {
   return dump.replace(/^((--|\\|SET |.*set_config).*)?\n/gm, '');
 }
 
+/** Leaves out `videoUrl`, which is signed for each session and is not stored. */
+async function readResponses(account, routes) {
+  const responses = {};
+  for (const route of routes)
+    responses[route] = await requestBody(account, route);
+  return JSON.parse(
+    JSON.stringify(responses, (key, value) =>
+      key === 'videoUrl' ? undefined : value,
+    ),
+  );
+}
+
 /** Resolves to the content of each file, by name. */
 async function createFixtures(backend) {
   const account = await createFullAccount(backend, SHORT_HISTORY);
-  const responses = {};
-  for (const route of await createOnlineRecords(backend, account)) {
-    // The export holds the keypoints too, and they are large.
-    responses[route] = omit(await requestBody(account, route), ['keypoints']);
-  }
+  const responses = await readResponses(
+    account,
+    await createOnlineRecords(backend, account),
+  );
   const deletedAccount = await backend.createAccount();
   await requestBody(deletedAccount, 'DELETE /account');
   await requestBody(backend, 'POST /auth/code', { email: account.email });
@@ -138,6 +150,11 @@ async function createFixtures(backend) {
   const records = await listAllRecords(phone.store.records);
   await writeOutbox(phone, records);
   await writeDraftsAndSettings(phone.storage, records);
+  await storeOpenAssignments(
+    { storage: phone.storage, queryClient: new QueryClient() },
+    responses['GET /links'].links,
+    responses['GET /assignments'].assignments,
+  );
   const storedFiles = await writePendingUpload(phone.storage);
 
   const media = new AdmZip();
