@@ -69,6 +69,7 @@ test('acceptance 8: a code links once; the coach then assigns, chats, goes live 
     await expect(coach.getByRole('group', '7, 1 / 60 arrows')).toBeVisible();
     await student.tapFace(0.25, 0.05);
     await expectText(coach, /Spread.*right/);
+    await expectText(coach, 'A centred group can scatter this far');
 
     await sendMessage(coach, 'Two clicks right');
     await expect(student.getByRole('img', '1 unread message')).toBeVisible();

@@ -42,6 +42,14 @@ test('Academy', async ({ openPhone, dependencies }) => {
   }
   await chooseDrill(coach, 'Blank bale');
   await captureScreen(coach, 'academy-assign');
+  await coach.fillField('Search', 'beginner');
+  const beginnerCount = await coach.getText(/· Beginner$/).count();
+  await coach.tapButton('Select all');
+  await expect(
+    coach.getButton(`Assign to ${beginnerCount + 1} students`),
+  ).toBeVisible();
+  await captureScreen(coach, 'academy-assign-search');
+  await coach.tapButton('Select none');
   await coach.tapButton('Assign to 1 student');
   await coach
     .getButton(/^Blank bale/)

@@ -93,7 +93,7 @@ export const academy = {
     biasNotes: {
       significant: 'Recent arrows agree: too far out to be chance.',
       insignificant:
-        'A centred group can scatter this far. Wait for more arrows before moving the sight.',
+        'A centred group can scatter this far. Wait for more arrows before correcting it.',
     },
     invitationTitle: '{{name}} wants to watch live',
     invitationMessage:
