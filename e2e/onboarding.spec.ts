@@ -9,7 +9,7 @@ async function createProfile(phone, options) {
   await expect(phone.getHeading('Welcome, Robin')).toBeVisible();
 }
 
-test('a compound archer starts in yards with the inner ten, and a change to it is remembered', async ({
+test('a compound archer starts in yards, and the choice of the inner ten is remembered', async ({
   openPhone,
 }) => {
   const phone = await openPhone();
@@ -19,7 +19,7 @@ test('a compound archer starts in yards with the inner ten, and a change to it i
 
   await phone.tapButton('Score your first round');
   await expect(innerTenSwitch).toBeInViewport({ ratio: 1 });
-  await expect(innerTenSwitch).toBeChecked();
+  await expect(innerTenSwitch).not.toBeChecked();
   await innerTenSwitch.click();
   await phone.tapButton('Start round');
   await expect(phone.getButton('Undo')).toBeVisible();
@@ -31,7 +31,7 @@ test('a compound archer starts in yards with the inner ten, and a change to it i
 
   await phone.tapButton('New round');
   await phone.chooseOption('Indoor 18 m');
-  await expect(innerTenSwitch).not.toBeChecked();
+  await expect(innerTenSwitch).toBeChecked();
 });
 
 test('a barebow archer is advised to adjust the aim, not a sight', async ({

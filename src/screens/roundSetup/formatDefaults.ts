@@ -42,9 +42,9 @@ export function getBowOptions(
   const indoorStage = findLatestRound('indoor18')?.stages[0];
   const wa720FormatId = findLatestRound('wa720')?.formatId;
   return {
-    isInnerTen: indoorStage
-      ? isInnerTenScoring(indoorStage.scoringSystem)
-      : bowType === 'compound',
+    // Off until chosen: whether a compound scores the inner ten depends on the rulebook.
+    isInnerTen:
+      indoorStage !== undefined && isInnerTenScoring(indoorStage.scoringSystem),
     wa720FormatId:
       WA_720_FORMAT_IDS.find(id => id === wa720FormatId) ??
       WA_720_BY_BOW_TYPE[bowType],

@@ -1,7 +1,7 @@
 import { STANDARD_FORMATS } from '../../../../core/scoring';
 import { getInitialFormatValues } from '../formatDefaults';
 
-const { wa18, wa18_compound_triple, wa720_60 } = STANDARD_FORMATS;
+const { wa18_compound_triple, wa720_60 } = STANDARD_FORMATS;
 const SETUPS = [
   { id: 'recurveId', bowType: 'recurve' },
   { id: 'compoundId', bowType: 'compound' },
@@ -15,25 +15,27 @@ function getValues(bowType, setupId, rounds = []) {
 }
 
 test.each([
-  ['compound', null, true, 'wa720_50_c'],
-  ['recurve', 'compoundId', true, 'wa720_50_c'],
-  ['compound', 'recurveId', false, 'wa720_70'],
-  ['barebow', 'deletedId', false, 'wa720_50_b'],
+  ['compound', null, 'wa720_50_c'],
+  ['recurve', 'compoundId', 'wa720_50_c'],
+  ['compound', 'recurveId', 'wa720_70'],
+  ['barebow', 'deletedId', 'wa720_50_b'],
 ])(
-  'a %s profile with setup %p defaults to inner ten %p and %s',
-  (bowType, setupId, isInnerTen, wa720FormatId) => {
+  'a %s profile with setup %p defaults to the outer ten and %s',
+  (bowType, setupId, wa720FormatId) => {
     expect(getValues(bowType, setupId)).toMatchObject({
-      isInnerTen,
+      isInnerTen: false,
       wa720FormatId,
     });
   },
 );
 
-test('a compound archer who turned the inner ten off keeps it off', () => {
-  expect(getValues('compound', null, [wa720_60, wa18])).toMatchObject({
+test('a compound archer who turned the inner ten on keeps it on', () => {
+  expect(
+    getValues('compound', null, [wa720_60, wa18_compound_triple]),
+  ).toMatchObject({
     roundType: 'wa720',
     wa720FormatId: 'wa720_60',
-    isInnerTen: false,
+    isInnerTen: true,
   });
 });
 
