@@ -1,17 +1,16 @@
 import { groupBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { SectionList, type SectionListProps } from 'react-native';
+import { type SectionListProps } from 'react-native';
 import type { Round } from '../../core/protocol/entities/round';
 import { formatMonth, formatRelativeDay } from '../format/dates';
 import { formatStageDistances } from '../format/rounds';
 import { joinParts } from '../format/text';
 import { usePlatform } from '../platform/PlatformContext';
+import { SectionedList } from './List';
 import { RoundRow } from './RoundRow';
-import { LIST_CONTENT_STYLE } from './Screen';
-import { SectionHeader } from './SectionHeader';
 
 interface Props extends Omit<
-  SectionListProps<Round, { title: string }>,
+  SectionListProps<Round, { key: string }>,
   'sections'
 > {
   /** Newest first. */
@@ -26,19 +25,15 @@ export function RoundList({ rounds, onPressRound, ...listProps }: Props) {
     () =>
       Object.entries(
         groupBy(rounds, round => formatMonth(round.startedAt)),
-      ).map(([title, data]) => ({ key: title, title, data })),
+      ).map(([title, data]) => ({ key: title, data })),
     [rounds],
   );
 
   return (
-    <SectionList
+    <SectionedList
       {...listProps}
       sections={sections}
-      stickySectionHeadersEnabled={false}
-      contentContainerStyle={LIST_CONTENT_STYLE}
-      renderSectionHeader={({ section }) => (
-        <SectionHeader title={section.title} />
-      )}
+      getSectionTitle={section => section.key}
       renderItem={({ item: round }) => (
         <RoundRow
           round={round}

@@ -16,7 +16,7 @@ interface Props extends PropsWithChildren {
   headerActions?: ReactNode;
   /** Full-width actions, fixed above the tab bar and the keyboard. */
   footer?: ReactNode;
-  /** `fixed` is for content that fits the screen or renders its own list. */
+  /** `fixed` is for content that fits the screen or is a `List`. */
   layout?: 'scroll' | 'fixed';
 }
 
@@ -58,13 +58,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
   scrollContent: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.md },
-  listContent: { flexGrow: 1, gap: SPACING.sm, paddingBottom: SPACING.md },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
 });
-
-/** The `contentContainerStyle` of a `FlatList` or `SectionList` in a `fixed` screen. */
-export const LIST_CONTENT_STYLE = styles.listContent;

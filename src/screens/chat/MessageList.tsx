@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { type FlatList, StyleSheet, View } from 'react-native';
 import { MINUTE_MS } from '../../../core/durations';
 import type { Message } from '../../../core/protocol/chat';
+import { List } from '../../components/List';
 import { QueryContent } from '../../components/QueryContent';
-import { LIST_CONTENT_STYLE } from '../../components/Screen';
 import { StatsLine } from '../../components/StatsLine';
 import { formatRelativeDay, formatTime } from '../../format/dates';
 import { joinParts } from '../../format/text';
@@ -47,13 +47,11 @@ export function MessageList({ link }: LinkProps) {
             <StatsLine parts={[t('chat.noMessages')]} />
           </View>
         ) : (
-          <FlatList
+          <List
             ref={listRef}
             inverted
             data={messages}
             keyExtractor={message => String(message.sequence)}
-            contentContainerStyle={LIST_CONTENT_STYLE}
-            keyboardShouldPersistTaps="handled"
             onEndReached={loadOlderMessages}
             renderItem={({ item, index }) => (
               <MessageItem

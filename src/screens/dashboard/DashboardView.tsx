@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { BowType } from '../../../core/protocol/entities/profile';
 import type { Round } from '../../../core/protocol/entities/round';
 import type {
@@ -7,7 +7,7 @@ import type {
   DashboardFilter,
   PlotAnalysis,
 } from '../../../core/statistics';
-import { LIST_CONTENT_STYLE } from '../../components/Screen';
+import { List } from '../../components/List';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SPACING } from '../../theme';
 import { AverageByEndCard } from './sections/AverageByEndCard';
@@ -96,9 +96,8 @@ export function DashboardView({
   );
 
   return (
-    <FlatList
+    <List
       data={personalBests}
-      contentContainerStyle={LIST_CONTENT_STYLE}
       ListHeaderComponent={sections}
       renderItem={({ item: round }) => (
         <PersonalBestRow

@@ -1,10 +1,9 @@
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { listFeedEndpoint } from '../../../core/protocol/friends';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
 import { QueryContent } from '../../components/QueryContent';
-import { LIST_CONTENT_STYLE } from '../../components/Screen';
 import { useAccount } from '../../data/contexts';
 import { getApiQueryKey } from '../../data/useApiQuery';
 import { usePagedQuery } from '../../data/usePagedQuery';
@@ -22,10 +21,9 @@ export function Feed() {
   return (
     <QueryContent query={query}>
       {pages => (
-        <FlatList
+        <List
           data={pages.flatMap(page => page.items)}
           keyExtractor={({ archerId, round }) => archerId + round.id}
-          contentContainerStyle={LIST_CONTENT_STYLE}
           renderItem={({ item }) => <FeedCard {...item} />}
           onEndReached={loadNextPage}
           ListEmptyComponent={

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { AfterDownload } from '../../components/AfterDownload';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
 import { QueryContent } from '../../components/QueryContent';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { useProfile } from '../../data/contexts';
 import { garageQuery } from '../../data/garage/setupQueries';
 import { useLocalQuery } from '../../data/useLocalQuery';
@@ -37,9 +38,8 @@ export function GarageScreen() {
     >
       <QueryContent query={query}>
         {({ setups, defaultSetupId }) => (
-          <FlatList
+          <List
             data={setups}
-            contentContainerStyle={LIST_CONTENT_STYLE}
             renderItem={({ item }) => (
               <SetupCard setup={item} isDefault={item.id === defaultSetupId} />
             )}

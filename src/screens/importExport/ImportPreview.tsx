@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { FileImport, ImportSummary } from '../../../core/protocol/imports';
 import { calculateAverageArrow } from '../../../core/scoring';
 import { AppText } from '../../components/AppText';
+import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { LIST_CONTENT_STYLE } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StatsLine } from '../../components/StatsLine';
 import { StatTiles } from '../../components/StatTiles';
@@ -36,9 +36,8 @@ export function ImportPreview({
   const { status, lineErrors } = fileImport;
   const unlistedCount = summary.lineErrorCount - lineErrors.length;
   return (
-    <FlatList
+    <List
       data={lineErrors}
-      contentContainerStyle={LIST_CONTENT_STYLE}
       ListHeaderComponent={
         <View style={styles.section}>
           <Totals fileImport={fileImport} summary={summary} />

@@ -2,14 +2,14 @@ import Share from 'lucide-react-native/icons/share';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { LINK_LIMITS } from '../../../core/protocol/links';
 import { Button } from '../../components/Button';
 import { ChoiceChips } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
 import { QueryContent } from '../../components/QueryContent';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { useRouteParams } from '../../navigation/hooks';
 import { LinkCodeCard } from './LinkCodeCard';
 import { useLinkCodes } from './useLinkCodes';
@@ -57,10 +57,9 @@ export function LinkCodesScreen() {
     >
       <QueryContent query={query}>
         {() => (
-          <FlatList
+          <List
             data={codes}
             keyExtractor={({ code }) => code}
-            contentContainerStyle={LIST_CONTENT_STYLE}
             renderItem={({ item }) => (
               <LinkCodeCard
                 {...item}

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Link } from '../../../core/protocol/links';
-import { LIST_CONTENT_STYLE } from '../../components/Screen';
+import { List } from '../../components/List';
 import { SPACING } from '../../theme';
 import { PeerSearchField } from './PeerSearchField';
 import { usePeerSearch } from './usePeerSearch';
@@ -17,10 +17,8 @@ interface Props extends PropsWithChildren {
 export function PeerList({ links, renderLink, renderTitle, children }: Props) {
   const search = usePeerSearch(links);
   return (
-    <FlatList
+    <List
       data={search.matchingLinks}
-      contentContainerStyle={LIST_CONTENT_STYLE}
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
         <>

@@ -1,14 +1,14 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import {
   listRevokedLinksEndpoint,
   type RevokedLink,
 } from '../../../core/protocol/links';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
 import { useDialogs } from '../../components/overlays/DialogProvider';
 import { QueryContent } from '../../components/QueryContent';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { useApiQuery } from '../../data/useApiQuery';
 import { joinParts } from '../../format/text';
 import { PeerRow } from './PeerRow';
@@ -20,9 +20,8 @@ export function RevokedLinksScreen() {
     <Screen title={t('links.revoked.title')} layout="fixed">
       <QueryContent query={useApiQuery(listRevokedLinksEndpoint, {})}>
         {({ links }) => (
-          <FlatList
+          <List
             data={links}
-            contentContainerStyle={LIST_CONTENT_STYLE}
             renderItem={({ item }) => <RevokedLinkRow link={item} />}
             ListEmptyComponent={
               <EmptyState

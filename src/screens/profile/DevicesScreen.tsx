@@ -1,10 +1,10 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { formatDate } from '../../format/dates';
 import { useDevices } from './useDevices';
 
@@ -15,9 +15,8 @@ export function DevicesScreen() {
     <Screen title={t('profile.devices.title')} layout="fixed">
       <QueryContent query={query}>
         {({ sessions }) => (
-          <FlatList
+          <List
             data={sessions}
-            contentContainerStyle={LIST_CONTENT_STYLE}
             renderItem={({ item: session }) => (
               <ListRow
                 icon={Smartphone}

@@ -1,10 +1,11 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { joinParts } from '../../format/text';
 import licences from './licences.json';
 
@@ -12,10 +13,9 @@ export function LicencesScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('profile.licences.title')} layout="fixed">
-      <FlatList
+      <List
         data={licences}
         keyExtractor={({ name }) => name}
-        contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
           <AppText variant="caption" color="mutedText" isCentered>
             {t('profile.licences.introduction')}

@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   getExpectedArrowCount,
   getMaxScore,
@@ -11,9 +11,9 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
+import { SectionedList } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
+import { Screen } from '../../components/Screen';
 import { formatFaceSizes, formatStageDistances } from '../../format/rounds';
 import { joinParts } from '../../format/text';
 import { useRoundCatalogue } from './useRoundCatalogue';
@@ -36,15 +36,10 @@ export function RoundCatalogueScreen() {
         value={query}
         onChange={setQuery}
       />
-      <SectionList
+      <SectionedList
         sections={sections}
         keyExtractor={round => round.formatId}
-        keyboardShouldPersistTaps="handled"
-        stickySectionHeadersEnabled={false}
-        contentContainerStyle={LIST_CONTENT_STYLE}
-        renderSectionHeader={({ section }) => (
-          <SectionHeader title={section.key} />
-        )}
+        getSectionTitle={section => section.key}
         renderItem={({ item: round }) => (
           <CatalogueRow
             round={round}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { StatsLine } from '../../components/StatsLine';
 import { SYNC_STATUS_ICONS } from '../../components/SyncStatusLine';
 import { useSyncDetails } from './useSyncDetails';
@@ -28,10 +28,9 @@ export function SyncScreen() {
       layout="fixed"
       footer={<Button label={t('sync.syncNow')} onPress={syncNow} />}
     >
-      <FlatList
+      <List
         data={rejectedEntries}
         keyExtractor={entry => entry.mutation.id}
-        contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
           <EmptyState
             icon={SYNC_STATUS_ICONS[status].icon}

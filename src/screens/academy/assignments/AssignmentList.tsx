@@ -1,13 +1,12 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { listLinkAssignmentsEndpoint } from '../../../../core/protocol/academy';
 import { EmptyState } from '../../../components/EmptyState';
+import { List } from '../../../components/List';
 import {
   QueryContent,
   type QueryResult,
 } from '../../../components/QueryContent';
-import { LIST_CONTENT_STYLE } from '../../../components/Screen';
 import { useApiQuery } from '../../../data/useApiQuery';
 import type { LinkProps } from '../../links/LinkLoader';
 import { AssignmentCard, type ListedAssignment } from './AssignmentCard';
@@ -21,9 +20,8 @@ export function AssignmentList({ query }: Props) {
   return (
     <QueryContent query={query}>
       {assignments => (
-        <FlatList
+        <List
           data={assignments}
-          contentContainerStyle={LIST_CONTENT_STYLE}
           renderItem={({ item }) => <AssignmentCard assignment={item} />}
           ListEmptyComponent={
             <EmptyState

@@ -2,14 +2,13 @@ import { partition } from 'es-toolkit';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { EqualColumns } from '../../../components/EqualColumns';
 import { IconButton } from '../../../components/IconButton';
+import { SectionedList } from '../../../components/List';
 import { QueryContent } from '../../../components/QueryContent';
-import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
-import { SectionHeader } from '../../../components/SectionHeader';
+import { Screen } from '../../../components/Screen';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { PeerSearchField } from '../../links/PeerSearchField';
 import { usePeerSearch } from '../../links/usePeerSearch';
@@ -69,18 +68,13 @@ export function StudentsScreen() {
               <Button {...inviteProps} />
             </EmptyState>
           ) : (
-            <SectionList
+            <SectionedList
               sections={sections}
               keyExtractor={student => student.link.id}
-              stickySectionHeadersEnabled={false}
-              contentContainerStyle={LIST_CONTENT_STYLE}
-              keyboardShouldPersistTaps="handled"
               ListHeaderComponent={<PeerSearchField {...search} />}
-              renderSectionHeader={({ section: { key, data } }) => (
-                <SectionHeader
-                  title={t(`academy.students.${key}`, { count: data.length })}
-                />
-              )}
+              getSectionTitle={({ key, data }) =>
+                t(`academy.students.${key}`, { count: data.length })
+              }
               renderItem={({ item }) => <StudentRow {...item} />}
             />
           )

@@ -1,9 +1,8 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { LIST_CONTENT_STYLE } from '../../../components/Screen';
 import type { CameraAccess } from './useCameraAccess';
 
 export function CameraUnavailable({
@@ -19,7 +18,7 @@ export function CameraUnavailable({
     : { label: t('common.retry'), onPress: requestAccess };
 
   return (
-    <ScrollView contentContainerStyle={LIST_CONTENT_STYLE}>
+    <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
         icon={CameraOff}
         title={t(`formAnalysis.capture.${cause}Title`)}
@@ -30,3 +29,7 @@ export function CameraUnavailable({
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

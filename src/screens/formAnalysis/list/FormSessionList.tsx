@@ -1,10 +1,10 @@
 import { unionBy } from 'es-toolkit';
 import Film from 'lucide-react-native/icons/film';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
+import { List } from '../../../components/List';
 import { QueryContent } from '../../../components/QueryContent';
-import { LIST_CONTENT_STYLE } from '../../../components/Screen';
 import { useFormSessionsQuery } from '../../../data/formAnalysis/sessionQueries';
 import { useLocalUploads } from '../../../data/formAnalysis/useLocalUploads';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -27,9 +27,8 @@ export function FormSessionList({ archerId }: Props) {
   ).filter(session => !localUploads.cancelledIds.includes(session.id));
 
   return (
-    <FlatList
+    <List
       data={sessions}
-      contentContainerStyle={LIST_CONTENT_STYLE}
       renderItem={({ item }) => (
         <FormSessionRow
           session={item}
@@ -41,7 +40,7 @@ export function FormSessionList({ archerId }: Props) {
       onEndReached={() => {
         if (query.isSuccess) loadNextPage();
       }}
-      ListFooterComponentStyle={LIST_CONTENT_STYLE}
+      ListFooterComponentStyle={styles.footer}
       ListFooterComponent={
         <QueryContent query={query}>
           {() =>
@@ -58,3 +57,7 @@ export function FormSessionList({ archerId }: Props) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexGrow: 1 },
+});

@@ -1,12 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  FlatList,
-  StyleSheet,
-  View,
-  type ListRenderItemInfo,
-} from 'react-native';
+import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import type { SightMark } from '../../../../core/protocol/entities/garage';
 import { DISTANCE_UNITS } from '../../../../core/units';
 import { AppText } from '../../../components/AppText';
@@ -14,9 +9,10 @@ import { Button } from '../../../components/Button';
 import { ChoiceChips } from '../../../components/ChipRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
+import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { formatDate } from '../../../format/dates';
 import { formatDistances } from '../../../format/quantities';
@@ -120,11 +116,9 @@ export function SightMarkList({ setupId, marks, selector }: Props) {
         <Button label={t('garage.sightMarks.add')} onPress={() => openForm()} />
       }
     >
-      <FlatList
+      <List
         data={tableMarks}
         renderItem={renderMark}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState

@@ -1,13 +1,13 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { OpponentType } from '../../../../core/protocol/matches';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { SectionedList } from '../../../components/List';
 import { QueryContent } from '../../../components/QueryContent';
-import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
-import { SectionHeader } from '../../../components/SectionHeader';
+import { Screen } from '../../../components/Screen';
 import { StatTiles } from '../../../components/StatTiles';
 import { useProfile } from '../../../data/contexts';
 import { formatPercent } from '../../../format/quantities';
@@ -50,12 +50,9 @@ export function LobbyScreen({ opponentType, children }: Props) {
     >
       <QueryContent query={historyQuery}>
         {() => (
-          <SectionList
+          <SectionedList
             sections={sections}
             keyExtractor={match => match.id}
-            keyboardShouldPersistTaps="handled"
-            stickySectionHeadersEnabled={false}
-            contentContainerStyle={LIST_CONTENT_STYLE}
             ListHeaderComponent={
               <View style={styles.header}>
                 {children}
@@ -82,9 +79,7 @@ export function LobbyScreen({ opponentType, children }: Props) {
                 message={t(`matches.list.emptyMessages.${opponentType}`)}
               />
             }
-            renderSectionHeader={({ section }) => (
-              <SectionHeader title={t(`matches.list.${section.key}`)} />
-            )}
+            getSectionTitle={section => t(`matches.list.${section.key}`)}
             renderItem={({ item }) => <MatchRow match={item} />}
             onEndReached={loadNextPage}
           />

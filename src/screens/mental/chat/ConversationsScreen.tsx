@@ -1,11 +1,11 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { QueryContent } from '../../../components/QueryContent';
-import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
 import { formatRelativeDay } from '../../../format/dates';
 import { joinParts } from '../../../format/text';
 import { usePlatform } from '../../../platform/PlatformContext';
@@ -31,9 +31,8 @@ export function ConversationsScreen() {
       <HelpLink />
       <QueryContent query={query}>
         {({ conversations }) => (
-          <FlatList
+          <List
             data={conversations}
-            contentContainerStyle={LIST_CONTENT_STYLE}
             renderItem={({ item: { id, topic, preview, updatedAt } }) => (
               <ListRow
                 icon={MessageCircle}

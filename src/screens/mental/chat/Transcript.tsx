@@ -1,14 +1,15 @@
 import { unionBy } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import type { FlatList } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import type {
   MentalConversation,
   MentalMessage,
 } from '../../../../core/protocol/mentalChat';
 import { AppText } from '../../../components/AppText';
 import { MessageBubble } from '../../../components/chat/MessageBubble';
-import { LIST_CONTENT_STYLE } from '../../../components/Screen';
+import { List } from '../../../components/List';
 import { Tappable } from '../../../components/Tappable';
 import {
   createThemedStyles,
@@ -69,12 +70,10 @@ export function Transcript({ conversation, pendingMessage, onChoose }: Props) {
   );
 
   return (
-    <FlatList
+    <List
       ref={listRef}
       inverted
       data={messages}
-      contentContainerStyle={LIST_CONTENT_STYLE}
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         pendingMessage ? (
           <ActivityIndicator

@@ -1,13 +1,14 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AfterDownload } from '../../../components/AfterDownload';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/form/SearchField';
+import { List } from '../../../components/List';
 import { QueryContent } from '../../../components/QueryContent';
-import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
 import { SPACING } from '../../../theme';
 import { DraftCards } from './DraftCards';
 import { EntryCard } from './EntryCard';
@@ -54,11 +55,9 @@ export function JournalScreen() {
       />
       <QueryContent query={query}>
         {({ entries }) => (
-          <FlatList
+          <List
             data={entries}
             style={styles.list}
-            contentContainerStyle={LIST_CONTENT_STYLE}
-            keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             ListHeaderComponent={isSearching ? null : header}
             ListEmptyComponent={<AfterDownload>{emptyState}</AfterDownload>}

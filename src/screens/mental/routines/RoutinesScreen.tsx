@@ -1,11 +1,11 @@
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { AfterDownload } from '../../../components/AfterDownload';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { List } from '../../../components/List';
 import { QueryContent } from '../../../components/QueryContent';
-import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
 import { routineListQuery } from '../../../data/mental/mentalQueries';
 import { useLocalQuery } from '../../../data/useLocalQuery';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -28,9 +28,8 @@ export function RoutinesScreen() {
     >
       <QueryContent query={query}>
         {routines => (
-          <FlatList
+          <List
             data={routines}
-            contentContainerStyle={LIST_CONTENT_STYLE}
             renderItem={({ item }) => <RoutineCard routine={item} />}
             ListEmptyComponent={
               <AfterDownload>

@@ -1,6 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { LEVELS } from '../../../../core/protocol/entities/profile';
 import { SKILLS, type Drill } from '../../../../core/training';
 import { Button } from '../../../components/Button';
@@ -8,7 +7,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { EqualColumns } from '../../../components/EqualColumns';
 import { SearchField } from '../../../components/form/SearchField';
 import { SelectField } from '../../../components/form/SelectField';
-import { LIST_CONTENT_STYLE } from '../../../components/Screen';
+import { List } from '../../../components/List';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { DrillRow } from './DrillRow';
 import { useDrillFilters } from './useDrillFilters';
@@ -31,10 +30,8 @@ export function DrillSearchList({ onPressDrill }: Props) {
         value={filters.query}
         onChange={query => changeFilters({ query })}
       />
-      <FlatList
+      <List
         data={drills}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
           <>
             <EqualColumns>

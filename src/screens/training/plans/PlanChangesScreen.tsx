@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { LIST_CONTENT_STYLE, Screen } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useToday } from '../../../platform/useToday';
@@ -19,10 +19,9 @@ export function PlanChangesScreen() {
     <ScheduleLoader title={title}>
       {({ plan: { changes } }) => (
         <Screen title={title} layout="fixed">
-          <FlatList
+          <List
             data={changes}
             keyExtractor={change => change.sessionId}
-            contentContainerStyle={LIST_CONTENT_STYLE}
             ListHeaderComponent={
               <>
                 <Notice tone="info" message={t('training.changes.rules')} />
