@@ -1,6 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import path from 'node:path';
-import { Mutex } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import type { Logger } from 'pino';
 import { MINUTE_MS } from '../../../core/durations';
 import type {
@@ -40,7 +40,6 @@ export function createAnalyser({
   logger: Logger;
   timeoutMs?: number;
 }): Analyser {
-  const mutex = new Mutex();
   const stopController = new AbortController();
   let running: { child: ChildProcess; exit: Promise<void> } | null = null;
 
@@ -72,7 +71,7 @@ export function createAnalyser({
 
   async function runAnalysis(
     request: AnalysisRequest,
-    { onProgress, signal }: AnalysisOptions,
+    { onProgress, signal }: AnalysisOptions = {},
   ): Promise<AnalysisResult> {
     const abortSignal = AbortSignal.any(
       signal ? [signal, stopController.signal] : [stopController.signal],
@@ -112,14 +111,7 @@ export function createAnalyser({
   }
 
   return {
-    async analyseVideo(request, options = {}) {
-      await mutex.acquire();
-      try {
-        return await runAnalysis(request, options);
-      } finally {
-        mutex.release();
-      }
-    },
+    analyseVideo: limitAsync(runAnalysis, 1),
     getProcessId: () => running?.child.pid,
     async stop() {
       stopController.abort();

@@ -1,4 +1,4 @@
-import { Mutex, omit, zipObject } from 'es-toolkit';
+import { limitAsync, omit, zipObject } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { JsonStorage } from '../storage/jsonStorage';
 import { DRAFT_KINDS, type DraftKind, type DraftsByKind } from './draftKinds';
@@ -11,7 +11,11 @@ const getStorageKey = (kind: DraftKind) => `drafts:${kind}`;
 export class DraftStore {
   readonly state: StoreApi<DraftState>;
   private readonly storage: JsonStorage;
-  private readonly writeMutex = new Mutex();
+  private readonly writeDrafts = limitAsync(
+    (kind: DraftKind) =>
+      this.storage.writeValue(getStorageKey(kind), this.state.getState()[kind]),
+    1,
+  );
 
   private constructor(storage: JsonStorage, initialState: DraftState) {
     this.storage = storage;
@@ -44,14 +48,6 @@ export class DraftStore {
     const current: Record<string, unknown> = this.state.getState()[kind];
     const drafts = draft ? { ...current, [id]: draft } : omit(current, [id]);
     this.state.setState({ [kind]: drafts });
-    await this.writeMutex.acquire();
-    try {
-      await this.storage.writeValue(
-        getStorageKey(kind),
-        this.state.getState()[kind],
-      );
-    } finally {
-      this.writeMutex.release();
-    }
+    await this.writeDrafts(kind);
   }
 }

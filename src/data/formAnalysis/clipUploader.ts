@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
@@ -78,7 +78,6 @@ export async function deletePendingClips(
 export class ClipUploader {
   readonly state: StoreApi<UploaderState>;
   private readonly options: UploaderOptions;
-  private readonly storageMutex = new Mutex();
   private lastPass = Promise.resolve();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
@@ -238,16 +237,12 @@ export class ClipUploader {
     }));
   }
 
-  private async updateUploads(
-    getUploads: (uploads: PendingUpload[]) => PendingUpload[],
-  ): Promise<void> {
-    await this.storageMutex.acquire();
-    try {
+  private readonly updateUploads = limitAsync(
+    async (getUploads: (uploads: PendingUpload[]) => PendingUpload[]) => {
       const uploads = getUploads(this.state.getState().uploads);
       await this.options.storage.writeValue(STORAGE_KEY, uploads);
       this.state.setState({ uploads });
-    } finally {
-      this.storageMutex.release();
-    }
-  }
+    },
+    1,
+  );
 }

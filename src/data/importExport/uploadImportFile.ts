@@ -1,4 +1,4 @@
-import { Mutex, retry } from 'es-toolkit';
+import { limitAsync, retry } from 'es-toolkit';
 import {
   createImportEndpoint,
   MAX_FILE_NAME_LENGTH,
@@ -15,9 +15,6 @@ import { getTimeZone } from './timeZone';
 export const STORED_IMPORT_NAME = 'import';
 
 const CHUNK_RETRY_COUNT = 2;
-
-/** Uploads share one stored file, and a cancelled one still finishes its chunk. */
-const uploadMutex = new Mutex();
 
 interface UploadOptions {
   api: ApiClient;
@@ -43,8 +40,7 @@ async function sendChunks(
   }
 }
 
-/** Resolves to the id of the import. The phone keeps no copy of `document`. */
-export async function uploadImportFile(
+async function uploadFile(
   document: PickedDocument,
   options: UploadOptions,
 ): Promise<string> {
@@ -56,7 +52,6 @@ export async function uploadImportFile(
     sizeBytes: document.sizeBytes,
     timeZone: getTimeZone(),
   };
-  await uploadMutex.acquire();
   try {
     const fileImport = await api.callEndpoint(createImportEndpoint, { body });
     // The app may have been killed during an earlier upload.
@@ -68,6 +63,12 @@ export async function uploadImportFile(
     await Promise.all([
       files.deleteTemporaryFile(document),
       files.deleteStoredFile(STORED_IMPORT_NAME),
-    ]).finally(() => uploadMutex.release());
+    ]);
   }
 }
+
+/**
+ * Resolves to the id of the import. The phone keeps no copy of `document`. Calls run one at a
+ * time, since they share one stored file and a cancelled one still finishes its chunk.
+ */
+export const uploadImportFile = limitAsync(uploadFile, 1);

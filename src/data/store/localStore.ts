@@ -1,4 +1,4 @@
-import { isEqual, Mutex, pickBy } from 'es-toolkit';
+import { isEqual, limitAsync, pickBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import {
@@ -57,7 +57,10 @@ export class LocalStore {
   private readonly storage: JsonStorage;
   private readonly confirmedStorage: ConfirmedStorage;
   private readonly outbox: Outbox;
-  private readonly writeMutex = new Mutex();
+  private readonly runExclusively = limitAsync(
+    (runWrite: () => Promise<void>) => runWrite(),
+    1,
+  );
   private readonly changeListeners = new Set<ChangeListener>();
   private view: RecordView;
 
@@ -257,15 +260,6 @@ export class LocalStore {
     // A round's tally is derived from its ends.
     if (entities.has('end')) entities.add('round');
     for (const listener of this.changeListeners) listener(entities);
-  }
-
-  private async runExclusively(runWrite: () => Promise<void>): Promise<void> {
-    await this.writeMutex.acquire();
-    try {
-      await runWrite();
-    } finally {
-      this.writeMutex.release();
-    }
   }
 }
 
