@@ -3,6 +3,7 @@ import type { BowType } from '../protocol/entities/profile';
 import { MAX_INDOOR_DISTANCE_M } from '../protocol/entities/round';
 import {
   createCustomFormat,
+  isInnerTenScoring,
   STANDARD_FORMATS,
   type RoundFormat,
 } from '../scoring';
@@ -41,7 +42,7 @@ export function isIndoorDistance(distanceM: number): boolean {
 
 /** Whether only the inner ring scores 10. The rest of the gold then scores 9, and there is no X. */
 export function hasInnerTen({ scoringSystem }: MatchTarget): boolean {
-  return scoringSystem === '10_zone_compound';
+  return isInnerTenScoring(scoringSystem);
 }
 
 export function getMatchScoringSystem(isInnerTen: boolean) {
