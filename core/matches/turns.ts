@@ -1,11 +1,6 @@
-import { isSubsetWith } from 'es-toolkit';
+import { canScoreValue, isSameArrowValue, toArrowValue } from '../scoring';
 import {
-  canScoreValue,
-  isSameArrowValue,
-  listArrowValues,
-  toArrowValue,
-} from '../scoring';
-import {
+  hasInnerTen,
   MATCH_LENGTHS,
   type MatchFormat,
   type MatchTarget,
@@ -68,11 +63,10 @@ export function parseSubmission(
 ): MatchArrow[] | null {
   const { phase } = replayTurns(match);
   const { target } = match;
-  const faceValues = listArrowValues(target.scoringSystem);
   if (
     phase === 'decided' ||
     arrows.length !== getTurnArrowCount(match.format, phase) ||
-    !isSubsetWith(faceValues, arrows, isSameArrowValue)
+    (hasInnerTen(target) && arrows.some(arrow => arrow.isX))
   ) {
     return null;
   }
