@@ -45,7 +45,7 @@ function parseRequest(): AnalysisRequest {
   return { videoPath, angle, handedness, bowType };
 }
 
-function summariseResult(result: AnalysisResult): object {
+function summarizeResult(result: AnalysisResult): object {
   if (result.status === 'failed') {
     const scores = Object.fromEntries(
       CHECKPOINTS.map(checkpoint => [checkpoint, null]),
@@ -71,7 +71,7 @@ runCommand(async () => {
   try {
     console.log(
       JSON.stringify(
-        summariseResult(await analyser.analyseVideo(request)),
+        summarizeResult(await analyser.analyseVideo(request)),
         null,
         2,
       ),

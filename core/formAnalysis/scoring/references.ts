@@ -4,7 +4,7 @@ import type { MeasurementNote, MeasureName } from '../result';
 /** Most views foreshorten the shoulders, so their width is derived from the torso's length. */
 const SHOULDER_WIDTH_PER_TORSO_LENGTH = 0.65;
 
-export type Reference = MeasurementNote['reference'];
+type Reference = MeasurementNote['reference'];
 
 /** The range of elite recurve archers, widened by the model's error and by accepted styles. */
 const RECURVE_REFERENCES: Record<MeasureName, Reference> = {

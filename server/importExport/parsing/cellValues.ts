@@ -30,7 +30,7 @@ const UNIT_PATTERNS = {
 };
 
 export type LengthUnit = keyof typeof UNIT_PATTERNS;
-export type Distance = Pick<Stage, 'distanceM' | 'distanceUnit'>;
+type Distance = Pick<Stage, 'distanceM' | 'distanceUnit'>;
 
 export const NO_POSITION: OptionalPosition = { x: null, y: null };
 export const UNMARKED_DISTANCE: Distance = {

@@ -6,7 +6,7 @@ import { ChartFrame, type Axis, type ChartFrameProps } from './ChartFrame';
 /** A fraction of the distance between two columns. */
 const COLUMN_WIDTH = 0.7;
 
-export interface Column {
+interface Column {
   /** May be empty, where labels would overlap. */
   label: string;
   /** Stacked from the bottom. */

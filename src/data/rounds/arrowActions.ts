@@ -8,7 +8,7 @@ import {
 import { createDraft, type LocalStore } from '../store/localStore';
 import { readRoundWithEnds } from './roundQueries';
 
-export type Shot = Omit<Arrow, 'id' | 'index'>;
+type Shot = Omit<Arrow, 'id' | 'index'>;
 
 /** One saved change to an arrow: `before` is null for an addition, `after` for a removal. */
 export interface ArrowChange {

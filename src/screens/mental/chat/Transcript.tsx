@@ -1,8 +1,7 @@
 import { unionBy } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FlatList } from 'react-native';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, View, type FlatList } from 'react-native';
 import type {
   MentalConversation,
   MentalMessage,
