@@ -10,6 +10,7 @@ import { registerChatRoutes } from './chat/routes';
 import { registerCoachReportRoutes } from './coachReports/routes';
 import type { ServerContext } from './context';
 import type { ServerDependencies } from './dependencies';
+import { registerDrillRoutes } from './drills/routes';
 import { registerFormAnalysisRoutes } from './formAnalysis/routes';
 import { registerFriendRoutes } from './friends/routes';
 import { createHttpApp } from './http/createHttpApp';
@@ -45,6 +46,7 @@ export async function createServer(
   registerExportRoutes(context);
   registerMatchRoutes(context);
   registerMentalCoachingRoutes(context);
+  registerDrillRoutes(context);
   registerPlanRoutes(context);
   registerLinkRoutes(context);
   registerAcademyRoutes(context);

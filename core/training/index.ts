@@ -1,6 +1,8 @@
 export { SKILLS, type DrillKey, type Skill } from './drills/drillDefinitions';
 export * from './drills/drillIds';
 export * from './drills/drillLibrary';
+export { DRILL_TEXTS } from './drills/text';
+export type { DrillText } from './drills/text/drillText';
 export * from './plans/generateSessions';
 export * from './plans/planCalendar';
 export { getInitialWeeklyArrowCount } from './plans/planVolume';

@@ -26,7 +26,7 @@ export type DrillDefinition = [
 
 const FINGER_BOWS: BowType[] = ['recurve', 'barebow'];
 
-/** A key identifies its drill in code and in the locale files only; records store `DRILL_IDS`. */
+/** A key identifies its drill in code only; records store `DRILL_IDS`. */
 export const DRILL_DEFINITIONS = {
   warmUp: {
     jointCircles: ['beginner', 6, 0, []],

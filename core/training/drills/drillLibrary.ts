@@ -17,7 +17,7 @@ import { DRILL_IDS, type DrillId } from './drillIds';
 
 const PRIORITY_DRILL_COUNT = 3;
 
-/** A drill's title, steps and other text are in the locale files, under `key`. */
+/** A drill's title, steps and other text are in `DRILL_TEXTS`, under `key`. */
 export interface Drill {
   id: DrillId;
   key: DrillKey;

@@ -1,6 +1,9 @@
-import type { DrillTopic, Skill } from '../../../core/training';
-import { drillTexts } from './drills';
-import { glossary } from './drills/glossary';
+import {
+  DRILL_TEXTS,
+  type DrillTopic,
+  type Skill,
+} from '../../../core/training';
+import { glossary } from './drillGlossary';
 import { formAnalysis } from './formAnalysis';
 import { trainingCoach } from './trainingCoach';
 import { trainingPlans } from './trainingPlans';
@@ -38,7 +41,7 @@ export const training = {
   } satisfies Record<DrillTopic, string>,
   ...trainingPlans,
   coach: trainingCoach,
-  drillTexts,
+  drillTexts: DRILL_TEXTS,
   drills: {
     title: 'Drill library',
     summary: '{{count}} drills for every level and bow',

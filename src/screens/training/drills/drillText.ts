@@ -1,8 +1,12 @@
 import { BOW_TYPES } from '../../../../core/protocol/entities/profile';
-import { getDrill, type Drill, type DrillId } from '../../../../core/training';
+import {
+  getDrill,
+  type Drill,
+  type DrillId,
+  type DrillText,
+} from '../../../../core/training';
 import { joinParts } from '../../../format/text';
 import { i18n } from '../../../i18n';
-import type { DrillText } from '../../../locales/en/drills/drillText';
 
 export function getDrillText(drillId: DrillId): DrillText {
   return i18n.t(`training.drillTexts.${getDrill(drillId).key}`, {

@@ -14,6 +14,7 @@ const PLAN_REQUEST = {
 };
 
 export const rows = [
+  { name: 'GET /drills', allowed: SIGNED_IN },
   {
     name: 'POST /plans',
     allowed: SIGNED_IN,

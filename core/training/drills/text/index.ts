@@ -1,4 +1,4 @@
-import type { DrillKey } from '../../../../core/training';
+import type { DrillKey } from '../drillDefinitions';
 import type { DrillText } from './drillText';
 import { aiming } from './aiming';
 import { anchor } from './anchor';
@@ -13,7 +13,7 @@ import { release } from './release';
 import { stance } from './stance';
 import { warmUp } from './warmUp';
 
-export const drillTexts: Record<DrillKey, DrillText> = {
+export const DRILL_TEXTS: Record<DrillKey, DrillText> = {
   ...warmUp,
   ...stance,
   ...anchor,
