@@ -53,18 +53,21 @@ function listPresets({ bowType, units }: Profile): Preset[] {
 
 function createTarget(
   [distance, distanceUnit, faceDiameterCm]: Preset,
-  { bowType }: Profile,
+  isInnerTen = false,
 ): MatchTarget {
   const distanceM = convertToMetres(distance, distanceUnit);
   const scoringSystem = getMatchScoringSystem(
-    bowType === 'compound' && isIndoorDistance(distanceM),
+    isInnerTen && isIndoorDistance(distanceM),
   );
   return { distanceM, distanceUnit, faceDiameterCm, scoringSystem };
 }
 
-/** Each distance, with its standard face and scoring system for the archer's bow. */
-export function listTargetPresets(profile: Profile): MatchTarget[] {
-  return listPresets(profile).map(preset => createTarget(preset, profile));
+/** Each distance, with its standard face for the archer's bow. `isInnerTen` applies only indoors. */
+export function listTargetPresets(
+  profile: Profile,
+  isInnerTen = false,
+): MatchTarget[] {
+  return listPresets(profile).map(preset => createTarget(preset, isInnerTen));
 }
 
 /**
@@ -86,8 +89,5 @@ export function getDefaultTarget(profile: Profile): MatchTarget {
   const { bowType, level } = profile;
   const outdoorPreset =
     bowType === 'recurve' ? PRESET_70_M : get50MetrePreset(bowType);
-  return createTarget(
-    level === 'beginner' ? PRESET_18_M : outdoorPreset,
-    profile,
-  );
+  return createTarget(level === 'beginner' ? PRESET_18_M : outdoorPreset);
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import {
   getMatchplayFormat,
+  hasInnerTen,
   HEAD_TO_HEAD_FORMATS,
   type MatchFormat,
   type MatchTarget,
@@ -55,7 +56,7 @@ export function useMatchSetup() {
     format,
     formats,
     target,
-    targetPresets: listTargetPresets(profile),
+    targetPresets: listTargetPresets(profile, hasInnerTen(target)),
     changeFormat: (newFormat: MatchFormat) =>
       setSettings({ id: createUuid(), format: newFormat, target }),
     changeTarget: (changes: Partial<MatchTarget>) =>

@@ -23,17 +23,25 @@ test.each(UNIT_SYSTEMS)(
   },
 );
 
-test.each([
-  ['compound', 18, '10_zone_compound'],
-  ['compound', 25, '10_zone_compound'],
-  ['compound', 50, '10_zone'],
-  ['recurve', 18, '10_zone'],
-  ['barebow', 18, '10_zone'],
-])('%s at %d m defaults to %s', (bowType, distanceM, scoringSystem) => {
-  expect(listTargetPresets({ units: 'metric', bowType })).toContainEqual(
-    expect.objectContaining({ distanceM, scoringSystem }),
+test.each(BOW_TYPES)('a %s match defaults to ten-zone scoring', bowType => {
+  const presets = listTargetPresets({ units: 'metric', bowType });
+  expect(new Set(presets.map(preset => preset.scoringSystem))).toEqual(
+    new Set(['10_zone']),
   );
 });
+
+test.each([
+  [18, '10_zone_compound'],
+  [25, '10_zone_compound'],
+  [50, '10_zone'],
+])(
+  'with the inner ten on, %d m is scored as %s',
+  (distanceM, scoringSystem) => {
+    expect(
+      listTargetPresets({ units: 'metric', bowType: 'compound' }, true),
+    ).toContainEqual(expect.objectContaining({ distanceM, scoringSystem }));
+  },
+);
 
 test.each([
   ['imperial', 36.576],
