@@ -1,6 +1,12 @@
 import { uniq } from 'es-toolkit';
 import { getDateAtOffset } from '../../calendarDate';
-import { getDrill, getPlanWeek, listSessionChanges } from '..';
+import {
+  calculateSessionWorkload,
+  DRILL_IDS,
+  getDrill,
+  getPlanWeek,
+  listSessionChanges,
+} from '..';
 import { createPlanModel, START_DATE } from './planFixtures';
 
 test.each([0, 1])(
@@ -31,6 +37,50 @@ test('an event a year away gives all four phases, with every fourth week lighter
   expect(sessions[0].arrowCount).toBe(60);
   expect(Math.max(...sessions.map(session => session.arrowCount))).toBe(87);
 });
+
+test.each([
+  ['beginner', 'firstScorecard', 18],
+  ['club', 'halfRound', 36],
+  ['competitive', 'dressRehearsal', 72],
+])(
+  'an eight-week %s plan has a whole %s in each week of competition practice, and no course drill',
+  (level, drillKey, expectedArrowCount) => {
+    const blocks = createPlanModel({
+      level,
+      dayCount: 56,
+      weekdays: [1, 3, 5, 6],
+      priority: 'fatigue',
+    }).sessions.flatMap(session => calculateSessionWorkload(session).blocks);
+    const listArrowCounts = key =>
+      blocks
+        .filter(block => block.drill.key === key)
+        .map(block => block.arrowCount);
+
+    expect(listArrowCounts(drillKey)).toEqual([
+      expectedArrowCount,
+      expectedArrowCount,
+    ]);
+    expect(listArrowCounts('unmarkedDistances')).toEqual([]);
+  },
+);
+
+test.each([
+  [108, [12, 24, 72]],
+  [69, [6, 27, 36]],
+])(
+  'a session of %i arrows gives a warm-up, a drill and a scored round %j',
+  (arrowCount, expectedCounts) => {
+    const { blocks } = calculateSessionWorkload({
+      drillIds: [
+        DRILL_IDS.eventWarmUp,
+        DRILL_IDS.volumePyramid,
+        DRILL_IDS.dressRehearsal,
+      ],
+      arrowCount,
+    });
+    expect(blocks.map(block => block.arrowCount)).toEqual(expectedCounts);
+  },
+);
 
 test('a skip carries one drill to the next session and adds arrows to none', () => {
   const model = createPlanModel();

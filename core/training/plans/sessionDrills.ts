@@ -15,6 +15,7 @@ import {
   type Drill,
 } from '../drills/drillLibrary';
 import type { PlanWeek } from './planCalendar';
+import { SCORED_ROUNDS } from './scoredRounds';
 
 /** The number of done sessions after which a drill is replaced by the next. */
 const COMPLETIONS_TO_ADVANCE = 2;
@@ -26,6 +27,15 @@ const PHASE_SKILLS: Record<PlanPhase, Skill[]> = {
   taper: ['mental', 'followThrough', 'recovery'],
 };
 const LIGHT_WEEK_SKILLS: Skill[] = ['recovery', 'mental', 'anchor'];
+
+/** A plan does not record its event's discipline, so it assumes no field or 3D course. */
+const COURSE_DRILL_IDS: DrillId[] = [DRILL_IDS.unmarkedDistances];
+
+/** The drills that sessions cycle through. Scored rounds have sessions of their own. */
+const ROTATION_DRILLS = DRILLS.filter(
+  drill =>
+    !COURSE_DRILL_IDS.includes(drill.id) && !SCORED_ROUNDS.includes(drill),
+);
 
 interface SessionContext {
   plan: PlanFields;
@@ -49,7 +59,7 @@ function listEligibleDrills(
   levelOffset: number,
   isMatch: (drill: Drill) => boolean,
 ): Drill[] {
-  return DRILLS.filter(
+  return ROTATION_DRILLS.filter(
     drill =>
       isMatch(drill) &&
       drill.bowTypes.includes(plan.bowType) &&
@@ -79,11 +89,28 @@ function sortByWorkload(drills: readonly Drill[]): Drill[] {
   return sortBy(drills, ['durationMin', 'arrowCount']);
 }
 
+/** The first session in each cycle of competition practice. */
+function isScoringSession({ week, sessionIndex }: SessionContext): boolean {
+  return (
+    week.phase === 'competition' &&
+    !week.isLight &&
+    sessionIndex % PHASE_SKILLS.competition.length === 0
+  );
+}
+
+/** The scored rounds at the plan's level or one below, longest first; none outside a scoring session. */
+function listScoredRounds(context: SessionContext): Drill[] {
+  if (!isScoringSession(context)) return [];
+  return SCORED_ROUNDS.filter(drill =>
+    [0, -1].includes(getLevelOffset(drill, context.plan.level)),
+  );
+}
+
 function selectPriorityDrill(context: SessionContext): Drill | undefined {
   const { plan, week, sessionIndex } = context;
   const { priority } = plan;
   if (!priority) return undefined;
-  if (week.phase === 'taper')
+  if (week.phase === 'taper' || isScoringSession(context))
     return sortByWorkload(listDrillsForTopic(priority, plan))[0];
   const drills = advanceDrills(
     context,
@@ -158,16 +185,15 @@ export function selectSessionDrills(
   if (carriedDrillId) drills.push(getDrill(carriedDrillId));
 
   const { skill, drills: skillDrills } = selectSkill(context);
-  const [firstDrill, secondDrill] = skillDrills.filter(
-    drill => !drills.includes(drill),
-  );
+  const canFitDrill = (candidate: Drill) =>
+    sumBy([...drills, candidate], drill => drill.arrowCount) <= arrowCount;
+  const scoredRound = listScoredRounds(context).find(canFitDrill);
+  const [firstDrill, secondDrill] = compact([
+    scoredRound,
+    ...skillDrills,
+  ]).filter(drill => !drills.includes(drill));
   if (firstDrill) drills.push(firstDrill);
-  if (
-    secondDrill &&
-    sumBy([...drills, secondDrill], drill => drill.arrowCount) <= arrowCount
-  ) {
-    drills.push(secondDrill);
-  }
+  if (secondDrill && canFitDrill(secondDrill)) drills.push(secondDrill);
   return {
     skill,
     priority: plan.priority,

@@ -1,11 +1,13 @@
-import { sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import type { SessionFields } from '../../protocol/entities/training';
 import { getDrill, type Drill } from '../drills/drillLibrary';
 import { ARROWS_PER_SHORT_END } from './planVolume';
+import { SCORED_ROUNDS } from './scoredRounds';
 
 /** Includes walking to the target. */
 const MINUTES_PER_ARROW = 0.7;
 const DURATION_STEP_MIN = 5;
+const MIN_SHORTENED_ARROW_COUNT = 6;
 
 interface Workload {
   arrowCount: number;
@@ -18,18 +20,46 @@ interface SessionWorkload extends Workload {
   freeShooting: Workload;
 }
 
+function countArrows(drills: readonly Drill[]): number {
+  return sumBy(drills, drill => drill.arrowCount);
+}
+
+/** The drills that are not shortened: also the warm-up and a scored round, if `arrowCount` leaves the others enough. */
+function listWholeDrills(
+  drills: readonly Drill[],
+  arrowCount: number,
+): Drill[] {
+  const [wholeDrills, otherDrills] = partition(
+    drills,
+    drill =>
+      drill.arrowCount === 0 ||
+      drill.skill === 'warmUp' ||
+      SCORED_ROUNDS.includes(drill),
+  );
+  const minCount =
+    countArrows(wholeDrills) + otherDrills.length * MIN_SHORTENED_ARROW_COUNT;
+  return minCount <= arrowCount
+    ? wholeDrills
+    : drills.filter(drill => drill.arrowCount === 0);
+}
+
 /** Divides a session's arrows among its drills, shortening them in proportion if they need more. */
 export function calculateSessionWorkload({
   drillIds,
   arrowCount,
 }: Pick<SessionFields, 'drillIds' | 'arrowCount'>): SessionWorkload {
   const drills = drillIds.map(getDrill);
-  let availableCount = arrowCount;
-  let requestedCount = sumBy(drills, drill => drill.arrowCount);
+  const wholeDrills = listWholeDrills(drills, arrowCount);
+  let availableCount = arrowCount - countArrows(wholeDrills);
+  let requestedCount = countArrows(drills) - countArrows(wholeDrills);
 
   const blocks = drills.map(drill => {
-    if (drill.arrowCount === 0)
-      return { drill, arrowCount: 0, durationMin: drill.durationMin };
+    if (wholeDrills.includes(drill))
+      return {
+        drill,
+        arrowCount: drill.arrowCount,
+        durationMin: drill.durationMin,
+      };
     const exactCount =
       drill.arrowCount * Math.min(1, availableCount / requestedCount);
     const step = exactCount < ARROWS_PER_SHORT_END ? 1 : ARROWS_PER_SHORT_END;
