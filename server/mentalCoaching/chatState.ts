@@ -1,6 +1,6 @@
 import type { Topic } from '../../core/mental/topics';
 import type { MentalAction } from '../../core/protocol/mentalChat';
-import type { ArcherContext } from './dialogues/dialogue';
+import type { Answer, ArcherContext } from './dialogues/dialogue';
 
 /** The action with which a dialogue ended. */
 export interface Outcome {
@@ -37,8 +37,7 @@ export interface Turn {
 }
 
 /** A reply that the archer can tap. */
-export interface Choice {
-  label: string;
+export interface Choice extends Pick<Answer, 'label' | 'keywords'> {
   takeTurn(context: ArcherContext): Turn;
 }
 

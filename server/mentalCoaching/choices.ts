@@ -1,13 +1,8 @@
-import { isSubset } from 'es-toolkit';
 import { TOPICS, type Topic } from '../../core/mental/topics';
 import type { ChatState, Choice } from './chatState';
-import { listStems } from './classifier/features';
 import { DIALOGUES } from './dialogues';
 import { followAnswer, offerTopics, startDialogue } from './dialogueTurns';
 import { listFollowUpChoices } from './openingTurns';
-
-const NEGATIONS = ['no', 'not', 'never'];
-const FILLER_STEMS = listStems('a am and but i is it my of on or the to in');
 
 function createTopicChoice(topic: Topic): Choice {
   return {
@@ -40,6 +35,7 @@ export function listChoices(state: ChatState): Choice[] {
       return [
         ...answers.map((answer): Choice => ({
           label: answer.label,
+          keywords: answer.keywords,
           takeTurn: context => followAnswer(topic, answer, context),
         })),
         ...(otherTopic ? [createTopicChoice(otherTopic)] : []),
@@ -56,25 +52,4 @@ export function listChoices(state: ChatState): Choice[] {
         ),
       ];
   }
-}
-
-/** The one choice whose label has every word of `text` and agrees with it on negation. */
-export function matchTypedChoice(
-  choices: readonly Choice[],
-  text: string,
-): Choice | undefined {
-  const isNegated = (stems: string[]) =>
-    stems.some(stem => NEGATIONS.includes(stem));
-  const expandedText = text.replace(/\b(did|have)n['’]?t\b/gi, '$1 not');
-  const typedStems = listStems(expandedText).filter(
-    stem => !FILLER_STEMS.includes(stem),
-  );
-  const matches = choices.filter(({ label }) => {
-    const labelStems = listStems(label);
-    return (
-      isSubset(labelStems, typedStems) &&
-      isNegated(labelStems) === isNegated(typedStems)
-    );
-  });
-  return typedStems.length > 0 && matches.length === 1 ? matches[0] : undefined;
 }

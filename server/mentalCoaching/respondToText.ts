@@ -1,10 +1,16 @@
 import { compact } from 'es-toolkit';
-import type { ChatState, Reply, Turn } from './chatState';
-import { listChoices, matchTypedChoice } from './choices';
+import {
+  prependReply,
+  type ChatState,
+  type Reply,
+  type Turn,
+} from './chatState';
+import { listChoices } from './choices';
 import type { Classification } from './classifier/scorer';
 import { DIALOGUES } from './dialogues';
 import type { ArcherContext } from './dialogues/dialogue';
 import { offerTopics, startDialogue } from './dialogueTurns';
+import { matchKeywords, matchLabel } from './typedAnswers';
 
 const SUGGESTED_TOPIC_COUNT = 3;
 
@@ -67,7 +73,8 @@ export function respondToText(
     return { replies: [CONTINUED_CRISIS_REPLY], state };
   if (classification.isCrisis)
     return { replies: [CRISIS_REPLY], state: { kind: 'crisis' } };
-  const choice = matchTypedChoice(listChoices(state), text);
+  const choices = listChoices(state);
+  const choice = matchLabel(choices, text);
   if (choice) return choice.takeTurn(context);
 
   const { topics, isConfident, mayBeCrisis, mentionsPain } = classification;
@@ -80,6 +87,14 @@ export function respondToText(
     mayBeCrisis && POSSIBLE_CRISIS_REPLY,
     (isPainFirst || mentionsPain) && PAIN_REPLY,
   ]);
+  const keywordChoice = matchKeywords(choices, text);
+  if (keywordChoice && cautions.length === 0) {
+    return prependReply(
+      { text: `I took that as “${keywordChoice.label}”.` },
+      keywordChoice.takeTurn(context),
+    );
+  }
+
   // A dialogue's introduction would scroll a caution out of view.
   const turn = selectTopicTurn(
     state,

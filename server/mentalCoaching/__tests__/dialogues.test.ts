@@ -3,11 +3,12 @@ import { TOPICS } from '../../../core/mental/topics';
 import { BOW_TYPES } from '../../../core/protocol/entities/profile';
 import { mentalActionSchema } from '../../../core/protocol/mentalChat';
 import { DRILL_IDS, getDrill } from '../../../core/training';
-import { listChoices, matchTypedChoice } from '../choices';
+import { listChoices } from '../choices';
 import { DIALOGUES } from '../dialogues';
 import { startDialogue } from '../dialogueTurns';
 import { openConversation } from '../openingTurns';
 import { respondToText } from '../respondToText';
+import { matchKeywords, matchLabel } from '../typedAnswers';
 
 const EMPTY_CONTEXT = {
   bowType: 'recurve',
@@ -172,6 +173,61 @@ test.each([
   ['?', undefined],
 ])('typed %j selects %j', (text, expectedLabel) => {
   expect(
-    matchTypedChoice(listChoices(openConversation(OUTCOME).state), text)?.label,
+    matchLabel(listChoices(openConversation(OUTCOME).state), text)?.label,
   ).toBe(expectedLabel);
 });
+
+test('every label and every keyword selects its own choice', () => {
+  for (const choices of ALL_STATES.map(listChoices)) {
+    for (const { label, keywords } of choices) {
+      expect(matchLabel(choices, label)?.label).toBe(label);
+      for (const keyword of keywords?.split(',') ?? [])
+        expect([keyword, matchKeywords(choices, keyword)?.label]).toEqual([
+          keyword,
+          label,
+        ]);
+    }
+  }
+});
+
+test.each([
+  [
+    'competitionNerves',
+    'first',
+    'mostly on the first end',
+    'On the shooting line',
+  ],
+  ['competitionNerves', 'first', 'not on the line', undefined],
+  ['competitionNerves', 'first', 'the night before and on the line', undefined],
+  ['competitionNerves', 'before', 'I can’t sleep', 'Sleeping badly'],
+  ['choking', 'practice', 'hardly ever', 'Rarely or never'],
+  ['earlyRelease', 'weight', 'nope', 'No, it is a strain'],
+  ['earlyRelease', 'weight', 'no problem', 'Yes, easily'],
+  ['earlyRelease', 'weight', 'not sure', undefined],
+  ['motivation', 'first', 'archery and my job', undefined],
+  ['pain', 'warningSigns', 'no swelling, but it is numb', undefined],
+])(
+  'in %s.%s, the keywords of %j select %j',
+  (topic, questionId, text, expectedLabel) => {
+    const choices = listChoices({ kind: 'question', topic, questionId });
+    expect(matchKeywords(choices, text)?.label).toBe(expectedLabel);
+  },
+);
+
+test.each([
+  [{}, 'I took that as “Shaking or a racing heart”.', 'duration'],
+  [{ mentionsPain: true }, 'see a doctor', 'onLine'],
+  [{ mayBeCrisis: true }, 'people you can talk to', 'onLine'],
+])(
+  'a keyword answer classified as %j gets the reply %j',
+  (flags, expectedText, expectedQuestionId) => {
+    const { replies, state } = respondToText(
+      { kind: 'question', topic: 'competitionNerves', questionId: 'onLine' },
+      'my heart races and my hands shake',
+      { topics: TOPICS, isConfident: false, ...flags },
+      FULL_CONTEXT,
+    );
+    expect(replies[0].text).toContain(expectedText);
+    expect(state.questionId).toBe(expectedQuestionId);
+  },
+);

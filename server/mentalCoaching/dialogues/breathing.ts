@@ -73,23 +73,51 @@ export const breathing: Dialogue = {
     first: {
       text: 'Which do you want to work on?',
       answers: [
-        { label: 'Breathing during the shot', next: 'shot' },
-        { label: 'Calming down', next: 'time' },
+        {
+          label: 'Breathing during the shot',
+          keywords: 'during, draw, aiming',
+          next: 'shot',
+        },
+        {
+          label: 'Calming down',
+          keywords: 'calm, relax, nerves',
+          next: 'time',
+        },
       ],
     },
     shot: {
       text: 'What happens now?',
       answers: [
-        { label: 'It is different every time', next: shotBreath },
-        { label: 'I run out of air', next: breathStep },
+        {
+          label: 'It is different every time',
+          keywords: 'different, varies, random, inconsistent',
+          next: shotBreath,
+        },
+        {
+          label: 'I run out of air',
+          keywords: 'air, out of breath, breathless, gasp',
+          next: breathStep,
+        },
       ],
     },
     time: {
       text: 'How much time will you have?',
       answers: [
-        { label: 'A few seconds', next: lineReset },
-        { label: 'About a minute', next: box },
-        { label: 'As long as it takes', next: slow },
+        {
+          label: 'A few seconds',
+          keywords: 'few seconds, between arrows',
+          next: lineReset,
+        },
+        {
+          label: 'About a minute',
+          keywords: 'a minute, one minute, between ends',
+          next: box,
+        },
+        {
+          label: 'As long as it takes',
+          keywords: 'as long as, plenty, few minutes',
+          next: slow,
+        },
       ],
     },
   },

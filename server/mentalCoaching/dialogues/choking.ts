@@ -59,15 +59,34 @@ export const choking: Dialogue = {
     first: {
       text: 'When do the points slip away?',
       answers: [
-        { label: 'Near a win or a best score', next: 'change' },
-        { label: 'All through a scored round', next: 'practice' },
+        {
+          label: 'Near a win or a best score',
+          keywords: 'win, best, pb, last end, last arrow, ahead, shoot off',
+          next: 'change',
+        },
+        {
+          label: 'All through a scored round',
+          keywords:
+            'all through, throughout, whole, all the way, from the start',
+          next: 'practice',
+        },
       ],
     },
     practice: {
       text: 'How often is anything at stake in your practice?',
       answers: [
-        { label: 'Rarely or never', next: goldStreak },
-        { label: 'Most weeks', remark: 'Good. Keep that up.', next: 'change' },
+        {
+          label: 'Rarely or never',
+          keywords: 'rarely, never, seldom, hardly, not often, not much',
+          next: goldStreak,
+        },
+        {
+          label: 'Most weeks',
+          keywords:
+            'most weeks, every week, weekly, a week, every session, regularly',
+          remark: 'Good. Keep that up.',
+          next: 'change',
+        },
       ],
     },
     change: {
@@ -79,9 +98,21 @@ export const choking: Dialogue = {
         barebow: 'Think of your time at anchor on those arrows. What changes?',
       }),
       answers: [
-        { label: 'I get slow and careful', next: cueWord },
-        { label: 'I rush', next: lineReset },
-        { label: 'I am adding up the score', next: thisArrow },
+        {
+          label: 'I get slow and careful',
+          keywords: 'slow, slower, careful, longer, too long',
+          next: cueWord,
+        },
+        {
+          label: 'I rush',
+          keywords: 'rush, fast, faster, quick, quicker, hurry, speed up',
+          next: lineReset,
+        },
+        {
+          label: 'I am adding up the score',
+          keywords: 'adding, add up, counting, score, total',
+          next: thisArrow,
+        },
       ],
     },
   },

@@ -66,19 +66,35 @@ export const competitionNerves: Dialogue = {
       answers: [
         {
           label: 'In the days before',
+          keywords:
+            'days before, night before, week before, beforehand, lead up, run up',
           remark: describeScores(
             'An ordinary day is all that you need to ask of yourself.',
           ),
           next: 'before',
         },
-        { label: 'On the shooting line', next: 'onLine' },
+        {
+          label: 'On the shooting line',
+          keywords:
+            'line, first end, first arrow, during, full draw, match, head to head, when i shoot',
+          next: 'onLine',
+        },
       ],
     },
     before: {
       text: 'What troubles you more?',
       answers: [
-        { label: 'Sleeping badly', next: windDown },
-        { label: 'Imagining what could go wrong', next: worryPlan },
+        {
+          label: 'Sleeping badly',
+          keywords:
+            'sleep, cant sleep, dont sleep, not sleeping, awake, insomnia',
+          next: windDown,
+        },
+        {
+          label: 'Imagining what could go wrong',
+          keywords: 'imagine, go wrong, worry, what if',
+          next: worryPlan,
+        },
       ],
     },
     onLine: {
@@ -86,6 +102,8 @@ export const competitionNerves: Dialogue = {
       answers: [
         {
           label: 'Shaking or a racing heart',
+          keywords:
+            'shake, shaky, tremble, heart, pulse, sweat, sweaty, butterflies, stomach',
           remark: selectByBowType({
             recurve:
               'Tension shortens the draw, so expect the clicker to feel further away. Keep moving.',
@@ -98,6 +116,8 @@ export const competitionNerves: Dialogue = {
         },
         {
           label: 'Thoughts of results or people',
+          keywords:
+            'thoughts, thinking about, results, people, score, watching, losing, winning',
           remark: describeScores(
             'You do not need to be better than that on the day.',
           ),
@@ -108,8 +128,16 @@ export const competitionNerves: Dialogue = {
     duration: {
       text: 'How long does it last?',
       answers: [
-        { label: 'The first end or two', next: rehearsal },
-        { label: 'Most of the round', next: boxBreathing },
+        {
+          label: 'The first end or two',
+          keywords: 'first, an end, couple of ends, few arrows, at the start',
+          next: rehearsal,
+        },
+        {
+          label: 'Most of the round',
+          keywords: 'most, whole, entire, all day, all the way, throughout',
+          next: boxBreathing,
+        },
       ],
     },
   },

@@ -68,9 +68,14 @@ export const confidence: Dialogue = {
     first: {
       text: 'What do you doubt most?',
       answers: [
-        { label: 'My shot', next: 'shot' },
+        {
+          label: 'My shot',
+          keywords: 'my shot, form, technique, release',
+          next: 'shot',
+        },
         {
           label: 'Whether I am good enough',
+          keywords: 'good enough, not good enough, myself, ability, belong',
           remark: 'Plenty of good archers ask themselves that.',
           next: 'worth',
         },
@@ -79,8 +84,16 @@ export const confidence: Dialogue = {
     shot: {
       text: 'Which is closer?',
       answers: [
-        { label: 'I picture missing', next: imagery },
-        { label: 'It began with a change or a slump', next: easyWins },
+        {
+          label: 'I picture missing',
+          keywords: 'picture, imagine, missing',
+          next: imagery,
+        },
+        {
+          label: 'It began with a change or a slump',
+          keywords: 'change, slump, new bow, bad patch',
+          next: easyWins,
+        },
       ],
     },
     worth: {
@@ -88,11 +101,20 @@ export const confidence: Dialogue = {
       answers: [
         {
           label: 'Comparing myself with others',
+          keywords: 'compare, others, everyone else',
           remark: 'The only fair comparison is with yourself, some months ago.',
           next: evidenceLog,
         },
-        { label: 'Good days feel like luck', next: evidenceLog },
-        { label: 'The way I talk to myself', next: selfTalk },
+        {
+          label: 'Good days feel like luck',
+          keywords: 'luck, lucky, fluke',
+          next: evidenceLog,
+        },
+        {
+          label: 'The way I talk to myself',
+          keywords: 'talk to myself, self talk, tell myself, hard on myself',
+          next: selfTalk,
+        },
       ],
     },
   },

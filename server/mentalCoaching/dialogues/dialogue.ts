@@ -22,8 +22,17 @@ export interface Advice {
   action: MentalAction;
 }
 
+export const YES_KEYWORDS = 'yes, yeah, yep, of course, no problem';
+export const NO_KEYWORDS =
+  'no i, no it, no not, nope, nah, never, not really, not at all, i cant, i cannot';
+
 export interface Answer {
   label: string;
+  /**
+   * Comma-separated words and phrases that select this answer in typed text. Questions about
+   * pain or low mood have none, because a misread answer could withhold a referral.
+   */
+  keywords?: string;
   /** Shown before the next question. */
   remark?: Sentence;
   /** The id of a question, or the advice that ends the dialogue. */

@@ -1,6 +1,12 @@
 import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
-import { selectByBowType, type Advice, type Dialogue } from './dialogue';
+import {
+  NO_KEYWORDS,
+  YES_KEYWORDS,
+  selectByBowType,
+  type Advice,
+  type Dialogue,
+} from './dialogue';
 import {
   createAimOnlyAdvice,
   createProgrammeAdvice,
@@ -60,36 +66,62 @@ export const earlyRelease: Dialogue = {
       answers: [
         {
           label: 'Whenever I aim at a face',
+          keywords: 'face, gold, yellow, aim',
           remark: 'That points to the sight picture as the trigger.',
           next: 'duration',
         },
         {
           label: 'Only when scoring or tired',
+          keywords: 'scoring, tired, competition, tournament, match, pressure',
           remark: 'So the control is there, and it slips under load.',
           next: 'letDown',
         },
-        { label: 'Even on a bare boss', next: 'weight' },
+        {
+          label: 'Even on a bare boss',
+          keywords: 'bare, blank, eyes closed',
+          next: 'weight',
+        },
       ],
     },
     duration: {
       text: 'How long has it been going on?',
       answers: [
-        { label: 'A few days or weeks', next: aimAndLetDown },
-        { label: 'Months or years', next: programme },
+        {
+          label: 'A few days or weeks',
+          keywords: 'days, weeks, fortnight, recently, just started',
+          next: aimAndLetDown,
+        },
+        {
+          label: 'Months or years',
+          keywords: 'months, years, ages, forever, long time',
+          next: programme,
+        },
       ],
     },
     letDown: {
       text: 'When you feel the urge coming, can you still let down?',
       answers: [
-        { label: 'Yes, usually', next: commitStep },
-        { label: 'No, it goes anyway', next: programme },
+        { label: 'Yes, usually', keywords: YES_KEYWORDS, next: commitStep },
+        {
+          label: 'No, it goes anyway',
+          keywords: `${NO_KEYWORDS}, goes anyway`,
+          next: programme,
+        },
       ],
     },
     weight: {
       text: 'With no intention of shooting, can you hold full draw comfortably for seven seconds?',
       answers: [
-        { label: 'Yes, easily', next: programme },
-        { label: 'No, it is a strain', next: blankBale },
+        {
+          label: 'Yes, easily',
+          keywords: `${YES_KEYWORDS}, easy, easily`,
+          next: programme,
+        },
+        {
+          label: 'No, it is a strain',
+          keywords: `${NO_KEYWORDS}, strain, struggle, too heavy`,
+          next: blankBale,
+        },
       ],
     },
   },

@@ -78,23 +78,52 @@ export const focus: Dialogue = {
     first: {
       text: 'What takes your attention away?',
       answers: [
-        { label: 'Noise and other people', next: 'reaction' },
-        { label: 'My own thoughts', next: 'thoughts' },
+        {
+          label: 'Noise and other people',
+          keywords:
+            'noise, noisy, people, talking, chatting, crowd, other archers',
+          next: 'reaction',
+        },
+        {
+          label: 'My own thoughts',
+          keywords: 'thoughts, mind, my head, overthink, thinking about',
+          next: 'thoughts',
+        },
       ],
     },
     reaction: {
       text: 'When it catches you at full draw, what do you do?',
       answers: [
-        { label: 'I shoot anyway', next: letDownRule },
-        { label: 'I let down, but stay rattled', next: distractionEnds },
+        {
+          label: 'I shoot anyway',
+          keywords: 'anyway, carry on, keep going, just shoot',
+          next: letDownRule,
+        },
+        {
+          label: 'I let down, but stay rattled',
+          keywords: 'let down, come down, rattled',
+          next: distractionEnds,
+        },
       ],
     },
     thoughts: {
       text: 'What kind of thoughts?',
       answers: [
-        { label: 'Too much technique', next: cueWord },
-        { label: 'Work, school or home', next: parkThoughts },
-        { label: 'I just drift as time goes on', next: switchOn },
+        {
+          label: 'Too much technique',
+          keywords: 'technique, technical, form',
+          next: cueWord,
+        },
+        {
+          label: 'Work, school or home',
+          keywords: 'work, school, home, job, exams, family',
+          next: parkThoughts,
+        },
+        {
+          label: 'I just drift as time goes on',
+          keywords: 'drift, wander, daydream, bored',
+          next: switchOn,
+        },
       ],
     },
   },

@@ -1,6 +1,12 @@
 import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
-import { selectByBowType, type Advice, type Dialogue } from './dialogue';
+import {
+  NO_KEYWORDS,
+  YES_KEYWORDS,
+  selectByBowType,
+  type Advice,
+  type Dialogue,
+} from './dialogue';
 import {
   createAimOnlyAdvice,
   createProgrammeAdvice,
@@ -70,30 +76,63 @@ export const freezing: Dialogue = {
           'What sticks: getting the point to the gold, or letting the string go?',
       }),
       answers: [
-        { label: 'Getting to the middle', next: 'aimOnly' },
-        { label: 'Finishing the shot', next: 'stall' },
+        {
+          label: 'Getting to the middle',
+          keywords: 'middle, gold, centre, center, below, underneath',
+          next: 'aimOnly',
+        },
+        {
+          label: 'Finishing the shot',
+          keywords: 'finish, clicker, release, let go, trigger',
+          next: 'stall',
+        },
       ],
     },
     aimOnly: {
       text: 'If you know that you will not shoot, can you hold on the middle?',
       answers: [
-        { label: 'Yes, then I can', next: 'frequency' },
-        { label: 'No, not even then', next: programme },
+        { label: 'Yes, then I can', keywords: YES_KEYWORDS, next: 'frequency' },
+        {
+          label: 'No, not even then',
+          keywords: `${NO_KEYWORDS}, not even`,
+          next: programme,
+        },
       ],
     },
     frequency: {
       text: 'How many of your shots does it affect?',
       answers: [
-        { label: 'A few', next: aimAndLetDown },
-        { label: 'Most of them', next: programme },
+        {
+          label: 'A few',
+          keywords:
+            'few, some, sometimes, occasionally, now and then, not many',
+          next: aimAndLetDown,
+        },
+        {
+          label: 'Most of them',
+          keywords: 'most, all, every shot, every arrow, always',
+          next: programme,
+        },
       ],
     },
     stall: {
       text: 'What is happening while you hold?',
       answers: [
-        { label: 'I wait for a perfect aim', next: floatWatching },
-        { label: 'I pull but nothing moves', next: keepMoving },
-        { label: 'I dread the shot going', next: programme },
+        {
+          label: 'I wait for a perfect aim',
+          keywords: 'wait, perfect, aim',
+          next: floatWatching,
+        },
+        {
+          label: 'I pull but nothing moves',
+          keywords: 'pull, expand, nothing moves, nothing happens',
+          next: keepMoving,
+        },
+        {
+          label: 'I dread the shot going',
+          keywords: 'dread, scared, afraid, fear',
+          next: programme,
+        },
       ],
     },
   },

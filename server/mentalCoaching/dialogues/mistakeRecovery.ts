@@ -67,9 +67,15 @@ export const mistakeRecovery: Dialogue = {
     first: {
       text: 'How long does a bad arrow stay with you?',
       answers: [
-        { label: 'An end or two', next: 'reaction' },
+        {
+          label: 'An end or two',
+          keywords:
+            'an end, next end, couple of ends, few ends, few arrows, minutes',
+          next: 'reaction',
+        },
         {
           label: 'Hours or days',
+          keywords: 'hours, days, night, week',
           remark: 'That is a long time to carry one arrow.',
           next: 'priority',
         },
@@ -78,16 +84,36 @@ export const mistakeRecovery: Dialogue = {
     priority: {
       text: 'Which would help more right now?',
       answers: [
-        { label: 'Putting one behind me', next: review },
-        { label: 'Being ready for the next', next: 'reaction' },
+        {
+          label: 'Putting one behind me',
+          keywords: 'behind, forget, move on, get over',
+          next: review,
+        },
+        {
+          label: 'Being ready for the next',
+          keywords: 'ready, next, prepared',
+          next: 'reaction',
+        },
       ],
     },
     reaction: {
       text: 'What do you do straight after it?',
       answers: [
-        { label: 'I get angry', next: lineReset },
-        { label: 'I start changing things', next: closeShot },
-        { label: 'I chase the lost points', next: resetDrill },
+        {
+          label: 'I get angry',
+          keywords: 'angry, annoyed, furious, mad, frustrated, swear',
+          next: lineReset,
+        },
+        {
+          label: 'I start changing things',
+          keywords: 'change, fiddle, adjust, tinker',
+          next: closeShot,
+        },
+        {
+          label: 'I chase the lost points',
+          keywords: 'chase, make up, catch up, try harder',
+          next: resetDrill,
+        },
       ],
     },
   },

@@ -45,8 +45,8 @@ export const offTopic: Dialogue = {
     prepare: {
       text: 'How do you want to feel when you start?',
       answers: [
-        { label: 'Calmer', next: settle },
-        { label: 'Sharper', next: imagery },
+        { label: 'Calmer', keywords: 'calm, relaxed', next: settle },
+        { label: 'Sharper', keywords: 'sharp, focused, alert', next: imagery },
       ],
     },
     review: {
@@ -54,6 +54,7 @@ export const offTopic: Dialogue = {
       answers: [
         {
           label: 'It went well',
+          keywords: 'went well, good, great, not bad',
           next: createReview(
             'Write down what worked while you can still feel it.',
             'What worked:\n\nHow my best shots felt:\n',
@@ -61,6 +62,7 @@ export const offTopic: Dialogue = {
         },
         {
           label: 'It was hard',
+          keywords: 'hard, badly, awful, terrible, tough',
           next: createReview(
             'Take one lesson from it, and one thing that still went right.',
             'One thing that went right:\n\nOne thing to try next time:\n',

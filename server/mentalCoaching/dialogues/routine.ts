@@ -1,6 +1,12 @@
 import { DRILL_IDS } from '../../../core/training';
 import { describeEvent, describeScores } from './contextSentences';
-import { selectByBowType, type Advice, type Dialogue } from './dialogue';
+import {
+  NO_KEYWORDS,
+  YES_KEYWORDS,
+  selectByBowType,
+  type Advice,
+  type Dialogue,
+} from './dialogue';
 
 const eventSentence = describeEvent({
   near: 'Keep to this one change until it is over.',
@@ -63,9 +69,14 @@ export const routine: Dialogue = {
     first: {
       text: 'Could you say your steps aloud right now?',
       answers: [
-        { label: 'Yes, but I lose them', next: 'breakdown' },
+        {
+          label: 'Yes, but I lose them',
+          keywords: YES_KEYWORDS,
+          next: 'breakdown',
+        },
         {
           label: 'No, not really',
+          keywords: NO_KEYWORDS,
           remark: selectByBowType({
             recurve:
               'The recurve template gives you a start, from stance to clicker.',
@@ -81,15 +92,31 @@ export const routine: Dialogue = {
     need: {
       text: 'What do you need most before a shot?',
       answers: [
-        { label: 'To slow down', next: breathStep },
-        { label: 'A clear intention', next: imageryStep },
+        {
+          label: 'To slow down',
+          keywords: 'slow, calm, settle',
+          next: breathStep,
+        },
+        {
+          label: 'A clear intention',
+          keywords: 'clear, intention, focus, commit',
+          next: imageryStep,
+        },
       ],
     },
     breakdown: {
       text: 'Why do they get lost?',
       answers: [
-        { label: 'There are too many', next: cueWord },
-        { label: 'I feel hurried', next: timedEnds },
+        {
+          label: 'There are too many',
+          keywords: 'too many, too long, complicated',
+          next: cueWord,
+        },
+        {
+          label: 'I feel hurried',
+          keywords: 'hurry, rush, clock, timer',
+          next: timedEnds,
+        },
       ],
     },
   },
