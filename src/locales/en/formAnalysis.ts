@@ -35,7 +35,7 @@ export const formAnalysis = {
     preview: 'Camera picture with a framing guide',
     angle: 'Camera angle',
     angleHints: {
-      side: 'Best view: 3 m away, facing your chest, with head and feet in the picture.',
+      side: 'Best view: 3\u00a0m (10\u00a0ft) away, facing your chest, with head and feet in the picture.',
       front:
         'From the target side, well clear of the arrow. Nobody may stand there: use the timer.',
       rear: 'From behind your draw elbow, looking at the target, with head and feet in the picture.',

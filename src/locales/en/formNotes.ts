@@ -18,7 +18,7 @@ export const formNotes = {
     },
     advice: {
       stance:
-        'Stand the phone level, about 3 m away and facing your chest, with your head and feet in the picture.',
+        'Stand the phone level, about 3\u00a0m (10\u00a0ft) away and facing your chest, with your head and feet in the picture.',
       anchor:
         'Film facing your chest, at shoulder height, with your face and draw hand in clear view.',
       bowArm:

@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useProfile } from '../../../data/contexts';
+import { formatInstruction } from '../../../format/instructions';
 
 interface Props {
   stage: ProgrammeStage;
@@ -16,7 +17,7 @@ interface Props {
 
 export function CurrentStageCard({ stage, controlledCount }: Props) {
   const { t } = useTranslation();
-  const { bowType } = useProfile();
+  const { bowType, units } = useProfile();
   const progressText = t('mental.programme.streak', {
     number: controlledCount,
     total: CONTROLLED_SESSIONS_TO_ADVANCE,
@@ -39,10 +40,14 @@ export function CurrentStageCard({ stage, controlledCount }: Props) {
       <AppText variant="caption" color="mutedText">
         {progressText}
       </AppText>
-      <AppText>{t(`mental.programme.stages.${stage}.task`)}</AppText>
+      <AppText>
+        {formatInstruction(t(`mental.programme.stages.${stage}.task`), units)}
+      </AppText>
       <AppText>{t(`mental.programme.bowTips.${bowType}`)}</AppText>
       <AppText variant="button">{t('mental.programme.testHeading')}</AppText>
-      <AppText>{t(`mental.programme.stages.${stage}.test`)}</AppText>
+      <AppText>
+        {formatInstruction(t(`mental.programme.stages.${stage}.test`), units)}
+      </AppText>
     </Card>
   );
 }

@@ -8,6 +8,8 @@ import { Notice } from '../../../components/Notice';
 import { NumberedSteps } from '../../../components/NumberedSteps';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StatsLine } from '../../../components/StatsLine';
+import { useProfile } from '../../../data/contexts';
+import { formatInstruction } from '../../../format/instructions';
 import { joinParts } from '../../../format/text';
 import { SPACING } from '../../../theme';
 import { SKILL_ICONS } from './DrillRow';
@@ -22,6 +24,8 @@ export function DrillDetails({ drill }: Props) {
   const { title, purpose, equipment, steps, success, safety } = getDrillText(
     drill.id,
   );
+  const { units } = useProfile();
+  const formatText = (text: string) => formatInstruction(text, units);
   const glossaryEntries = listGlossaryEntries(drill);
 
   return (
@@ -42,10 +46,12 @@ export function DrillDetails({ drill }: Props) {
           formatWorkload(drill),
         ]}
       />
-      {safety !== undefined && <Notice tone="warning" message={safety} />}
+      {safety !== undefined && (
+        <Notice tone="warning" message={formatText(safety)} />
+      )}
       <SectionHeader title={t('training.drill.equipment')} />
       <Card>
-        <AppText>{equipment}</AppText>
+        <AppText>{formatText(equipment)}</AppText>
         <AppText variant="caption" color="mutedText">
           {joinParts(
             ...drill.bowTypes.map(bowType => t(`common.bowTypes.${bowType}`)),
@@ -54,10 +60,10 @@ export function DrillDetails({ drill }: Props) {
       </Card>
       <SectionHeader title={t('training.drill.steps')} />
       <Card>
-        <NumberedSteps steps={steps} />
+        <NumberedSteps steps={steps.map(formatText)} />
       </Card>
       <SectionHeader title={t('training.drill.success')} />
-      <Notice tone="success" message={success} />
+      <Notice tone="success" message={formatText(success)} />
       {glossaryEntries.length > 0 && (
         <>
           <SectionHeader title={t('training.drill.glossaryTitle')} />
