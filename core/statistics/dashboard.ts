@@ -139,6 +139,10 @@ export function buildDashboard(
   );
   const spansFormats = roundType === 'all';
   const selectedRounds = spansFormats ? rounds : (format?.rounds ?? []);
+  // A 3D end is one or two arrows at an unknown distance, so its variance would dominate the pool.
+  const targetRounds = selectedRounds.filter(
+    round => round.roundType !== 'threeD',
+  );
 
   return {
     roundTypes,
@@ -153,7 +157,9 @@ export function buildDashboard(
       ),
     roundCount: selectedRounds.length,
     hasEnoughData: selectedRounds.length >= MIN_ROUND_COUNT,
-    consistency: calculateConsistency(selectedRounds),
+    consistency: calculateConsistency(
+      targetRounds.length > 0 ? targetRounds : selectedRounds,
+    ),
     fatigue: calculateFatigue(selectedRounds),
     handicap: buildTrendSeries(rounds, 'handicap'),
     personalBests: (spansFormats

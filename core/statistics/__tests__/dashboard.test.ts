@@ -2,6 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import { range } from 'es-toolkit';
 import { createScoredRound } from '../../../dev/testing/scoredRounds';
 import {
+  create3dFormat,
   createCustomFormat,
   findCatalogueRound,
   getFormatKey,
@@ -54,6 +55,18 @@ test('incomplete, open and overfull rounds count only as arrows shot', () => {
     personalBests: [{ total: 480 }],
   });
   expect(dashboard.weeks.at(-1).scoredCount).toBe(300);
+});
+
+test('consistency never pools 3D rounds with target rounds', () => {
+  const rounds = [
+    createRound(0),
+    createScoredRound([[11], [8], [5]], create3dFormat(3, 1)).round,
+  ];
+  expect(getDashboard(rounds, { roundType: 'all' })).toMatchObject({
+    roundCount: 2,
+    consistency: 0,
+  });
+  expect(getDashboard(rounds, { roundType: 'threeD' }).consistency).toBe(3);
 });
 
 test('the average arrow keeps to one format, while the handicap spans them', () => {
