@@ -15,6 +15,7 @@ const SYNONYMS: Record<string, Record<string, string[]>> = {
   name: {
     1: ['i'],
     2: ['ii'],
+    5: ['five'],
     i: ['1'],
     ii: ['2'],
     iii: ['3'],

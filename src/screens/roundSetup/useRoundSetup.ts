@@ -99,9 +99,20 @@ export function useRoundSetup(defaults: RoundSetupDefaults) {
     form.changeValues({ setupId, ...(isPristine && getOptions(setupId)) });
   }
 
+  /** The latest custom round's location, unless the archer has chosen one. */
+  function isCustomRoundIndoor(): boolean {
+    const { roundType, isIndoor } = form.values;
+    const isPristine =
+      roundType !== 'custom' && isIndoor === (roundType === 'indoor18');
+    if (!isPristine) return isIndoor;
+    const referenceRound =
+      defaults.rounds.find(round => round.roundType === 'custom') ?? lastRound;
+    return referenceRound?.isIndoor ?? true;
+  }
+
   function selectRoundType(roundType: RoundType) {
     const isIndoor =
-      roundType === 'custom' ? form.values.isIndoor : roundType === 'indoor18';
+      roundType === 'custom' ? isCustomRoundIndoor() : roundType === 'indoor18';
     form.changeValues({ roundType, isIndoor, catalogueFormatId: null });
   }
 

@@ -9,6 +9,7 @@ test.each([
   ['saint george', 'st_george'],
   ['fita 18', 'wa18'],
   ['portsmouth 3 spot', 'portsmouth_triple'],
+  ['five spot', 'worcester_5_centre'],
   ['vegas300', 'vegas_300'],
   ['wa 720 barebow 50', 'wa720_50_b'],
 ])('"%s" finds %s first', (query, formatId) => {
