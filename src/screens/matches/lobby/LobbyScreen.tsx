@@ -12,6 +12,7 @@ import { StatTiles } from '../../../components/StatTiles';
 import { useProfile } from '../../../data/contexts';
 import { formatPercent } from '../../../format/quantities';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { useIsOnline } from '../../../platform/useIsOnline';
 import { SPACING } from '../../../theme';
 import { MatchRow } from './MatchRow';
 import { findLastTarget } from './targetPresets';
@@ -26,6 +27,7 @@ export function LobbyScreen({ opponentType, children }: Props) {
   const { t } = useTranslation();
   const profile = useProfile();
   const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
   const { historyQuery, record, sections, loadNextPage } =
     useMatchList(opponentType);
   const { winCount = 0, lossCount = 0 } = record ?? {};
@@ -42,6 +44,7 @@ export function LobbyScreen({ opponentType, children }: Props) {
       footer={
         <Button
           label={t(`matches.list.create.${opponentType}`)}
+          isDisabled={!isOnline}
           onPress={() =>
             navigation.navigate('MatchSetup', { opponentType, lastTarget })
           }
