@@ -51,6 +51,16 @@ test('a new mark starts from the predicted distance, in the unit of the newest m
   await expect(phone.getButton(/^60\syd/)).toBeVisible();
 });
 
+test('scoring shows the sight mark for the distance', async ({
+  garagePhone: phone,
+}) => {
+  await phone.tapButton(/^Sight marks/);
+  await addMarks(phone, { 10: '2', 30: '4' });
+  await phone.openTab('Home');
+  await phone.startRound();
+  await expectTexts(phone, /18\sm\s·\sMark\s≈\s2\.8$/);
+});
+
 test('acceptance 6: 3 m/s from 3 o’clock at 70 m drifts 23.1 cm, or 23 clicks', async ({
   phone,
 }) => {

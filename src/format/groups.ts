@@ -36,7 +36,7 @@ export function formatGrouping(
   );
 }
 
-/** "Group 9.0 cm wide, 12.9 cm high"; null on a target of unknown size. */
+/** "90% group 9.0 cm wide, 12.9 cm high"; null on a target of unknown size. */
 export function formatGroupSize(
   fit: GroupFit,
   { faceDiameterCm }: Stage,

@@ -43,9 +43,10 @@ export const rounds = {
   maxScore: 'Out\u00a0of\u00a0{{max}}',
   outOf: '/ {{max}}',
   xCount: '{{count}}\u00a0X',
+  sightMark: 'Mark\u00a0{{mark}}',
   couldBeChance: 'Could be chance',
   grouping: {
-    size: 'Group {{width}} wide, {{height}} high',
+    size: '90% group {{width}} wide, {{height}} high',
     spread: 'Spread {{spread}}',
     relativeSpread: '{{percent}}% of the target',
     bias: 'Bias {{direction}}',
@@ -126,7 +127,7 @@ export const rounds = {
     prediction: '≈ {{score}}',
     predictionHint: 'Scores are predicted from your handicap of {{handicap}}.',
     recent: 'Recent',
-    matches: 'Matches',
+    matches: 'Matching rounds',
     sections: {
       worldArchery: 'World Archery',
       archeryGbIndoor: 'Archery GB indoor',

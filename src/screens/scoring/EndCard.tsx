@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { EndArrows } from '../../components/scorecard/EndArrows';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
-import { formatEndPosition } from './scoringText';
+import { useEndPosition } from './useEndPosition';
 import type { Scoring } from './useScoring';
 
 /** The end that the face shows, with steps to the other ends. */
@@ -14,6 +14,7 @@ export function EndCard({ round, scorecard, editor }: Scoring) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { viewedRow: row } = editor;
+  const position = useEndPosition(round, row);
 
   return (
     <View style={styles.card}>
@@ -25,8 +26,13 @@ export function EndCard({ round, scorecard, editor }: Scoring) {
           isDisabled={row.rowIndex === 0}
           onPress={() => editor.showRow(row.rowIndex - 1)}
         />
-        <AppText variant="stats" maxFontSizeMultiplier={1.15}>
-          {formatEndPosition(round, row)}
+        <AppText
+          variant="stats"
+          maxFontSizeMultiplier={1.15}
+          isCentered
+          style={styles.position}
+        >
+          {position}
         </AppText>
         <IconButton
           icon={ChevronRight}
@@ -68,6 +74,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  position: { flex: 1 },
   arrowRow: {
     paddingLeft: SPACING.sm,
     paddingRight: SPACING.md,

@@ -7,7 +7,8 @@ import { ToastOutlet } from '../../components/overlays/ToastProvider';
 import { ScorecardList } from '../../components/scorecard/ScorecardList';
 import { StatsLine } from '../../components/StatsLine';
 import { RADIUS } from '../../theme';
-import { formatEditingHint, formatEndPosition } from './scoringText';
+import { formatEditingHint } from './scoringText';
+import { useEndPosition } from './useEndPosition';
 import type { Scoring } from './useScoring';
 
 export function KeypadInput({ round, scorecard, editor }: Scoring) {
@@ -16,9 +17,8 @@ export function KeypadInput({ round, scorecard, editor }: Scoring) {
   const { rows, nextRow } = scorecard;
   const { selection, inputRow } = editor;
   const editingHint = formatEditingHint(scorecard, editor);
-  const statusText = nextRow
-    ? formatEndPosition(round, nextRow)
-    : t('scoring.fullHint');
+  const position = useEndPosition(round, nextRow ?? inputRow);
+  const statusText = nextRow ? position : t('scoring.fullHint');
 
   function scrollToInputRow() {
     listRef.current?.scrollToIndex({
