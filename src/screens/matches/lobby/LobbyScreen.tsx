@@ -42,13 +42,19 @@ export function LobbyScreen({ opponentType, children }: Props) {
       title={t(`matches.titles.${opponentType}`)}
       layout="fixed"
       footer={
-        <Button
-          label={t(`matches.list.create.${opponentType}`)}
-          isDisabled={!isOnline}
-          onPress={() =>
-            navigation.navigate('MatchSetup', { opponentType, lastTarget })
-          }
-        />
+        !historyQuery.error && (
+          <Button
+            label={t(
+              isOnline
+                ? `matches.list.create.${opponentType}`
+                : 'common.needsConnection',
+            )}
+            isDisabled={!isOnline}
+            onPress={() =>
+              navigation.navigate('MatchSetup', { opponentType, lastTarget })
+            }
+          />
+        )
       }
     >
       <QueryContent query={historyQuery}>
