@@ -28,13 +28,19 @@ import {
 } from './roundSelection';
 import { MIN_ROUND_COUNT } from './trend';
 import { buildTrendSeries, type TrendSeries } from './trendSeries';
-import { calculateWeeklyVolume, type WeekVolume } from './weeklyVolume';
+import {
+  calculateWeeklyVolume,
+  type DatedArrowCount,
+  type WeekVolume,
+} from './weeklyVolume';
 
 /** One archer's records, in any order. */
 interface DashboardRecords {
   rounds: readonly Round[];
   goals: readonly Goal[];
   arrowLogs: readonly ArrowLog[];
+  /** Omitted for a coach, who has no access to plans. */
+  doneSessions?: readonly DatedArrowCount[];
 }
 
 export type FormatOption = Omit<FormatRounds, 'rounds'>;
@@ -168,7 +174,12 @@ export function buildDashboard(
     )
       .flatMap(formatRounds => findBestRound(formatRounds) ?? [])
       .sort(compareNewestFirst),
-    weeks: calculateWeeklyVolume(records.rounds, records.arrowLogs, now),
+    weeks: calculateWeeklyVolume(
+      records.rounds,
+      records.arrowLogs,
+      now,
+      records.doneSessions,
+    ),
   };
 }
 

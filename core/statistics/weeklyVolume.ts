@@ -1,11 +1,13 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { range, sumBy } from 'es-toolkit';
+import { groupBy, mapValues, range, sumBy } from 'es-toolkit';
 import { toCalendarDate } from '../calendarDate';
 import type { ArrowLog } from '../protocol/entities/dashboard';
 import type { Round } from '../protocol/entities/round';
 
 const WEEK_COUNT = 12;
+
+export type DatedArrowCount = Pick<ArrowLog, 'date' | 'arrowCount'>;
 
 export interface WeekVolume {
   /** The calendar date of the Monday. */
@@ -19,11 +21,35 @@ export function getVolumeStart(now: Date): Date {
   return addWeeks(startOfISOWeek(now), 1 - WEEK_COUNT);
 }
 
+export function sumArrowsByDate(
+  entries: readonly DatedArrowCount[],
+): Record<string, number> {
+  return mapValues(
+    groupBy(entries, entry => entry.date),
+    dateEntries => sumBy(dateEntries, entry => entry.arrowCount),
+  );
+}
+
+/** The arrows of `doneSessions` beyond those that were scored or logged on the same date. */
+export function listUnrecordedArrows(
+  doneSessions: readonly DatedArrowCount[],
+  recordedCounts: readonly DatedArrowCount[],
+): DatedArrowCount[] {
+  const countsByDate = sumArrowsByDate(recordedCounts);
+  return Object.entries(sumArrowsByDate(doneSessions)).map(
+    ([date, arrowCount]) => ({
+      date,
+      arrowCount: Math.max(0, arrowCount - (countsByDate[date] ?? 0)),
+    }),
+  );
+}
+
 /** The arrows shot in each of the 12 weeks up to `now`, in unfinished rounds too. */
 export function calculateWeeklyVolume(
   rounds: readonly Pick<Round, 'startedAt' | 'arrowCount'>[],
-  arrowLogs: readonly Pick<ArrowLog, 'date' | 'arrowCount'>[],
+  arrowLogs: readonly DatedArrowCount[],
   now: Date,
+  doneSessions: readonly DatedArrowCount[] = [],
 ): WeekVolume[] {
   const start = getVolumeStart(now);
   const startTimestamp = start.toISOString();
@@ -33,6 +59,10 @@ export function calculateWeeklyVolume(
       date: toCalendarDate(new Date(startedAt)),
       arrowCount,
     }));
+  const unscoredLogs = [
+    ...arrowLogs,
+    ...listUnrecordedArrows(doneSessions, [...roundLogs, ...arrowLogs]),
+  ];
 
   return range(WEEK_COUNT).map(weekIndex => {
     const startDate = toCalendarDate(addWeeks(start, weekIndex));
@@ -44,7 +74,7 @@ export function calculateWeeklyVolume(
     return {
       startDate,
       scoredCount: countArrows(roundLogs),
-      unscoredCount: countArrows(arrowLogs),
+      unscoredCount: countArrows(unscoredLogs),
     };
   });
 }

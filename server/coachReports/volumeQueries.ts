@@ -1,5 +1,5 @@
 import { and, between, eq } from 'drizzle-orm';
-import { chunk, groupBy, mapValues, sum, sumBy } from 'es-toolkit';
+import { chunk, sum } from 'es-toolkit';
 import {
   addCalendarDays,
   getDateAtOffset,
@@ -10,6 +10,7 @@ import {
   DAYS_PER_WEEK,
   getOffsetTimestamp,
 } from '../../core/durations';
+import { listUnrecordedArrows, sumArrowsByDate } from '../../core/statistics';
 import type { Queryable } from '../db/database';
 import { arrowLogs } from '../db/schema/dashboard';
 import { rounds } from '../db/schema/rounds';
@@ -22,13 +23,6 @@ export interface ArcherContext {
   accountId: string;
   now: Date;
   utcOffsetMin: number;
-}
-
-function sumArrowsByDate(entries: { date: string; arrowCount: number }[]) {
-  return mapValues(
-    groupBy(entries, entry => entry.date),
-    dateEntries => sumBy(dateEntries, entry => entry.arrowCount),
-  );
 }
 
 /** The arrows of each of the four weeks that end today, oldest first. */
@@ -71,17 +65,19 @@ export async function selectWeeklyArrowCounts(
       ),
     );
 
-  const recordedCounts = sumArrowsByDate([
+  const recordedCounts = [
     ...logs,
     ...scoredRounds.map(({ startedAt, arrowCount }) => ({
       date: getDateAtOffset(new Date(startedAt), utcOffsetMin),
       arrowCount,
     })),
+  ];
+  const countsByDate = sumArrowsByDate([
+    ...recordedCounts,
+    ...listUnrecordedArrows(sessions, recordedCounts),
   ]);
-  const sessionCounts = sumArrowsByDate(sessions);
-  // A session's arrows may also have been scored or logged, so the larger figure counts.
-  const dailyCounts = listDatesBetween(firstDate, today).map(date =>
-    Math.max(recordedCounts[date] ?? 0, sessionCounts[date] ?? 0),
+  const dailyCounts = listDatesBetween(firstDate, today).map(
+    date => countsByDate[date] ?? 0,
   );
   return chunk(dailyCounts, DAYS_PER_WEEK).map(sum);
 }

@@ -185,6 +185,26 @@ test('a week starts at local midnight on Monday', () => {
   ]);
 });
 
+test('a done session adds the arrows that were neither scored nor logged on its date', () => {
+  const rounds = [
+    createRound(0, { startedAt: new Date(2026, 5, 15, 9).toISOString() }),
+  ];
+  const arrowLogs = [
+    { date: '2026-06-13', arrowCount: 100 },
+    { date: '2026-06-15', arrowCount: 12 },
+  ];
+  const doneSessions = ['2026-06-13', '2026-06-14', '2026-06-15'].map(date => ({
+    date,
+    arrowCount: 90,
+  }));
+  expect(
+    getDashboard(rounds, {}, { arrowLogs, doneSessions }).weeks.slice(-2),
+  ).toEqual([
+    { startDate: '2026-06-08', scoredCount: 0, unscoredCount: 190 },
+    { startDate: '2026-06-15', scoredCount: 60, unscoredCount: 30 },
+  ]);
+});
+
 test('a long history is drawn with at most 100 points', () => {
   const { averageArrow } = getDashboard(
     range(250).map(daysAgo => createRound(daysAgo)),

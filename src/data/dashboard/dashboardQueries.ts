@@ -45,16 +45,18 @@ export function createDashboardQuery(
 ): LocalQuery<{ dashboard: Dashboard; plots: PlotAnalysis }> {
   return {
     key: ['dashboard', filter, maxPlottedRoundCount, toCalendarDate(now)],
-    entities: ['round', 'goal', 'arrowLog'],
+    entities: ['round', 'goal', 'arrowLog', 'planSession'],
     async readData(records) {
       const volumeStartDate = toCalendarDate(getVolumeStart(now));
-      const [rounds, goals, arrowLogs] = await Promise.all([
+      const [rounds, goals, arrowLogs, sessions] = await Promise.all([
         records.listRecordsSince('round'),
         records.listRecords('goal'),
         records.listRecordsSince('arrowLog', volumeStartDate),
+        records.listRecordsSince('planSession', volumeStartDate),
       ]);
+      const doneSessions = sessions.filter(({ status }) => status === 'done');
       const dashboard = buildDashboard(
-        { rounds, goals, arrowLogs },
+        { rounds, goals, arrowLogs, doneSessions },
         filter,
         now,
       );
