@@ -44,6 +44,8 @@ const jobProgressSchema = analysisProgressSchema.extend({
 const reportSummarySchema = z.object({
   analysedAt: timestampSchema,
   scores: checkpointScoresSchema,
+  /** Whether no shot of the clip has a hold. */
+  isSnapShot: z.boolean(),
   /** The first shot at full draw. */
   anchorPose: visiblePoseSchema,
 });

@@ -120,4 +120,8 @@ test('snap shot', async ({ openPhone, createAccount }, testInfo) => {
   await waitForReport(phone);
   await scrollToTop(phone.getButton('Move release'));
   await captureScreen(phone, 'form-report-snap-shot');
+  await phone.tapButton('Back');
+  await phone.tapButton(/^Form reports/);
+  await phone.getText('Work on: Anchor (no hold)').waitFor();
+  await captureScreen(phone, 'form-reports-snap-shot');
 });

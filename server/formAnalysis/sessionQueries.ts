@@ -1,4 +1,6 @@
-import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
+import type { FormNote } from '../../core/formAnalysis';
+import { isSnapShotNote } from '../../core/formReplay';
 import { ServiceError } from '../../core/protocol/errors';
 import type { FormReport, FormSession } from '../../core/protocol/formSessions';
 import { getReadAccess, type ReadAccess } from '../auth/accessPolicy';
@@ -15,6 +17,9 @@ const HISTORY_LENGTH = 19;
 const SUMMARY_COLUMNS = {
   analysedAt: formReports.analysedAt,
   scores: formReports.scores,
+  isSnapShot: sql`${formReports.notes}`.mapWith((notes: FormNote[]) =>
+    notes.some(isSnapShotNote),
+  ),
   anchorPose: formReports.anchorPose,
 };
 

@@ -236,6 +236,24 @@ describeWithFfmpeg('the analysis job', () => {
     );
   });
 
+  test('the session list marks a snap shot', async () => {
+    await createReport();
+    await uploadClip(account, clip);
+    const notes = [
+      { kind: 'notVisible', checkpoint: 'anchor', cause: 'noHold' },
+    ];
+    await runQueuedJobs(async () => ({
+      ...readyResult,
+      analysis: { ...readyResult.analysis, notes },
+    }));
+
+    const { body } = await account.sendRequest('GET /form-sessions');
+    expect(body.sessions.map(({ summary }) => summary.isSnapShot)).toEqual([
+      true,
+      false,
+    ]);
+  });
+
   test('the replay is private, has no metadata, and supports Range', async () => {
     const videoUrl = await getVideoUrl(await createReport());
     const { headers, rawPayload } = await requestReplay(videoUrl);

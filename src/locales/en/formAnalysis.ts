@@ -66,6 +66,7 @@ export const formAnalysis = {
     emptyMessage: 'Each filmed shot appears here with its replay and scores.',
     film: 'Film a shot',
     priority: 'Work on: {{checkpoint}} ({{score}}/100)',
+    snapShot: 'Work on: Anchor (no hold)',
     noPriority: 'No weak checkpoint',
     partial: 'Only partly scored',
     failed: 'Could not be analysed',
@@ -171,6 +172,7 @@ export const formAnalysis = {
       comparison: 'Compare',
     },
     earlierShot: 'Earlier shot, drawn dashed at anchor',
+    scoreChange: '{{checkpoint}}\u00A0{{earlier}}\u00A0→\u00A0{{current}}',
     noEarlierShot:
       'There is no earlier shot from this angle to compare with yet.',
   },

@@ -25,6 +25,8 @@ interface Props {
 function describeOutcome(session: DisplayedSession): [string, keyof Colors] {
   const { summary, status } = session;
   if (summary && status !== 'analysing') {
+    if (summary.isSnapShot)
+      return [i18n.t('formAnalysis.reports.snapShot'), 'warning'];
     const priority = findPriority(summary.scores);
     if (!priority) {
       const isFullView =

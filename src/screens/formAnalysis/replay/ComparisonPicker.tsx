@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { CHECKPOINTS } from '../../../../core/formAnalysis';
 import { AppText } from '../../../components/AppText';
 import { SelectField } from '../../../components/form/SelectField';
+import { StatsLine } from '../../../components/StatsLine';
 import type { Comparison } from './useComparison';
 
 export function ComparisonPicker({
   earlierShots,
   selectedShot,
   selectShot,
+  currentScores,
 }: Comparison) {
   const { t } = useTranslation();
   if (!selectedShot) {
@@ -16,15 +19,28 @@ export function ComparisonPicker({
       </AppText>
     );
   }
+  const scoreChanges = CHECKPOINTS.flatMap(checkpoint => {
+    const earlier = selectedShot.scores?.[checkpoint] ?? null;
+    const current = currentScores[checkpoint];
+    if (earlier === null || current === null) return [];
+    return t('formAnalysis.replay.scoreChange', {
+      checkpoint: t(`formAnalysis.checkpoints.${checkpoint}`),
+      earlier,
+      current,
+    });
+  });
   return (
-    <SelectField
-      label={t('formAnalysis.replay.earlierShot')}
-      options={earlierShots.map(shot => shot.id)}
-      value={selectedShot.id}
-      getOptionLabel={id =>
-        earlierShots.find(shot => shot.id === id)?.label ?? ''
-      }
-      onChange={selectShot}
-    />
+    <>
+      <SelectField
+        label={t('formAnalysis.replay.earlierShot')}
+        options={earlierShots.map(shot => shot.id)}
+        value={selectedShot.id}
+        getOptionLabel={id =>
+          earlierShots.find(shot => shot.id === id)?.label ?? ''
+        }
+        onChange={selectShot}
+      />
+      {scoreChanges.length > 0 && <StatsLine parts={scoreChanges} />}
+    </>
   );
 }

@@ -22,10 +22,11 @@ export function useComparison(
   const earlierShots = useMemo(() => {
     const currentPose = getPose(report, getFullDrawTime(shot));
     return [
-      ...report.history.map(({ sessionId, createdAt, anchorPose }) => ({
+      ...report.history.map(({ sessionId, createdAt, anchorPose, scores }) => ({
         id: sessionId,
         label: formatClipTime(createdAt, clock.getNow()),
         pose: alignPose(anchorPose, currentPose),
+        scores,
       })),
       ...report.shots.slice(0, shotIndex).map((earlierShot, index) => ({
         id: String(index),
@@ -34,6 +35,8 @@ export function useComparison(
           getPose(report, getFullDrawTime(earlierShot)),
           currentPose,
         ),
+        // The shots of one clip are scored together.
+        scores: null,
       })),
     ]
       .filter(({ pose }) => pose !== null)
@@ -45,6 +48,7 @@ export function useComparison(
     selectedShot:
       earlierShots.find(({ id }) => id === selectedId) ?? earlierShots[0],
     selectShot,
+    currentScores: report.scores,
   };
 }
 
