@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AMBER_SECONDS, type EndTiming } from '../../../../core/training';
 import { AppText } from '../../../components/AppText';
-import { EqualColumns } from '../../../components/EqualColumns';
 import { formatQuantity } from '../../../format/quantities';
 import { RADIUS, SIGNAL_SWATCHES, SPACING } from '../../../theme';
 
@@ -21,7 +20,7 @@ export function TimingPreview({ timing }: Props) {
   ] as const;
 
   return (
-    <EqualColumns>
+    <View style={styles.lights}>
       {lights.map(([light, seconds]) => {
         const { fill, foreground: color } = SIGNAL_SWATCHES[light];
         return (
@@ -35,13 +34,15 @@ export function TimingPreview({ timing }: Props) {
           </View>
         );
       })}
-    </EqualColumns>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  lights: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
   light: {
-    flexGrow: 1,
+    flex: 1,
+    justifyContent: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.xl,
     paddingHorizontal: SPACING.xs,
