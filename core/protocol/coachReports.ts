@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { checkpointScoresSchema } from '../formAnalysis';
 import { defineEndpoint } from './endpoint';
+import { BOW_TYPES } from './entities/profile';
 import { stageSchema } from './entities/round';
 import { drillIdSchema, prioritySchema } from './entities/training';
 import { timeZoneSchema } from './plans';
@@ -80,6 +81,8 @@ const reportBodySchema = z.object({
   findings: z.array(findingSchema),
   /** Shown when there are no findings. */
   overviewChart: chartSchema.nullable(),
+  /** The bow that the advice and the drills are for. */
+  bowType: z.enum(BOW_TYPES),
   drillIds: z.array(drillIdSchema),
   target: targetSchema.nullable(),
   followUp: followUpSchema.nullable(),

@@ -55,6 +55,7 @@ export function createEvidence(rounds: readonly SimulatedRound[]): Evidence {
     rounds: rounds.map(({ fields, ends }) => ({
       ...fields,
       ...tallyRound(fields.stages, ends),
+      bowType: null,
       ends,
     })),
     matches: [],

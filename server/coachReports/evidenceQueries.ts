@@ -1,4 +1,13 @@
-import { and, between, desc, eq, gte, lt, sql } from 'drizzle-orm';
+import {
+  and,
+  between,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  lt,
+  sql,
+} from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
 import { getRoundCompletion } from '../../core/scoring';
@@ -9,6 +18,7 @@ import type {
 import { getProfile } from '../account/profileQueries';
 import { equalsAny, type Queryable } from '../db/database';
 import { formReports, formSessions } from '../db/schema/formAnalysis';
+import { bowSetups } from '../db/schema/garage';
 import { ends, rounds } from '../db/schema/rounds';
 import { listRecentMatchArrows } from '../matches/matchArrows';
 import { isLiveRecordOf } from '../sync/liveRecords';
@@ -35,8 +45,15 @@ async function selectRecentRounds(
   { accountId, now }: ArcherContext,
 ): Promise<EvidenceRound[]> {
   const closedRounds = await database
-    .select()
+    .select({ ...getTableColumns(rounds), bowType: bowSetups.bowType })
     .from(rounds)
+    .leftJoin(
+      bowSetups,
+      and(
+        isLiveRecordOf(bowSetups, accountId),
+        eq(bowSetups.id, rounds.setupId),
+      ),
+    )
     .where(
       and(
         isLiveRecordOf(rounds, accountId),

@@ -1,9 +1,12 @@
 import { compact, orderBy, sumBy } from 'es-toolkit';
 import type {
+  CoachChart,
   CoachReportBody,
   CoachTarget,
   Finding,
 } from '../../protocol/coachReports';
+import type { BowType } from '../../protocol/entities/profile';
+import { getTargetKey } from '../../scoring';
 import { calculateConsistency } from '../../statistics';
 import { listPriorityDrills } from '../drills/drillLibrary';
 import { PRIORITIES, type Priority } from '../topics';
@@ -96,6 +99,20 @@ function createTarget(
   };
 }
 
+/** The bow of the latest round that `chart` draws on, or the profile's if that has no setup. */
+function selectBowType(
+  { rounds, archer }: Evidence,
+  chart: CoachChart,
+): BowType {
+  if (chart.kind === 'form') return archer.bowType;
+  const chartedRounds = rounds.filter(
+    ({ stages }) =>
+      chart.kind !== 'face' ||
+      stages.map(getTargetKey).includes(getTargetKey(chart.stage)),
+  );
+  return chartedRounds.at(-1)?.bowType ?? archer.bowType;
+}
+
 /** Idempotent: with the same `evidence` and its own result as `previous`, it returns that result. */
 export function buildCoachReport(
   evidence: Evidence,
@@ -131,6 +148,7 @@ export function buildCoachReport(
     ? 'noClearFault'
     : 'tooLittleData';
   const arrowCount = countArrows(evidence);
+  const bowType = best ? selectBowType(evidence, best.chart) : archer.bowType;
 
   return {
     verdict: best ? 'priority' : verdictWithoutPriority,
@@ -141,8 +159,11 @@ export function buildCoachReport(
     consistency: calculateConsistency(rounds),
     findings: candidates.map(toFinding),
     overviewChart: rounds.length > 0 ? createEndsChart(rounds) : null,
+    bowType,
     drillIds: best
-      ? listPriorityDrills(best.priority, archer).map(drill => drill.id)
+      ? listPriorityDrills(best.priority, { ...archer, bowType }).map(
+          drill => drill.id,
+        )
       : [],
     target: isTargetKept ? followUp.target : newTarget,
     followUp: isFollowUpCurrent ? followUp : earlierFollowUp,

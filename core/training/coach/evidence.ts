@@ -1,6 +1,7 @@
 import { mapValues, meanBy, sumBy } from 'es-toolkit';
 import { CHECKPOINTS, type CheckpointScores } from '../../formAnalysis';
 import type { CoachChart, CoachReportBody } from '../../protocol/coachReports';
+import type { BowType } from '../../protocol/entities/profile';
 import type { Round, Stage, StageTally } from '../../protocol/entities/round';
 import {
   getMaxArrowValue,
@@ -20,6 +21,8 @@ export interface EvidenceRound extends Pick<
   | 'arrowCount'
   | 'sightMoveArrowCounts'
 > {
+  /** Of the round's setup; null without one. */
+  bowType: BowType | null;
   ends: readonly ScoredEnd[];
 }
 

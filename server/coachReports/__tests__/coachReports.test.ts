@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getDateAtOffset } from '../../../core/calendarDate';
 import { DAY_MS } from '../../../core/durations';
+import { BLANK_SETUP_FIELDS } from '../../../core/protocol/entities/garage';
 import { createRandomGenerator } from '../../../core/random';
+import { DRILL_IDS } from '../../../core/training';
 import { saveRounds } from '../../../dev/demo/saveRounds';
 import { simulateDailyRounds } from '../../../dev/demo/simulateEvidence';
 import { startTestBackend } from '../../../dev/testing/testBackend';
@@ -57,6 +59,31 @@ test('simultaneous and repeated requests give one report', async () => {
     first.id,
     first.id,
   ]);
+});
+
+test("the advice and drills are for the rounds' setup, or for the profile's bow without one", async () => {
+  const client = await createClient([]);
+  const setupId = randomUUID();
+  await client.writeRecords(writer =>
+    upsertRecord(writer, 'bowSetup', setupId, {
+      ...BLANK_SETUP_FIELDS,
+      name: 'Field bow',
+      bowType: 'barebow',
+      createdAt: backend.dependencies.getNow().toISOString(),
+    }),
+  );
+  const rounds = simulateRounds({ fault: OFFSET });
+  for (const { fields } of rounds) fields.setupId = setupId;
+  await client.saveRounds(rounds);
+  expect((await client.requestReport()).body).toMatchObject({
+    bowType: 'barebow',
+    drillIds: expect.arrayContaining([DRILL_IDS.crawlLadder]),
+  });
+
+  await client.writeRecords(writer =>
+    deleteRecord(writer, 'bowSetup', setupId),
+  );
+  expect((await client.requestReport()).body.bowType).toBe('recurve');
 });
 
 test("deleted and incomplete rounds, and another account's, are no evidence", async () => {

@@ -1,3 +1,4 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import type {
   CoachReportBody,
@@ -6,6 +7,7 @@ import type {
 import { getDrill } from '../../../../core/training';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StatTiles } from '../../../components/StatTiles';
@@ -50,7 +52,14 @@ export function CoachReportView({ report }: Props) {
   return (
     <>
       {finding && <PriorityCard finding={finding} />}
-      {verdict !== 'priority' && (
+      {verdict !== 'priority' && roundCount === 0 && (
+        <EmptyState
+          icon={Sparkles}
+          title={t(`training.coach.verdicts.${verdict}.title`)}
+          message={t(`training.coach.verdicts.${verdict}.message`)}
+        />
+      )}
+      {verdict !== 'priority' && roundCount > 0 && (
         <Card>
           <AppText role="heading" variant="title">
             {t(`training.coach.verdicts.${verdict}.title`)}
@@ -78,7 +87,7 @@ export function CoachReportView({ report }: Props) {
           </Card>
           <SectionHeader title={t('training.coach.whatToDo')} />
           <Card>
-            <AppText>{formatAdvice(finding.priority, profile)}</AppText>
+            <AppText>{formatAdvice(finding.priority, report.bowType)}</AppText>
           </Card>
           {report.drillIds.map(drillId => (
             <DrillRow key={drillId} drill={getDrill(drillId)} />

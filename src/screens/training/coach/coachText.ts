@@ -2,7 +2,10 @@ import type {
   CoachChart,
   Finding,
 } from '../../../../core/protocol/coachReports';
-import type { Profile } from '../../../../core/protocol/entities/profile';
+import type {
+  BowType,
+  Profile,
+} from '../../../../core/protocol/entities/profile';
 import { getDirection } from '../../../../core/scoring';
 import type { Priority } from '../../../../core/training';
 import { formatLength, formatPercent } from '../../../format/quantities';
@@ -60,7 +63,7 @@ export function formatEvidence(
   });
 }
 
-export function formatAdvice(priority: Priority, { bowType }: Profile): string {
+export function formatAdvice(priority: Priority, bowType: BowType): string {
   return priority === 'offCentre' && bowType === 'barebow'
     ? i18n.t('training.coach.priorities.offCentre.barebowAdvice')
     : i18n.t(`training.coach.priorities.${priority}.advice`);
