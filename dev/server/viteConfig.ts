@@ -22,25 +22,35 @@ const LIBRARY_OPTIONS = {
   shimMissingExports: true,
 } as const;
 
-/** Compiles worklets as babel.config.js does for the phone. */
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: {
-      id: { include: /\.tsx?$/, exclude: /node_modules/ },
-      code: /react-native-(reanimated|gesture-handler)/,
+/** Compiles the worklets of the modules that match `idPattern`, as babel.config.js does for the phone. */
+function createWorkletsPlugin(idPattern: RegExp): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: {
+        id: idPattern,
+        code: /react-native-(reanimated|gesture-handler)/,
+      },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          configFile: false,
+          retainLines: true,
+          plugins: ['react-native-worklets/plugin'],
+        });
+        return { code: result?.code ?? code, map: null };
+      },
     },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        configFile: false,
-        retainLines: true,
-        plugins: ['react-native-worklets/plugin'],
-      });
-      return { code: result?.code ?? code, map: null };
-    },
-  },
-};
+  };
+}
+
+const projectWorkletsPlugin = createWorkletsPlugin(
+  /^(?!.*node_modules).*\.tsx?$/,
+);
+// Without its worklets, the library's backdrop passes pointer events to the screen behind it.
+const bottomSheetWorkletsPlugin = createWorkletsPlugin(
+  /@gorhom\/bottom-sheet\/.*\.js$/,
+);
 
 export function createViteConfig(
   mode: 'development' | 'production',
@@ -52,7 +62,7 @@ export function createViteConfig(
     logLevel: 'error',
     root: path.join(PROJECT_DIRECTORY, 'dev'),
     cacheDir: path.join(PROJECT_DIRECTORY, '.data/cache/vite'),
-    plugins: [workletsPlugin],
+    plugins: [projectWorkletsPlugin, bottomSheetWorkletsPlugin],
     define: {
       __DEV__: String(mode === 'development'),
       global: 'globalThis',
@@ -67,6 +77,7 @@ export function createViteConfig(
       entries: ['index.html'],
       rolldownOptions: {
         ...LIBRARY_OPTIONS,
+        plugins: [bottomSheetWorkletsPlugin],
         resolve: { extensions: EXTENSIONS },
       },
     },
