@@ -5,6 +5,7 @@ import { isInRange } from '../../../core/isInRange';
 import { parseDecimal } from '../../../core/parseDecimal';
 import { parseFraction } from '../../../core/parseFraction';
 import type { NumberRange } from '../../../core/protocol/primitives';
+import { removeUnitSuffix } from '../../../core/removeUnitSuffix';
 import { formatQuantity } from '../../format/quantities';
 import type { FieldProps } from './Field';
 import { TextField } from './TextField';
@@ -57,10 +58,12 @@ export function NumberField({
   const [isFocused, setIsFocused] = useState(false);
 
   function parseText(text: string): number | null {
+    // A unit without a number is invalid, not blank.
+    const numberText = removeUnitSuffix(text, unitLabel ?? '').trim() || text;
     const typedValue =
-      isInteger && GROUPED_INTEGER_PATTERN.test(text)
-        ? Number(text.replace(/\D/g, ''))
-        : (parseFraction(text) ?? parseDecimal(text));
+      isInteger && GROUPED_INTEGER_PATTERN.test(numberText)
+        ? Number(numberText.replace(/\D/g, ''))
+        : (parseFraction(numberText) ?? parseDecimal(numberText));
     return typedValue === null ? null : toStoredValue(typedValue);
   }
 

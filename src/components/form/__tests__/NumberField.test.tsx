@@ -51,7 +51,10 @@ test('a converted value changes only on typing', () => {
 
 test.each([
   ['metric', '26', {}, 'Enter a number from -25 to 25 mm.'],
-  ['metric', '4 mm', {}, 'Enter a number from -25 to 25 mm.'],
+  ['metric', '4 cm', {}, 'Enter a number from -25 to 25 mm.'],
+  ['metric', '4 m', {}, 'Enter a number from -25 to 25 mm.'],
+  ['metric', '1/8"', {}, 'Enter a number from -25 to 25 mm.'],
+  ['metric', 'mm', {}, 'Enter a number from -25 to 25 mm.'],
   ['imperial', '1', {}, 'Enter a number from -0.98 to 0.98 in.'],
   [
     'metric',
@@ -66,6 +69,26 @@ test.each([
     expect(screen.getByRole('alert')).toHaveTextContent(expected);
   },
 );
+
+test.each([
+  ['10m', 'm', 10],
+  ['18,5 Metres ', 'm', 18.5],
+  ['20 yds.', 'yd', 20],
+  ['29 1/2"', 'in', 29.5],
+  ['28½”', 'in', 28.5],
+  ['60#', 'lb', 60],
+  ['60 lbs', 'lb', 60],
+  ['120 grains', 'gr', 120],
+  ['328 FPS', 'fps', 328],
+  ['3 m/s', 'm/s', 3],
+])('%p in a field with unit %p is %p', (text, unit, expected) => {
+  const { input, handleChange } = renderField('metric', null, {
+    storedUnit: undefined,
+    unit,
+  });
+  fireEvent.changeText(input, text);
+  expect(handleChange).toHaveBeenLastCalledWith(expected);
+});
 
 test('a fraction of an inch is converted like a decimal', () => {
   const { input, handleChange } = renderField('imperial', null);
