@@ -41,6 +41,7 @@ export function SelectField<Value extends string | number | null>({
             valueField="key"
             value={String(value)}
             autoScroll={false}
+            inverted={false}
             activeColor={colors.divider}
             style={fieldStyles.box}
             containerStyle={styles.list}
