@@ -12,11 +12,11 @@ const MARKER_STYLES = {
   small: { radius: 3, fill: marker, stroke: markerStroke, strokeWidth: 1 },
   tiny: { radius: 1.5, fill: marker, stroke: markerStroke, strokeWidth: 0.6 },
   faded: {
-    radius: 2.2,
+    radius: 2.6,
     fill: outline,
     stroke: markerStroke,
-    strokeWidth: 0.6,
-    opacity: 0.6,
+    strokeWidth: 1.2,
+    opacity: 0.8,
   },
   selected: { radius: 7, fill: guide, stroke: outline, strokeWidth: 2 },
 };
