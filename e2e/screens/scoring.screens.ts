@@ -19,6 +19,9 @@ test('round setup and scoring', async ({ openPhone }) => {
     );
   }
   await captureScreen(phone, 'scoring-face');
+  await phone.tapButton('What the words mean');
+  await captureScreen(phone, 'scoring-glossary');
+  await phone.tapDialogButton('Done');
   await phone.tapButton(/^End 3, arrow 2/);
   await captureScreen(phone, 'scoring-arrow-sheet');
   await phone.tapDialogButton('Move');

@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { createRequiredContext } from '../../createRequiredContext';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Glossary } from '../glossary/Glossary';
+import type { GlossaryTerm } from '../glossary/glossaryTerms';
 import { ListRow } from '../ListRow';
 import { Sheet } from './Sheet';
 
@@ -29,10 +31,12 @@ interface Dialogs {
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
   /** Items that are `false` are left out. */
   showMenu(title: string, items: (MenuItem | false)[]): void;
+  showGlossary(terms: readonly GlossaryTerm[]): void;
 }
 
 type Dialog =
   | { kind: 'menu'; title: string; items: MenuItem[] }
+  | { kind: 'glossary'; title: string; terms: readonly GlossaryTerm[] }
   | ({
       kind: 'confirmation';
       resolve(isConfirmed: boolean): void;
@@ -58,8 +62,10 @@ export function DialogProvider({ children }: PropsWithChildren) {
           title,
           items: items.filter(item => item !== false),
         }),
+      showGlossary: terms =>
+        setDialog({ kind: 'glossary', title: t('glossary.title'), terms }),
     }),
-    [],
+    [t],
   );
 
   // A confirmation that is closed or replaced without an answer counts as refused.
@@ -75,7 +81,7 @@ export function DialogProvider({ children }: PropsWithChildren) {
         {children}
         {dialog && (
           <Sheet title={dialog.title} onClose={closeDialog}>
-            {dialog.kind === 'menu' ? (
+            {dialog.kind === 'menu' && (
               <View>
                 {dialog.items.map(({ label, icon, isDestructive, onPress }) => (
                   <ListRow
@@ -91,7 +97,14 @@ export function DialogProvider({ children }: PropsWithChildren) {
                   />
                 ))}
               </View>
-            ) : (
+            )}
+            {dialog.kind === 'glossary' && (
+              <>
+                <Glossary terms={dialog.terms} />
+                <Button label={t('common.done')} onPress={closeDialog} />
+              </>
+            )}
+            {dialog.kind === 'confirmation' && (
               <>
                 <AppText color="mutedText" isCentered>
                   {dialog.message}

@@ -23,6 +23,8 @@ import { joinParts } from '../../format/text';
 import { SPACING } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { Glossary } from '../glossary/Glossary';
+import { GROUP_TERMS } from '../glossary/glossaryTerms';
 import { InfoButton } from '../InfoButton';
 import { StatTiles } from '../StatTiles';
 import { TotalFigure } from '../TotalFigure';
@@ -109,6 +111,11 @@ export function RoundReport({ round, ends, setupName, children }: Props) {
               },
             ]}
           />
+          {groups.length > 0 && (
+            <InfoButton label={t('glossary.title')}>
+              <Glossary terms={[...GROUP_TERMS, 'groupSize', 'xAndMiss']} />
+            </InfoButton>
+          )}
           {round.notes !== '' && (
             <Card title={t('rounds.summary.notes')}>
               <AppText>{round.notes}</AppText>

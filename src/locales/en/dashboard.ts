@@ -41,28 +41,7 @@ export const dashboard = {
     unclear: 'No clear trend in the last {{count, number}} rounds',
     current: 'Now {{value}}',
   },
-  glossary: {
-    title: 'What the figures mean',
-    consistency: {
-      term: 'Consistency',
-      meaning:
-        'How much your average arrow swings from end to end, in points. Lower is steadier.',
-    },
-    fatigue: {
-      term: 'Fatigue',
-      meaning:
-        'How much lower you score in the last third of a distance than in the first. Below zero, you finish stronger.',
-    },
-    handicap: {
-      term: 'Handicap',
-      meaning:
-        'The Archery GB rating of your last five rounds. It allows for distance and face size, and lower is better.',
-    },
-    flyers: {
-      term: 'Flyers',
-      meaning: 'Stray arrows that land far outside your usual group.',
-    },
-  },
+  glossary: 'What the figures mean',
   consistency: 'Consistency',
   fatigue: {
     label: 'Fatigue',
@@ -83,7 +62,7 @@ export const dashboard = {
       flyers: 'Flyers',
     },
     needsPlots:
-      'Score {{count}} arrows on the target face instead of the keypad to see your group, and what costs you most.',
+      'Once {{count}} arrows are scored on the target face, this shows what costs you most.',
   },
   plots: {
     latestRounds: 'Latest {{count, number}} rounds',
@@ -124,7 +103,7 @@ export const dashboard = {
     subtitle: 'This week {{current, number}} · Last week {{previous, number}}',
     scored: 'Scored',
     unscored: 'Unscored',
-    quickLog: 'Log blank-bale or other unscored arrows',
+    quickLog: 'Log arrows shot without scoring',
     quickCount: '+{{count}}',
     other: 'Other…',
     logged_one: '{{count}} arrow logged',

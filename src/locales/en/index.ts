@@ -8,6 +8,7 @@ import { formAnalysis } from './formAnalysis';
 import { formNotes } from './formNotes';
 import { friends } from './friends';
 import { garage } from './garage';
+import { glossary } from './glossary';
 import { home } from './home';
 import { importExport } from './importExport';
 import { links } from './links';
@@ -32,6 +33,7 @@ export const en = {
   formNotes,
   friends,
   garage,
+  glossary,
   home,
   importExport,
   links,

@@ -68,6 +68,11 @@ export const scoring = {
     message:
       'The round closes once all its arrows are in. If you end early, it is marked incomplete and stays out of your trends.',
     confirm: 'End early',
-    cancel: 'Keep scoring',
   },
+  closePractice: {
+    title: 'Finished practising?',
+    message_one: 'The round closes with its {{count}} arrow.',
+    message_other: 'The round closes with its {{count}} arrows.',
+  },
+  keepScoring: 'Keep scoring',
 };

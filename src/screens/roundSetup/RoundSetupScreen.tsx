@@ -7,6 +7,7 @@ import {
 import { ROUND_CATALOGUE } from '../../../core/scoring';
 import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
+import { GlossaryButton } from '../../components/glossary/GlossaryButton';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenLoader } from '../../components/ScreenLoader';
@@ -15,6 +16,14 @@ import type { RoundSetupDefaults } from './formatDefaults';
 import { FormatFields } from './FormatFields';
 import { FormatPreview } from './FormatPreview';
 import { roundSetupDefaultsQuery, useRoundSetup } from './useRoundSetup';
+
+const GLOSSARY_TERMS = [
+  'round',
+  'end',
+  'face',
+  'worldArchery',
+  'threeD',
+] as const;
 
 export function RoundSetupScreen() {
   const { t } = useTranslation();
@@ -37,6 +46,7 @@ function RoundSetup(defaults: RoundSetupDefaults) {
   return (
     <Screen
       title={t('rounds.setup.title')}
+      headerActions={<GlossaryButton terms={GLOSSARY_TERMS} />}
       footer={
         <Button label={t('rounds.setup.start')} onPress={form.submitForm} />
       }

@@ -6,6 +6,8 @@ import { LayerChips } from '../../components/ChipRow';
 import { ArrowLayer } from '../../components/face/ArrowLayer';
 import { GroupLayer } from '../../components/face/GroupLayer';
 import { PlottingFace } from '../../components/face/PlottingFace';
+import { GlossaryButton } from '../../components/glossary/GlossaryButton';
+import { GROUP_TERMS } from '../../components/glossary/glossaryTerms';
 import { useErrorToast } from '../../components/overlays/ToastContext';
 import { ToastOutlet } from '../../components/overlays/ToastProvider';
 import { PicturePanel } from '../../components/PicturePanel';
@@ -60,26 +62,33 @@ export function FaceInput(scoring: Scoring) {
 
   return (
     <>
-      <PicturePanel label={t('scoring.face')}>
-        {size => (
-          <PlottingFace
-            size={size}
-            scoringSystem={stage.scoringSystem}
-            zoom={zoom}
-            onZoomChange={setZoom}
-            onPlot={point => editor.enterPoint(point).catch(showError)}
-          >
-            {layers.earlierEnds && (
-              <ArrowLayer arrows={earlierArrows} variant="faded" />
-            )}
-            {layers.group && grouping && <GroupLayer grouping={grouping} />}
-            {layers.thisEnd && <ArrowLayer arrows={arrows} />}
-            {selection && (
-              <ArrowLayer arrows={[selection.arrow]} variant="selected" />
-            )}
-          </PlottingFace>
+      <View style={styles.face}>
+        <PicturePanel label={t('scoring.face')}>
+          {size => (
+            <PlottingFace
+              size={size}
+              scoringSystem={stage.scoringSystem}
+              zoom={zoom}
+              onZoomChange={setZoom}
+              onPlot={point => editor.enterPoint(point).catch(showError)}
+            >
+              {layers.earlierEnds && (
+                <ArrowLayer arrows={earlierArrows} variant="faded" />
+              )}
+              {layers.group && grouping && <GroupLayer grouping={grouping} />}
+              {layers.thisEnd && <ArrowLayer arrows={arrows} />}
+              {selection && (
+                <ArrowLayer arrows={[selection.arrow]} variant="selected" />
+              )}
+            </PlottingFace>
+          )}
+        </PicturePanel>
+        {grouping && zoom === 1 && (
+          <View style={styles.glossary}>
+            <GlossaryButton terms={GROUP_TERMS} />
+          </View>
         )}
-      </PicturePanel>
+      </View>
       <View style={styles.status}>
         <LayerChips
           layers={{ ...layers, zoom: zoom > 1 }}
@@ -101,6 +110,9 @@ export function FaceInput(scoring: Scoring) {
 }
 
 const styles = StyleSheet.create({
+  face: { flex: 1 },
+  // In a corner that the face covers only when it is zoomed.
+  glossary: { position: 'absolute', right: 0, bottom: 0 },
   status: { gap: SPACING.xs },
   // Over the chips, so that the face does not move and both totals stay visible.
   toast: {

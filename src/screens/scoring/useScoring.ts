@@ -1,11 +1,21 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Flag from 'lucide-react-native/icons/flag';
+import Info from 'lucide-react-native/icons/info';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildScorecard, countMissingArrows } from '../../../core/scoring';
+import type { Round } from '../../../core/protocol/entities/round';
+import {
+  buildScorecard,
+  countMissingArrows,
+  getExpectedArrowCount,
+} from '../../../core/scoring';
 import { hasPlottedArrows } from '../../../core/statistics';
+import {
+  GROUP_TERMS,
+  SCORING_TERMS,
+} from '../../components/glossary/glossaryTerms';
 import { useDialogs } from '../../components/overlays/DialogProvider';
 import { useAccount } from '../../data/contexts';
 import { closeRound } from '../../data/rounds/roundActions';
@@ -22,7 +32,7 @@ export function useScoring({ round, ends }: RoundWithEnds) {
   const { t } = useTranslation();
   const { store } = useAccount();
   const { clock } = usePlatform();
-  const { requestConfirmation, showMenu } = useDialogs();
+  const { requestConfirmation, showMenu, showGlossary } = useDialogs();
   const navigation = useAppNavigation();
   const deleteItem = useDeleteRoundItem(round);
   const scorecard = useMemo(
@@ -42,21 +52,36 @@ export function useScoring({ round, ends }: RoundWithEnds) {
       navigation.replace('RoundSummary', { roundId: round.id });
   }, [navigation, round.id, round.status]);
 
-  async function requestClose() {
-    await editor.waitForEdits();
-    const savedRound = await store.records.getRecord('round', round.id);
-    if (!savedRound) return;
+  /** Resolves to true without a dialog once a round of fixed length has all its arrows. */
+  async function confirmClose(savedRound: Round): Promise<boolean> {
     const missingCount = countMissingArrows(savedRound);
-    const isConfirmed =
-      missingCount === 0 ||
-      (await requestConfirmation({
+    if (missingCount > 0) {
+      return requestConfirmation({
         title: t('scoring.endEarly.title', { count: missingCount }),
         message: t('scoring.endEarly.message'),
         confirmLabel: t('scoring.endEarly.confirm'),
-        cancelLabel: t('scoring.endEarly.cancel'),
+        cancelLabel: t('scoring.keepScoring'),
         isDestructive: true,
-      }));
-    if (isConfirmed) await closeRound(store, savedRound, clock.getNow());
+      });
+    }
+    return (
+      getExpectedArrowCount(savedRound.stages) !== null ||
+      requestConfirmation({
+        title: t('scoring.closePractice.title'),
+        message: t('scoring.closePractice.message', {
+          count: savedRound.arrowCount,
+        }),
+        confirmLabel: t('scoring.close'),
+        cancelLabel: t('scoring.keepScoring'),
+      })
+    );
+  }
+
+  async function requestClose() {
+    await editor.waitForEdits();
+    const savedRound = await store.records.getRecord('round', round.id);
+    if (savedRound && (await confirmClose(savedRound)))
+      await closeRound(store, savedRound, clock.getNow());
   }
 
   async function openMenu() {
@@ -80,6 +105,11 @@ export function useScoring({ round, ends }: RoundWithEnds) {
         icon: NotebookPen,
         onPress: () =>
           navigation.navigate('RoundDetails', { roundId: round.id }),
+      },
+      {
+        label: t('glossary.title'),
+        icon: Info,
+        onPress: () => showGlossary([...SCORING_TERMS, ...GROUP_TERMS]),
       },
       round.arrowCount > 0 && {
         label: t('scoring.close'),

@@ -2,17 +2,21 @@ import { round } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Dashboard } from '../../../../core/statistics';
-import { AppText } from '../../../components/AppText';
+import { Glossary } from '../../../components/glossary/Glossary';
 import { InfoButton } from '../../../components/InfoButton';
 import { StatTiles } from '../../../components/StatTiles';
 import { formatPercent } from '../../../format/quantities';
 import { formatCurrentValue } from '../dashboardText';
 
 const GLOSSARY_TERMS = [
+  'currentValue',
   'consistency',
   'fatigue',
   'handicap',
   'flyers',
+  'groupSize',
+  'spread',
+  'bias',
 ] as const;
 
 interface Props {
@@ -44,17 +48,8 @@ export function FigureTiles({ dashboard }: Props) {
           },
         ]}
       />
-      <InfoButton label={t('dashboard.glossary.title')}>
-        {GLOSSARY_TERMS.map(term => (
-          <View key={term}>
-            <AppText variant="button">
-              {t(`dashboard.glossary.${term}.term`)}
-            </AppText>
-            <AppText variant="stats" color="mutedText">
-              {t(`dashboard.glossary.${term}.meaning`)}
-            </AppText>
-          </View>
-        ))}
+      <InfoButton label={t('dashboard.glossary')}>
+        <Glossary terms={GLOSSARY_TERMS} />
       </InfoButton>
     </View>
   );

@@ -21,7 +21,7 @@ import { Tappable } from '../../../components/Tappable';
 import { formatFormNote } from '../../../format/formNotes';
 import { createThemedStyles, RADIUS, SPACING } from '../../../theme';
 
-function isFaultNote(note: FormNote): boolean {
+export function isFaultNote(note: FormNote): boolean {
   return note.kind === 'measurement'
     ? note.verdict !== 'good'
     : isSnapShotNote(note);
@@ -65,18 +65,20 @@ interface Props extends PropsWithChildren {
   checkpoint: Checkpoint;
   analysis: FormAnalysis;
   isPriority: boolean;
+  isInitiallyExpanded: boolean;
 }
 
-/** A checkpoint's notes and `children`, collapsed unless `isPriority`. */
+/** A checkpoint's notes and `children`, in a collapsible card. */
 export function CheckpointNotes({
   checkpoint,
   analysis,
   isPriority,
+  isInitiallyExpanded,
   children,
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useState(isPriority);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const notes = analysis.notes.filter(note => note.checkpoint === checkpoint);
   const faultCount = notes.filter(isFaultNote).length;
 

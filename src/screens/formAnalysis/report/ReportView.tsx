@@ -10,6 +10,8 @@ import {
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { CheckpointBars } from '../../../components/charts/CheckpointBars';
+import { Glossary } from '../../../components/glossary/Glossary';
+import { InfoButton } from '../../../components/InfoButton';
 import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { joinParts } from '../../../format/text';
@@ -18,7 +20,9 @@ import { ReplayPlayer, type ReplayPlayerProps } from '../replay/ReplayPlayer';
 import { formatClipTime } from '../sessionText';
 import { CheckpointDrills } from './CheckpointDrills';
 import { CheckpointHistory } from './CheckpointHistory';
-import { CheckpointNotes } from './CheckpointNotes';
+import { CheckpointNotes, isFaultNote } from './CheckpointNotes';
+
+const GLOSSARY_TERMS = [...CHECKPOINTS, 'hold', 'boss', 'gold'] as const;
 
 export function ReportView({
   session,
@@ -30,6 +34,7 @@ export function ReportView({
   const { scores, shots, notes } = report;
   const { progress, createdAt } = session;
   const priority = notes.some(isSnapShotNote) ? 'anchor' : findPriority(scores);
+  const firstCheckpoint = priority ?? notes.find(isFaultNote)?.checkpoint;
 
   return (
     <>
@@ -66,21 +71,27 @@ export function ReportView({
           )}
         </AppText>
       </Card>
-      {union(priority ? [priority] : [], CHECKPOINTS).map(checkpoint => (
-        <CheckpointNotes
-          key={checkpoint}
-          checkpoint={checkpoint}
-          analysis={report}
-          isPriority={checkpoint === priority}
-        >
-          {(checkpoint === priority || isWeakScore(scores[checkpoint])) && (
-            <CheckpointDrills
-              checkpoint={checkpoint}
-              bowType={session.bowType}
-            />
-          )}
-        </CheckpointNotes>
-      ))}
+      {union(firstCheckpoint ? [firstCheckpoint] : [], CHECKPOINTS).map(
+        checkpoint => (
+          <CheckpointNotes
+            key={checkpoint}
+            checkpoint={checkpoint}
+            analysis={report}
+            isPriority={checkpoint === priority}
+            isInitiallyExpanded={checkpoint === firstCheckpoint}
+          >
+            {(checkpoint === priority || isWeakScore(scores[checkpoint])) && (
+              <CheckpointDrills
+                checkpoint={checkpoint}
+                bowType={session.bowType}
+              />
+            )}
+          </CheckpointNotes>
+        ),
+      )}
+      <InfoButton label={t('glossary.title')}>
+        <Glossary terms={GLOSSARY_TERMS} />
+      </InfoButton>
       <CheckpointHistory
         clips={[...report.history, { createdAt, scores }]}
         initialCheckpoint={priority}

@@ -6,6 +6,8 @@ import {
 import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { TextField } from '../../../components/form/TextField';
+import { GlossaryButton } from '../../../components/glossary/GlossaryButton';
+import { findGlossaryTerms } from '../../../components/glossary/glossaryTerms';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenLoader } from '../../../components/ScreenLoader';
@@ -38,6 +40,9 @@ function RoutineEditor({ title, routine }: Props) {
   return (
     <Screen
       title={title}
+      headerActions={
+        <GlossaryButton terms={findGlossaryTerms(steps.join(' '))} />
+      }
       footer={<Button label={t('common.save')} onPress={form.submitForm} />}
     >
       {suggestion && (
