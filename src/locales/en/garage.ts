@@ -16,18 +16,24 @@ export const garage = {
   tools: {
     sightMarks: {
       title: 'Sight marks',
-      summary: 'Your marks, and the ones between',
+      summary: 'How to aim at each distance',
     },
     wind: {
       title: 'Wind calculator',
       summary: 'Where to aim, or how far to click',
     },
-    spine: { title: 'Spine calculator', summary: 'Which shafts suit your bow' },
+    spine: {
+      title: 'Spine calculator',
+      summary: 'How stiff your arrows should be',
+    },
     foc: { title: 'FOC calculator', summary: 'How your arrow balances' },
-    paper: { title: 'Paper tuning', summary: 'Read the tear, step by step' },
+    paper: {
+      title: 'Paper tuning',
+      summary: 'Shoot through paper to check flight',
+    },
     bareShaft: {
       title: 'Bare-shaft tuning',
-      summary: 'Read where the bare shaft lands',
+      summary: 'Test with an arrow that has no vanes',
     },
   },
   selector: {
@@ -86,6 +92,10 @@ export const garage = {
     notes: 'Notes',
   },
   hints: {
+    riser: 'The middle of the bow, with the grip',
+    limbs: 'The two parts that bend',
+    arrowModel: 'Printed on the shaft',
+    fletching: 'The vanes or feathers',
     drawWeightLb: 'At your own full draw',
     peakWeight: 'The bow’s peak weight',
     drawLengthIn: 'Nock to grip, plus 1¾\u00a0in',

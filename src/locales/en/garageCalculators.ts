@@ -53,7 +53,8 @@ export const sightMarks = {
   needsSetup: 'Sight marks belong to a setup',
   empty: {
     title: 'No marks yet',
-    message: 'Add marks at two distances, and Nockline predicts the others.',
+    message:
+      'A mark is your sight’s setting for one distance or, without a sight, how far below the arrow you hold the string. Add two, and Nockline predicts the others.',
   },
   add: 'Add a mark',
   newTitle: 'New mark',

@@ -62,8 +62,8 @@ function SetupForm({ setup }: SetupSelection) {
       <BowTypeField form={form} hint={t('garage.setup.optionalHint')} />
 
       {renderHeading('bow')}
-      <TextField {...bindTextField('riser')} />
-      <TextField {...bindTextField('limbs')} />
+      <TextField {...bindTextField('riser')} hint={t('garage.hints.riser')} />
+      <TextField {...bindTextField('limbs')} hint={t('garage.hints.limbs')} />
       <EqualColumns>
         <MeasurementField form={form} name="drawWeightLb" />
         <MeasurementField form={form} name="drawLengthIn" />
@@ -78,7 +78,10 @@ function SetupForm({ setup }: SetupSelection) {
       </EqualColumns>
 
       {renderHeading('arrows')}
-      <TextField {...bindTextField('arrowModel')} />
+      <TextField
+        {...bindTextField('arrowModel')}
+        hint={t('garage.hints.arrowModel')}
+      />
       <EqualColumns>
         <MeasurementField form={form} name="spine" />
         <MeasurementField form={form} name="arrowLengthIn" />
@@ -87,7 +90,10 @@ function SetupForm({ setup }: SetupSelection) {
         <MeasurementField form={form} name="pointGrain" />
         <MeasurementField form={form} name="balancePointIn" />
       </EqualColumns>
-      <TextField {...bindTextField('fletching')} />
+      <TextField
+        {...bindTextField('fletching')}
+        hint={t('garage.hints.fletching')}
+      />
 
       {renderHeading('wind')}
       <WindSettingFields form={form} />
