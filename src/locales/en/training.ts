@@ -3,7 +3,7 @@ import {
   type DrillTopic,
   type Skill,
 } from '../../../core/training';
-import { glossary } from './drillGlossary';
+import { drillSearch } from './drillSearch';
 import { formAnalysis } from './formAnalysis';
 import { trainingCoach } from './trainingCoach';
 import { trainingPlans } from './trainingPlans';
@@ -42,6 +42,7 @@ export const training = {
   ...trainingPlans,
   coach: trainingCoach,
   drillTexts: DRILL_TEXTS,
+  drillSearch,
   drills: {
     title: 'Drill library',
     summary: '{{count}} drills for every level and bow',
@@ -64,8 +65,6 @@ export const training = {
     steps: 'Steps',
     success: 'It is working when',
     glossaryTitle: 'Words in this drill',
-    glossaryEntry: '{{term}}: {{meaning}}',
-    glossary,
   },
   timer: {
     title: 'Shot timer',
@@ -97,6 +96,7 @@ export const training = {
       finished: 'Stop and collect',
       paused: 'Paused',
     },
+    buzzerHint: 'Two: go to the line. One: shoot. Three: stop and collect.',
     alarmPermission: {
       title: 'Hear it with your phone locked',
       message: 'Allow notifications and alarms',

@@ -2,7 +2,7 @@ import { DRILL_IDS, DRILLS, getDrill } from '../../../../core/training';
 import {
   formatDrillTitle,
   getDrillText,
-  listGlossaryEntries,
+  listGlossaryTerms,
 } from '../drills/drillText';
 
 test('every drill has a unique title and at least three steps', () => {
@@ -12,10 +12,11 @@ test('every drill has a unique title and at least three steps', () => {
 });
 
 test.each([
-  ['aimAndLetDown', ['Boss', 'Gold', 'Let down', 'Nock']],
+  ['aimAndLetDown', ['boss', 'gold', 'letDown', 'nock']],
   ['elbowTurn', []],
   ['clicker', []],
 ])('the glossary of %s has the terms %j', (drillKey, expectedTerms) => {
-  const entries = listGlossaryEntries(getDrill(DRILL_IDS[drillKey]));
-  expect(entries.map(({ term }) => term)).toEqual(expectedTerms);
+  expect(listGlossaryTerms(getDrill(DRILL_IDS[drillKey]))).toEqual(
+    expectedTerms,
+  );
 });

@@ -8,6 +8,12 @@ test.each([
   ['cliker', 'clicker'],
   ['paper pl', 'paperPlate'],
   ['mirorr ancor', 'mirrorAnchor'],
+  ['string hits my arm', 'elbowTurn'],
+  ['The string keeps hitting my forearm!', 'elbowTurn'],
+  ['bruise', 'elbowTurn'],
+  ['my arrows go right', 'followTheGroup'],
+  ['how do I stand?', 'tapedFeet'],
+  ['how to hold the bow', 'gripLine'],
 ])('"%s" finds %s first', (query, expectedKey) => {
   expect(searchDrills(query)[0].key).toBe(expectedKey);
 });
@@ -18,6 +24,10 @@ test('a misspelt topic finds all of its drills', () => {
       DRILLS.filter(drill => drill.topics.includes('targetPanic')),
     ),
   );
+});
+
+test('a query of one stop word is matched as a prefix', () => {
+  expect(searchDrills('an').map(drill => drill.key)).toContain('mirrorAnchor');
 });
 
 test('a blank query matches every drill, and an unrelated one matches none', () => {

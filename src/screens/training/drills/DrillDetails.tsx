@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Drill } from '../../../../core/training';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { Glossary } from '../../../components/glossary/Glossary';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { NumberedSteps } from '../../../components/NumberedSteps';
@@ -13,7 +14,7 @@ import { formatInstruction } from '../../../format/instructions';
 import { joinParts } from '../../../format/text';
 import { SPACING } from '../../../theme';
 import { SKILL_ICONS } from './DrillRow';
-import { formatWorkload, getDrillText, listGlossaryEntries } from './drillText';
+import { formatWorkload, getDrillText, listGlossaryTerms } from './drillText';
 
 interface Props {
   drill: Drill;
@@ -26,7 +27,7 @@ export function DrillDetails({ drill }: Props) {
   );
   const { units } = useProfile();
   const formatText = (text: string) => formatInstruction(text, units);
-  const glossaryEntries = listGlossaryEntries(drill);
+  const glossaryTerms = listGlossaryTerms(drill);
 
   return (
     <>
@@ -64,15 +65,11 @@ export function DrillDetails({ drill }: Props) {
       </Card>
       <SectionHeader title={t('training.drill.success')} />
       <Notice tone="success" message={formatText(success)} />
-      {glossaryEntries.length > 0 && (
+      {glossaryTerms.length > 0 && (
         <>
           <SectionHeader title={t('training.drill.glossaryTitle')} />
           <Card>
-            {glossaryEntries.map(entry => (
-              <AppText key={entry.term}>
-                {t('training.drill.glossaryEntry', entry)}
-              </AppText>
-            ))}
+            <Glossary terms={glossaryTerms} />
           </Card>
         </>
       )}

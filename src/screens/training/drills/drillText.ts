@@ -5,6 +5,7 @@ import {
   type DrillId,
   type DrillText,
 } from '../../../../core/training';
+import { findGlossaryTerms } from '../../../components/glossary/glossaryTerms';
 import { joinParts } from '../../../format/text';
 import { i18n } from '../../../i18n';
 
@@ -18,14 +19,11 @@ export function formatDrillTitle(drillId: DrillId): string {
   return getDrillText(drillId).title;
 }
 
-/** The entries for the terms in the drill's equipment, steps and notes; empty above beginner level. */
-export function listGlossaryEntries({ id, level }: Drill) {
+/** The terms in the drill's equipment, steps and notes; empty above beginner level. */
+export function listGlossaryTerms({ id, level }: Drill) {
   if (level !== 'beginner') return [];
   const { equipment, steps, success, safety } = getDrillText(id);
-  const text = [equipment, ...steps, success, safety].join(' ');
-  return i18n
-    .t('training.drill.glossary', { returnObjects: true })
-    .filter(({ term }) => new RegExp(`\\b${term}`, 'i').test(text));
+  return findGlossaryTerms([equipment, ...steps, success, safety].join(' '));
 }
 
 /** The names of the drill's bow types; empty if it suits them all. */

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { compact, difference, once } from 'es-toolkit';
 import MiniSearch from 'minisearch';
 import { DRILLS, getDrill, type Drill } from '../../../../core/training';
 import { i18n } from '../../../i18n';
@@ -9,7 +9,7 @@ const EDIT_DISTANCES = [0, 1, 2];
 const MIN_FUZZY_TERM_LENGTH = 4;
 
 function createSearchDocument(drill: Drill) {
-  const { id, skill, level, topics } = drill;
+  const { id, key, skill, level, topics } = drill;
   const { title, purpose, equipment, steps } = getDrillText(id);
   const tags = [
     i18n.t(`training.skills.${skill}`),
@@ -20,6 +20,9 @@ function createSearchDocument(drill: Drill) {
   return {
     id,
     title,
+    keywords: i18n.t('training.drillSearch', { returnObjects: true }).keywords[
+      key
+    ],
     purpose,
     tags: tags.join(' '),
     details: [equipment, ...steps].join(' '),
@@ -28,9 +31,9 @@ function createSearchDocument(drill: Drill) {
 
 const getSearchIndex = once(() => {
   const index = new MiniSearch({
-    fields: ['title', 'tags', 'purpose', 'details'],
+    fields: ['title', 'keywords', 'tags', 'purpose', 'details'],
     searchOptions: {
-      boost: { title: 6, tags: 4, purpose: 2 },
+      boost: { title: 6, keywords: 6, tags: 4, purpose: 2 },
       combineWith: 'AND',
       prefix: true,
     },
@@ -39,6 +42,17 @@ const getSearchIndex = once(() => {
   return index;
 });
 
+/** A query of stop words alone is returned unchanged, since "an" is also the start of "anchor". */
+function removeStopWords(query: string): string {
+  const stopWords = i18n.t('training.drillSearch.stopWords', {
+    returnObjects: true,
+  });
+  return (
+    difference(compact(query.toLowerCase().split(/\s/)), stopWords).join(' ') ||
+    query
+  );
+}
+
 /**
  * The drills that match every word of `query`, best first, at the smallest edit distance
  * that matches any. A blank `query` matches every drill.
@@ -46,7 +60,7 @@ const getSearchIndex = once(() => {
 export function searchDrills(query: string): readonly Drill[] {
   if (query.trim() === '') return DRILLS;
   for (const editDistance of EDIT_DISTANCES) {
-    const results = getSearchIndex().search(query, {
+    const results = getSearchIndex().search(removeStopWords(query), {
       fuzzy: term => term.length >= MIN_FUZZY_TERM_LENGTH && editDistance,
     });
     if (results.length > 0) return results.map(({ id }) => getDrill(id));

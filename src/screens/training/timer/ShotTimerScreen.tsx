@@ -108,6 +108,7 @@ function ShotTimer(options: ShotTimerOptions) {
       />
       <SwitchField
         label={t('profile.sound')}
+        hint={t('training.timer.buzzerHint')}
         value={isSoundEnabled}
         onChange={isEnabled => updateSettings({ isSoundEnabled: isEnabled })}
       />
