@@ -14,9 +14,6 @@ const GLOSSARY_TERMS = [
   'fatigue',
   'handicap',
   'flyers',
-  'groupSize',
-  'spread',
-  'bias',
 ] as const;
 
 interface Props {

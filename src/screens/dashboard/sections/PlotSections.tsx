@@ -8,6 +8,9 @@ import {
 } from '../../../../core/statistics';
 import { Button } from '../../../components/Button';
 import { BarList, type Bar } from '../../../components/charts/BarList';
+import { Glossary } from '../../../components/glossary/Glossary';
+import { GROUP_TERMS } from '../../../components/glossary/glossaryTerms';
+import { InfoButton } from '../../../components/InfoButton';
 import { GroupingChart } from '../../../components/scorecard/GroupingChart';
 import { joinParts } from '../../../format/text';
 import { i18n } from '../../../i18n';
@@ -65,6 +68,9 @@ export function PlotSections({
       {groups.length > 0 && (
         <View>
           <GroupingChart groups={groups} isInitiallyZoomed />
+          <InfoButton label={t('glossary.title')}>
+            <Glossary terms={[...GROUP_TERMS, 'groupSize']} />
+          </InfoButton>
           {onChangeLimit && roundCount < maxRoundCount && (
             <Button
               variant="text"
