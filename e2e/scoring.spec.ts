@@ -30,6 +30,7 @@ test('acceptance 2: taps at r = 0.03, 0.25 and 1.2 score X, 8 and M', async ({
 
   await expectEnd(phone, 1, ['X', '8', 'M']);
   await expect(phone.getByRole('group', 'End total 18')).toBeVisible();
+  await expect(phone.getText(/^1\sX$/)).toBeVisible();
 });
 
 test('acceptance 3: a group at (0.3, 0.1) shows a bias to the right', async ({

@@ -2,7 +2,6 @@ import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { MenuButton } from '../../components/MenuButton';
 import { Screen } from '../../components/Screen';
@@ -15,8 +14,8 @@ import { RoundLoader } from '../rounds/RoundLoader';
 import { ArrowSheet } from './ArrowSheet';
 import { FaceInput } from './FaceInput';
 import { KeypadInput } from './KeypadInput';
+import { RunningFigures } from './RunningFigures';
 import { ScoringActions } from './ScoringActions';
-import { formatPace } from './scoringText';
 import { SightAdviceButton } from './SightAdviceButton';
 import { useScoring } from './useScoring';
 
@@ -59,9 +58,7 @@ function RoundScoring(props: RoundWithEnds) {
             onPress={sight.explainAdvice}
           />
         ) : (
-          <AppText variant="stats" color="mutedText">
-            {formatPace(round)}
-          </AppText>
+          <RunningFigures round={round} />
         )}
       </View>
       {input === 'face' ? (

@@ -5,6 +5,7 @@ import {
   calculatePace,
   calculateRadius,
   getDirection,
+  getExpectedArrowCount,
   getExpectedEndCount,
   isInnerTenScoring,
   type Point,
@@ -38,10 +39,12 @@ export function formatEndPosition(
   );
 }
 
-/** The projected total, or the average arrow in open practice. */
+/** The projected total, or the average arrow in open practice and after the last arrow. */
 export function formatPace(round: Round): string | null {
   const total = calculatePace(round);
-  if (total !== null) return i18n.t('scoring.pace', { total });
+  const hasArrowsLeft =
+    round.arrowCount < (getExpectedArrowCount(round.stages) ?? 0);
+  if (total !== null && hasArrowsLeft) return i18n.t('scoring.pace', { total });
   const average = calculateAverageArrow(round);
   return average === null
     ? null
