@@ -46,7 +46,7 @@ test('the dashboard, its filters and a goal work offline', async ({
   await expect(phone.getByRole('checkbox', 'Heat map')).toBeChecked();
   await phone.tapButton('Use all 24 plotted rounds');
   await expect(
-    phone.getText(/^1,440 arrows · Group [\d.]+\scm wide/),
+    phone.getText(/^1,440 arrows · 90% group [\d.]+\scm wide/),
   ).toBeVisible();
 
   await phone.tapButton(/^Set a goal/);
@@ -94,7 +94,7 @@ test('equal scores get a readable axis, and every round type fits the screen', a
   const phone = await openPhone(account);
   await phone.waitUntilSynced();
   await phone.tapButton(/^Dashboard/);
-  await expect(phone.getByRole('radio', 'Custom')).toBeInViewport({ ratio: 1 });
+  await expect(phone.getByRole('radio', 'Other')).toBeInViewport({ ratio: 1 });
   await expect(
     phone.getByRole('img', /^Average arrow/).getByText('10.0', { exact: true }),
   ).toBeVisible();

@@ -34,7 +34,7 @@ test('dashboard filters', async ({ openPhone }) => {
   await phone.tapButton(/^Dashboard/);
   await phone.chooseOption('All');
   await captureScreen(phone, 'dashboard-handicap');
-  await phone.chooseOption('Custom');
+  await phone.chooseOption('Other');
   await captureScreen(phone, 'dashboard-keypad');
   await phone.tapButton(/^Period and setup/);
   await phone.chooseOption('30 days');

@@ -7,7 +7,8 @@ export const dashboard = {
   filters: {
     title: 'Period and setup',
     roundType: 'Round type',
-    allTypes: 'All',
+    // A published round is stored as `custom` too.
+    typeGroups: { all: 'All', custom: 'Other' },
     format: 'Format',
     period: 'Period',
     periods: {
@@ -125,7 +126,7 @@ export const dashboard = {
     margin_one: '{{count}} point above your next best.',
     margin_other: '{{count}} points above your next best.',
   },
-  cardHint: 'Personal bests now, and trends after three complete rounds.',
+  cardHint: 'Personal bests now, and a trend after three rounds of one kind.',
 };
 
 export const dashboardSyncSubjects = {

@@ -75,8 +75,8 @@ export function FilterBar({ dashboard, filter, setups, onChange }: Props) {
           options={['all', ...roundTypes]}
           value={roundType}
           getOptionLabel={type =>
-            type === 'all'
-              ? t('dashboard.filters.allTypes')
+            type === 'all' || type === 'custom'
+              ? t(`dashboard.filters.typeGroups.${type}`)
               : t(`rounds.types.${type}`)
           }
           isCentered
