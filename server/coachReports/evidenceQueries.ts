@@ -10,6 +10,7 @@ import {
 } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
+import { isSnapShotNote } from '../../core/formReplay';
 import { getRoundCompletion } from '../../core/scoring';
 import type {
   Evidence,
@@ -96,12 +97,17 @@ async function selectRecentRounds(
   }));
 }
 
-function selectRecentFormReports(
+/** A snap shot has no anchor to score, and counts as an anchor score of 0. */
+async function selectRecentFormReports(
   database: Queryable,
   { accountId, now }: ArcherContext,
 ) {
-  return database
-    .select({ createdAt: formSessions.createdAt, scores: formReports.scores })
+  const reports = await database
+    .select({
+      createdAt: formSessions.createdAt,
+      scores: formReports.scores,
+      notes: formReports.notes,
+    })
     .from(formSessions)
     .innerJoin(formReports, eq(formReports.sessionId, formSessions.id))
     .where(
@@ -115,6 +121,10 @@ function selectRecentFormReports(
     )
     .orderBy(desc(formSessions.sequence))
     .limit(MAX_FORM_REPORT_COUNT);
+  return reports.map(({ createdAt, scores, notes }) => ({
+    createdAt,
+    scores: notes.some(isSnapShotNote) ? { ...scores, anchor: 0 } : scores,
+  }));
 }
 
 /** Whether a round precedes the volume period. Weeks before the first round have no data. */

@@ -132,6 +132,17 @@ test('a weak checkpoint in a stored form report becomes the priority', async () 
   });
 });
 
+test('a snap shot makes the anchor the priority', async () => {
+  const client = await createClient([]);
+  await saveFormScores(
+    backend.dependencies,
+    client.accountId,
+    { stance: 88, anchor: null, bowArm: 90, release: 60, followThrough: 90 },
+    [{ kind: 'notVisible', checkpoint: 'anchor', cause: 'noHold' }],
+  );
+  expect((await client.requestReport()).priority).toBe('anchor');
+});
+
 test('the next report says that the last priority was fixed', async () => {
   const client = await createClient(
     simulateRounds({ fault: OFFSET, roundCount: 12 }),

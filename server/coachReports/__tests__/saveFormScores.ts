@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { formReports, formSessions } from '../../db/schema/formAnalysis';
 
-/** Stores a form report that holds only `scores`, which is all that the coach reads. */
-export async function saveFormScores({ database, getNow }, accountId, scores) {
+/** Stores a form report that holds only `scores` and `notes`, which are all that the coach reads. */
+export async function saveFormScores(
+  { database, getNow },
+  accountId,
+  scores,
+  notes = [],
+) {
   const sessionId = randomUUID();
   const createdAt = getNow().toISOString();
   await database.insert(formSessions).values({
@@ -21,7 +26,7 @@ export async function saveFormScores({ database, getNow }, accountId, scores) {
     scores,
     video: {},
     shots: [],
-    notes: [],
+    notes,
     keypoints: {},
     anchorPose: {},
   });

@@ -144,6 +144,7 @@ export const trainingCoach = {
     },
     anchor: {
       ...formTexts,
+      evidence: `${formTexts.evidence} A shot with no hold counts as 0.`,
       advice:
         'Set your head first, bring the string to it, and keep the same contact until the arrow goes.',
     },
