@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { CHECKPOINTS } from '../../../../core/formAnalysis';
 import { AppText } from '../../../components/AppText';
 import { SelectField } from '../../../components/form/SelectField';
 import { StatsLine } from '../../../components/StatsLine';
+import { SPACING } from '../../../theme';
 import type { Comparison } from './useComparison';
 
 export function ComparisonPicker({
@@ -30,7 +32,7 @@ export function ComparisonPicker({
     });
   });
   return (
-    <>
+    <View style={styles.container}>
       <SelectField
         label={t('formAnalysis.replay.earlierShot')}
         options={earlierShots.map(shot => shot.id)}
@@ -41,6 +43,10 @@ export function ComparisonPicker({
         onChange={selectShot}
       />
       {scoreChanges.length > 0 && <StatsLine parts={scoreChanges} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm, paddingVertical: SPACING.xs },
+});

@@ -25,11 +25,11 @@ export function TimingPreview({ timing }: Props) {
         const { fill, foreground: color } = SIGNAL_SWATCHES[light];
         return (
           <View key={light} style={[styles.light, { backgroundColor: fill }]}>
-            <AppText variant="figure" isCentered style={{ color }}>
-              {formatQuantity(seconds ?? '–', t('training.timer.secondsUnit'))}
-            </AppText>
-            <AppText variant="chip" isCentered style={{ color }}>
+            <AppText variant="heading" style={{ color }}>
               {t(`training.timer.lights.${light}`)}
+            </AppText>
+            <AppText variant="figure" style={{ color }}>
+              {formatQuantity(seconds ?? '–', t('training.timer.secondsUnit'))}
             </AppText>
           </View>
         );
@@ -39,13 +39,14 @@ export function TimingPreview({ timing }: Props) {
 }
 
 const styles = StyleSheet.create({
-  lights: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
+  lights: { flexGrow: 1, gap: SPACING.xs },
   light: {
-    flex: 1,
-    justifyContent: 'center',
-    gap: SPACING.xs,
-    paddingVertical: SPACING.xl,
-    paddingHorizontal: SPACING.xs,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.xl,
     borderRadius: RADIUS.default,
   },
 });
