@@ -112,7 +112,8 @@ test('two phones play a whole duel through a dropped connection and a restart', 
   await expect(host.getText('Opponent away')).toBeHidden();
 
   await guest.page.reload();
-  await openLiveMatch(guest, 'Duel');
+  await expect(guest.getButton(/^Return to your duel/)).toBeInViewport();
+  await guest.tapButton(/^Return to your duel/);
   await expect(guest.getByRole('img', 'You shot 9, 8')).toBeVisible();
   await submitEnd(guest, '7');
   await tapOnBothPhones('Next set');

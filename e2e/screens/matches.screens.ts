@@ -99,6 +99,8 @@ test('Duel shoot-off', async ({ createAccount, openPhone, dependencies }) => {
   await insertMatch(dependencies, { hostId, guestId, turns });
   const phones = await Promise.all(accounts.map(openPhone));
   const [host, guest] = phones;
+  await expect(host.getButton(/^Return to your duel/)).toBeVisible();
+  await captureScreen(host, 'duel-home');
   for (const phone of phones) await openLiveMatch(phone, 'Duel');
   await guest.tapFace(-0.1, -0.13);
   await expect(host.getText('Opponent away')).toBeHidden();

@@ -4,6 +4,10 @@ export const matches = {
     ai: 'An AI opponent at your level',
     friend: 'Shoot live against a friend',
   },
+  banner: {
+    title: 'Return to your duel',
+    message: '{{score}} against {{name}}',
+  },
   formats: {
     sets: 'Sets',
     cumulative: 'Total score',

@@ -9,6 +9,7 @@ import { AssignedDrills } from '../academy/assignments/AssignedDrills';
 import { LiveBanner } from '../academy/live/LiveBanner';
 import { StudentsCard } from '../academy/students/StudentsCard';
 import { DashboardCard } from '../dashboard/DashboardCard';
+import { DuelBanner } from '../matches/DuelBanner';
 import { MatchCards } from '../matches/MatchCards';
 import { StartRoundButtons } from '../rounds/StartRoundButtons';
 import { TodaySessionCard } from '../training/TodaySessionCard';
@@ -31,6 +32,7 @@ export function HomeScreen() {
     >
       <SyncStatusLine />
       <LiveBanner />
+      <DuelBanner />
       <StudentsCard />
       <QueryContent query={roundsQuery}>
         {rounds => (
