@@ -5,6 +5,7 @@ import {
   buildScorecard,
   calculateGrouping,
   hasPosition,
+  type ScorecardRow,
 } from '../../../../core/scoring';
 import { isEndBiasSignificant } from '../../../../core/statistics';
 import { AppText } from '../../../components/AppText';
@@ -14,20 +15,64 @@ import { GroupLayer } from '../../../components/face/GroupLayer';
 import { TargetFace } from '../../../components/face/TargetFace';
 import { PicturePanel } from '../../../components/PicturePanel';
 import { EndArrows } from '../../../components/scorecard/EndArrows';
+import { ScorecardLine } from '../../../components/scorecard/ScorecardLine';
 import { StatsLine } from '../../../components/StatsLine';
 import { TotalFigure } from '../../../components/TotalFigure';
 import { useProfile } from '../../../data/contexts';
 import { formatGrouping } from '../../../format/groups';
 import { formatArrowProgress } from '../../../format/rounds';
 
-/** The student's latest end on the face, over the earlier ends of its distance. */
+const MAX_LISTED_END_COUNT = 24;
+
+/** The student's total and latest end. Keypad arrows have no positions, so their ends are listed. */
 export function LiveRound({ round, ends }: ScoredRound) {
   const { t } = useTranslation();
-  const { units } = useProfile();
   const { rows } = buildScorecard(round.stages, ends);
   const row = rows.filter(({ arrows }) => arrows.length > 0).at(-1) ?? rows[0];
   if (!row) return null;
+  const isPlotted =
+    row.arrows.length > 0
+      ? row.arrows.some(hasPosition)
+      : round.input === 'face';
 
+  return (
+    <>
+      <View style={styles.totals}>
+        <TotalFigure value={round.total} suffix={formatArrowProgress(round)} />
+        <AppText variant="stats" color="mutedText">
+          {t('academy.live.endTotal', { end: row.endNumber, total: row.total })}
+        </AppText>
+      </View>
+      {isPlotted ? (
+        <PlottedEnd round={round} rows={rows} row={row} />
+      ) : (
+        <View>
+          {rows
+            .slice(0, row.rowIndex + 1)
+            .slice(-MAX_LISTED_END_COUNT)
+            .reverse()
+            .map(listedRow => (
+              <ScorecardLine
+                key={listedRow.rowIndex}
+                row={listedRow}
+                heading={null}
+              />
+            ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+interface PlottedEndProps extends Pick<ScoredRound, 'round'> {
+  rows: ScorecardRow[];
+  row: ScorecardRow;
+}
+
+/** `row` on the face, over the earlier ends of its distance. */
+function PlottedEnd({ round, rows, row }: PlottedEndProps) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
   const { stage, stageIndex, arrows } = row;
   const { scoringSystem } = stage;
   const stageArrows = rows
@@ -46,12 +91,6 @@ export function LiveRound({ round, ends }: ScoredRound) {
 
   return (
     <>
-      <View style={styles.totals}>
-        <TotalFigure value={round.total} suffix={formatArrowProgress(round)} />
-        <AppText variant="stats" color="mutedText">
-          {t('academy.live.endTotal', { end: row.endNumber, total: row.total })}
-        </AppText>
-      </View>
       <PicturePanel label={t('academy.live.face')}>
         {size => (
           <TargetFace

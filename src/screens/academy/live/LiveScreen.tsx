@@ -15,6 +15,7 @@ import { createThemedStyles, SPACING } from '../../../theme';
 import { ChatComposer } from '../../chat/ChatComposer';
 import { MessageList } from '../../chat/MessageList';
 import { LinkLoader, type LinkProps } from '../../links/LinkLoader';
+import { abbreviateName } from '../../links/linkText';
 import { LiveSession } from './LiveSession';
 import { useLiveEvent } from './useLiveEvent';
 
@@ -71,6 +72,12 @@ function LiveView({ link }: LinkProps) {
                   key={id}
                   role="radio"
                   label={joinParts(
+                    abbreviateName(peer.name),
+                    count > 0 &&
+                      id !== link.id &&
+                      t('academy.live.unread', { count }),
+                  )}
+                  accessibleLabel={joinParts(
                     peer.name,
                     count > 0 && id !== link.id && t('chat.unread', { count }),
                   )}
