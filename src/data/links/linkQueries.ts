@@ -8,6 +8,7 @@ import {
 } from '../../../core/protocol/links';
 import { useAccount } from '../contexts';
 import { getApiQueryKey } from '../useApiQuery';
+import { numberDuplicateNames } from './numberDuplicateNames';
 
 function selectLinks(links: Link[], peerRole: LinkRole): Link[] {
   return links
@@ -23,7 +24,10 @@ export function useLinksQuery(peerRole?: LinkRole) {
   const { api } = useAccount();
   const { data, error, refetch } = useQuery({
     queryKey: getApiQueryKey(listLinksEndpoint),
-    queryFn: async () => (await api.callEndpoint(listLinksEndpoint, {})).links,
+    queryFn: async () =>
+      numberDuplicateNames(
+        (await api.callEndpoint(listLinksEndpoint, {})).links,
+      ),
     select: useCallback(
       (links: Link[]) => (peerRole ? selectLinks(links, peerRole) : links),
       [peerRole],
@@ -39,4 +43,9 @@ export function useLinksQuery(peerRole?: LinkRole) {
 /** Empty until the links have loaded. */
 export function useLinks(peerRole?: LinkRole): Link[] {
   return useLinksQuery(peerRole).data ?? [];
+}
+
+/** Undefined unless an active link has loaded whose peer is `accountId`. */
+export function usePeer(accountId: string): Link['peer'] | undefined {
+  return useLinks().find(({ peer }) => peer.id === accountId)?.peer;
 }

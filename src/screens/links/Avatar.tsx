@@ -8,7 +8,7 @@ interface Props {
 }
 
 function getInitials(name: string): string {
-  const [first, ...others] = name.split(/\s+/).map(([initial]) => initial);
+  const [first, ...others] = name.split(/[\s(]+/).map(([initial]) => initial);
   return [first, others.at(-1)].join('').toUpperCase();
 }
 

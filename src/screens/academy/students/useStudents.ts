@@ -15,11 +15,15 @@ export function useStudents() {
     query: { today: useToday() },
   });
   // An unfocused screen is not subscribed to `query`, so the links remove a revoked student's row.
+  // They also hold the numbered form of a duplicate name.
   const { data: links } = useLinksQuery('student');
-  const activeLinkIds = links && new Set(links.map(link => link.id));
+  const peersByLinkId =
+    links && new Map(links.map(({ id, peer }) => [id, peer]));
   const students =
-    query.data?.students.filter(
-      ({ link }) => activeLinkIds?.has(link.id) ?? true,
-    ) ?? [];
+    query.data?.students.flatMap(student => {
+      const { link } = student;
+      const peer = peersByLinkId ? peersByLinkId.get(link.id) : link.peer;
+      return peer ? { ...student, link: { ...link, peer } } : [];
+    }) ?? [];
   return { query, students };
 }
