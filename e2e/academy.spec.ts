@@ -55,7 +55,15 @@ test('acceptance 8: a code links once; the coach then assigns, chats, goes live 
     await student.openTab('Home');
     await student.tapButton(/^Blank bale/);
     await student.tapButton('Mark as done');
-    await expect(student.getButton('Mark as not done')).toBeVisible();
+    await expectText(coach, 'Done: Today');
+    await student.tapButton('Mark as not done');
+    await expectText(coach, /^Due: /);
+
+    await expect(student.getButton('Mark as done')).toBeEnabled();
+    await student.setOffline(true);
+    await student.tapButton('Mark as done');
+    await expectText(student, 'Your coach will see it');
+    await student.setOffline(false);
     await expectText(coach, 'Done: Today');
     await student.tapButton('Back');
   });

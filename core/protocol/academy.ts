@@ -24,6 +24,8 @@ const studentSchema = z.object({
   link: linkSchema,
   lastActivityAt: timestampSchema.nullable(),
   trend: z.custom<TrendSeries>(isPlainObject).nullable(),
+  /** Open assignments, the overdue ones included. */
+  openAssignmentCount: z.int(),
   overdueCount: z.int(),
   attentionReasons: z.array(z.enum(ATTENTION_REASONS)),
 });
@@ -97,7 +99,10 @@ export const setAssignmentStatusEndpoint = defineEndpoint({
   path: '/assignments/:assignmentId/status',
   summary: 'Mark an assignment done or open, as its student',
   params: assignmentParamsSchema,
-  body: assignmentSchema.pick({ status: true }),
+  body: assignmentSchema.pick({ status: true }).extend({
+    /** When it was marked done offline. Clamped to the period since its creation. */
+    doneAt: timestampSchema.nullish(),
+  }),
   response: emptySchema,
 });
 

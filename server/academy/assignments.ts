@@ -6,6 +6,7 @@ import {
   getTableColumns,
   gt,
   inArray,
+  sql,
 } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { getDateAtOffset } from '../../core/calendarDate';
@@ -13,6 +14,7 @@ import {
   MAX_OPEN_ASSIGNMENT_COUNT,
   type Assignment,
   type createAssignmentsEndpoint,
+  type setAssignmentStatusEndpoint,
 } from '../../core/protocol/academy';
 import type { EndpointRequest } from '../../core/protocol/endpoint';
 import { ServiceError } from '../../core/protocol/errors';
@@ -29,6 +31,7 @@ const MIN_UTC_OFFSET_MIN = -12 * 60;
 const IS_ASSIGNMENT_LINK = eq(links.id, assignments.linkId);
 
 type NewAssignments = EndpointRequest<typeof createAssignmentsEndpoint>['body'];
+type StatusChange = EndpointRequest<typeof setAssignmentStatusEndpoint>['body'];
 
 async function assertWithinOpenLimit(
   transaction: Queryable,
@@ -133,16 +136,18 @@ async function getAssignmentLink(
   return link;
 }
 
-export async function setAssignmentDoneAt(
-  database: Queryable,
+export async function setAssignmentStatus(
+  { database, getNow }: BaseDependencies,
   studentId: string,
   id: string,
-  doneAt: string | null,
+  { status, doneAt }: StatusChange,
 ): Promise<LinkRow> {
   const link = await getAssignmentLink(database, studentId, 'student', id);
+  const now = getNow().toISOString();
+  const clampedDoneAt = sql`least(${now}, greatest(${assignments.createdAt}, ${doneAt ?? now}))`;
   await database
     .update(assignments)
-    .set({ doneAt })
+    .set({ doneAt: status === 'done' ? clampedDoneAt : null })
     .where(eq(assignments.id, id));
   return link;
 }

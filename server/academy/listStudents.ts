@@ -42,6 +42,10 @@ async function listRecentRounds(database: Queryable, coachId: string) {
 /** Activity is a round, a form clip or a completed assignment. */
 function listActivities(database: Queryable, coachId: string, today: string) {
   const isLinkAssignment = eq(assignments.linkId, links.id);
+  const isOpenAssignment = and(
+    isLinkAssignment,
+    eq(assignments.status, 'open'),
+  );
   const lastRoundAt = database
     .select({ value: max(rounds.startedAt) })
     .from(rounds)
@@ -61,13 +65,10 @@ function listActivities(database: Queryable, coachId: string, today: string) {
         sql`greatest(${lastRoundAt}, ${lastClipAt}, ${lastDoneAt})`.mapWith(
           rounds.startedAt,
         ),
+      openAssignmentCount: database.$count(assignments, isOpenAssignment),
       overdueCount: database.$count(
         assignments,
-        and(
-          isLinkAssignment,
-          eq(assignments.status, 'open'),
-          lt(assignments.dueDate, today),
-        ),
+        and(isOpenAssignment, lt(assignments.dueDate, today)),
       ),
     })
     .from(links)
@@ -99,10 +100,13 @@ export async function listStudents(
   const roundsByOwnerId = groupBy(recentRounds, round => round.ownerId);
   return studentLinks
     .map(link => {
-      const { lastActivityAt = null, overdueCount = 0 } =
-        activitiesByLinkId[link.id] ?? {};
+      const {
+        lastActivityAt = null,
+        openAssignmentCount = 0,
+        overdueCount = 0,
+      } = activitiesByLinkId[link.id] ?? {};
       const { trend } = buildHeadline(roundsByOwnerId[link.peer.id] ?? [], now);
-      const activity = { lastActivityAt, overdueCount };
+      const activity = { lastActivityAt, openAssignmentCount, overdueCount };
       const attentionReasons = listAttentionReasons(
         { ...link, ...activity, trendDirection: trend?.direction },
         now,

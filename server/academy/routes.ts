@@ -22,7 +22,7 @@ import {
   deleteAssignment,
   listLinkAssignments,
   listOpenAssignments,
-  setAssignmentDoneAt,
+  setAssignmentStatus,
 } from './assignments';
 import { calculateArcherDashboard } from './calculateArcherDashboard';
 import { listStudents } from './listStudents';
@@ -54,7 +54,7 @@ function registerStudentRoutes(context: ServerContext): void {
 }
 
 function registerAssignmentRoutes(context: ServerContext): void {
-  const { app, database, realtime, getNow } = context;
+  const { app, database, realtime } = context;
 
   function publishChange(changedLinks: LinkRow[]) {
     const accountIds = changedLinks.flatMap(listMemberIds);
@@ -77,11 +77,11 @@ function registerAssignmentRoutes(context: ServerContext): void {
   });
 
   registerEndpoint(app, setAssignmentStatusEndpoint, async request => {
-    const link = await setAssignmentDoneAt(
-      database,
+    const link = await setAssignmentStatus(
+      context,
       request.caller.accountId,
       request.params.assignmentId,
-      request.body.status === 'done' ? getNow().toISOString() : null,
+      request.body,
     );
     return publishChange([link]);
   });

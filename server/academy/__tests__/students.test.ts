@@ -157,11 +157,40 @@ describe('assignments', () => {
     });
     expect((await getBody(ann, '/assignments')).assignments).toEqual([]);
     expect((await getBody(bob, '/assignments')).assignments).toHaveLength(1);
+    expect(await listStudents()).toMatchObject([
+      { openAssignmentCount: 0 },
+      { openAssignmentCount: 1, overdueCount: 0 },
+    ]);
     expect(
       await getBody(coach, `/links/${ann.linkId}/assignments`),
     ).toMatchObject({
       assignments: [{ status: 'done', doneAt: expect.any(String) }],
     });
+  });
+
+  test('an offline completion keeps its time, clamped to the period since the assignment', async () => {
+    const ann = await createStudent('Ann', 'improving', 0);
+    const startedAt = new Date().toISOString();
+    await assignDrill([ann]);
+    const markedAt = new Date().toISOString();
+    const getAssignment = async () =>
+      (await getBody(coach, `/links/${ann.linkId}/assignments`)).assignments[0];
+    const { id } = await getAssignment();
+    async function markDone(doneAt) {
+      await ann.sendRequest(`PUT /assignments/${id}/status`, {
+        status: 'done',
+        doneAt,
+      });
+      return Date.parse((await getAssignment()).doneAt);
+    }
+
+    expect(await markDone(markedAt)).toBe(Date.parse(markedAt));
+    expect(await markDone('2001-01-01T00:00:00.000Z')).toBeGreaterThanOrEqual(
+      Date.parse(startedAt),
+    );
+    expect(await markDone('2099-01-01T00:00:00.000Z')).toBeLessThanOrEqual(
+      Date.now(),
+    );
   });
 
   test('a past due date or an unlinked student assigns nothing', async () => {

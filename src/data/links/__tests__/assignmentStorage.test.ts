@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createMemoryStorage } from '../../../../dev/testing/memoryStorage';
 import { JsonStorage } from '../../storage/jsonStorage';
-import { storeOpenAssignments } from '../assignmentStorage';
+import { storeOpenAssignments, storeStatusChange } from '../assignmentStorage';
 
 const HELEN_LINK = { id: 'helen', peer: { name: 'Helen' } };
 const TOM_LINK = { id: 'tom', peer: { name: 'Tom' } };
@@ -49,6 +49,20 @@ test('the last of two concurrent calls determines the stored value', async () =>
     storeOpenAssignments(account, [HELEN_LINK, TOM_LINK], ASSIGNMENTS),
   ]);
   expect(readAssignments()).toMatchObject(ASSIGNMENTS);
+});
+
+test('a completion survives restarts and fetches until the server confirms it', async () => {
+  const links = [HELEN_LINK, TOM_LINK];
+  const change = {
+    id: '1',
+    status: 'done',
+    doneAt: '2026-06-01T10:00:00.000Z',
+  };
+  await storeStatusChange(openAccount(), change);
+  await storeOpenAssignments(openAccount(), links, ASSIGNMENTS);
+  expect(readAssignments()).toMatchObject([change, ASSIGNMENTS[1]]);
+  await storeOpenAssignments(openAccount(), links, [ASSIGNMENTS[1]]);
+  expect(readAssignments()).toMatchObject([ASSIGNMENTS[1]]);
 });
 
 test('a corrupt value is replaced without reporting a data loss', async () => {

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { useOpenAssignmentsQuery } from '../../../data/links/openAssignments';
@@ -10,7 +11,8 @@ const MAX_CARD_COUNT = 2;
 export function AssignedDrills() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: assignments = [] } = useOpenAssignmentsQuery();
+  const { data = [] } = useOpenAssignmentsQuery();
+  const assignments = sortBy(data, [({ status }) => status === 'done']);
   const count = assignments.length;
 
   return (

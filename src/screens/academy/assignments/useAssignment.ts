@@ -3,20 +3,31 @@ import {
   deleteAssignmentEndpoint,
   listLinkAssignmentsEndpoint,
   listOpenAssignmentsEndpoint,
-  setAssignmentStatusEndpoint,
 } from '../../../../core/protocol/academy';
 import { useDialogs } from '../../../components/overlays/DialogProvider';
+import { useToast } from '../../../components/overlays/ToastContext';
+import { reportUnexpectedError } from '../../../crashReporting';
 import { useAccount } from '../../../data/contexts';
+import {
+  storeStatusChange,
+  type StatusChange,
+} from '../../../data/links/assignmentStorage';
 import { useLinks } from '../../../data/links/linkQueries';
-import { useOpenAssignmentsQuery } from '../../../data/links/openAssignments';
+import {
+  sendStatusChange,
+  useOpenAssignmentsQuery,
+} from '../../../data/links/openAssignments';
 import { useApiQuery } from '../../../data/useApiQuery';
 import { useRefreshEndpoints } from '../../../data/useRefreshEndpoints';
 import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
+import { usePlatform } from '../../../platform/PlatformContext';
 
 /** Offline, a student has only the stored copy: neither the link nor `query` has loaded. */
 export function useAssignment() {
   const { t } = useTranslation();
-  const { api } = useAccount();
+  const account = useAccount();
+  const { clock } = usePlatform();
+  const showToast = useToast();
   const { requestConfirmation } = useDialogs();
   const navigation = useAppNavigation();
   const refreshEndpoints = useRefreshEndpoints();
@@ -32,7 +43,6 @@ export function useAssignment() {
     storedAssignment ??
     query.data?.assignments.find(({ id }) => id === assignmentId);
   const peerName = storedAssignment?.coachName ?? link?.peer.name;
-  const params = { assignmentId };
 
   return {
     query,
@@ -40,10 +50,25 @@ export function useAssignment() {
     isStudent: link?.peerRole !== 'student',
 
     async toggleStatus() {
-      await api.callEndpoint(setAssignmentStatusEndpoint, {
-        params,
-        body: { status: assignment?.status === 'done' ? 'open' : 'done' },
-      });
+      const change: StatusChange =
+        assignment?.status === 'done'
+          ? { id: assignmentId, status: 'open', doneAt: null }
+          : {
+              id: assignmentId,
+              status: 'done',
+              doneAt: clock.getNow().toISOString(),
+            };
+      await storeStatusChange(account, change);
+      try {
+        await sendStatusChange(account, change);
+      } catch (error) {
+        if (!storedAssignment) throw error;
+        // `useOpenAssignmentSync` sends a stored completion again.
+        reportUnexpectedError(error);
+        if (change.doneAt)
+          showToast({ message: t('academy.assignments.doneOffline') });
+        return;
+      }
       await refreshEndpoints(
         listLinkAssignmentsEndpoint,
         listOpenAssignmentsEndpoint,
@@ -58,7 +83,9 @@ export function useAssignment() {
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      await api.callEndpoint(deleteAssignmentEndpoint, { params });
+      await account.api.callEndpoint(deleteAssignmentEndpoint, {
+        params: { assignmentId },
+      });
       navigation.goBack();
     },
   };

@@ -27,12 +27,14 @@ export function StudentRow({
   link,
   lastActivityAt,
   trend,
+  openAssignmentCount,
   overdueCount,
   attentionReasons,
 }: Student) {
   const { t } = useTranslation();
   const { clock } = usePlatform();
   const navigation = useAppNavigation();
+  const dueCount = openAssignmentCount - overdueCount;
   const reasonTexts = {
     unread: t('chat.unread', { count: link.unreadCount }),
     overdue: t('academy.students.overdue', { count: overdueCount }),
@@ -89,6 +91,11 @@ export function StudentRow({
             {reasonTexts[reason]}
           </AppText>
         ))}
+      {dueCount > 0 && (
+        <AppText variant="chip" color="mutedText">
+          {t('academy.students.open', { count: dueCount })}
+        </AppText>
+      )}
     </PeerRow>
   );
 }
