@@ -1,3 +1,4 @@
+import type { DrillId } from '../../../core/training';
 import type { RouteDefinitions } from '../../navigation/routeDefinition';
 import { AcademyScreen } from './AcademyScreen';
 import { AssignDrillScreen } from './assignments/AssignDrillScreen';
@@ -14,7 +15,7 @@ export type AcademyParamList = {
   Coach: { linkId: string };
   Students: undefined;
   Student: { linkId: string; initialSection?: StudentSection };
-  AssignDrill: { linkId?: string };
+  AssignDrill: { linkIds: string[]; drillId?: DrillId };
   Assignments: undefined;
   Assignment: { linkId: string; assignmentId: string };
   GoLive: undefined;

@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { getArcherRoundEndpoint } from '../../../core/protocol/archers';
-import { AppText } from '../../components/AppText';
 import { QueryContent } from '../../components/QueryContent';
 import { RoundCompletionLabel } from '../../components/RoundCompletionLabel';
 import { RoundReport } from '../../components/scorecard/RoundReport';
 import { Screen } from '../../components/Screen';
-import { useLinks } from '../../data/links/linkQueries';
 import { useApiQuery } from '../../data/useApiQuery';
 import { formatRoundTitle } from '../../format/rounds';
 import { useRouteParams } from '../../navigation/hooks';
+import { ArcherLabel } from './ArcherLabel';
 
 /** A student's round or a shared one, read-only. */
 export function ArcherRoundScreen() {
   const { t } = useTranslation();
   const params = useRouteParams<'ArcherRound'>();
   const query = useApiQuery(getArcherRoundEndpoint, { params });
-  const link = useLinks().find(({ peer }) => peer.id === params.archerId);
 
   return (
     <Screen
@@ -29,11 +27,7 @@ export function ArcherRoundScreen() {
       <QueryContent query={query}>
         {({ round, ends }) => (
           <RoundReport round={round} ends={ends}>
-            {link && (
-              <AppText variant="button">
-                {t('links.shotBy', { name: link.peer.name })}
-              </AppText>
-            )}
+            <ArcherLabel archerId={params.archerId} />
             <RoundCompletionLabel round={round} />
           </RoundReport>
         )}

@@ -1,14 +1,14 @@
 import { intersection } from 'es-toolkit';
 import type { Link } from '../../../core/protocol/links';
 
-/** The initial value of a `PeerPicker`: `initialLinkId`, or the only one of `links`. */
+/** The initial value of a `PeerPicker`: `initialLinkIds`, or the only one of `links`. */
 export function getInitialLinkIds(
   links: Link[],
-  initialLinkId?: string,
+  initialLinkIds: string[] = [],
 ): string[] {
   return links
     .map(link => link.id)
-    .filter(id => id === initialLinkId || links.length === 1);
+    .filter(id => initialLinkIds.includes(id) || links.length === 1);
 }
 
 /** A link can be revoked while it is selected. */

@@ -12,7 +12,8 @@ import { ShotTimerScreen } from './timer/ShotTimerScreen';
 
 export type TrainingParamList = {
   Drills: undefined;
-  Drill: { drillId: DrillId };
+  /** `archerId` is the archer for whom the drill was suggested. */
+  Drill: { drillId: DrillId; archerId?: string };
   ShotTimer: { arrowsPerEnd?: number } | undefined;
   DeepDive: undefined;
   Plan: undefined;

@@ -5,7 +5,6 @@ import { v4 as createUuid } from 'uuid';
 import { addCalendarDays } from '../../../../core/calendarDate';
 import { DAYS_PER_WEEK } from '../../../../core/durations';
 import { createAssignmentsEndpoint } from '../../../../core/protocol/academy';
-import { type DrillId } from '../../../../core/training';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { useForm } from '../../../components/form/useForm';
 import { useToast } from '../../../components/overlays/ToastContext';
@@ -26,8 +25,10 @@ export function useAssignForm() {
   const navigation = useAppNavigation();
   const showToast = useToast();
   const today = useToday();
-  const { linkId } = useRouteParams<'AssignDrill'>();
-  const links = sortBy(useLinks('student'), [link => link.id !== linkId]);
+  const { linkIds, drillId = null } = useRouteParams<'AssignDrill'>();
+  const links = sortBy(useLinks('student'), [
+    link => !linkIds.includes(link.id),
+  ]);
   const [batchId] = useState(() => createUuid());
   const form = useForm({
     schema: schema.refine(({ dueDate }) => dueDate >= today, {
@@ -35,10 +36,10 @@ export function useAssignForm() {
       error: t('errors.due_date_past'),
     }),
     initialValues: {
-      drillId: null as DrillId | null,
+      drillId,
       dueDate: addCalendarDays(today, DAYS_PER_WEEK),
       note: '',
-      linkIds: getInitialLinkIds(links, linkId),
+      linkIds: getInitialLinkIds(links, linkIds),
     },
     async onSubmit(fields) {
       await api.callEndpoint(createAssignmentsEndpoint, {

@@ -5,11 +5,13 @@ import { Button } from '../../../components/Button';
 import { ChoiceChips } from '../../../components/ChipRow';
 import { EqualColumns } from '../../../components/EqualColumns';
 import { Screen } from '../../../components/Screen';
+import { StatsLine } from '../../../components/StatsLine';
 import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
 import { ChatButton } from '../../chat/ChatButton';
 import { FormSessionList } from '../../formAnalysis/list/FormSessionList';
 import { LinkLoader, type LinkProps } from '../../links/LinkLoader';
 import { LinkMenuButton } from '../../links/LinkMenuButton';
+import { formatPeerCategory } from '../../links/linkText';
 import { LinkAssignments } from '../assignments/AssignmentList';
 import { useLiveEvent } from '../live/useLiveEvent';
 import { StudentDashboard } from './StudentDashboard';
@@ -58,12 +60,13 @@ function Student({ link }: LinkProps) {
           <Button
             label={t('academy.assignments.assign')}
             onPress={() =>
-              navigation.navigate('AssignDrill', { linkId: link.id })
+              navigation.navigate('AssignDrill', { linkIds: [link.id] })
             }
           />
         </EqualColumns>
       }
     >
+      <StatsLine parts={[formatPeerCategory(link)]} />
       <ChoiceChips
         label={link.peer.name}
         options={SECTIONS}

@@ -21,11 +21,16 @@ export function StudentsScreen() {
   const { query, students } = useStudents();
   const search = usePeerSearch(students.map(student => student.link));
   const matchingLinks = new Set(search.matchingLinks);
-  const [flaggedStudents, otherStudents] = partition(
+  const [liveStudents, remainingStudents] = partition(
     students.filter(student => matchingLinks.has(student.link)),
+    student => student.link.liveStatus === 'live',
+  );
+  const [flaggedStudents, otherStudents] = partition(
+    remainingStudents,
     needsAttention,
   );
   const sections = [
+    { key: 'liveCount' as const, data: liveStudents },
     { key: 'attentionCount' as const, data: flaggedStudents },
     { key: 'onTrackCount' as const, data: otherStudents },
   ].filter(section => section.data.length > 0);
@@ -51,7 +56,13 @@ export function StudentsScreen() {
             />
             <Button
               label={t('academy.assignments.assign')}
-              onPress={() => navigation.navigate('AssignDrill', {})}
+              onPress={() =>
+                navigation.navigate('AssignDrill', {
+                  linkIds: search.query.trim()
+                    ? search.matchingLinks.map(link => link.id)
+                    : [],
+                })
+              }
             />
           </EqualColumns>
         )

@@ -5,6 +5,8 @@ import type { BowType } from '../../../../core/protocol/entities/profile';
 import { listDrillsForTopic } from '../../../../core/training';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useProfile } from '../../../data/contexts';
+import { usePeer } from '../../../data/links/linkQueries';
+import { useAppNavigation } from '../../../navigation/hooks';
 import { SPACING } from '../../../theme';
 import { DrillRow } from '../../training/drills/DrillRow';
 
@@ -13,11 +15,15 @@ const DRILL_COUNT = 2;
 interface Props {
   checkpoint: Checkpoint;
   bowType: BowType;
+  /** The archer in the clip, whose level the drills suit. */
+  archerId: string;
 }
 
-export function CheckpointDrills({ checkpoint, bowType }: Props) {
+export function CheckpointDrills({ checkpoint, bowType, archerId }: Props) {
   const { t } = useTranslation();
-  const { level } = useProfile();
+  const navigation = useAppNavigation();
+  const profile = useProfile();
+  const { level } = usePeer(archerId) ?? profile;
   return (
     <>
       <View style={styles.header}>
@@ -26,7 +32,13 @@ export function CheckpointDrills({ checkpoint, bowType }: Props) {
       {listDrillsForTopic(checkpoint, { level, bowType })
         .slice(0, DRILL_COUNT)
         .map(drill => (
-          <DrillRow key={drill.id} drill={drill} />
+          <DrillRow
+            key={drill.id}
+            drill={drill}
+            onPress={() =>
+              navigation.navigate('Drill', { drillId: drill.id, archerId })
+            }
+          />
         ))}
     </>
   );

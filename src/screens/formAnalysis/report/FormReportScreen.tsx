@@ -12,6 +12,7 @@ import {
 } from '../../../data/formAnalysis/useLocalUploads';
 import { useRouteParams } from '../../../navigation/hooks';
 import { SendButton } from '../../chat/SendButton';
+import { ArcherLabel } from '../../links/ArcherLabel';
 import { SessionContent } from './SessionContent';
 import { StatusActions } from './StatusActions';
 import { useOwnerActions } from './useOwnerActions';
@@ -32,7 +33,12 @@ export function FormReportScreen() {
   return (
     <Screen title={t('formAnalysis.report.title')}>
       <QueryContent query={query}>
-        {data => <SessionContent session={data} />}
+        {data => (
+          <>
+            <ArcherLabel archerId={data.ownerId} />
+            <SessionContent session={data} />
+          </>
+        )}
       </QueryContent>
     </Screen>
   );

@@ -84,6 +84,7 @@ export function ReportView({
               <CheckpointDrills
                 checkpoint={checkpoint}
                 bowType={session.bowType}
+                archerId={session.ownerId}
               />
             )}
           </CheckpointNotes>

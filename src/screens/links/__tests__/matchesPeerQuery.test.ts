@@ -13,6 +13,7 @@ test.each([
   ['pet', [1]],
   ['우진', [2]],
   ['compound', [0, 1]],
+  ['beginners', [1, 2]],
   ['beginner rec', [2]],
   ['.*', []],
 ])('the query "%s" matches the peers at %j', (query, expectedIndexes) => {
