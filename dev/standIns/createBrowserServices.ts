@@ -48,7 +48,7 @@ export function createBrowserServices(
     pickVideo,
     pickDocument,
     shareFile,
-    shareText: text => navigator.clipboard.writeText(text),
+    shareText: text => navigator.clipboard.writeText(text).then(() => true),
     playBuzzer,
     triggerHaptic: cue => void navigator.vibrate?.(VIBRATION_PATTERNS_MS[cue]),
     setKeepAwake,

@@ -94,6 +94,15 @@ test('Linking and live', async ({ createAccount, openPhone }) => {
   const code = await createCode(coach);
   await coach.chooseOption('5');
   await coach.tapButton('Make 5 codes');
+  await coach.page
+    .context()
+    .grantPermissions(['clipboard-read', 'clipboard-write']);
+  await expect(coach.getButton(/^Share code/)).toHaveCount(6);
+  await coach
+    .getButton(/^Share code/)
+    .first()
+    .click();
+  await expectText(coach, 'Shared, not used yet');
   await captureScreen(coach, 'academy-codes');
   await coach.tapButton('Back');
 
@@ -118,6 +127,10 @@ test('Linking and live', async ({ createAccount, openPhone }) => {
   await sendMessage(coach, 'Drifting right. Check your string picture.');
   await captureScreen(coach, 'academy-live');
   await captureScreen(student, 'academy-live-student');
+  await student.tapButton('Switch to keypad');
+  await student.pressKeys(['X', '9']);
+  await expect(coach.getByRole('group', /^End 3 total 19/)).toBeVisible();
+  await captureScreen(coach, 'academy-live-keypad');
 });
 
 test('Shared form report', async ({

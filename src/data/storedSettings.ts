@@ -1,4 +1,5 @@
 import type { CameraAngle } from '../../core/formAnalysis';
+import type { LinkKind } from '../../core/protocol/links';
 import { DEFAULT_WALK_UP_SECONDS } from '../../core/training';
 import type { JsonStorage } from './storage/jsonStorage';
 
@@ -6,6 +7,8 @@ import type { JsonStorage } from './storage/jsonStorage';
 export interface StoredSettings {
   captureSettings: { angle: CameraAngle; timerSeconds: number };
   reminders: { isEnabled: boolean; hour: number };
+  /** The unused codes that were each sent to someone from this phone. */
+  sharedLinkCodes: Record<LinkKind, string[]>;
   shotTimer: {
     preset: 'standard' | 'extended' | 'long' | 'custom';
     arrowsPerEnd: number;
@@ -19,6 +22,7 @@ export interface StoredSettings {
 export const DEFAULT_STORED_SETTINGS: StoredSettings = {
   captureSettings: { angle: 'side', timerSeconds: 0 },
   reminders: { isEnabled: false, hour: 8 },
+  sharedLinkCodes: { coach: [], friend: [] },
   shotTimer: {
     preset: 'standard',
     arrowsPerEnd: 6,

@@ -51,7 +51,8 @@ export interface PlatformServices {
   pickDocument(): Promise<PickedDocument | null>;
   /** Opens the share sheet, from which the file can also be saved. */
   shareFile(file: SharedFile): Promise<void>;
-  shareText(text: string): Promise<void>;
+  /** Resolves to false if the user dismissed the share sheet. */
+  shareText(text: string): Promise<boolean>;
   playBuzzer(blastCount: BlastCount): Promise<void>;
   triggerHaptic(cue: HapticCue): void;
   setKeepAwake(isEnabled: boolean): void;

@@ -68,6 +68,7 @@ async function writeDraftsAndSettings(storage, { journalEntry: [entry] }) {
   await storage.writeValues({
     captureSettings: { angle: 'rear', timerSeconds: 10 },
     reminders: { isEnabled: true, hour: 18 },
+    sharedLinkCodes: { coach: ['3KNR93'], friend: [] },
     shotTimer: {
       preset: 'custom',
       arrowsPerEnd: 3,

@@ -17,6 +17,7 @@ export const links = {
   codes: {
     coach: {
       title: 'Invite students',
+      redeemed: '{{name}} is now your student.',
       emptyMessage:
         'Each student needs a code of their own. A code works once and lasts {{hours}} hours.',
       shareMessage:
@@ -24,6 +25,7 @@ export const links = {
     },
     friend: {
       title: 'Invite a friend',
+      redeemed: '{{name}} is now your friend.',
       emptyMessage:
         'Give a code only to someone you know. It works once and lasts {{hours}} hours.',
       shareMessage:
@@ -35,6 +37,7 @@ export const links = {
     create_other: 'Make {{count}} codes',
     expiry: 'Works once, until {{time}}',
     share: 'Share code {{code}}',
+    shared: 'Shared, not used yet',
     shareAll: 'Share all codes',
     cancel: 'Cancel code {{code}}',
     cancelTitle: 'Cancel this code?',

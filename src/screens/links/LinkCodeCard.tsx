@@ -9,11 +9,18 @@ import { IconButton } from '../../components/IconButton';
 import { formatWeekdayTime } from '../../format/dates';
 
 interface Props extends LinkCode {
+  isShared: boolean;
   onShare(): unknown;
   onCancel(): unknown;
 }
 
-export function LinkCodeCard({ code, expiresAt, onShare, onCancel }: Props) {
+export function LinkCodeCard({
+  code,
+  expiresAt,
+  isShared,
+  onShare,
+  onCancel,
+}: Props) {
   const { t } = useTranslation();
   return (
     <Card>
@@ -21,6 +28,7 @@ export function LinkCodeCard({ code, expiresAt, onShare, onCancel }: Props) {
         <View style={styles.texts}>
           <AppText
             variant="total"
+            color={isShared ? 'mutedText' : 'text'}
             selectable
             maxFontSizeMultiplier={1}
             style={styles.code}
@@ -30,6 +38,11 @@ export function LinkCodeCard({ code, expiresAt, onShare, onCancel }: Props) {
           <AppText variant="caption" color="mutedText">
             {t('links.codes.expiry', { time: formatWeekdayTime(expiresAt) })}
           </AppText>
+          {isShared && (
+            <AppText variant="chip" color="success">
+              {t('links.codes.shared')}
+            </AppText>
+          )}
         </View>
         <IconButton
           icon={Share}

@@ -13,15 +13,24 @@ import { Screen } from '../../components/Screen';
 import { useRouteParams } from '../../navigation/hooks';
 import { LinkCodeCard } from './LinkCodeCard';
 import { useLinkCodes } from './useLinkCodes';
+import { useNewLinkToast } from './useNewLinkToast';
 
 const BATCH_SIZES = [1, 5, 10, 20, 30];
 
 export function LinkCodesScreen() {
   const { t } = useTranslation();
   const { kind } = useRouteParams<'LinkCodes'>();
-  const { query, createCodes, shareCodes, cancelCode } = useLinkCodes(kind);
+  const {
+    query,
+    sharedCodes,
+    createCodes,
+    shareCode,
+    shareAllCodes,
+    cancelCode,
+  } = useLinkCodes(kind);
   const [count, setCount] = useState(1);
   const codes = query.data?.codes ?? [];
+  useNewLinkToast(kind);
 
   return (
     <Screen
@@ -32,7 +41,7 @@ export function LinkCodesScreen() {
           <IconButton
             icon={Share}
             label={t('links.codes.shareAll')}
-            onPress={() => shareCodes(codes)}
+            onPress={shareAllCodes}
           />
         )
       }
@@ -63,7 +72,8 @@ export function LinkCodesScreen() {
             renderItem={({ item }) => (
               <LinkCodeCard
                 {...item}
-                onShare={() => shareCodes([item])}
+                isShared={sharedCodes.includes(item.code)}
+                onShare={() => shareCode(item)}
                 onCancel={() => cancelCode(item)}
               />
             )}

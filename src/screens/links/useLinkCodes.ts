@@ -1,3 +1,4 @@
+import { intersection } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import {
   cancelLinkCodeEndpoint,
@@ -10,6 +11,7 @@ import { useDialogs } from '../../components/overlays/DialogProvider';
 import { useAccount, useProfile } from '../../data/contexts';
 import { useApiQuery } from '../../data/useApiQuery';
 import { useRefreshEndpoints } from '../../data/useRefreshEndpoints';
+import { useStoredSettings } from '../../data/useStoredSettings';
 import { usePlatform } from '../../platform/PlatformContext';
 
 export function useLinkCodes(kind: LinkKind) {
@@ -19,9 +21,21 @@ export function useLinkCodes(kind: LinkKind) {
   const { shareText } = usePlatform();
   const { requestConfirmation } = useDialogs();
   const refreshEndpoints = useRefreshEndpoints();
+  const {
+    query: { data: sharedCodes },
+    saveSettings,
+  } = useStoredSettings('sharedLinkCodes');
+  const query = useApiQuery(listLinkCodesEndpoint, { query: { kind } });
+  const unusedCodes = query.data?.codes.map(({ code }) => code) ?? [];
+  const shareCodes = (codes: string[]) =>
+    shareText(
+      t(`links.codes.${kind}.shareMessage`, { name, codes: codes.join('\n') }),
+    );
 
   return {
-    query: useApiQuery(listLinkCodesEndpoint, { query: { kind } }),
+    query,
+    sharedCodes: sharedCodes?.[kind] ?? [],
+    shareAllCodes: () => shareCodes(unusedCodes),
 
     async createCodes(count: number) {
       // The server must hold the profile's role and name first.
@@ -32,9 +46,12 @@ export function useLinkCodes(kind: LinkKind) {
       await refreshEndpoints(listLinkCodesEndpoint);
     },
 
-    shareCodes(linkCodes: LinkCode[]) {
-      const codes = linkCodes.map(({ code }) => code).join('\n');
-      return shareText(t(`links.codes.${kind}.shareMessage`, { name, codes }));
+    async shareCode({ code }: LinkCode) {
+      if (!(await shareCodes([code])) || !sharedCodes) return;
+      await saveSettings({
+        ...sharedCodes,
+        [kind]: intersection(unusedCodes, [...sharedCodes[kind], code]),
+      });
     },
 
     async cancelCode({ code }: LinkCode) {
