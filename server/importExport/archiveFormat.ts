@@ -45,3 +45,10 @@ export const ARROW_COLUMNS = {
 } as const;
 
 export type ArrowColumn = keyof typeof ARROW_COLUMNS;
+
+/** The Round cell of a round that has neither a name nor a published format. */
+export const GENERIC_ROUND_NAMES = {
+  threeD: '3D',
+  openPractice: 'Practice',
+  custom: 'Custom',
+};

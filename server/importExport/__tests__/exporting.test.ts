@@ -1,11 +1,21 @@
 import AdmZip from 'adm-zip';
 import { parse } from 'csv-parse/sync';
 import { getTableName, sql } from 'drizzle-orm';
-import { pick, sortBy, sumBy } from 'es-toolkit';
+import { pick, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import {
   ENTITY_NAMES,
   getEntityDefinition,
 } from '../../../core/protocol/entities/registry';
+import { createRandomGenerator } from '../../../core/random';
+import {
+  create3dFormat,
+  createCustomFormat,
+  findCatalogueRound,
+  pickFormat,
+  STANDARD_FORMATS,
+} from '../../../core/scoring';
+import { saveRounds } from '../../../dev/demo/saveRounds';
+import { simulateRound } from '../../../dev/demo/simulateRound';
 import {
   importFile,
   requestExportPath,
@@ -155,6 +165,55 @@ test('the CSV alone gives equal scores in a new account', async () => {
     );
   expect(await describeRounds(newAccount)).toEqual(
     await describeRounds(account),
+  );
+});
+
+test('the CSV names every kind of round, and imports each with its format', async () => {
+  const [stage] = STANDARD_FORMATS.wa18.stages;
+  const formats = [
+    STANDARD_FORMATS.wa18,
+    { ...STANDARD_FORMATS.wa18, name: 'Practice' },
+    pickFormat(findCatalogueRound('portsmouth')),
+    create3dFormat(12, 2),
+    createCustomFormat({ ...stage, endCount: null }),
+    createCustomFormat({ ...stage, endCount: 4 }),
+  ];
+  const random = createRandomGenerator(1);
+  const owner = await backend.createAccount();
+  await saveRounds(
+    database,
+    owner.accountId,
+    formats.map((format, index) =>
+      simulateRound(random, {
+        format,
+        model: { sigmaX: 0.1, sigmaY: 0.1 },
+        input: 'keypad',
+        startedAt: new Date(2026, 2, index + 1),
+      }),
+    ),
+  );
+  const csvBytes = new AdmZip(await downloadExport(owner)).readFile(
+    'arrows.csv',
+  );
+
+  const firstRows = uniqBy(
+    parse(csvBytes, { bom: true, columns: true }),
+    row => row['Round ID'],
+  );
+  expect(firstRows.map(row => [row.Round, row.Distance, row.Unit])).toEqual([
+    ['WA 18m', '18', 'm'],
+    ['Practice', '18', 'm'],
+    ['Portsmouth', '20', 'yd'],
+    ['3D', '', ''],
+    ['Practice', '18', 'm'],
+    ['Custom', '18', 'm'],
+  ]);
+
+  const newAccount = await backend.createAccount();
+  await importFile(newAccount, csvBytes);
+  const importedRounds = await listRecords(backend, newAccount, 'round');
+  expect(sortBy(importedRounds, ['startedAt']).map(pickFormat)).toEqual(
+    formats,
   );
 });
 

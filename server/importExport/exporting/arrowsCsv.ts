@@ -6,6 +6,7 @@ import { groupBy } from 'es-toolkit';
 import type { Round } from '../../../core/protocol/entities/round';
 import {
   buildScorecard,
+  findCatalogueRound,
   type ArrowValue,
   type ScoredEnd,
 } from '../../../core/scoring';
@@ -13,7 +14,11 @@ import { convertFromMetres } from '../../../core/units';
 import { equalsAny, type Queryable } from '../../db/database';
 import { ends, rounds } from '../../db/schema/rounds';
 import { isLiveRecordOf } from '../../sync/liveRecords';
-import { ARROW_COLUMNS, type ArrowColumn } from '../archiveFormat';
+import {
+  ARROW_COLUMNS,
+  GENERIC_ROUND_NAMES,
+  type ArrowColumn,
+} from '../archiveFormat';
 import { listSetups } from '../setupQueries';
 import { iteratePages } from './pagination';
 
@@ -34,6 +39,13 @@ function formatScore({ value, isX }: ArrowValue): string | number {
   return isX ? 'X' : value || 'M';
 }
 
+function getGenericName({ roundType, stages }: Round): string {
+  if (roundType === 'threeD') return GENERIC_ROUND_NAMES.threeD;
+  return stages[0].endCount === null
+    ? GENERIC_ROUND_NAMES.openPractice
+    : GENERIC_ROUND_NAMES.custom;
+}
+
 function listArrowRows(
   round: Round,
   roundEnds: ScoredEnd[],
@@ -42,6 +54,10 @@ function listArrowRows(
   const startedAt = new TZDate(round.startedAt, timeZone);
   const date = format(startedAt, 'yyyy-MM-dd');
   const time = format(startedAt, 'HH:mm:ss');
+  const roundName =
+    round.name ||
+    findCatalogueRound(round.formatId)?.name ||
+    getGenericName(round);
   return buildScorecard(round.stages, roundEnds).rows.flatMap(
     ({ stage, rowIndex, arrows }) =>
       arrows.map((arrow, index) => {
@@ -49,14 +65,14 @@ function listArrowRows(
           date,
           time,
           timeZone,
-          name: round.name,
+          name: roundName,
           formatId: round.formatId,
           location: round.isIndoor ? 'Indoor' : 'Outdoor',
           setupName,
           distance:
             stage.distanceM &&
             convertFromMetres(stage.distanceM, stage.distanceUnit),
-          distanceUnit: stage.distanceUnit,
+          distanceUnit: stage.distanceM && stage.distanceUnit,
           faceDiameterCm: stage.faceDiameterCm,
           scoringSystem: stage.scoringSystem,
           endNumber: rowIndex + 1,

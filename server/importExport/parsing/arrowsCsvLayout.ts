@@ -1,7 +1,11 @@
 import { mapValues, memoize, sortBy } from 'es-toolkit';
 import { isTimeZone } from '../../../core/protocol/imports';
-import { SCORING_SYSTEMS } from '../../../core/scoring';
-import { ARROW_COLUMNS, type ArrowColumn } from '../archiveFormat';
+import { findCatalogueRound, SCORING_SYSTEMS } from '../../../core/scoring';
+import {
+  ARROW_COLUMNS,
+  GENERIC_ROUND_NAMES,
+  type ArrowColumn,
+} from '../archiveFormat';
 import {
   findLengthUnit,
   NO_POSITION,
@@ -35,6 +39,20 @@ const REQUIRED_COLUMNS: ArrowColumn[] = [
 /** Removes the apostrophe with which the export keeps text from becoming a formula. */
 function unescapeFormula(text: string): string {
   return text.replace(/^'(?=[=+\-@＝＋－＠])/, '');
+}
+
+/** `name` is empty if the Round cell holds what the export writes for an unnamed round. */
+function parseRoundCell(
+  getText: CellReader,
+): Pick<RoundDraft, 'name' | 'isOpenPractice'> {
+  const name = unescapeFormula(getText('name'));
+  const publishedRound = findCatalogueRound(getText('formatId'));
+  const isUnnamed = publishedRound
+    ? name === publishedRound.name
+    : Object.values(GENERIC_ROUND_NAMES).includes(name);
+  return isUnnamed
+    ? { name: '', isOpenPractice: name === GENERIC_ROUND_NAMES.openPractice }
+    : { name };
 }
 
 function parseTarget(getText: CellReader): DraftTarget {
@@ -109,7 +127,7 @@ export const arrowsCsvLayout: CsvLayout = {
         date,
         timeOfDayMs: findTimeOfDayMs(getText('time')),
         timeZone: resolveTimeZone(getText('timeZone')),
-        name: unescapeFormula(getText('name')),
+        ...parseRoundCell(getText),
         formatName: getText('formatId'),
         isIndoor: normalizeLabel(getText('location')) === 'indoor',
         setupName: unescapeFormula(getText('setupName')),

@@ -52,7 +52,7 @@ function buildRound(
 ): ParsedRound {
   const { ends } = draft;
   const format = resolveTenRing(
-    inferFormat(ends, draft.formatName),
+    inferFormat(ends, draft.formatName, draft.isOpenPractice),
     draft,
     options,
   );

@@ -122,30 +122,34 @@ function createStage(ends: readonly DraftEnd[]): Stage {
 
 function createUnpublishedFormat(
   stages: Stages,
-  arrowCount: number,
+  isOpenPractice: boolean,
 ): InferredFormat {
   const is3d = stages.every(stage => stage.scoringSystem === 'WA_3D');
-  const isOpenPractice =
-    stages.length === 1 && arrowCount !== getExpectedArrowCount(stages);
   return {
     roundType: is3d ? 'threeD' : 'custom',
     formatId: null,
     name: null,
     isIndoor: null,
-    stages: isOpenPractice ? [{ ...stages[0], endCount: null }] : stages,
+    stages:
+      isOpenPractice && stages.length === 1
+        ? [{ ...stages[0], endCount: null }]
+        : stages,
   };
 }
 
 /**
  * The published round that `formatName` names, if `ends` fit it; otherwise the one that
  * they match; otherwise a format of their own. The rows always outrank the name.
+ * With `isOpenPractice`, no published round is matched.
  */
 export function inferFormat(
   ends: readonly DraftEnd[],
   formatName: string,
+  isOpenPractice = false,
 ): InferredFormat {
   const runs = splitByTarget(ends);
   const stages = runs.map(createStage) as Stages;
+  if (isOpenPractice) return createUnpublishedFormat(stages, isOpenPractice);
   // Positions tell compound and five-zone scoring from ten-zone, whatever the name says.
   const resolvedEnds = runs.flatMap((run, index) => {
     const { scoringSystem } = getElement(stages, index);
@@ -162,6 +166,9 @@ export function inferFormat(
   return (
     (namedRound && fitPublishedRound(namedRound, resolvedEnds)) ??
     findPublishedFormat(resolvedEnds) ??
-    createUnpublishedFormat(stages, countArrows(ends))
+    createUnpublishedFormat(
+      stages,
+      countArrows(ends) !== getExpectedArrowCount(stages),
+    )
   );
 }

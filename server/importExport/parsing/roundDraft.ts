@@ -28,6 +28,8 @@ export interface RoundDraft {
   name: string;
   /** The name or id of the published round that the file claims this to be. */
   formatName: string;
+  /** Whether the file states that the round has no fixed length. */
+  isOpenPractice?: boolean;
   isIndoor: boolean | null;
   setupName: string;
   notes: string[];
