@@ -1,5 +1,5 @@
 import { failStorageWrites } from '../support/storage';
-import { captureScreen, test } from './fixtures';
+import { captureScreen, expect, test } from './fixtures';
 
 const MAYA = { email: 'maya@demo.nockline.test' };
 const TOM = { email: 'tom@demo.nockline.test' };
@@ -64,8 +64,20 @@ test('history and round summary', async ({ openPhone }) => {
     .first()
     .click();
   await captureScreen(phone, 'round-summary');
+  await phone.getText(/· 90% group/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'round-summary-group');
   await phone.tapButton('More actions');
   await captureScreen(phone, 'round-menu');
   await phone.tapDialogButton('Edit details and notes');
   await captureScreen(phone, 'round-details');
+});
+
+test('sight advice beside the X count', async ({ phone }) => {
+  await phone.startRound();
+  await phone.tapFace(0, 0);
+  for (let index = 1; index < 15; index += 1)
+    await phone.tapFace(0.25, 0.1 * ((index % 3) - 1));
+  await expect(phone.getButton(/^Move sight/)).toBeVisible();
+  await expect(phone.getText('15 / 60 · 1 X')).toBeVisible();
+  await captureScreen(phone, 'scoring-advice-x-count');
 });

@@ -46,7 +46,7 @@ export const rounds = {
   sightMark: 'Mark\u00a0{{mark}}',
   couldBeChance: 'Could be chance',
   grouping: {
-    size: '90% group {{width}} wide, {{height}} high',
+    size: '90% group {{width}}\u00a0wide,\u00a0{{height}}\u00a0high',
     spread: 'Spread {{spread}}',
     relativeSpread: '{{percent}}% of the target',
     bias: 'Bias {{direction}}',

@@ -17,6 +17,7 @@ export const scoring = {
   removedLastArrow: 'Removed the last arrow: {{value}} in end {{end}}.',
   restoreArrow: 'Put it back',
   fullHint: 'All arrows are in. Tap one to change it',
+  shortProgress: '{{shot}} / {{expected}}',
   pace: 'On pace for {{total}}',
   average: 'Average {{average}}',
   end: 'End {{number}}',

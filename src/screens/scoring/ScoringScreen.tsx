@@ -16,6 +16,7 @@ import { FaceInput } from './FaceInput';
 import { KeypadInput } from './KeypadInput';
 import { RunningFigures } from './RunningFigures';
 import { ScoringActions } from './ScoringActions';
+import { formatProgressWithXCount } from './scoringText';
 import { SightAdviceButton } from './SightAdviceButton';
 import { useScoring } from './useScoring';
 
@@ -50,7 +51,14 @@ function RoundScoring(props: RoundWithEnds) {
     >
       <LiveBanner />
       <View style={[styles.totals, sight.advice && styles.totalsWithAdvice]}>
-        <TotalFigure value={round.total} suffix={formatArrowProgress(round)} />
+        <TotalFigure
+          value={round.total}
+          suffix={
+            sight.advice
+              ? formatProgressWithXCount(round)
+              : formatArrowProgress(round)
+          }
+        />
         {sight.advice ? (
           <SightAdviceButton
             advice={sight.advice}

@@ -14,7 +14,11 @@ import {
 } from '../../../core/scoring';
 import type { ArrowLocation } from '../../data/rounds/arrowActions';
 import { formatLength } from '../../format/quantities';
-import { formatFaceSizes, formatStageDistances } from '../../format/rounds';
+import {
+  formatArrowProgress,
+  formatFaceSizes,
+  formatStageDistances,
+} from '../../format/rounds';
 import { joinParts } from '../../format/text';
 import { i18n } from '../../i18n';
 import type { ArrowEditor } from './useArrowEditor';
@@ -49,6 +53,18 @@ export function formatPace(round: Round): string | null {
   return average === null
     ? null
     : i18n.t('scoring.average', { average: average.toFixed(2) });
+}
+
+/** "21 / 60 · 3 X", about as wide as the arrow progress that it extends from the first X. */
+export function formatProgressWithXCount(round: Round): string {
+  if (round.xCount === 0) return formatArrowProgress(round);
+  const expected = getExpectedArrowCount(round.stages);
+  return joinParts(
+    expected === null
+      ? formatArrowProgress(round)
+      : i18n.t('scoring.shortProgress', { shot: round.arrowCount, expected }),
+    i18n.t('rounds.xCount', { count: round.xCount }),
+  );
 }
 
 /** The one-based numbers of an arrow and its end, as translation options. */
