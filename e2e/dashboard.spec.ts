@@ -46,7 +46,7 @@ test('the dashboard, its filters and a goal work offline', async ({
   await expect(phone.getByRole('checkbox', 'Heat map')).toBeChecked();
   await phone.tapButton('Use all 24 plotted rounds');
   await expect(
-    phone.getText(/^1,440 arrows · 90% group [\d.]+\scm wide/),
+    phone.getText(/^1,440 arrows · 90% group [\d.]+\scm\swide/),
   ).toBeVisible();
 
   await phone.tapButton(/^Set a goal/);
@@ -132,6 +132,8 @@ test('unscored arrows count toward the week before any round exists', async ({
   await phone.fillField('Arrows', '45');
   await phone.tapButton('Log arrows');
   await expect(phone.getText('This week 45 ·')).toBeVisible();
+  await phone.tapButton('Undo');
+  await expect(phone.getText('This week 45 ·')).toBeHidden();
 });
 
 test('a bias could be chance until the evidence calls for a sight move', async ({

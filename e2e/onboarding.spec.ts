@@ -50,4 +50,10 @@ test('a barebow archer is advised to adjust the aim, not a sight', async ({
   await expect(phone.getText(/sight/)).toHaveCount(0);
   await phone.tapDialogButton('I changed my aim');
   await expect(phone.getButton(/^Adjust aim/)).toBeHidden();
+
+  const toast = phone.getText('Change of aim noted');
+  await expect(toast).toBeVisible();
+  await phone.tapButton('Back');
+  // The timeout is below the toast's duration of 6 s.
+  await expect(toast).toBeHidden({ timeout: 3000 });
 });

@@ -1,6 +1,12 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { DialogProvider } from '../components/overlays/DialogProvider';
+import { ToastRouteScope } from '../components/overlays/ToastProvider';
 import { useTheme } from '../theme';
 import { RouteStack } from './RouteStack';
 
@@ -10,6 +16,7 @@ export function NavigationRoot({
   children,
 }: PropsWithChildren<ComponentProps<typeof RouteStack>>) {
   const { name, colors } = useTheme();
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
   const navigationTheme = {
     ...DefaultTheme,
     dark: name === 'dark',
@@ -25,6 +32,7 @@ export function NavigationRoot({
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
@@ -32,6 +40,7 @@ export function NavigationRoot({
         <RouteStack routes={routes} />
         {children}
       </DialogProvider>
+      <ToastRouteScope navigation={navigationRef} />
     </NavigationContainer>
   );
 }

@@ -8,6 +8,7 @@ export interface Toast {
   isError?: boolean;
   /** Dropped while another toast is visible. */
   isLowPriority?: boolean;
+  /** Binds the toast to the current route. To offer it on the next route, navigate first. */
   action?: { label: string; onPress(): unknown };
 }
 

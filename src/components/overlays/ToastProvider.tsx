@@ -1,6 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
+import {
+  useIsFocused,
+  type NavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useReducer, type PropsWithChildren } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useReducer,
+  type PropsWithChildren,
+} from 'react';
 import { AccessibilityInfo, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createRequiredContext } from '../../createRequiredContext';
@@ -41,6 +50,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
     (count: number, delta: number) => count + delta,
     0,
   );
+  const dismissToast = useCallback(() => setToast(null), []);
 
   useEffect(() => {
     if (!toast) return;
@@ -51,9 +61,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   return (
     <ToastContext value={setToast}>
-      <ToastStateContext
-        value={{ toast, adjustOutletCount, dismissToast: () => setToast(null) }}
-      >
+      <ToastStateContext value={{ toast, adjustOutletCount, dismissToast }}>
         {children}
         {outletCount === 0 && (
           <ToastCard
@@ -75,6 +83,23 @@ export function ToastOutlet({ style }: Pick<ViewProps, 'style'>) {
     return () => adjustOutletCount(-1);
   }, [adjustOutletCount, isFocused]);
   return isFocused && <ToastCard style={style} />;
+}
+
+/** Dismisses a toast that has an action once the route on which it appeared loses focus. */
+export function ToastRouteScope({
+  navigation,
+}: {
+  navigation: NavigationContainerRef<ParamListBase>;
+}) {
+  const { toast, dismissToast } = useToastState();
+  useEffect(() => {
+    if (!toast?.action) return;
+    const routeKey = navigation.getCurrentRoute()?.key;
+    return navigation.addListener('state', () => {
+      if (navigation.getCurrentRoute()?.key !== routeKey) dismissToast();
+    });
+  }, [dismissToast, navigation, toast]);
+  return null;
 }
 
 function ToastCard({ style }: Pick<ViewProps, 'style'>) {

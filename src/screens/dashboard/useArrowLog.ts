@@ -21,7 +21,7 @@ export function useArrowLog() {
   const now = usePlatform().clock.getNow();
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const logArrows = useLogArrows();
+  const logArrows = useLogArrows(navigation.goBack);
 
   const form = useForm({
     schema: arrowLogFieldsSchema.extend({
@@ -31,10 +31,7 @@ export function useArrowLog() {
       arrowCount: null as number | null,
       date: toCalendarDate(now),
     },
-    async onSubmit(fields) {
-      await logArrows(fields);
-      navigation.goBack();
-    },
+    onSubmit: logArrows,
   });
   useDiscardGuard(form.hasUnsavedChanges);
 

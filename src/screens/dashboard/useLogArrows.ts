@@ -3,14 +3,15 @@ import type { ClientFieldsOf } from '../../../core/protocol/entities/registry';
 import { useToast } from '../../components/overlays/ToastContext';
 import { useAccount } from '../../data/contexts';
 
-/** Returns a function that saves unscored arrows and offers to undo it. */
-export function useLogArrows() {
+/** Returns a function that saves unscored arrows, calls `onSaved`, and offers to undo the save. */
+export function useLogArrows(onSaved?: () => void) {
   const { t } = useTranslation();
   const { store } = useAccount();
   const showToast = useToast();
 
   return async (fields: ClientFieldsOf<'arrowLog'>) => {
     const id = await store.createRecord('arrowLog', fields);
+    onSaved?.();
     showToast({
       message: t('dashboard.volume.logged', { count: fields.arrowCount }),
       action: {
