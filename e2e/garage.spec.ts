@@ -167,3 +167,30 @@ test('two phones that edit different fields offline both keep their change', asy
   for (const device of phones)
     await expectTexts(device, 'Blue riser', '-4.5 mm');
 });
+
+for (const [bowType, expectedPicture, expectedTextCount] of [
+  ['Compound', /^A sight/, 0],
+  ['Barebow', /^Three fingers/, 1],
+]) {
+  test(`marks and tuning steps are worded for the setup: ${bowType}`, async ({
+    phone,
+  }) => {
+    const crawlTexts = phone.getText(/(your|one) crawl/i);
+    await phone.openTab('Garage');
+    await phone.tapButton('Add a setup');
+    await phone.fillField('Name', 'Field bow');
+    await phone.chooseOption(bowType);
+    await phone.tapButton('Save');
+
+    await phone.tapButton(/^Paper tuning/);
+    await expectTexts(phone, 'Use straight arrows');
+    await expect(crawlTexts).toHaveCount(expectedTextCount);
+    await phone.tapButton('Back');
+    await phone.tapButton(/^Sight marks/);
+    await expect(phone.getByRole('img', expectedPicture)).toBeVisible();
+    await expect(crawlTexts).toHaveCount(expectedTextCount);
+    await phone.tapButton('Add a mark');
+    await expect(phone.getHeading('New mark')).toBeVisible();
+    await expect(crawlTexts).toHaveCount(expectedTextCount);
+  });
+}

@@ -28,6 +28,9 @@ test('an empty garage and a new setup', async ({ phone }) => {
   await captureScreen(phone, 'garage-long-name');
   await phone.tapButton(/^Sight marks/);
   await captureScreen(phone, 'garage-marks-empty');
+  await phone.tapButton('Add a mark');
+  await fillFields(phone, { Distance: '18', Mark: '12' });
+  await captureScreen(phone, 'garage-mark-form-barebow');
 });
 
 test('a compound setup in imperial units', async ({ openPhone }) => {

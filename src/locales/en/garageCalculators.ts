@@ -49,12 +49,16 @@ export const foc = {
 export const sightMarks = {
   chart: 'Your sight marks by distance, with the predicted curve',
   picture: 'A sight and its scale',
+  crawlPicture: 'Three fingers on the string, a crawl below the arrow',
+  crawl: 'Crawl',
   legend: 'Dots are measured · Dashes\u00a0are\u00a0predicted',
   needsSetup: 'Sight marks belong to a setup',
   empty: {
     title: 'No marks yet',
     message:
-      'A mark is your sight’s setting for one distance or, without a sight, how far below the arrow you hold the string. Add two, and Nockline predicts the others.',
+      'A mark is your sight’s setting for one distance. Add two, and Nockline predicts the others.',
+    message_barebow:
+      'A mark is your crawl for one distance: how far below the arrow you hold the string. Add two, and Nockline predicts the others.',
   },
   add: 'Add a mark',
   newTitle: 'New mark',
@@ -62,8 +66,8 @@ export const sightMarks = {
   delete: 'Delete mark',
   deleted: 'Mark deleted',
   mark: 'Mark',
-  markHint:
-    'The number on your sight’s scale. Without a sight, your crawl: how far below the arrow you hold the string.',
+  markHint: 'The number on your sight’s scale.',
+  markHint_barebow: 'Your crawl: the gap from arrow to fingers.',
   predictFor: 'Predict a distance',
   measured: 'Measured',
   predicted: 'Predicted',

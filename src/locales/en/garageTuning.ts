@@ -1,3 +1,6 @@
+const prepareText =
+  'Fit everything you shoot with, set the brace height, and line the arrow up with the string as the bow’s maker says. Use straight arrows, and warm up first.';
+
 export const tuning = {
   prompts: {
     paper: 'Tap the tear that looks like yours',
@@ -72,7 +75,8 @@ export const tuning = {
   steps: {
     prepare: {
       title: 'Set the bow up as you shoot it',
-      text: 'Fit everything you shoot with, set the brace height, and line the arrow up with the string as the bow’s maker says. Use straight arrows, and warm up first. If you string-walk, keep to one crawl.',
+      text: prepareText,
+      text_barebow: `${prepareText} If you string-walk, keep to one crawl.`,
     },
     hangPaper: {
       title: 'Hang the paper',

@@ -2,6 +2,7 @@ import type {
   SightMark,
   TuningMethod,
 } from '../../../core/protocol/entities/garage';
+import type { BowType } from '../../../core/protocol/entities/profile';
 import type { DistanceUnit } from '../../../core/units';
 import type { RouteDefinitions } from '../../navigation/routeDefinition';
 import { FocScreen } from './foc/FocScreen';
@@ -23,6 +24,7 @@ export type GarageParamList = {
   SightMarks: SetupParams;
   SightMarkForm: {
     setupId: string;
+    bowType: BowType;
     /** The initial distance of a new mark, in `distanceUnit`. */
     distance: number | null;
     distanceUnit: DistanceUnit;

@@ -5,12 +5,13 @@ import {
   type MarkPoint,
   type SightCurve,
 } from '../../../../core/equipment';
+import type { BowType } from '../../../../core/protocol/entities/profile';
 import { convertFromMetres } from '../../../../core/units';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { LineChart } from '../../../components/charts/LineChart';
 import { formatQuantity } from '../../../format/quantities';
-import { SightPicture } from './SightPicture';
+import { MarkPicture } from './MarkPicture';
 import type { SightMarksState } from './useSightMarks';
 
 const SEGMENT_COUNT = 64;
@@ -24,16 +25,22 @@ function sampleCurve(curve: SightCurve): MarkPoint[] {
   });
 }
 
-/** The curve through the marks; a drawing of the sight until there is a curve. */
+interface Props extends SightMarksState {
+  bowType: BowType;
+}
+
+/** The curve through the marks; a drawing of the first mark until there is a curve. */
 export function SightChart({
+  bowType,
   currentMarks,
   curve,
   disagreement,
   setting,
   distance: { unit },
-}: SightMarksState) {
+}: Props) {
   const { t } = useTranslation();
-  if (!curve) return <SightPicture mark={currentMarks[0]?.mark} />;
+  if (!curve)
+    return <MarkPicture bowType={bowType} mark={currentMarks[0]?.mark} />;
   const toChartPoints = (marks: readonly MarkPoint[]) =>
     marks.map(({ distanceM, mark }) => ({
       x: convertFromMetres(distanceM, unit),

@@ -11,12 +11,13 @@ import { ChoiceField } from '../../../components/form/ChoiceField';
 import { NumberField } from '../../../components/form/NumberField';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
-import { SightPicture } from './SightPicture';
+import { MarkPicture } from './MarkPicture';
 import { getDistanceRange, useSightMarkForm } from './useSightMarkForm';
 
 export function SightMarkFormScreen() {
   const { t } = useTranslation();
-  const { form, editedMark, autoFocusField, deleteMark } = useSightMarkForm();
+  const { form, bowType, editedMark, autoFocusField, deleteMark } =
+    useSightMarkForm();
   const { distanceUnit, mark } = form.values;
   return (
     <Screen
@@ -36,7 +37,8 @@ export function SightMarkFormScreen() {
       }
       footer={<Button label={t('common.save')} onPress={form.submitForm} />}
     >
-      <SightPicture
+      <MarkPicture
+        bowType={bowType}
         mark={sightMarkFieldsSchema.shape.mark.safeParse(mark).data}
       />
       <EqualColumns>
@@ -57,7 +59,7 @@ export function SightMarkFormScreen() {
       <NumberField
         {...form.bindField('mark')}
         label={t('garage.sightMarks.mark')}
-        hint={t('garage.sightMarks.markHint')}
+        hint={t('garage.sightMarks.markHint', { context: bowType })}
         range={SIGHT_MARK_RANGE}
         autoFocus={autoFocusField === 'mark'}
       />

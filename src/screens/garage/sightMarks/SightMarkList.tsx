@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import type { SightMark } from '../../../../core/protocol/entities/garage';
+import type { BowType } from '../../../../core/protocol/entities/profile';
 import { DISTANCE_UNITS } from '../../../../core/units';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -31,12 +32,13 @@ function formatMarkDistance({ distanceM, distanceUnit }: SightMark): string {
 
 interface Props {
   setupId: string;
+  bowType: BowType;
   marks: SightMark[];
   /** The control that selects another setup. */
   selector: ReactNode;
 }
 
-export function SightMarkList({ setupId, marks, selector }: Props) {
+export function SightMarkList({ setupId, bowType, marks, selector }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const state = useSightMarks(marks);
@@ -44,6 +46,7 @@ export function SightMarkList({ setupId, marks, selector }: Props) {
   const openForm = (editedMark?: SightMark) =>
     navigation.navigate('SightMarkForm', {
       setupId,
+      bowType,
       distance: distance.baseValue === null ? null : distance.fieldProps.value,
       distanceUnit: distance.unit,
       editedMark,
@@ -78,7 +81,7 @@ export function SightMarkList({ setupId, marks, selector }: Props) {
 
   const header = (
     <View style={styles.header}>
-      <SightChart {...state} />
+      <SightChart {...state} bowType={bowType} />
       {selector}
       {disagreement && (
         <Notice
@@ -123,7 +126,7 @@ export function SightMarkList({ setupId, marks, selector }: Props) {
         ListEmptyComponent={
           <EmptyState
             title={t('garage.sightMarks.empty.title')}
-            message={t('garage.sightMarks.empty.message')}
+            message={t('garage.sightMarks.empty.message', { context: bowType })}
           />
         }
         ListFooterComponent={

@@ -57,7 +57,7 @@ export function useSightMarkForm() {
   const { clock } = usePlatform();
   const showToast = useToast();
   const navigation = useAppNavigation();
-  const { setupId, editedMark, ...initialDistance } =
+  const { setupId, bowType, editedMark, ...initialDistance } =
     useRouteParams<'SightMarkForm'>();
 
   const form = useForm({
@@ -102,6 +102,7 @@ export function useSightMarkForm() {
     initialDistance.distance === null ? 'distance' : 'mark';
   return {
     form,
+    bowType,
     editedMark,
     autoFocusField: editedMark ? null : firstBlankField,
     deleteMark,

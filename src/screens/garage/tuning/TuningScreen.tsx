@@ -28,6 +28,7 @@ function TuningGuide(selection: SetupSelection) {
   const { method } = useRouteParams<'Tuning'>();
   const { setup } = selection;
   const {
+    bowType,
     observation,
     setObservation,
     handednessProps,
@@ -75,9 +76,9 @@ function TuningGuide(selection: SetupSelection) {
       </AppText>
       <SetupSelector {...selection} />
       {setup ? (
-        <StepChecklist setupId={setup.id} method={method} />
+        <StepChecklist setupId={setup.id} method={method} bowType={bowType} />
       ) : (
-        <ReadOnlySteps method={method} />
+        <ReadOnlySteps method={method} bowType={bowType} />
       )}
     </Screen>
   );

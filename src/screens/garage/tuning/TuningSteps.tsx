@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { TuningMethod } from '../../../../core/protocol/entities/garage';
+import type { BowType } from '../../../../core/protocol/entities/profile';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
@@ -33,21 +34,29 @@ const STEP_NAMES = {
   ],
 } as const;
 
-function useStepTexts(method: TuningMethod) {
+interface GuideProps {
+  method: TuningMethod;
+  bowType: BowType;
+}
+
+function useStepTexts(method: TuningMethod, bowType: BowType) {
   const { t } = useTranslation();
   return STEP_NAMES[method].map((name, index) => ({
     title: t('garage.tuning.stepTitle', {
       stepNumber: index + 1,
       title: t(`garage.tuning.steps.${name}.title`),
     }),
-    text: t(`garage.tuning.steps.${name}.text`),
+    text:
+      name === 'prepare'
+        ? t('garage.tuning.steps.prepare.text', { context: bowType })
+        : t(`garage.tuning.steps.${name}.text`),
   }));
 }
 
 /** The steps when no setup is selected. */
-export function ReadOnlySteps({ method }: { method: TuningMethod }) {
+export function ReadOnlySteps({ method, bowType }: GuideProps) {
   const { t } = useTranslation();
-  const steps = useStepTexts(method);
+  const steps = useStepTexts(method, bowType);
   return (
     <>
       {steps.map(({ title, text }) => (
@@ -62,14 +71,13 @@ export function ReadOnlySteps({ method }: { method: TuningMethod }) {
   );
 }
 
-interface Props {
+interface Props extends GuideProps {
   setupId: string;
-  method: TuningMethod;
 }
 
-export function StepChecklist({ setupId, method }: Props) {
+export function StepChecklist({ setupId, method, bowType }: Props) {
   const { t } = useTranslation();
-  const steps = useStepTexts(method);
+  const steps = useStepTexts(method, bowType);
   const query = useLocalQuery(createTuningLogsQuery(setupId, method));
   const doneCount = query.data?.filter(log => log.done).length ?? 0;
   const progress = t('garage.tuning.progress', {

@@ -27,6 +27,7 @@ export function useTuningDiagnosis(
   );
 
   return {
+    bowType,
     observation,
     setObservation,
     handednessProps: { value: handedness, onChange: setHandedness },
