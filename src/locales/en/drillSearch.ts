@@ -6,6 +6,8 @@ const keywords: Partial<Record<Drill['key'], string>> = {
     'string hits hitting slaps slapping bruises bruised bruising arm forearm',
   followTheGroup: 'aiming arrows going landing missing left right high low',
   gripLine: 'holding bow twists twisting torque',
+  hookCheck:
+    'arrows falls falling fell drops dropping slips slipping comes coming off from rest when drawing fingers pinches pinching',
   paperPlate: 'arrows scattered everywhere all over missing target',
   tapedFeet: 'standing',
 };

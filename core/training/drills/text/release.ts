@@ -56,10 +56,12 @@ export const release = {
   },
   hookCheck: {
     title: 'Same hook every time',
-    purpose: 'Remove the stray arrows that come from a shifting finger hold.',
+    purpose:
+      'Remove the stray arrows that come from a shifting finger hold, and stop the arrow falling off the rest.',
     equipment: 'A tab and a target at 18 m.',
     steps: [
       'Look at your fingers as you set the string near the first joints.',
+      'Leave a small gap between your fingers and the arrow: pinching it lifts it off the rest.',
       'Flatten the back of your hand and relax your thumb.',
       'Notice how the load is shared, and keep it so as you draw.',
       'Shoot three ends of six. Start again if the string slides.',
