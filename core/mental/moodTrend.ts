@@ -1,7 +1,8 @@
-import { groupBy, meanBy, sortBy } from 'es-toolkit';
+import { groupBy, meanBy, sortBy, sumBy } from 'es-toolkit';
 import { toCalendarDate } from '../calendarDate';
 import type { JournalEntry } from '../protocol/entities/mental';
 import type { Round } from '../protocol/entities/round';
+import { calculateArrowWeightedMean } from '../statistics';
 import { groupComparableRounds } from './comparableRounds';
 
 const NEUTRAL_MOOD = 3;
@@ -23,11 +24,14 @@ export interface MoodTrend {
   moodEffect: number | null;
 }
 
-function averageByDate(values: readonly DailyValue[]): DailyValue[] {
+function averageByDate<Value extends DailyValue>(
+  values: readonly Value[],
+  calculateMean: (group: Value[]) => number,
+): DailyValue[] {
   const days = Object.entries(groupBy(values, ({ date }) => date)).map(
     ([date, group]) => ({
       date,
-      value: meanBy(group, ({ value }) => value),
+      value: calculateMean(group),
     }),
   );
   return sortBy(days, ['date']);
@@ -35,15 +39,17 @@ function averageByDate(values: readonly DailyValue[]): DailyValue[] {
 
 /** A format that was shot only once has no mean to compare with. */
 function listRelativeScores(rounds: readonly Round[]) {
-  const getAverageArrow = (round: Round) => round.total / round.arrowCount;
   return groupComparableRounds(rounds)
     .filter(group => group.length > 1)
     .flatMap(group => {
-      const formatMean = meanBy(group, getAverageArrow);
+      const formatMean =
+        sumBy(group, round => round.total) /
+        sumBy(group, round => round.arrowCount);
       return group.map(round => ({
         roundId: round.id,
         date: toCalendarDate(new Date(round.startedAt)),
-        value: getAverageArrow(round) - formatMean,
+        value: round.total / round.arrowCount - formatMean,
+        arrowCount: round.arrowCount,
       }));
     });
 }
@@ -55,6 +61,7 @@ export function calculateMoodTrend(
 ): MoodTrend {
   const moods = averageByDate(
     entries.map(({ date, mood }) => ({ date, value: mood })),
+    group => meanBy(group, ({ value }) => value),
   );
   const moodsByDate = new Map(moods.map(({ date, value }) => [date, value]));
   const moodsByRoundId = new Map(
@@ -72,11 +79,11 @@ export function calculateMoodTrend(
 
   return {
     moods,
-    scores: averageByDate(scores),
+    scores: averageByDate(scores, calculateArrowWeightedMean),
     moodEffect:
       Math.min(goodScores.length, lowScores.length) < MIN_ROUNDS_PER_MOOD
         ? null
-        : meanBy(goodScores, ({ value }) => value) -
-          meanBy(lowScores, ({ value }) => value),
+        : calculateArrowWeightedMean(goodScores) -
+          calculateArrowWeightedMean(lowScores),
   };
 }

@@ -1,3 +1,4 @@
+export * from './arrowWeightedMean';
 export * from './bias';
 export * from './dashboard';
 export * from './distributions';

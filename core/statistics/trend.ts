@@ -1,5 +1,9 @@
-import { round, sumBy } from 'es-toolkit';
-import { linearRegression } from 'simple-statistics';
+import { range, round, sum, sumBy } from 'es-toolkit';
+import {
+  weightedLinearRegression,
+  weightedMean,
+  weightedVariance,
+} from 'simple-statistics';
 import { calculateStudentCdf, standardizeDifference } from './distributions';
 
 /** The number of complete rounds below which there is not enough data. */
@@ -11,7 +15,7 @@ const SLOPE_DECIMALS = 10;
 export type TrendDirection = 'improving' | 'declining' | 'unclear';
 
 export interface Trend {
-  /** The least-squares change per round. */
+  /** The weighted least-squares change per round. */
   slope: number;
   /** The fitted value of the first round. */
   intercept: number;
@@ -21,35 +25,54 @@ export interface Trend {
   direction: TrendDirection;
 }
 
+/** The two-sided p-value of the slope of `count` values, from its effect size. */
+function calculatePValue(effectSize: number, count: number): number {
+  if (count < MIN_ROUND_COUNT) return 1;
+  const t = effectSize * Math.sqrt(count - 2);
+  // Scores are integers, so a few of them can lie exactly on a line. No fit is better
+  // evidence than the chance, 2/n!, that n values come in ascending or descending order.
+  const orderProbability = range(count).reduce(
+    (probability, index) => probability / (index + 1),
+    2,
+  );
+  return Math.max(
+    2 * calculateStudentCdf(-Math.abs(t), count - 2),
+    orderProbability,
+  );
+}
+
 /** Regresses `values`, oldest first, on their index. Null below `MIN_ROUND_COUNT`. */
 export function calculateTrend(
   values: readonly number[],
-  { isLowerBetter = false } = {},
+  { isLowerBetter = false, weights = values.map(() => 1) } = {},
 ): Trend | null {
-  const count = values.length;
-  if (count < MIN_ROUND_COUNT) return null;
+  if (values.length < MIN_ROUND_COUNT) return null;
 
-  const { m, b: intercept } = linearRegression(
+  const { m, b: intercept } = weightedLinearRegression(
     values.map((value, index) => [index, value]),
+    weights,
   );
   const slope = round(m, SLOPE_DECIMALS);
-  const residualVariance =
-    sumBy(values, (value, index) => (value - intercept - m * index) ** 2) /
-    (count - 2);
-  const indexSquareSum = (count * (count ** 2 - 1)) / 12;
-  const t = standardizeDifference(
-    slope,
-    Math.sqrt(residualVariance / indexSquareSum),
+  const totalWeight = sum(weights);
+  // Variation between days does not shrink with a round's weight. The residuals of the
+  // heavy rounds therefore set the error, and Kish's effective count the degrees of freedom.
+  const residualVariance = weightedMean(
+    values.map(
+      (value, index) =>
+        (weights[index] ?? 0) * (value - intercept - m * index) ** 2,
+    ),
+    weights,
   );
-  // Scores are integers, so a few of them can lie exactly on a line. No fit is better
-  // evidence than the chance, 2/n!, that n values come in ascending or descending order.
-  const orderProbability = values.reduce(
-    (probability, _value, index) => probability / (index + 1),
-    2,
-  );
-  const pValue = Math.max(
-    2 * calculateStudentCdf(-Math.abs(t), count - 2),
-    orderProbability,
+  const effectiveCount =
+    totalWeight ** 2 / sumBy(weights, weight => weight ** 2);
+  const indexSquareSum =
+    totalWeight * weightedVariance(range(values.length), weights);
+  const pValue = calculatePValue(
+    standardizeDifference(
+      slope,
+      Math.sqrt((effectiveCount * residualVariance) / indexSquareSum),
+    ),
+    Math.round(effectiveCount),
   );
 
   const isBetter = isLowerBetter ? slope < 0 : slope > 0;

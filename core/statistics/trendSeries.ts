@@ -1,6 +1,10 @@
-import { chunk, mean, meanBy, memoize, round as roundNumber } from 'es-toolkit';
+import { chunk, meanBy, memoize, round as roundNumber } from 'es-toolkit';
 import type { Round } from '../protocol/entities/round';
 import { calculateAverageArrow, getFormatKey } from '../scoring';
+import {
+  calculateArrowWeightedMean,
+  type RoundValue,
+} from './arrowWeightedMean';
 import { calculateRoundHandicap } from './handicap';
 import { calculateTrend, type Trend } from './trend';
 
@@ -35,7 +39,7 @@ export interface TrendPoint {
   index: number;
   startedAt: string;
   value: number;
-  /** The mean of this round and the four before it. */
+  /** The mean of this round and the four before it, weighted by their arrows. */
   movingAverage: number;
 }
 
@@ -48,11 +52,11 @@ export interface TrendSeries extends Trend {
   currentValue: number;
 }
 
-function mergePoints(points: TrendPoint[]): TrendPoint {
+function mergePoints(points: (TrendPoint & RoundValue)[]): TrendPoint {
   return {
-    ...(points.at(-1) as TrendPoint),
+    startedAt: (points.at(-1) as TrendPoint).startedAt,
     index: meanBy(points, point => point.index),
-    value: meanBy(points, point => point.value),
+    value: calculateArrowWeightedMean(points),
     movingAverage: meanBy(points, point => point.movingAverage),
   };
 }
@@ -64,22 +68,27 @@ export function buildTrendSeries(
 ): TrendSeries | null {
   const { createReader, isLowerBetter, decimalCount } = METRICS[metric];
   const getValue = createReader();
-  const values: number[] = [];
-  const points: TrendPoint[] = [];
+  const samples: RoundValue[] = [];
+  const points: (TrendPoint & RoundValue)[] = [];
   const getMovingAverage = () =>
-    mean(values.slice(-MOVING_AVERAGE_ROUND_COUNT));
+    calculateArrowWeightedMean(samples.slice(-MOVING_AVERAGE_ROUND_COUNT));
   for (const round of rounds) {
     const value = getValue(round);
     if (value === null) continue;
-    values.push(value);
+    const { arrowCount } = round;
+    samples.push({ value, arrowCount });
     points.push({
       index: points.length,
       startedAt: round.startedAt,
       value,
+      arrowCount,
       movingAverage: getMovingAverage(),
     });
   }
-  const trend = calculateTrend(values, { isLowerBetter });
+  const trend = calculateTrend(
+    samples.map(sample => sample.value),
+    { isLowerBetter, weights: samples.map(sample => sample.arrowCount) },
+  );
 
   return (
     trend && {

@@ -45,3 +45,19 @@ test('moodEffect needs three rounds per mood, and a link overrides the date', ()
       .moodEffect,
   ).toBeCloseTo(0.5);
 });
+
+test('open practices are weighted by their arrows', () => {
+  const stages = [{ ...STANDARD_FORMATS.wa18.stages[0], endCount: null }];
+  const rounds = [
+    ...[1, 2, 3, 4, 5].map(day =>
+      createRound(day, 513, { stages, arrowCount: 57 }),
+    ),
+    createRound(1, 3, { id: 'short', stages, arrowCount: 3 }),
+  ];
+  const entries = [5, 4, 1, 1, 2].map((mood, index) =>
+    createEntry(index + 1, mood),
+  );
+  const { scores, moodEffect } = calculateMoodTrend(entries, rounds);
+  expect(scores[0].value).toBeCloseTo(516 / 60 - 2568 / 288);
+  expect(moodEffect).toBeCloseTo(1029 / 117 - 9);
+});

@@ -170,6 +170,21 @@ test('Xs, then the earlier date, break a tie for the personal best; open practic
   ]);
 });
 
+test('a three-arrow practice counts as three arrows in the current value and the trend', () => {
+  const format = createCustomFormat({ ...wa18.stages[0], endCount: null });
+  const rounds = [
+    ...[5, 6, 6, 7, 8, 8, 9, 9].map((value, index) =>
+      createRound(8 - index, { ...format, value, endCount: 24 }),
+    ),
+    createRound(0, { ...format, value: 3, endCount: 1 }),
+  ];
+  expect(getDashboard(rounds).format.averageArrow).toMatchObject({
+    // 2,457 points from the 291 arrows of the latest five rounds.
+    currentValue: 8.44,
+    direction: 'improving',
+  });
+});
+
 test('a week starts at local midnight on Monday', () => {
   const rounds = [
     new Date(2026, 5, 14, 23, 59),

@@ -50,6 +50,31 @@ test('noise has a significant slope about 5% of the time', () => {
   expect(Math.abs(rate - 0.05)).toBeLessThan(0.012);
 });
 
+test.each([0, 0.3])(
+  'rounds of mixed lengths with a between-day SD of %d rarely show a false trend',
+  daySd => {
+    const random = createRandomGenerator(1);
+    const rate = meanBy(range(3000), () => {
+      const weights = range(16).map(
+        () => [3, 12, 36, 72][Math.floor(random() * 4)],
+      );
+      const values = weights.map(arrowCount =>
+        sampleNormal(random, 8, Math.hypot(daySd, 1.2 / Math.sqrt(arrowCount))),
+      );
+      return Number(
+        calculateTrend(values, { weights }).direction !== 'unclear',
+      );
+    });
+    expect(rate).toBeLessThan(0.065);
+  },
+);
+
+test('one long round among short ones is no trend', () => {
+  expect(
+    calculateTrend([6, 7, 8, 9, 10], { weights: [3, 3, 3, 3, 72] }),
+  ).toMatchObject({ pValue: 1, direction: 'unclear' });
+});
+
 test('equal totals do not make a goal certain or impossible', () => {
   const { round } = createScoredRound(Array(20).fill([10, 8, 6]));
   const forecast = forecastScore([round, round, round]);

@@ -53,7 +53,8 @@ const entries = {
   },
   currentValue: {
     term: 'Now',
-    meaning: 'The average of your last five rounds.',
+    meaning:
+      'The average of your last five rounds. Longer rounds count for more.',
   },
   consistency: {
     term: 'Consistency',
