@@ -41,11 +41,11 @@ export const WORLD_ARCHERY_FAMILIES: RoundFamily[] = [
     endCounts: [12],
     faceDiametersCm: [122],
     rounds: [
-      ['wa720_70', 'WA 70m', 70],
-      ['wa720_60', 'WA 60m', 60],
-      ['wa720_40', 'WA 40m', 40],
-      ['wa720_50_b', 'WA 50m Barebow', 50],
-      ['wa720_30_b', 'WA 30m Barebow', 30],
+      ['wa720_70', 'WA 720 (70m)', 70],
+      ['wa720_60', 'WA 720 (60m)', 60],
+      ['wa720_40', 'WA 720 (40m)', 40],
+      ['wa720_50_b', 'WA 720 (50m) Barebow', 50],
+      ['wa720_30_b', 'WA 720 (30m) Barebow', 30],
     ],
   },
   {
@@ -53,8 +53,8 @@ export const WORLD_ARCHERY_FAMILIES: RoundFamily[] = [
     endCounts: [12],
     faceDiametersCm: [80],
     rounds: [
-      ['wa720_50_c', 'WA 50m Compound', 50],
-      ['wa720_40_c', 'WA 40m Compound', 40],
+      ['wa720_50_c', 'WA 720 (50m) Compound', 50],
+      ['wa720_40_c', 'WA 720 (40m) Compound', 40],
       ['30_vi', 'WA 30m (VI)', 30],
     ],
   },

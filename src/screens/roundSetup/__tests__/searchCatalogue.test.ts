@@ -26,6 +26,11 @@ test.each([
   expect(matches).toEqual(new Set(searchCatalogue(equivalentQuery)));
 });
 
+test.each(['wa 720 70', 'WA 70m'])('"%s" finds the WA 720 (70m)', query => {
+  const names = searchCatalogue(query).map(round => round.name);
+  expect(names[0]).toBe('WA 720 (70m)');
+});
+
 test('every round is the first match for its own name', () => {
   const names = ROUND_CATALOGUE.map(round => round.name);
   expect(names.map(name => searchCatalogue(name)[0].name)).toEqual(names);
