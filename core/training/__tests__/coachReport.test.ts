@@ -38,6 +38,23 @@ test.each([
   },
 );
 
+test.each([1, 2, 3, 4, 5, 6, 7, 8])(
+  'the displayed drop is the difference of the displayed averages, with seed %i',
+  seed => {
+    const { findings, target } = buildReport(
+      simulateRounds(
+        { fault: { lastThirdSpreadFactor: 1.6 }, input: 'keypad' },
+        seed,
+      ),
+    );
+    const toHundredths = value => Math.round(100 * value.toFixed(2));
+    expect(target.priority).toBe('fatigue');
+    expect(toHundredths(target.initialValue)).toBe(
+      toHundredths(findings[0].reference) - toHundredths(findings[0].observed),
+    );
+  },
+);
+
 test('names a slow start', () => {
   const rounds = simulateRounds({
     fault: { lastThirdSpreadFactor: 1.6 },

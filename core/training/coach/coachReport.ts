@@ -87,13 +87,13 @@ function toFinding({
 }
 
 function createTarget(
-  { priority, value, standardError, targetValue }: Candidate,
+  { priority, value, reportedValue, standardError, targetValue }: Candidate,
   setAt: string,
 ): CoachTarget {
   return {
     priority,
     setAt,
-    initialValue: value,
+    initialValue: reportedValue ?? value,
     initialStandardError: standardError,
     targetValue,
   };

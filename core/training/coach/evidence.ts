@@ -51,6 +51,8 @@ export interface Measurement {
   value: number;
   standardError: number;
   targetValue: number;
+  /** `value` as the difference of the rounded `reference` and `observed`, so that they add up. */
+  reportedValue?: number;
   /** Whether the effect size reaches the threshold for reporting it. */
   hasMinEffectSize: boolean;
   /** For an archer without the fault; null for a guideline, which has no test. */

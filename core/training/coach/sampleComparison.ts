@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { round, sumBy } from 'es-toolkit';
 import {
   calculateNormalCdf,
   standardizeDifference,
@@ -6,6 +6,8 @@ import {
 } from '../../statistics';
 
 const MIN_DROP_PER_ARROW = 0.05;
+/** The precision at which a report shows points per arrow. */
+const REPORTED_DECIMALS = 2;
 
 export type Sample = Omit<ArrowMoments, 'total'>;
 
@@ -31,16 +33,19 @@ export function compareSamples(pairs: readonly SamplePair[]) {
   });
   const drop = reference - observed;
   const standardError = Math.sqrt(variance);
+  const roundedObserved = round(observed, REPORTED_DECIMALS);
+  const roundedReference = round(reference, REPORTED_DECIMALS);
   return {
     lostPoints: drop * testedCount,
     comparison: {
       value: drop,
+      reportedValue: roundedReference - roundedObserved,
       standardError,
       targetValue: drop / 2,
       hasMinEffectSize: drop >= MIN_DROP_PER_ARROW,
       pValue: calculateNormalCdf(-standardizeDifference(drop, standardError)),
-      observed,
-      reference,
+      observed: roundedObserved,
+      reference: roundedReference,
     },
   };
 }
