@@ -104,6 +104,10 @@ export const dashboard = {
     subtitle: 'This week {{current, number}} · Last week {{previous, number}}',
     scored: 'Scored',
     unscored: 'Unscored',
+    scope:
+      'Counts rounds, logged arrows and done plan sessions. Matchplay and duel arrows count only if you log them.',
+    studentScope:
+      'Counts rounds and logged arrows, but not plan sessions, matchplay or duels.',
     quickLog: 'Log arrows shot without scoring',
     quickCount: '+{{count}}',
     other: 'Other…',
@@ -113,7 +117,8 @@ export const dashboard = {
   arrowLog: {
     title: 'Unscored arrows',
     count: 'Arrows',
-    countHint: 'Blank bale, warm-up or tuning: anything without a score.',
+    countHint:
+      'Blank bale, warm-up, tuning or matches: anything outside a round.',
     save: 'Log arrows',
     recent: 'Logged recently',
     delete: 'Delete {{entry}}',

@@ -64,6 +64,9 @@ export function VolumeCard({ weeks, actions }: Props) {
         }))}
       />
       <ChartLegend entries={[scored, unscored]} />
+      <AppText variant="caption" color="mutedText">
+        {t(`dashboard.volume.${actions ? 'scope' : 'studentScope'}`)}
+      </AppText>
       {actions && (
         <View style={styles.quickLog}>
           <AppText variant="chip">{t('dashboard.volume.quickLog')}</AppText>

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { CoachChart } from '../../../../core/protocol/coachReports';
 import type { Priority } from '../../../../core/training';
+import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { BarList } from '../../../components/charts/BarList';
 import { ChartLegend } from '../../../components/charts/ChartLegend';
@@ -35,17 +36,7 @@ export function EvidenceChart({
       {chart.kind === 'values' && <ValueChart chart={chart} />}
       {chart.kind === 'ends' && <EndChart chart={chart} />}
       {chart.kind === 'form' && <CheckpointBars scores={chart.scores} />}
-      {chart.kind === 'weeks' && (
-        <BarList
-          bars={chart.arrowCounts.map((arrowCount, index, { length }) => ({
-            label: t('training.coach.charts.weeksAgo', {
-              count: length - 1 - index,
-            }),
-            fraction: arrowCount / Math.max(...chart.arrowCounts, 1),
-            valueText: String(arrowCount),
-          }))}
-        />
-      )}
+      {chart.kind === 'weeks' && <WeekChart chart={chart} />}
       {chart.kind === 'matches' && (
         <BarList
           bars={(['practice', 'match'] as const).map(name => ({
@@ -78,6 +69,26 @@ function ValueChart({ chart: { bins } }: Props<'values'>) {
           { label: t('training.topics.flyers'), fill: warning },
         ]}
       />
+    </>
+  );
+}
+
+function WeekChart({ chart: { arrowCounts } }: Props<'weeks'>) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <BarList
+        bars={arrowCounts.map((arrowCount, index, { length }) => ({
+          label: t('training.coach.charts.weeksAgo', {
+            count: length - 1 - index,
+          }),
+          fraction: arrowCount / Math.max(...arrowCounts, 1),
+          valueText: String(arrowCount),
+        }))}
+      />
+      <AppText variant="caption" color="mutedText">
+        {t('dashboard.volume.scope')}
+      </AppText>
     </>
   );
 }
