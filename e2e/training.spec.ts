@@ -74,6 +74,11 @@ test('a deep-dive leads to a plan that holds its drills and adapts after an offl
   await phone.tapButton('Create plan');
   await expect(phone.getText('That date has passed')).toBeVisible();
   await phone.page.getByLabel('Event date').fill(formatDayOffset(56));
+  await expect(phone.page.getByLabel('Arrows you shoot in a week')).toHaveValue(
+    '360',
+  );
+  await phone.fillField('Arrows you shoot in a week', '72');
+  await expect(phone.getText('Starts at 24 arrows a session')).toBeVisible();
   await submitPlanWizard(phone);
   await phone.tapButton(/^Today/);
   await expect(phone.getButton(/^Flat line.*Your priority/)).toBeVisible();
@@ -96,6 +101,7 @@ test('a deep-dive leads to a plan that holds its drills and adapts after an offl
     .poll(async () => (await selectSessions(dependencies, account))[0])
     .toMatchObject({
       status: 'done',
+      arrowCount: 24,
       date: formatDayOffset(2),
       rescheduledFrom: formatDayOffset(0),
     });

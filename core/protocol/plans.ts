@@ -16,6 +16,7 @@ export const planInputsSchema = planFieldsSchema.pick({
   level: true,
   weekdays: true,
   eventDate: true,
+  initialWeeklyArrowCount: true,
 });
 
 const planParamsSchema = z.object({ planId: idSchema });

@@ -1,11 +1,17 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { groupBy, mapValues, range, sumBy } from 'es-toolkit';
-import { toCalendarDate } from '../calendarDate';
+import { chunk, groupBy, mapValues, range, sum, sumBy } from 'es-toolkit';
+import {
+  addCalendarDays,
+  listDatesBetween,
+  toCalendarDate,
+} from '../calendarDate';
+import { DAYS_PER_WEEK } from '../durations';
 import type { ArrowLog } from '../protocol/entities/dashboard';
 import type { Round } from '../protocol/entities/round';
 
 const WEEK_COUNT = 12;
+export const RECENT_DAY_COUNT = 4 * DAYS_PER_WEEK;
 
 export type DatedArrowCount = Pick<ArrowLog, 'date' | 'arrowCount'>;
 
@@ -21,7 +27,20 @@ export function getVolumeStart(now: Date): Date {
   return addWeeks(startOfISOWeek(now), 1 - WEEK_COUNT);
 }
 
-export function sumArrowsByDate(
+/** The first of the `RECENT_DAY_COUNT` dates that end on `today`. */
+export function getRecentStartDate(today: string): string {
+  return addCalendarDays(today, 1 - RECENT_DAY_COUNT);
+}
+
+/** Dates `round` in the local time zone. */
+export function toDatedArrowCount({
+  startedAt,
+  arrowCount,
+}: Pick<Round, 'startedAt' | 'arrowCount'>): DatedArrowCount {
+  return { date: toCalendarDate(new Date(startedAt)), arrowCount };
+}
+
+function sumArrowsByDate(
   entries: readonly DatedArrowCount[],
 ): Record<string, number> {
   return mapValues(
@@ -31,7 +50,7 @@ export function sumArrowsByDate(
 }
 
 /** The arrows of `doneSessions` beyond those that were scored or logged on the same date. */
-export function listUnrecordedArrows(
+function listUnrecordedArrows(
   doneSessions: readonly DatedArrowCount[],
   recordedCounts: readonly DatedArrowCount[],
 ): DatedArrowCount[] {
@@ -42,6 +61,22 @@ export function listUnrecordedArrows(
       arrowCount: Math.max(0, arrowCount - (countsByDate[date] ?? 0)),
     }),
   );
+}
+
+/** The arrows of each of the four weeks that end on `today`, oldest first. */
+export function calculateRecentWeeklyCounts(
+  recordedCounts: readonly DatedArrowCount[],
+  doneSessions: readonly DatedArrowCount[],
+  today: string,
+): number[] {
+  const countsByDate = sumArrowsByDate([
+    ...recordedCounts,
+    ...listUnrecordedArrows(doneSessions, recordedCounts),
+  ]);
+  const dailyCounts = listDatesBetween(getRecentStartDate(today), today).map(
+    date => countsByDate[date] ?? 0,
+  );
+  return chunk(dailyCounts, DAYS_PER_WEEK).map(sum);
 }
 
 /** The arrows shot in each of the 12 weeks up to `now`, in unfinished rounds too. */
@@ -55,10 +90,7 @@ export function calculateWeeklyVolume(
   const startTimestamp = start.toISOString();
   const roundLogs = rounds
     .filter(round => round.startedAt >= startTimestamp)
-    .map(({ startedAt, arrowCount }) => ({
-      date: toCalendarDate(new Date(startedAt)),
-      arrowCount,
-    }));
+    .map(toDatedArrowCount);
   const unscoredLogs = [
     ...arrowLogs,
     ...listUnrecordedArrows(doneSessions, [...roundLogs, ...arrowLogs]),

@@ -5,7 +5,12 @@ export { DRILL_TEXTS } from './drills/text';
 export type { DrillText } from './drills/text/drillText';
 export * from './plans/generateSessions';
 export * from './plans/planCalendar';
-export { getInitialWeeklyArrowCount } from './plans/planVolume';
+export {
+  calculateFirstSessionArrowCount,
+  estimateWeeklyArrowCount,
+  getDefaultDaysPerWeek,
+  LEVEL_WEEKLY_ARROWS,
+} from './plans/planVolume';
 export * from './plans/sessionChanges';
 export * from './plans/sessionEdits';
 export * from './plans/sessionWorkload';

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { addCalendarDays, toCalendarDate } from '../../core/calendarDate';
 import { DAY_MS } from '../../core/durations';
-import { distributeWeekdays } from '../../core/training';
+import { distributeWeekdays, LEVEL_WEEKLY_ARROWS } from '../../core/training';
 import { createCoachReport } from '../../server/coachReports/createCoachReport';
 import type { BaseDependencies } from '../../server/dependencies';
 import { createPlan, regeneratePlan } from '../../server/plans/planner';
@@ -33,6 +33,7 @@ export async function seedTraining(
     bowType,
     level,
     weekdays: distributeWeekdays(4, today),
+    initialWeeklyArrowCount: LEVEL_WEEKLY_ARROWS[level].min,
     eventDate: addCalendarDays(today, REMAINING_DAY_COUNT),
     utcOffsetMin,
   });

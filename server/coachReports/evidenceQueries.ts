@@ -12,6 +12,7 @@ import { groupBy } from 'es-toolkit';
 import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
 import { isSnapShotNote } from '../../core/formReplay';
 import { getRoundCompletion } from '../../core/scoring';
+import { RECENT_DAY_COUNT } from '../../core/statistics';
 import type {
   Evidence,
   EvidenceRound,
@@ -23,11 +24,7 @@ import { bowSetups } from '../db/schema/garage';
 import { ends, rounds } from '../db/schema/rounds';
 import { listRecentMatchArrows } from '../matches/matchArrows';
 import { isLiveRecordOf } from '../sync/liveRecords';
-import {
-  selectWeeklyArrowCounts,
-  VOLUME_DAY_COUNT,
-  type ArcherContext,
-} from './volumeQueries';
+import { selectWeeklyArrowCounts, type ArcherContext } from './volumeQueries';
 
 // These limits restrict a report to recent records, and make its cost independent of the history.
 const MAX_ROUND_COUNT = 10;
@@ -138,7 +135,7 @@ async function hasVolumeHistory(
     .where(
       and(
         isLiveRecordOf(rounds, accountId),
-        lt(rounds.startedAt, getTimestampDaysAgo(now, VOLUME_DAY_COUNT)),
+        lt(rounds.startedAt, getTimestampDaysAgo(now, RECENT_DAY_COUNT)),
       ),
     )
     .orderBy(desc(rounds.startedAt))

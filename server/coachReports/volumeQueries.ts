@@ -1,23 +1,16 @@
 import { and, between, eq } from 'drizzle-orm';
-import { chunk, sum } from 'es-toolkit';
+import { getDateAtOffset } from '../../core/calendarDate';
+import { DAY_MS, getOffsetTimestamp } from '../../core/durations';
 import {
-  addCalendarDays,
-  getDateAtOffset,
-  listDatesBetween,
-} from '../../core/calendarDate';
-import {
-  DAY_MS,
-  DAYS_PER_WEEK,
-  getOffsetTimestamp,
-} from '../../core/durations';
-import { listUnrecordedArrows, sumArrowsByDate } from '../../core/statistics';
+  calculateRecentWeeklyCounts,
+  getRecentStartDate,
+  RECENT_DAY_COUNT,
+} from '../../core/statistics';
 import type { Queryable } from '../db/database';
 import { arrowLogs } from '../db/schema/dashboard';
 import { rounds } from '../db/schema/rounds';
 import { planSessions } from '../db/schema/training';
 import { isLiveRecordOf } from '../sync/liveRecords';
-
-export const VOLUME_DAY_COUNT = 4 * DAYS_PER_WEEK;
 
 export interface ArcherContext {
   accountId: string;
@@ -31,7 +24,7 @@ export async function selectWeeklyArrowCounts(
   { accountId, now, utcOffsetMin }: ArcherContext,
 ): Promise<number[]> {
   const today = getDateAtOffset(now, utcOffsetMin);
-  const firstDate = addCalendarDays(today, 1 - VOLUME_DAY_COUNT);
+  const firstDate = getRecentStartDate(today);
   const scoredRounds = await database
     .select({ startedAt: rounds.startedAt, arrowCount: rounds.arrowCount })
     .from(rounds)
@@ -40,7 +33,7 @@ export async function selectWeeklyArrowCounts(
         isLiveRecordOf(rounds, accountId),
         between(
           rounds.startedAt,
-          getOffsetTimestamp(now, -VOLUME_DAY_COUNT * DAY_MS),
+          getOffsetTimestamp(now, -RECENT_DAY_COUNT * DAY_MS),
           getOffsetTimestamp(now, DAY_MS),
         ),
       ),
@@ -72,12 +65,5 @@ export async function selectWeeklyArrowCounts(
       arrowCount,
     })),
   ];
-  const countsByDate = sumArrowsByDate([
-    ...recordedCounts,
-    ...listUnrecordedArrows(sessions, recordedCounts),
-  ]);
-  const dailyCounts = listDatesBetween(firstDate, today).map(
-    date => countsByDate[date] ?? 0,
-  );
-  return chunk(dailyCounts, DAYS_PER_WEEK).map(sum);
+  return calculateRecentWeeklyCounts(recordedCounts, sessions, today);
 }

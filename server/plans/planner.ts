@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { differenceBy, isEqual, keyBy, mean } from 'es-toolkit';
+import { differenceBy, isEqual, keyBy } from 'es-toolkit';
 import { getDateAtOffset } from '../../core/calendarDate';
 import { pickClientFields } from '../../core/protocol/entities/applyPatch';
 import type { PlanFields } from '../../core/protocol/entities/training';
@@ -8,7 +8,6 @@ import type { PlanRequest } from '../../core/protocol/plans';
 import {
   generateSessions,
   getEventDateError,
-  getInitialWeeklyArrowCount,
   listPlanDates,
   listSessionChanges,
   needsRegeneration,
@@ -17,7 +16,6 @@ import {
   type Session,
 } from '../../core/training';
 import { selectLatestReport } from '../coachReports/reportQueries';
-import { selectWeeklyArrowCounts } from '../coachReports/volumeQueries';
 import type { Queryable } from '../db/database';
 import { plans } from '../db/schema/training';
 import type { BaseDependencies } from '../dependencies';
@@ -111,19 +109,10 @@ export function createPlan(
       await deleteRecord(writer, 'plan', id);
     }
 
-    const weeklyArrowCounts = await selectWeeklyArrowCounts(transaction, {
-      accountId,
-      now,
-      utcOffsetMin,
-    });
     const report = await selectLatestReport(transaction, accountId);
     const fields: PlanFields = {
       ...inputs,
       startDate,
-      initialWeeklyArrowCount: getInitialWeeklyArrowCount(
-        inputs.level,
-        mean(weeklyArrowCounts),
-      ),
       priority: report?.priority ?? null,
       createdAt: now.toISOString(),
     };

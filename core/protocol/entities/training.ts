@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { SKILLS } from '../../training/drills/drillDefinitions';
 import { DRILL_IDS, type DrillId } from '../../training/drills/drillIds';
 import { PRIORITIES } from '../../training/topics';
-import { calendarDateSchema, idSchema, timestampSchema } from '../primitives';
+import {
+  calendarDateSchema,
+  createRangeSchema,
+  idSchema,
+  timestampSchema,
+} from '../primitives';
 import { defineEntity, type InferRecord } from './defineEntity';
 import { BOW_TYPES, LEVELS } from './profile';
 
@@ -14,7 +19,9 @@ export type PlanPhase = (typeof PLAN_PHASES)[number];
 export const drillIdSchema = z.enum(DRILL_IDS);
 export const prioritySchema = z.enum(PRIORITIES);
 
-const arrowCountSchema = z.int().min(0).max(5000);
+export const PLAN_ARROW_COUNT_RANGE = { min: 0, max: 5000 };
+
+const arrowCountSchema = createRangeSchema(PLAN_ARROW_COUNT_RANGE).int();
 
 export const planFieldsSchema = z.strictObject({
   bowType: z.enum(BOW_TYPES),
@@ -29,6 +36,7 @@ export const planFieldsSchema = z.strictObject({
     ),
   startDate: calendarDateSchema,
   eventDate: calendarDateSchema,
+  /** The archer's weekly volume before the plan. */
   initialWeeklyArrowCount: arrowCountSchema,
   priority: prioritySchema.nullable(),
   createdAt: timestampSchema,

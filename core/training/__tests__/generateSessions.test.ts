@@ -1,8 +1,11 @@
 import { uniq } from 'es-toolkit';
 import { getDateAtOffset } from '../../calendarDate';
 import {
+  calculateFirstSessionArrowCount,
   calculateSessionWorkload,
+  distributeWeekdays,
   DRILL_IDS,
+  getDefaultDaysPerWeek,
   getDrill,
   getPlanWeek,
   listSessionChanges,
@@ -81,6 +84,35 @@ test.each([
     expect(blocks.map(block => block.arrowCount)).toEqual(expectedCounts);
   },
 );
+
+test.each([
+  ['competitive', 0, 2, 24],
+  ['competitive', 72, 3, 24],
+  ['competitive', 420, 4, 105],
+  ['beginner', 400, 2, 48],
+])(
+  'a %s archer who shoots %i arrows a week starts on %i days of %i',
+  (level, initialWeeklyArrowCount, expectedDayCount, expectedArrowCount) => {
+    const dayCount = getDefaultDaysPerWeek(level, initialWeeklyArrowCount);
+    const { plan, sessions } = createPlanModel({
+      level,
+      initialWeeklyArrowCount,
+      weekdays: distributeWeekdays(dayCount, START_DATE),
+    });
+    expect(dayCount).toBe(expectedDayCount);
+    expect(sessions[0].arrowCount).toBe(expectedArrowCount);
+    expect(calculateFirstSessionArrowCount(plan)).toBe(expectedArrowCount);
+  },
+);
+
+test("a long plan that starts below its level's volume grows by 5% in every full week", () => {
+  const { sessions } = createPlanModel({
+    level: 'competitive',
+    initialWeeklyArrowCount: 72,
+    dayCount: 364,
+  });
+  expect(Math.max(...sessions.map(session => session.arrowCount))).toBe(63);
+});
 
 test('a skip carries one drill to the next session and adds arrows to none', () => {
   const model = createPlanModel();

@@ -20,6 +20,7 @@ function createPlanArbitrary(dayCountRange) {
     level: fc.constantFrom(...LEVELS),
     bowType: fc.constantFrom(...BOW_TYPES),
     weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
+    initialWeeklyArrowCount: fc.nat(700),
     priority: fc.constantFrom(null, ...PRIORITIES),
   });
 }

@@ -1,7 +1,7 @@
 import { mapValues, mean } from 'es-toolkit';
 import type { Checkpoint } from '../../formAnalysis';
 import { isWeakScore } from '../../formReplay';
-import { INITIAL_WEEKLY_ARROWS } from '../plans/planVolume';
+import { LEVEL_WEEKLY_ARROWS } from '../plans/planVolume';
 import {
   calculateDroppedPoints,
   type Evidence,
@@ -17,7 +17,7 @@ const TARGET_FORM_SCORE = 80;
 /** Assumed, for one report's checkpoint score. */
 const FORM_SCORE_STANDARD_ERROR = 5;
 
-/** Of the level's lowest planned volume. */
+/** Of the level's lowest usual volume. */
 const LOW_VOLUME_FRACTION = 1 / 3;
 const MIN_RISE_RATIO = 1.5;
 /** Exceeds one round, so that a single extra round is never reported on a low baseline. */
@@ -69,8 +69,7 @@ export function measureLowVolume(evidence: Evidence): Measurement | null {
   const { weeklyArrowCounts, archer } = evidence;
   if (!weeklyArrowCounts) return null;
   const weeklyCount = mean(weeklyArrowCounts);
-  const minCount =
-    INITIAL_WEEKLY_ARROWS[archer.level].min * LOW_VOLUME_FRACTION;
+  const minCount = LEVEL_WEEKLY_ARROWS[archer.level].min * LOW_VOLUME_FRACTION;
   return {
     ...createVolumeFields(evidence, weeklyArrowCounts),
     value: weeklyCount,
@@ -87,9 +86,9 @@ export function measureRisingVolume(evidence: Evidence): Measurement | null {
   if (!weeklyArrowCounts) return null;
   const lastCount = weeklyArrowCounts.at(-1) ?? 0;
   const baselineCount = mean(weeklyArrowCounts.slice(0, -1));
-  // The planner's initial volume for this level is never reported.
+  // The level's lowest usual volume is never reported: the baseline may be partly unrecorded.
   const targetCount =
-    Math.max(baselineCount, INITIAL_WEEKLY_ARROWS[archer.level].min) *
+    Math.max(baselineCount, LEVEL_WEEKLY_ARROWS[archer.level].min) *
     TARGET_RISE_RATIO;
   return {
     ...createVolumeFields(evidence, weeklyArrowCounts),

@@ -1,4 +1,4 @@
-import { partition, sumBy } from 'es-toolkit';
+import { clamp, partition, sumBy } from 'es-toolkit';
 import type { SessionFields } from '../../protocol/entities/training';
 import { getDrill, type Drill } from '../drills/drillLibrary';
 import { ARROWS_PER_SHORT_END } from './planVolume';
@@ -52,6 +52,11 @@ export function calculateSessionWorkload({
   const wholeDrills = listWholeDrills(drills, arrowCount);
   let availableCount = arrowCount - countArrows(wholeDrills);
   let requestedCount = countArrows(drills) - countArrows(wholeDrills);
+  let remainingDrillCount = drills.length - wholeDrills.length;
+  const minBlockCount = Math.min(
+    ARROWS_PER_SHORT_END,
+    Math.floor(availableCount / remainingDrillCount),
+  );
 
   const blocks = drills.map(drill => {
     if (wholeDrills.includes(drill))
@@ -63,9 +68,11 @@ export function calculateSessionWorkload({
     const exactCount =
       drill.arrowCount * Math.min(1, availableCount / requestedCount);
     const step = exactCount < ARROWS_PER_SHORT_END ? 1 : ARROWS_PER_SHORT_END;
-    const blockCount = Math.min(
-      availableCount,
+    remainingDrillCount -= 1;
+    const blockCount = clamp(
       Math.round(exactCount / step) * step,
+      minBlockCount,
+      availableCount - minBlockCount * remainingDrillCount,
     );
     availableCount -= blockCount;
     requestedCount -= drill.arrowCount;

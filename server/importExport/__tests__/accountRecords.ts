@@ -108,6 +108,7 @@ export async function createFullAccount(backend, history = { roundCount: 22 }) {
     bowType: 'recurve',
     level: 'club',
     weekdays: [2, 6],
+    initialWeeklyArrowCount: 180,
     eventDate: toCalendarDate(addDays(getNow(), 40)),
     utcOffsetMin: 0,
   });

@@ -85,6 +85,7 @@ test('a dialogue counts the days to a coming event and ignores a past one', asyn
     bowType: 'compound',
     level: 'club',
     weekdays: [1, 3],
+    initialWeeklyArrowCount: 180,
     eventDate: getDate(30),
     utcOffsetMin: 0,
   });

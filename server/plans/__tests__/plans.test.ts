@@ -55,6 +55,7 @@ async function createClient({ isPremium = true } = {}) {
         bowType: 'recurve',
         level: 'club',
         weekdays: [1, 2, 3, 4, 5, 6, 7],
+        initialWeeklyArrowCount: 252,
         eventDate: getDate(28),
         utcOffsetMin: 0,
         ...changes,

@@ -12,6 +12,7 @@ import {
   reopenRound,
   startRound,
 } from '../rounds/roundActions';
+import { createRecentVolumeQuery } from '../training/planQueries';
 import { SimulatedPhone } from './simulatedPhone';
 
 const { wa18 } = STANDARD_FORMATS;
@@ -107,4 +108,18 @@ test('unscored arrows and sight moves sync, and a move can be undone', async () 
   expect((await otherPhone.getRound(roundId)).sightMoveArrowCounts).toEqual([
     1,
   ]);
+});
+
+test('the recent volume omits the weeks before the first record, but counts a break', async () => {
+  const readVolume = today =>
+    createRecentVolumeQuery(today).readData(phone.store.records);
+  expect(await readVolume('2020-06-20')).toBeNull();
+
+  for (const date of ['2020-06-12', '2020-06-19'])
+    await phone.store.createRecord('arrowLog', { date, arrowCount: 72 });
+  expect(await readVolume('2020-06-20')).toBe(72);
+
+  await scoreRound(9, 0);
+  expect(await readVolume('2020-06-20')).toBe(36);
+  expect(await readVolume('2020-09-20')).toBe(0);
 });

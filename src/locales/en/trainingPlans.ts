@@ -51,6 +51,13 @@ export const trainingPlans = {
     title: 'New plan',
     eventDate: 'Event date',
     eventDateHint: 'No event? Pick a day to go for a personal best.',
+    volume: 'Arrows you shoot in a week',
+    recordedVolumeHint:
+      'You have recorded {{arrowCount, number}} a week lately. Add any that you shoot without recording.',
+    assumedVolumeHint:
+      'A guess from your level. Lower it if you shoot fewer: a sudden jump can injure.',
+    startingVolume:
+      'Starts at {{sessionArrowCount}} arrows a session, {{weeklyArrowCount}}\u00a0a\u00a0week.',
     daysPerWeek: 'Days per week',
     weekdays: 'Training days',
     noWeekdays: 'Choose at least one day.',

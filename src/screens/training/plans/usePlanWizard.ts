@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { addCalendarDays } from '../../../../core/calendarDate';
 import { DAYS_PER_WEEK } from '../../../../core/durations';
+import type { Level } from '../../../../core/protocol/entities/profile';
 import { planInputsSchema } from '../../../../core/protocol/plans';
 import {
   distributeWeekdays,
+  getDefaultDaysPerWeek,
   getEventDateError,
+  LEVEL_WEEKLY_ARROWS,
 } from '../../../../core/training';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { useForm } from '../../../components/form/useForm';
@@ -17,9 +20,8 @@ import { usePlatform } from '../../../platform/PlatformContext';
 import { useToday } from '../../../platform/useToday';
 
 const DEFAULT_WEEK_COUNT = 8;
-const DEFAULT_DAYS_PER_WEEK = { beginner: 2, club: 3, competitive: 4 };
 
-export function usePlanWizard() {
+export function usePlanWizard(recordedWeeklyCount: number | null) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const account = useAccount();
@@ -49,13 +51,20 @@ export function usePlanWizard() {
     });
   }
 
+  const getDefaultVolume = (planLevel: Level) =>
+    recordedWeeklyCount ?? LEVEL_WEEKLY_ARROWS[planLevel].min;
+
   const form = useForm({
     schema,
     initialValues: {
       bowType,
       level,
       eventDate: addCalendarDays(today, DEFAULT_WEEK_COUNT * DAYS_PER_WEEK),
-      weekdays: distributeWeekdays(DEFAULT_DAYS_PER_WEEK[level], today),
+      initialWeeklyArrowCount: getDefaultVolume(level) as number | null,
+      weekdays: distributeWeekdays(
+        getDefaultDaysPerWeek(level, getDefaultVolume(level)),
+        today,
+      ),
     },
     async onSubmit(inputs) {
       if (!(await confirmReplacement())) return;
@@ -65,10 +74,22 @@ export function usePlanWizard() {
   });
   useDiscardGuard(form.hasUnsavedChanges);
 
+  /** The weekly volume follows the level until the archer edits it. */
+  function changeLevel(newLevel: Level) {
+    const { initialWeeklyArrowCount, level: previousLevel } = form.values;
+    form.changeValues({
+      level: newLevel,
+      ...(initialWeeklyArrowCount === getDefaultVolume(previousLevel) && {
+        initialWeeklyArrowCount: getDefaultVolume(newLevel),
+      }),
+    });
+  }
+
   const inputs = schema.safeParse(form.values).data;
   return {
     form,
     today,
+    changeLevel,
     draftPlan: inputs ? { ...inputs, startDate: today } : null,
   };
 }

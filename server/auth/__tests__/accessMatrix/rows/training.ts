@@ -10,6 +10,7 @@ const PLAN_REQUEST = {
   bowType: 'recurve',
   level: 'club',
   weekdays: [1, 4],
+  initialWeeklyArrowCount: 180,
   eventDate: addCalendarDays(getDateAtOffset(new Date(), 0), 14),
 };
 
