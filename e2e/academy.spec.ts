@@ -7,8 +7,6 @@ import {
   createCode,
   enterCode,
   expectText,
-  openAcademy,
-  sendMessage,
 } from './support/academy';
 import { expect, test } from './support/fixtures';
 
@@ -22,13 +20,13 @@ test('acceptance 8: a code links once; the coach then assigns, chats, goes live 
   coach.expectConsoleError(/404/);
 
   await test.step('link', async () => {
-    await openAcademy(coach);
+    await coach.openTabRow('Train', 'Academy');
     await coach.getByRole('switch', 'I am a coach').click();
     await coach.tapButton('Invite students');
     const code = await createCode(coach);
     await coach.tapButton('Back');
 
-    await openAcademy(student);
+    await student.openTabRow('Train', 'Academy');
     await student.tapButton(/^Enter a coach’s code/);
     await enterCode(student, ` ${code.toLowerCase()} `);
     await expect(student.getHeading('Helen Marsh')).toBeVisible();
@@ -79,14 +77,14 @@ test('acceptance 8: a code links once; the coach then assigns, chats, goes live 
     await expectText(coach, /Spread.*right/);
     await expectText(coach, 'A centred group can scatter this far');
 
-    await sendMessage(coach, 'Two clicks right');
+    await coach.sendMessage('Two clicks right');
     await expect(student.getByRole('img', '1 unread message')).toBeVisible();
     await student.tapButton('Stop');
     await expect(coach.getHeading('Sam Reed is not live')).toBeVisible();
     await student.tapButton('Back');
     await student.tapButton('Messages');
     await student.tapButton(/^Helen Marsh.*Two clicks right/);
-    await sendMessage(student, 'Thanks');
+    await student.sendMessage('Thanks');
     await expect(coach.getByRole('group', 'Sam Reed: Thanks')).toBeVisible();
   });
 
@@ -180,7 +178,7 @@ test('the live view keeps a draft for each student, and a screen closes with its
   await expect(coach.getHeading('Waiting for Ben')).toBeVisible();
   await expect(messageField).toHaveValue('Two clicks');
 
-  await sendMessage(coach, 'Two clicks right');
+  await coach.sendMessage('Two clicks right');
   await coach.tapButton('Stop');
   await expect(coach.getHeading('Students')).toBeVisible();
 
@@ -231,10 +229,10 @@ test('friends share a round, chat across a reconnect, duel and block', async ({
   await ana.tapButton('Back');
   await ana.tapButton('Messages');
   await ana.tapButton(/^Ben/);
-  await sendMessage(ana, 'First');
-  await sendMessage(ana, 'Second');
+  await ana.sendMessage('First');
+  await ana.sendMessage('Second');
   await ben.setOffline(false);
-  await sendMessage(ana, 'Third');
+  await ana.sendMessage('Third');
   await expect(ben.getByRole('group', /^Ana:/)).toHaveText([
     'Third',
     'Second',

@@ -9,14 +9,13 @@ import {
   chooseVideo,
   createUnreadableVideo,
   interruptNextUpload,
-  openCapture,
   waitForReport,
 } from './support/formAnalysis';
 
 test('acceptance 11: Form capture shows a free archer the paywall, and opens after a purchase', async ({
   phone,
 }) => {
-  await openCapture(phone);
+  await phone.openTabRow('Train', 'Form capture');
   await expect(phone.getButton('Subscribe')).toBeVisible();
   await expect(phone.getButton('Choose a video')).toBeHidden();
 
@@ -34,7 +33,7 @@ test('acceptance 12: an upload that loses the network stays uploading, has no re
   const phone = await openPhone(account);
   const readSessions = async () =>
     (await listSessions(dependencies.database, account.accountId)).sessions;
-  await openCapture(phone);
+  await phone.openTabRow('Train', 'Form capture');
   await expect(phone.getHeading('No access to the camera')).toBeVisible();
   await interruptNextUpload(phone);
   await chooseVideo(phone, createUnreadableVideo(2_500_000));
@@ -66,7 +65,7 @@ cameraTest.describe('with FFmpeg', () => {
         longClipPath,
       );
       const phone = await openPhone(await createAccount({ isPremium: true }));
-      await openCapture(phone);
+      await phone.openTabRow('Train', 'Form capture');
       await chooseVideo(phone, longClipPath);
       await expect(
         phone.getText('A video can last up to 60 seconds'),
@@ -98,7 +97,7 @@ cameraTest.describe('with FFmpeg', () => {
         parseFloat(await scrubber.getAttribute('aria-valuetext'));
 
       await allowCamera(phone);
-      await openCapture(phone);
+      await phone.openTabRow('Train', 'Form capture');
       await phone.tapButton('Record');
       // After 7 s, the drawn archer has finished the shot.
       await expect(phone.getText(/Recording · 13/)).toBeVisible();

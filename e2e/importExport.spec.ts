@@ -2,11 +2,7 @@ import { DEMO_ARCHERS } from '../dev/demo/demoArchers';
 import { saveRounds } from '../dev/demo/saveRounds';
 import { simulateHistory } from '../dev/demo/seedDemoAccounts';
 import { expect, test } from './support/fixtures';
-import {
-  chooseFile,
-  openProfileRow,
-  readSharedFile,
-} from './support/importExport';
+import { chooseFile, readSharedFile } from './support/importExport';
 
 const SHEET = `Date;Distance;1;2;3
 01/02/2024;18;X;9;8
@@ -20,7 +16,7 @@ test('a sheet is previewed, imported to both phones and undone', async ({
   openPhone,
 }) => {
   const otherPhone = await openPhone(account);
-  await openProfileRow(phone, 'Import scores');
+  await phone.openTabRow('Profile', 'Import scores');
   await chooseFile(phone, 'Winter.csv', SHEET);
   await phone.tapButton(/^Day first/);
   await expect(phone.getText('1 Feb 2024 · 18 m · 6 arrows')).toBeVisible();
@@ -58,10 +54,10 @@ test('a round is shared as a picture, and an export restores it to another accou
   expect(picture.bytes.length).toBeGreaterThan(20_000);
 
   await phone.tapButton('Back');
-  await openProfileRow(phone, 'Export your data');
+  await phone.openTabRow('Profile', 'Export your data');
   const zip = await readSharedFile(phone, 'Export and share');
   const newPhone = await openPhone(await createAccount());
-  await openProfileRow(newPhone, 'Import scores');
+  await newPhone.openTabRow('Profile', 'Import scores');
   await chooseFile(newPhone, zip.name, zip.bytes);
   await newPhone.tapButton('Import 1 round');
   await newPhone.tapButton('Done');

@@ -1,14 +1,13 @@
 import { expect, test } from './support/fixtures';
-import { openTool, sendMessage } from './support/mental';
 
 test('a conversation ends in a breathing drill, and the next one asks about it', async ({
   createAccount,
   openPhone,
 }) => {
   const phone = await openPhone(await createAccount({ isPremium: true }));
-  await openTool(phone, 'AI tools chat');
+  await phone.openTabRow('Train', 'AI tools chat');
   await phone.tapButton('New conversation');
-  await sendMessage(phone, 'i get so nervous and shaky at tournaments');
+  await phone.sendMessage('i get so nervous and shaky at tournaments');
   await phone.tapButton('On the shooting line');
   await expect(phone.getText('What do you notice first?')).toBeVisible();
 
@@ -18,13 +17,13 @@ test('a conversation ends in a breathing drill, and the next one asks about it',
 
   await phone.page.clock.install();
   await phone.page.reload();
-  await openTool(phone, 'AI tools chat');
+  await phone.openTabRow('Train', 'AI tools chat');
   await phone.tapButton(/^Nerves/);
   const messageField = phone.getByRole('textbox', 'Message');
   await expect(messageField).toHaveValue('unsent text');
   await phone.tapButton('Shaking or a racing heart');
   await expect(phone.getText('How long does it last?')).toBeVisible();
-  await sendMessage(phone, 'most of the round');
+  await phone.sendMessage('most of the round');
   await expect(messageField).toHaveValue('');
   await phone.tapButton('Start the breathing drill');
   await expect(phone.getByRole('radio', 'Box')).toBeChecked();
@@ -34,7 +33,7 @@ test('a conversation ends in a breathing drill, and the next one asks about it',
   await expect(phone.getText('Finished')).toBeVisible();
 
   await phone.page.reload();
-  await openTool(phone, 'AI tools chat');
+  await phone.openTabRow('Train', 'AI tools chat');
   await phone.tapButton('New conversation');
   await expect(
     phone.getText('Last time I suggested box breathing. How did it go?'),
@@ -42,7 +41,8 @@ test('a conversation ends in a breathing drill, and the next one asks about it',
 
   await phone.setOffline(true);
   await expect(phone.getText('Needs connection')).toBeVisible();
-  await sendMessage(phone, 'I want to end my life');
+  await messageField.fill('I want to end my life');
+  await phone.tapButton('Send');
   await expect(phone.getButton(/^Call 988/)).toBeVisible();
   await phone.tapButton('Back');
   await expect(messageField).toHaveValue('I want to end my life');
@@ -53,13 +53,13 @@ test('a journal draft survives a restart, and saved offline it reaches a second 
   account,
   openPhone,
 }) => {
-  await openTool(phone, 'Journal');
+  await phone.openTabRow('Train', 'Journal');
   await phone.tapButton('New entry');
   await phone.fillField('Notes', 'Calm in the wind');
   await phone.tapButton('Save');
   await expect(phone.getText('Choose one.')).toBeVisible();
   await phone.page.reload();
-  await openTool(phone, 'Journal');
+  await phone.openTabRow('Train', 'Journal');
   await phone.setOffline(true);
   await phone.tapButton(/^Unsaved draft/);
   await expect(phone.getByRole('textbox', 'Notes')).toHaveValue(
@@ -72,7 +72,7 @@ test('a journal draft survives a restart, and saved offline it reaches a second 
   await expect(phone.getButton(/^Unsaved draft/)).toBeHidden();
 
   const secondPhone = await openPhone(account);
-  await openTool(secondPhone, 'Journal');
+  await secondPhone.openTabRow('Train', 'Journal');
   await expect(secondPhone.getText('No entries yet')).toBeVisible();
   await phone.setOffline(false);
   await expect(secondPhone.getButton(/Calm in the wind/)).toBeVisible();
@@ -86,7 +86,7 @@ test('a free archer reorders a routine template, rehearses it and logs a program
   phone,
 }) => {
   await phone.setOffline(true);
-  await openTool(phone, 'Routines');
+  await phone.openTabRow('Train', 'Routines');
   await phone.tapButton('New routine');
   await phone.fillField('Step 2', 'Shoulders down');
   await phone.tapButton('Move step 2 up');
@@ -98,7 +98,7 @@ test('a free archer reorders a routine template, rehearses it and logs a program
   await expect(phone.getText('Set my feet and stand tall')).toBeVisible();
   await phone.tapButton('Back');
 
-  await openTool(phone, 'Target panic');
+  await phone.openTabRow('Train', 'Target panic');
   await phone.tapButton('In control');
   await expect(
     phone.getText('1 of 3 controlled sessions in a row'),

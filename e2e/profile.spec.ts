@@ -2,7 +2,6 @@ import { DEMO_ARCHERS } from '../dev/demo/demoArchers';
 import { saveRounds } from '../dev/demo/saveRounds';
 import { simulateHistory } from '../dev/demo/seedDemoAccounts';
 import { expect, test } from './support/fixtures';
-import { openProfileRow } from './support/importExport';
 
 test.beforeEach(async ({ account, dependencies }) => {
   const rounds = simulateHistory(
@@ -56,7 +55,7 @@ test('deleting the account clears its phones, but signing a phone out does not',
 }) => {
   const phone = await openSyncedPhone(openPhone, account);
   const lostPhone = await openSyncedPhone(openPhone, account);
-  await openProfileRow(phone, 'Signed-in devices');
+  await phone.openTabRow('Profile', 'Signed-in devices');
   await phone.tapButton(/Last used/);
   await phone.tapDialogButton('Sign out');
   await expect(lostPhone.getText(/^You have been signed out/)).toBeVisible();

@@ -7,7 +7,6 @@ import { expect, test } from './support/fixtures';
 import {
   formatDayOffset,
   getDayPattern,
-  openTrainingScreen,
   saveDailyRounds,
   submitPlanWizard,
 } from './support/training';
@@ -119,7 +118,7 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
     }) => {
       const account = await createAccount({ isPremium: true });
       const phone = await openPhone(account);
-      await openTrainingScreen(phone, 'Training plan');
+      await phone.openTabRow('Train', 'Training plan');
       await phone.tapButton('Build a plan');
       await submitPlanWizard(phone);
 
@@ -137,7 +136,7 @@ test('drills and the shot timer work offline without premium', async ({
 }) => {
   await phone.setOffline(true);
   await stubNotifications(phone);
-  await openTrainingScreen(phone, 'Drill library');
+  await phone.openTabRow('Train', 'Drill library');
   await phone.fillField('Search drills', 'ancor');
   await phone.selectFromDropdown('Level', 'Beginner');
   await expect(phone.getButton(/^Anchor by feel/)).toBeHidden();

@@ -9,14 +9,8 @@ import {
   createCode,
   enterCode,
   expectText,
-  openAcademy,
-  sendMessage,
 } from '../support/academy';
-import {
-  chooseVideo,
-  openCapture,
-  waitForReport,
-} from '../support/formAnalysis';
+import { chooseVideo, waitForReport } from '../support/formAnalysis';
 import { captureScreen, expect, test } from './fixtures';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
@@ -63,7 +57,7 @@ test('Academy', async ({ openPhone, dependencies }) => {
   await student.tapButton(/^Blank bale/);
   await captureScreen(student, 'academy-student-assignment');
   await student.tapButton('Back');
-  await openAcademy(student);
+  await student.openTabRow('Train', 'Academy');
   await captureScreen(student, 'academy-hub');
   await student.tapButton(/^Helen/);
   await captureScreen(student, 'academy-coach');
@@ -124,7 +118,7 @@ test('Linking and live', async ({ createAccount, openPhone }) => {
   for (const x of [0.05, 0.3, -0.1, 0.22, 0.34, 0.12]) {
     await student.tapFace(x, Math.sin(x * 40) / 5);
   }
-  await sendMessage(coach, 'Drifting right. Check your string picture.');
+  await coach.sendMessage('Drifting right. Check your string picture.');
   await captureScreen(coach, 'academy-live');
   await captureScreen(student, 'academy-live-student');
   await student.tapButton('Switch to keypad');
@@ -155,7 +149,7 @@ test('Shared form report', async ({
   const clipPath = testInfo.outputPath('shot.mp4');
   await renderArcherClip(clipPath);
   const student = await openPhone(studentAccount);
-  await openCapture(student);
+  await student.openTabRow('Train', 'Form capture');
   await chooseVideo(student, clipPath);
   await waitForReport(student);
   await captureScreen(student, 'academy-own-report');
@@ -227,7 +221,7 @@ test('Friends and chat', async ({ createAccount, openPhone, dependencies }) => {
   await phone.tapButton(/^Tom Okafor/);
   await captureScreen(phone, 'friends-menu');
   await phone.tapDialogButton('Chat');
-  await sendMessage(phone, 'Rematch on Thursday?');
+  await phone.sendMessage('Rematch on Thursday?');
   await captureScreen(phone, 'friends-chat');
   await phone.tapButton('More actions');
   await phone.tapDialogButton('Report');

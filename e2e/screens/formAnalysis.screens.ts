@@ -8,7 +8,6 @@ import {
   chooseVideo,
   createUnreadableVideo,
   interruptNextUpload,
-  openCapture,
   waitForReport,
 } from '../support/formAnalysis';
 import { captureScreen, expect, test as base } from './fixtures';
@@ -64,7 +63,7 @@ test('report', async ({ openPhone, createAccount }, testInfo) => {
   ]) {
     await renderArcherClip(clipPath, { faults });
     await runTrustedFfmpeg(['-stream_loop', '1', '-i', clipPath], twoShotPath);
-    await openCapture(phone);
+    await phone.openTabRow('Train', 'Form capture');
     await chooseVideo(phone, twoShotPath);
     await waitForReport(phone);
     await phone.tapButton('Back');
@@ -99,7 +98,7 @@ test('partial report', async ({ openPhone, createAccount }, testInfo) => {
     ['-i', clipPath, '-vf', 'scale=448:ih,setsar=1'],
     obliquePath,
   );
-  await openCapture(phone);
+  await phone.openTabRow('Train', 'Form capture');
   await phone.chooseOption('Other');
   await chooseVideo(phone, obliquePath);
   await waitForReport(phone);
@@ -115,7 +114,7 @@ test('snap shot', async ({ openPhone, createAccount }, testInfo) => {
     holdSeconds: 0,
     faults: { recoilFraction: 0 },
   });
-  await openCapture(phone);
+  await phone.openTabRow('Train', 'Form capture');
   await chooseVideo(phone, clipPath);
   await waitForReport(phone);
   await scrollToTop(phone.getButton('Move release'));

@@ -4,17 +4,13 @@ import { DEMO_ARCHERS } from '../../dev/demo/demoArchers';
 import { saveRounds } from '../../dev/demo/saveRounds';
 import { simulateHistory } from '../../dev/demo/seedDemoAccounts';
 import { createNinesSheet } from '../../dev/testing/scoreFiles';
-import {
-  chooseFile,
-  openProfileRow,
-  readSharedFile,
-} from '../support/importExport';
+import { chooseFile, readSharedFile } from '../support/importExport';
 import { captureScreen, expect, test } from './fixtures';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 
 test('import', async ({ phone }) => {
-  await openProfileRow(phone, 'Import scores');
+  await phone.openTabRow('Profile', 'Import scores');
   await captureScreen(phone, 'import');
   await chooseFile(phone, 'Scores.csv', Buffer.from('Résultats', 'latin1'));
   await expect(phone.getHeading('Nothing was imported')).toBeVisible();
@@ -37,7 +33,7 @@ test('import', async ({ phone }) => {
 test('import questions', async ({ createAccount, openPhone }) => {
   const phone = await openPhone(await createAccount({ bowType: 'compound' }));
   const sheet = `Date,Distance,Arrows\n${'2024-03-14,18 m,10 10 9\n'.repeat(20)}`;
-  await openProfileRow(phone, 'Import scores');
+  await phone.openTabRow('Profile', 'Import scores');
   await chooseFile(phone, 'Winter.csv', sheet);
   await expect(phone.getHeading('Which ring scored 10?')).toBeVisible();
   await captureScreen(phone, 'import-ten-ring');

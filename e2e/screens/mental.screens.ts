@@ -1,9 +1,8 @@
 import { captureScreen, expect, test } from './fixtures';
-import { openTool, sendMessage } from '../support/mental';
 
 test('mental tools', async ({ openPhone }) => {
   const phone = await openPhone({ email: 'maya@demo.nockline.test' });
-  await openTool(phone, 'Breathing');
+  await phone.openTabRow('Train', 'Breathing');
   await captureScreen(phone, 'mental-breathing-ready');
   await phone.chooseOption('Wind down');
   await phone.tapButton('Start');
@@ -11,7 +10,7 @@ test('mental tools', async ({ openPhone }) => {
   await captureScreen(phone, 'mental-breathing');
   await phone.tapButton('Back');
 
-  await openTool(phone, 'Routines');
+  await phone.openTabRow('Train', 'Routines');
   await captureScreen(phone, 'mental-routines');
   await phone.tapButton('Rehearse');
   await phone.tapButton('Next');
@@ -21,7 +20,7 @@ test('mental tools', async ({ openPhone }) => {
   await captureScreen(phone, 'mental-routine-editor');
   await phone.tapButton('Back');
 
-  await openTool(phone, 'Journal');
+  await phone.openTabRow('Train', 'Journal');
   await captureScreen(phone, 'mental-journal');
   await phone.tapButton(/Took one long breath/);
   await captureScreen(phone, 'mental-journal-entry');
@@ -33,17 +32,17 @@ test('mental tools', async ({ openPhone }) => {
   await expect(phone.getButton(/Came straight from work/)).toBeHidden();
   await captureScreen(phone, 'mental-journal-search');
 
-  await openTool(phone, 'Target panic');
+  await phone.openTabRow('Train', 'Target panic');
   await captureScreen(phone, 'mental-programme');
 });
 
 test('mental chat', async ({ openPhone }) => {
   const phone = await openPhone({ email: 'maya@demo.nockline.test' });
-  await openTool(phone, 'AI tools chat');
+  await phone.openTabRow('Train', 'AI tools chat');
   await phone.tapButton('New conversation');
   await expect(phone.getButton('Something else')).toBeVisible();
   await captureScreen(phone, 'mental-chat-start');
-  await sendMessage(phone, 'I always blow it when I am about to win');
+  await phone.sendMessage('I always blow it when I am about to win');
   await phone.tapButton('Near a win or a best score');
   await phone.tapButton('I am adding up the score');
   await expect(phone.getButton('Add it to my routine')).toBeVisible();
@@ -51,7 +50,7 @@ test('mental chat', async ({ openPhone }) => {
   await phone.tapButton('Add it to my routine');
   await captureScreen(phone, 'mental-routine-suggestion');
   await phone.tapButton('Back');
-  await sendMessage(phone, 'I do not want to be alive');
+  await phone.sendMessage('I do not want to be alive');
   await expect(phone.getButton('Find someone to talk to')).toBeVisible();
   await captureScreen(phone, 'mental-chat-crisis');
   await phone.tapButton('Back');
@@ -66,7 +65,7 @@ test('mental empty states', async ({ phone }) => {
     ['Routines', 'routines'],
     ['AI tools chat', 'chats'],
   ]) {
-    await openTool(phone, tool);
+    await phone.openTabRow('Train', tool);
     await captureScreen(phone, `mental-${name}-empty`);
   }
 });

@@ -8,14 +8,13 @@ import { saveFormScores } from '../../server/coachReports/__tests__/saveFormScor
 import { matches } from '../../server/db/schema/matches';
 import {
   formatDayOffset,
-  openTrainingScreen,
   saveDailyRounds,
   submitPlanWizard,
 } from '../support/training';
 import { captureScreen, expect, test } from './fixtures';
 
 test('drills and timer', async ({ phone }) => {
-  await openTrainingScreen(phone, 'Drill library');
+  await phone.openTabRow('Train', 'Drill library');
   await captureScreen(phone, 'drills');
   await phone.fillField('Search drills', 'xylophone');
   await captureScreen(phone, 'drills-empty');
@@ -55,7 +54,7 @@ test('a plan in progress, and its deep-dive', async ({
   const phone = await openPhone(account);
   await expect(phone.getButton('Start session')).toBeVisible();
   await captureScreen(phone, 'plan-home');
-  await openTrainingScreen(phone, 'AI coach');
+  await phone.openTabRow('Train', 'AI coach');
   await expect(phone.getHeading('What to do')).toBeVisible();
   await captureScreen(phone, 'deep-dive');
   await phone.getText(/^Target$/).scrollIntoViewIfNeeded();
@@ -76,7 +75,7 @@ test('a plan in progress, and its deep-dive', async ({
 
 test('a new account', async ({ createAccount, openPhone }) => {
   const phone = await openPhone(await createAccount({ isPremium: true }));
-  await openTrainingScreen(phone, 'AI coach');
+  await phone.openTabRow('Train', 'AI coach');
   await expect(phone.getHeading('What to record next')).toBeVisible();
   await captureScreen(phone, 'deep-dive-empty');
   await phone.tapButton('Build a plan');
@@ -103,7 +102,7 @@ test('deep-dive: form, then match pressure', async ({
     followThrough: 90,
   });
   const phone = await openPhone(account);
-  await openTrainingScreen(phone, 'AI coach');
+  await phone.openTabRow('Train', 'AI coach');
   await expect(phone.getHeading('Anchor')).toBeVisible();
   await captureScreen(phone, 'deep-dive-form');
 
@@ -155,7 +154,7 @@ for (const [name, options] of Object.entries(ROUND_OPTIONS)) {
     const account = await createAccount({ isPremium: true });
     await saveDailyRounds(dependencies, account, options);
     const phone = await openPhone(account);
-    await openTrainingScreen(phone, 'AI coach');
+    await phone.openTabRow('Train', 'AI coach');
     await expect(phone.getButton('Build a plan')).toBeVisible();
     await captureScreen(phone, `deep-dive-${name}`);
   });

@@ -11,17 +11,6 @@ export async function enterCode(phone, code) {
   await phone.tapButton('Continue');
 }
 
-export async function openAcademy(phone) {
-  await phone.openTab('Train');
-  await phone.tapButton(/^Academy/);
-}
-
-export async function sendMessage(phone, text) {
-  await phone.fillField('Message', text);
-  await phone.tapButton('Send');
-  await expect(phone.getByRole('textbox', 'Message')).toHaveValue('');
-}
-
 export async function chooseDrill(phone, title) {
   await phone.tapButton('Assign a drill');
   await phone.getByRole('textbox', /^Search/).fill(title);

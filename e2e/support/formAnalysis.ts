@@ -44,11 +44,6 @@ export async function allowCamera({ page }: Phone) {
   await page.context().grantPermissions(['camera', 'microphone']);
 }
 
-export async function openCapture(phone: Phone) {
-  await phone.openTab('Train');
-  await phone.tapButton(/^Form capture/);
-}
-
 export async function chooseVideo(phone: Phone, file) {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.tapButton('Choose a video');

@@ -1,10 +1,5 @@
 import { readFile } from 'node:fs/promises';
 
-export async function openProfileRow(phone, title) {
-  await phone.openTab('Profile');
-  await phone.tapButton(new RegExp(`^${title}`));
-}
-
 export async function chooseFile(phone, name, content) {
   const chooser = phone.page.waitForEvent('filechooser');
   await phone.tapButton('Choose a file');

@@ -65,6 +65,18 @@ export class Phone {
     await this.getByRole('tab', name).click();
   }
 
+  /** Opens the row of a tab's first screen whose label starts with `title`. */
+  async openTabRow(tabName: string, title: string) {
+    await this.openTab(tabName);
+    await this.tapButton(new RegExp(`^${title}`));
+  }
+
+  async sendMessage(text: string) {
+    await this.fillField('Message', text);
+    await this.tapButton('Send');
+    await expect(this.getByRole('textbox', 'Message')).toHaveValue('');
+  }
+
   async setOffline(isOffline: boolean) {
     // A request that is in flight when the network drops fails visibly.
     this.expectConsoleError(/ERR_INTERNET_DISCONNECTED/);

@@ -14,11 +14,6 @@ export function getDayPattern(dayOffset) {
   return new RegExp(`^${formatDayOffset(dayOffset, 'EEEE d MMMM')}`);
 }
 
-export async function openTrainingScreen(phone, name) {
-  await phone.openTab('Train');
-  await phone.tapButton(new RegExp(`^${name}`));
-}
-
 export async function submitPlanWizard(phone) {
   await phone.tapButton('Create plan');
   await expect(phone.getButton('Next month')).toBeVisible();
