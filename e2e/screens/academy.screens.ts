@@ -1,5 +1,10 @@
+import { DRILL_IDS } from '../../core/training';
 import { DEMO_COACH } from '../../dev/demo/demoCoach';
-import { insertMessage, linkAccounts } from '../../dev/demo/linkAccounts';
+import {
+  insertAssignment,
+  insertMessage,
+  linkAccounts,
+} from '../../dev/demo/linkAccounts';
 import { saveRounds } from '../../dev/demo/saveRounds';
 import { seedAcademy, simulateStudentRounds } from '../../dev/demo/seedAcademy';
 import { renderArcherClip } from '../../dev/testing/archerClip';
@@ -11,6 +16,7 @@ import {
   expectText,
 } from '../support/academy';
 import { chooseVideo, waitForReport } from '../support/formAnalysis';
+import { formatDayOffset } from '../support/training';
 import { captureScreen, expect, test } from './fixtures';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
@@ -125,6 +131,32 @@ test('Linking and live', async ({ createAccount, openPhone }) => {
   await student.pressKeys(['X', '9']);
   await expect(coach.getByRole('group', /^End 3 total 19/)).toBeVisible();
   await captureScreen(coach, 'academy-live-keypad');
+});
+
+test('Assigned drills', async ({
+  account,
+  createAccount,
+  openPhone,
+  dependencies,
+}) => {
+  const coach = await createAccount({ name: 'Helen Marsh', role: 'coach' });
+  const link = await linkAccounts(
+    dependencies,
+    'coach',
+    coach.accountId,
+    account.accountId,
+  );
+  const { blankBale, tapedFeet, gripLine } = DRILL_IDS;
+  for (const [index, drillId] of [blankBale, tapedFeet, gripLine].entries()) {
+    await insertAssignment(dependencies, {
+      linkId: link.id,
+      drillId,
+      dueDate: formatDayOffset(2 * index - 1),
+    });
+  }
+  const student = await openPhone(account);
+  await student.tapButton('All 3 assigned drills');
+  await captureScreen(student, 'academy-assignments');
 });
 
 test('Shared form report', async ({
