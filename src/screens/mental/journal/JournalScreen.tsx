@@ -15,6 +15,9 @@ import { EntryCard } from './EntryCard';
 import { MoodChart } from './MoodChart';
 import { useJournal } from './useJournal';
 
+/** A keystroke in the search waits for the batch that is rendering. */
+const ROWS_PER_RENDER_BATCH = 3;
+
 export function JournalScreen() {
   const { t } = useTranslation();
   const { query, searchText, changeSearchText, loadOlderEntries, startEntry } =
@@ -59,6 +62,7 @@ export function JournalScreen() {
             data={entries}
             style={styles.list}
             keyboardDismissMode="on-drag"
+            maxToRenderPerBatch={ROWS_PER_RENDER_BATCH}
             ListHeaderComponent={isSearching ? null : header}
             ListEmptyComponent={<AfterDownload>{emptyState}</AfterDownload>}
             renderItem={({ item }) => <EntryCard entry={item} />}
