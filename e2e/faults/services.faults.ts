@@ -58,7 +58,17 @@ test('media directory not writable: scoring works, and the upload resumes by its
   expect(clip.equals(await readFile(originalPath))).toBe(true);
 });
 
-test('connections cut during a sync: it is retried, and the other process is notified', async () => {
+async function waitForNotification(sender, receiver) {
+  const handleChange = jest.fn();
+  receiver.account.socket.subscribeToEvent(syncChangedEvent, handleChange);
+  await waitUntil(async () => {
+    await sender.scoreRound([]);
+    await sender.account.syncScheduler.syncNow();
+    return handleChange.mock.calls.length > 0;
+  });
+}
+
+test('connections cut during a sync: it is retried, and each process notifies the other', async () => {
   const otherPhone = await deployment.openPhone(otherApi, phone.email);
   const roundId = await phone.scoreRound([10]);
   await otherPhone.waitForTotal(roundId, 10);
@@ -71,23 +81,13 @@ test('connections cut during a sync: it is retried, and the other process is not
   expect(await deployment.listStoredArrowValues(roundId)).toEqual([10, 9, 8]);
   expect(api.process.output).toContain('"statusCode":503');
 
-  const handleChange = jest.fn();
-  otherPhone.account.socket.subscribeToEvent(syncChangedEvent, handleChange);
-  await waitUntil(async () => {
-    await phone.scoreRound([]);
-    await phone.account.syncScheduler.syncNow();
-    return handleChange.mock.calls.length > 0;
-  });
+  // Each process resumes listening after its own random delay, and then closes its sockets.
+  await waitForNotification(phone, otherPhone);
+  await waitForNotification(otherPhone, phone);
 });
 
 test('database down: requests and events get 503 until it returns', async () => {
-  // The API may still be reconnecting after the preceding test.
-  const { matchId } = await waitUntil(() =>
-    deployment
-      .openPhone(api)
-      .then(guest => startDuel(phone, guest))
-      .catch(() => null),
-  );
+  const { matchId } = await startDuel(phone, await deployment.openPhone(api));
   const getHealthStatus = async () => (await fetch(`${api.url}/health`)).status;
   let roundId;
   await deployment.interruptWrite(
