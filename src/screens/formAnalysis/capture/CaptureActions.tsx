@@ -16,7 +16,14 @@ export function CaptureActions({
     isDisabled: phase === 'countdown',
     onPress: chooseVideo,
   };
-  if (camera.isUnavailable) return <Button {...pickAction} />;
+  // The same parent keeps the button mounted, so a press survives the camera's refusal.
+  if (camera.isUnavailable) {
+    return (
+      <EqualColumns>
+        <Button {...pickAction} />
+      </EqualColumns>
+    );
+  }
 
   const discardAction = {
     label: t('formAnalysis.capture.discard'),
