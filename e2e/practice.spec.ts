@@ -22,3 +22,12 @@ test('open practice closes after a confirmation, whose backdrop scores no arrow'
   await expect(phone.getButton('Done')).toBeVisible();
   await expect(phone.getByRole('group', '8, 1 arrow')).toBeVisible();
 });
+
+test('the scoring menu opens the glossary', async ({ phone }) => {
+  await phone.startRound();
+  await phone.tapButton('More actions');
+  await phone.tapDialogButton('What the words mean');
+  await expect(
+    phone.getText('An arrow that touches a line scores the higher ring.'),
+  ).toBeVisible();
+});

@@ -1,13 +1,17 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createRequiredContext } from '../../createRequiredContext';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Glossary } from '../glossary/Glossary';
-import type { GlossaryTerm } from '../glossary/glossaryTerms';
 import { ListRow } from '../ListRow';
 import { Sheet } from './Sheet';
 
@@ -31,12 +35,12 @@ interface Dialogs {
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
   /** Items that are `false` are left out. */
   showMenu(title: string, items: (MenuItem | false)[]): void;
-  showGlossary(terms: readonly GlossaryTerm[]): void;
+  showExplanation(title: string, content: ReactNode): void;
 }
 
 type Dialog =
   | { kind: 'menu'; title: string; items: MenuItem[] }
-  | { kind: 'glossary'; title: string; terms: readonly GlossaryTerm[] }
+  | { kind: 'explanation'; title: string; content: ReactNode }
   | ({
       kind: 'confirmation';
       resolve(isConfirmed: boolean): void;
@@ -62,10 +66,10 @@ export function DialogProvider({ children }: PropsWithChildren) {
           title,
           items: items.filter(item => item !== false),
         }),
-      showGlossary: terms =>
-        setDialog({ kind: 'glossary', title: t('glossary.title'), terms }),
+      showExplanation: (title, content) =>
+        setDialog({ kind: 'explanation', title, content }),
     }),
-    [t],
+    [],
   );
 
   // A confirmation that is closed or replaced without an answer counts as refused.
@@ -98,9 +102,9 @@ export function DialogProvider({ children }: PropsWithChildren) {
                 ))}
               </View>
             )}
-            {dialog.kind === 'glossary' && (
+            {dialog.kind === 'explanation' && (
               <>
-                <Glossary terms={dialog.terms} />
+                {dialog.content}
                 <Button label={t('common.done')} onPress={closeDialog} />
               </>
             )}

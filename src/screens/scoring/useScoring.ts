@@ -16,6 +16,7 @@ import {
   GROUP_TERMS,
   SCORING_TERMS,
 } from '../../components/glossary/glossaryTerms';
+import { useGlossary } from '../../components/glossary/useGlossary';
 import { useDialogs } from '../../components/overlays/DialogProvider';
 import { useAccount } from '../../data/contexts';
 import { closeRound } from '../../data/rounds/roundActions';
@@ -32,7 +33,8 @@ export function useScoring({ round, ends }: RoundWithEnds) {
   const { t } = useTranslation();
   const { store } = useAccount();
   const { clock } = usePlatform();
-  const { requestConfirmation, showMenu, showGlossary } = useDialogs();
+  const { requestConfirmation, showMenu } = useDialogs();
+  const showGlossary = useGlossary();
   const navigation = useAppNavigation();
   const deleteItem = useDeleteRoundItem(round);
   const scorecard = useMemo(
